@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { countSchema } from './common';
+
+export const sessionSchema = z.object({ user_id: z.uuid(), token: z.string().min(1) });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const usageReportSchema = z.object({
+  device_key: z.string().regex(/^[0-9a-f]{64}$/, 'must be a SHA-256 hash in lower-case hex'),
+  day: z.iso.date(),
+  count: countSchema.max(1000),
+});
+export type UsageReport = z.infer<typeof usageReportSchema>;
+
+export const usageCountSchema = z.object({ count: countSchema });

@@ -1,0 +1,8 @@
+export const PAGE_SIZE = 50;
+export const MAX_YARD_IDS = 200;
+export const MAX_VEHICLE_IDS = 100;
+export const MAX_NAME_LENGTH = 100;
+export const MAX_TYPED_LENGTH = 120;
+
+/** The first year that the search form offers. Older cars are found when no first year is set. */
+export const FIRST_SEARCH_YEAR = 1950;

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { COLOR_NAMES } from './colors';
+import { countSchema, instantSchema, listOf } from './common';
+
+export const vehicleSchema = z.object({
+  id: z.uuid(),
+  yard_id: z.uuid(),
+  make: z.string(),
+  model: z.string(),
+  year: z.int(),
+  trim: z.string().nullable(),
+  color: z.string().nullable(),
+  vin: z.string().nullable(),
+  row_label: z.string().nullable(),
+  added_at: instantSchema.describe("The start of the day it was added, in the yard's zone"),
+  removed_at: instantSchema.nullable(),
+  image_url: z.string().nullable().describe('An https address'),
+  listed_as: z.string().describe("The yard's own words for the make and model"),
+  stock_number: z.string().nullable(),
+  engine: z.string().nullable(),
+  transmission: z.string().nullable(),
+  first_seen_at: instantSchema,
+  added_known: z.boolean().describe('False when `added_source` is `unknown`'),
+  added_source: z.enum(['yard', 'first_seen', 'unknown']).describe('Where `added_at` comes from'),
+  is_arrival: z.boolean().describe("False for the stock of a yard's first load"),
+  seq: countSchema.describe('Rises in the order in which cars were committed'),
+  match: z
+    .enum(['family', 'related'])
+    .optional()
+    .describe(
+      'Absent for an exact match. `family`: listed without the variant that was asked for. ' +
+        '`related`: another model on the same platform',
+    ),
+});
+export type Vehicle = z.infer<typeof vehicleSchema>;
+
+export const vehiclePageSchema = listOf(vehicleSchema).extend({
+  total: countSchema,
+  next_page: z.string().nullable(),
+  head_seq: countSchema.describe('The highest `seq` committed when the first page was read'),
+});
+export type VehiclePage = z.infer<typeof vehiclePageSchema>;
+
+export const yardCountSchema = z.object({
+  yard_id: z.uuid(),
+  count: countSchema,
+  new_count: countSchema,
+});
+export type YardCount = z.infer<typeof yardCountSchema>;
+export const yardCountListSchema = listOf(yardCountSchema);
+
+/** What a list's header and chips show. A count for a filter's choices ignores that filter. */
+export const vehicleSummarySchema = z.object({
+  total: countSchema,
+  total_anywhere: countSchema.describe('The total without `within_km`'),
+  new_count: countSchema,
+  related_count: countSchema.describe('How many of the total match only as related vehicles'),
+  unseen_count: countSchema.describe('Arrivals in the total with a `seq` above `seen_seq`'),
+  added_within: z
+    .object({ any: countSchema, 1: countSchema, 7: countSchema, 30: countSchema })
+    .describe('Totals for each choice of days, without `added_since`'),
+  colors: z
+    .array(z.object({ name: z.enum(COLOR_NAMES), count: countSchema }))
+    .describe('Totals for each colour in stock, without `color`'),
+});
+export type VehicleSummary = z.infer<typeof vehicleSummarySchema>;

@@ -1,0 +1,63 @@
+import type { Vehicle } from '@junkyard/contract';
+import type { Kysely } from 'kysely';
+
+interface InventoryStateTable {
+  dataset_id: string;
+  sample: boolean;
+  /** Rises by one with every committed change to yards, cars or names. */
+  version: number;
+  head_seq: number;
+}
+
+interface YardTable {
+  id: string;
+  code: string | null;
+  name: string;
+  chain: string | null;
+  address: string;
+  lat: number;
+  lng: number;
+  timezone: string;
+  phone: string | null;
+  hours: string | null;
+  website: string | null;
+  active: boolean;
+  updated_at: Date;
+  inventory_updated_at: Date | null;
+  /** The inventory version that last changed this yard or any of its cars. */
+  version: number;
+}
+
+interface VehicleTable {
+  seq: number;
+  id: string;
+  yard_id: string;
+  listed_make: string;
+  listed_model: string;
+  make: string;
+  model: string;
+  year: number;
+  trim: string | null;
+  color: string | null;
+  vin: string | null;
+  row_label: string | null;
+  stock_number: string | null;
+  engine: string | null;
+  transmission: string | null;
+  image_url: string | null;
+  added_at: Date;
+  added_source: Vehicle['added_source'];
+  first_seen_at: Date;
+  is_arrival: boolean;
+  removed_at: Date | null;
+}
+
+export interface Tables {
+  settings: { name: string; value: string };
+  inventory_state: InventoryStateTable;
+  yards: YardTable;
+  vehicles: VehicleTable;
+  search_usage: { device_key: string; day: string; count: number };
+}
+
+export type Database = Kysely<Tables>;
