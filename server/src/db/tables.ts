@@ -1,15 +1,17 @@
 import type { Vehicle } from '@junkyard/contract';
 import type { Kysely } from 'kysely';
 
-interface InventoryStateTable {
+export interface InventoryStateTable {
   dataset_id: string;
   sample: boolean;
   /** Rises by one with every committed change to yards, cars or names. */
   version: number;
   head_seq: number;
+  /** The version that last changed the aliases. */
+  alias_version: number;
 }
 
-interface YardTable {
+export interface YardTable {
   id: string;
   code: string | null;
   name: string;
@@ -24,16 +26,19 @@ interface YardTable {
   active: boolean;
   updated_at: Date;
   inventory_updated_at: Date | null;
+  /** How many snapshots were accepted. */
+  load_count: number;
   /** The inventory version that last changed this yard or any of its cars. */
   version: number;
 }
 
-interface VehicleTable {
+export interface VehicleTable {
   seq: number;
   id: string;
   yard_id: string;
   listed_make: string;
   listed_model: string;
+  listed_trim: string | null;
   make: string;
   model: string;
   year: number;
@@ -50,6 +55,19 @@ interface VehicleTable {
   first_seen_at: Date;
   is_arrival: boolean;
   removed_at: Date | null;
+  /** The yard's `load_count` after the snapshot that removed it. */
+  removed_in_load: number | null;
+  /** A hash of the listing that last described it, so that a reload can skip it unread. */
+  fingerprint: string;
+  /** The inventory version that last changed this row. */
+  version: number;
+}
+
+interface AliasTable {
+  listed_make: string;
+  listed_model: string;
+  make: string;
+  model: string;
 }
 
 export interface Tables {
@@ -57,6 +75,7 @@ export interface Tables {
   inventory_state: InventoryStateTable;
   yards: YardTable;
   vehicles: VehicleTable;
+  aliases: AliasTable;
   search_usage: { device_key: string; day: string; count: number };
 }
 

@@ -9,7 +9,8 @@ const STATEMENTS = [
     dataset_id uuid not null default gen_random_uuid(),
     sample boolean not null default false,
     version integer not null default 0,
-    head_seq integer not null default 0
+    head_seq integer not null default 0,
+    alias_version integer not null default 0
   )`,
   sql`insert into inventory_state default values`,
 
@@ -28,6 +29,7 @@ const STATEMENTS = [
     active boolean not null,
     updated_at timestamptz not null,
     inventory_updated_at timestamptz,
+    load_count integer not null,
     version integer not null
   )`,
 
@@ -37,6 +39,7 @@ const STATEMENTS = [
     yard_id uuid not null references yards on delete cascade,
     listed_make text not null,
     listed_model text not null,
+    listed_trim text,
     make text not null,
     model text not null,
     year smallint not null,
@@ -52,9 +55,20 @@ const STATEMENTS = [
     added_source text not null check (added_source in ('yard', 'first_seen', 'unknown')),
     first_seen_at timestamptz not null,
     is_arrival boolean not null,
-    removed_at timestamptz
+    removed_at timestamptz,
+    removed_in_load integer,
+    fingerprint text not null,
+    version integer not null
   )`,
-  sql`create index vehicles_by_yard on vehicles (yard_id)`,
+  sql`create index vehicles_by_yard on vehicles (yard_id, version)`,
+
+  sql`create table aliases (
+    listed_make text not null,
+    listed_model text not null,
+    make text not null,
+    model text not null,
+    primary key (listed_make, listed_model)
+  )`,
 
   sql`create table search_usage (
     device_key text not null,

@@ -1,0 +1,84 @@
+import { sql, type Transaction } from 'kysely';
+import type { Database, InventoryStateTable, Tables, VehicleTable } from '../db/tables';
+
+/** One transaction on the inventory, holding the lock that orders all of them. */
+export interface Change {
+  trx: Transaction<Tables>;
+  /** The state as it will be committed: `version` is already this change's. */
+  state: InventoryStateTable;
+  /** Later than every yard's `updated_at`, whatever the clocks of other servers say. */
+  stamp: Date;
+}
+
+/** Runs `work` under the inventory's lock. A dry run does the same work and rolls it back. */
+export async function changeInventory<Result>(
+  db: Database,
+  work: (change: Change) => Promise<Result>,
+  dryRun = false,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    if (dryRun) await sql`savepoint dry_run`.execute(trx);
+    const state = await trx
+      .updateTable('inventory_state')
+      .set({ version: sql`version + 1` })
+      .returning(['dataset_id', 'sample', 'version', 'head_seq', 'alias_version'])
+      .executeTakeFirstOrThrow();
+    const { latest } = await trx
+      .selectFrom('yards')
+      .select(sql<Date | null>`max(updated_at)`.as('latest'))
+      .executeTakeFirstOrThrow();
+    const stamp = new Date(Math.max(Date.now(), (latest?.getTime() ?? 0) + 1));
+    const result = await work({ trx, state, stamp });
+    if (dryRun) await sql`rollback to savepoint dry_run`.execute(trx);
+    else await trx.updateTable('inventory_state').set(state).execute();
+    return result;
+  });
+}
+
+export async function touchYards({ trx, state, stamp }: Change, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await trx
+    .updateTable('yards')
+    .set({ version: state.version, updated_at: stamp })
+    .where('id', 'in', ids)
+    .execute();
+}
+
+const CHANGEABLE_COLUMNS = [
+  'listed_make',
+  'listed_model',
+  'listed_trim',
+  'make',
+  'model',
+  'year',
+  'trim',
+  'color',
+  'vin',
+  'row_label',
+  'stock_number',
+  'engine',
+  'transmission',
+  'image_url',
+  'added_at',
+  'added_source',
+  'removed_at',
+  'removed_in_load',
+  'fingerprint',
+  'version',
+] as const satisfies (keyof VehicleTable)[];
+const ASSIGNMENTS = sql.raw(CHANGEABLE_COLUMNS.map((c) => `"${c}" = excluded."${c}"`).join(', '));
+
+/** The embedded database holds the event loop for a whole statement, so each is kept short. */
+const ROWS_PER_STATEMENT = 500;
+
+export async function writeVehicles({ trx, state }: Change, rows: VehicleTable[]): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch = rows
+      .slice(start, start + ROWS_PER_STATEMENT)
+      .map((row) => ({ ...row, version: state.version }));
+    await sql`
+      insert into vehicles
+      select * from json_populate_recordset(null::vehicles, ${JSON.stringify(batch)}::text::json)
+      on conflict (seq) do update set ${ASSIGNMENTS}`.execute(trx);
+  }
+}

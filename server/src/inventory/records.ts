@@ -1,0 +1,97 @@
+import { latitudeSchema, longitudeSchema, MAX_NAME_LENGTH } from '@junkyard/contract';
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+
+export const MAX_CARS_PER_YARD = 50_000;
+export const MAX_YARDS_PER_FILE = 5_000;
+export const MAX_TEXT_LENGTH = 300;
+export const MAX_LINK_LENGTH = 2_000;
+/** Yard software writes 1900 and 1901 for a year that nobody knows. */
+export const FIRST_MODEL_YEAR = 1902;
+const LAST_MODEL_YEAR = 2200;
+
+// A lone surrogate is no text at all, and PostgreSQL refuses it in JSON.
+const PRINTABLE = /^[^\p{Cc}\p{Cs}]*$/u;
+
+const printable = (most: number): z.ZodString =>
+  z.string().max(most).regex(PRINTABLE, 'must not hold control characters');
+const name = printable(MAX_NAME_LENGTH);
+const text = printable(MAX_TEXT_LENGTH);
+const httpsLink = printable(MAX_LINK_LENGTH).regex(/^https:\/\/\S+$/, 'must be an https address');
+
+/** One car in a yard's own words. What the yard left blank is absent. */
+export const listingSchema = z.object({
+  year: z.int().min(FIRST_MODEL_YEAR).max(LAST_MODEL_YEAR),
+  make: name.nullish(),
+  model: name.nullish(),
+  trim: text.nullish(),
+  color: text.nullish(),
+  vin: text.nullish(),
+  row_label: text.nullish(),
+  stock_number: text.nullish(),
+  engine: text.nullish(),
+  transmission: text.nullish(),
+  image_url: httpsLink.nullish(),
+  /** A day of the yard's own calendar. */
+  added_on: z.iso.date().nullish(),
+});
+export type Listing = z.infer<typeof listingSchema>;
+
+/** What is left of a row that could not be read: enough to keep its car from being removed. */
+const unreadRowSchema = z.object({
+  cells: z.array(z.string()),
+  stock_number: z.string().nullish(),
+  vin: z.string().nullish(),
+  model: z.string().nullish(),
+  row_label: z.string().nullish(),
+});
+export type UnreadRow = z.infer<typeof unreadRowSchema>;
+
+export const snapshotSchema = z.object({
+  listings: z.array(listingSchema).max(MAX_CARS_PER_YARD),
+  unread: z.array(unreadRowSchema).max(MAX_CARS_PER_YARD).optional(),
+  /** An instant, or a day of the yard's calendar. Now by default. */
+  as_of: z.union([z.iso.date(), z.iso.datetime({ offset: true })]).optional(),
+  force: z.boolean().optional(),
+  dry_run: z.boolean().optional(),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export const yardRecordSchema = z
+  .object({
+    name: text.min(1),
+    lat: latitudeSchema,
+    lng: longitudeSchema,
+    code: text.min(1).nullish(),
+    chain: text.nullish(),
+    address: text.nullish(),
+    timezone: z
+      .string()
+      .refine((zone) => zone.includes('/') && IANAZone.isValidZone(zone), {
+        message: 'must be a name such as America/Chicago',
+      })
+      .nullish(),
+    phone: text.nullish(),
+    hours: text.nullish(),
+    website: httpsLink.nullish(),
+    active: z.boolean().nullish(),
+  })
+  .refine(({ lat, lng }) => lat !== 0 || lng !== 0, 'its position is 0,0, which is at sea');
+export type YardRecord = z.infer<typeof yardRecordSchema>;
+
+export const aliasSchema = z.object({
+  listed_make: name,
+  listed_model: name,
+  make: name.min(1),
+  model: name,
+});
+export type AliasRecord = z.infer<typeof aliasSchema>;
+
+/** A change that the rules turn down. Nothing was written, and the message says why. */
+export class Refusal extends Error {}
+
+/** Yard names and codes compare without case, accents, spacing or punctuation. */
+export function looseKey(words: string): string {
+  const lowered = words.normalize('NFKD').toLowerCase();
+  return lowered.replace(/[^\p{L}\p{N}]/gu, '') || lowered;
+}
