@@ -32,6 +32,34 @@ export function isAgeWithin(age: number | null, days: number): boolean {
   return age !== null && age <= days;
 }
 
+export function isAgeNew(age: number | null): boolean {
+  return isAgeWithin(age, NEW_FOR_DAYS);
+}
+
+/** Each band ends where the "New" badge or a choice of the added-within filter does. */
+const AGE_BANDS = [
+  ['today', 0],
+  ['new', NEW_FOR_DAYS],
+  ['week', ADDED_WITHIN_DAYS[1]],
+  ['month', ADDED_WITHIN_DAYS[2]],
+  ['older', Infinity],
+] as const;
+export type AgeBand = (typeof AGE_BANDS)[number][0] | 'unknown';
+
+export function ageBand(age: number | null): AgeBand {
+  return AGE_BANDS.find(([, days]) => isAgeWithin(age, days))?.[0] ?? 'unknown';
+}
+
+const QUARTER_HOUR_MS = 900_000;
+
+/**
+ * `now`, moved back to a quarter hour. Every zone's day starts on one, so no car's age differs
+ * between the two, and what is counted for this instant holds until the next.
+ */
+export function lastAgeTick(now: number): number {
+  return Math.floor(now / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+}
+
 /** A yard that was never loaded has no cars to doubt, so it is not stale. */
 export function isYardStale(yard: { inventory_updated_at: string | null }, now: number): boolean {
   const updatedAt = yard.inventory_updated_at;
