@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { StatusView } from '@/components/ui/StatusView';
+
+export default function SettingsTab(): ReactElement {
+  return (
+    <ScreenFrame title="Settings">
+      <StatusView icon="construct-outline" title="Not built yet" />
+    </ScreenFrame>
+  );
+}

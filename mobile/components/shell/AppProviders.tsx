@@ -1,0 +1,32 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PALETTES } from '@/constants/theme';
+import { useChosenScheme } from '@/hooks/useChosenScheme';
+import { SchemeContext } from '@/hooks/usePalette';
+import { queryClient } from '@/services/queryClient';
+
+interface AppProvidersProps {
+  children: ReactNode;
+}
+
+export function AppProviders({ children }: AppProvidersProps): ReactElement {
+  const scheme = useChosenScheme();
+  const { page } = PALETTES[scheme];
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: page }]}>
+      <QueryClientProvider client={queryClient}>
+        <SchemeContext value={scheme}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {children}
+        </SchemeContext>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { TYPE_SCALE, type Palette } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPE_SCALE;
+  color?: keyof Palette;
+  /** Makes it a heading of this level. A screen's title is level 1. */
+  heading?: 1 | 2 | 3;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'ink',
+  heading,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...props}
+      style={[TYPE_SCALE[variant], { color: palette[color] }, style]}
+    />
+  );
+}

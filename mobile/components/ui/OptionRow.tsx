@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+import { Tappable, type TappableProps } from './Tappable';
+
+interface OptionRowProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  detail?: string;
+  /** At the right, such as a count or a distance. */
+  note?: string;
+  icon?: GlyphName;
+  /** With a `checkbox` or `radio` role, whether it is chosen. */
+  selected?: boolean;
+}
+
+/** One line of a list to choose from. */
+export function OptionRow({
+  label,
+  detail,
+  note,
+  icon,
+  selected,
+  style,
+  ...props
+}: OptionRowProps): ReactElement {
+  const box = selected ? 'checkbox' : 'square-outline';
+  const mark = props.role === 'checkbox' ? box : selected && 'checkmark-circle';
+  return (
+    <Tappable
+      aria-label={[label, detail, note].filter(Boolean).join(', ')}
+      aria-checked={selected}
+      {...props}
+      style={[styles.row, { borderTopColor: usePalette().hairline }, style]}
+    >
+      {icon && <Glyph name={icon} />}
+      <View style={styles.words}>
+        <AppText variant="option" style={selected && styles.chosen}>
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="small" color="inkMuted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {note !== undefined && (
+        <AppText variant="note" color="inkMuted">
+          {note}
+        </AppText>
+      )}
+      {mark && <Glyph name={mark} size={22} color={selected ? 'brandText' : 'controlEdge'} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.md,
+    minHeight: 48,
+    paddingVertical: GAP.sm,
+    borderTopWidth: 1,
+  },
+  words: { flex: 1 },
+  chosen: { fontWeight: '700' },
+});

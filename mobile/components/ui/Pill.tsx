@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP, TONES, type Tone } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: GlyphName;
+}
+
+export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
+  const { text, tint } = TONES[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: usePalette()[tint] }]}>
+      {icon && <Glyph name={icon} size={12} color={text} />}
+      <AppText variant="pill" color={text} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: GAP.xs,
+    maxWidth: '100%',
+    paddingHorizontal: GAP.sm,
+    paddingVertical: 3,
+    borderRadius: CORNER.card,
+  },
+  label: { flexShrink: 1 },
+});

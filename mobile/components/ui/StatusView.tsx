@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+
+interface StatusViewProps {
+  icon: GlyphName;
+  title: string;
+  detail?: string;
+  action?: { label: string; icon?: GlyphName; busy?: boolean; onPress: () => void };
+  children?: ReactNode;
+}
+
+/** An empty, offline or error state: what happened, and what to do next. */
+export function StatusView({
+  icon,
+  title,
+  detail,
+  action,
+  children,
+}: StatusViewProps): ReactElement {
+  return (
+    <View aria-live="polite" style={styles.view}>
+      <View style={[styles.disc, { backgroundColor: usePalette().brandTint }]}>
+        <Glyph name={icon} size={36} color="brandText" />
+      </View>
+      <AppText variant="section" heading={2} style={styles.centred}>
+        {title}
+      </AppText>
+      {detail !== undefined && (
+        <AppText color="inkMuted" style={styles.centred}>
+          {detail}
+        </AppText>
+      )}
+      {action && <ActionButton {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: {
+    alignItems: 'center',
+    gap: GAP.sm,
+    paddingHorizontal: GAP.xl,
+    paddingVertical: GAP.section,
+  },
+  disc: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: GAP.sm,
+    borderRadius: CORNER.pill,
+  },
+  centred: { textAlign: 'center', maxWidth: '100%' },
+  action: { marginTop: GAP.sm },
+});

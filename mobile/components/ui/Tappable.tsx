@@ -1,0 +1,50 @@
+import type { KeyboardEvent, ReactElement } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { MIN_TARGET } from '@/constants/theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: a 44 px target that dims while pressed. A button by default. */
+export function Tappable({
+  role = 'button',
+  style,
+  onPress,
+  ...props
+}: TappableProps): ReactElement {
+  // A browser presses only real buttons with the space bar.
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== ' ' || props.disabled) return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      {...props}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TARGET, minWidth: MIN_TARGET },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,16 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+const DEVELOPMENT_PORT = 8080;
+
+/**
+ * `EXPO_PUBLIC_API_URL` when set. Otherwise the packaged web app uses its own origin, and in
+ * development the server is taken to run on the computer that serves the bundle.
+ */
+export function apiAddress(): string {
+  const configured: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (typeof configured === 'string' && configured !== '') return configured;
+  if (Platform.OS === 'web' && !__DEV__) return '';
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return `http://${host}:${DEVELOPMENT_PORT}`;
+}

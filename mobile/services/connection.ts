@@ -1,0 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
+
+// The default probe calls a third party every minute. Without it, only `isConnected` is reliable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export async function isDeviceOffline(): Promise<boolean> {
+  return (await NetInfo.fetch()).isConnected === false;
+}
+
+/** Calls `listener` with the present state, then with each change. */
+export function watchConnection(listener: (offline: boolean) => void): () => void {
+  return NetInfo.addEventListener((state) => listener(state.isConnected === false));
+}

@@ -1,0 +1,33 @@
+import {
+  generationListSchema,
+  nameListSchema,
+  suggestionListSchema,
+  toQueryParams,
+  type Generation,
+  type NameCount,
+  type Suggestion,
+} from '@junkyard/contract';
+import { callApi } from '@/services/http';
+
+export interface NameScope {
+  /** Also the catalogue's names that are out of stock. */
+  all?: boolean;
+  yard_ids?: readonly string[];
+}
+
+/** The models of `make`, or without one the makes. */
+export async function getNames(make: string | null, scope: NameScope): Promise<NameCount[]> {
+  const params = toQueryParams({ ...scope, make: make ?? undefined });
+  const path = make === null ? '/makes' : '/models';
+  return (await callApi({ path, params, schema: nameListSchema })).items;
+}
+
+export async function getSuggestions(q: string, signal?: AbortSignal): Promise<Suggestion[]> {
+  return (await callApi({ path: '/suggest', params: { q }, schema: suggestionListSchema, signal }))
+    .items;
+}
+
+export async function getGenerations(make: string, model: string): Promise<Generation[]> {
+  const params = { make, model };
+  return (await callApi({ path: '/generations', params, schema: generationListSchema })).items;
+}

@@ -1,0 +1,52 @@
+import {
+  MAX_VEHICLE_IDS,
+  toQueryParams,
+  vehiclePageSchema,
+  vehicleSummarySchema,
+  yardCountListSchema,
+  type CountQuery,
+  type SummaryQuery,
+  type Vehicle,
+  type VehiclePage,
+  type VehicleQuery,
+  type VehicleSummary,
+  type YardCount,
+} from '@junkyard/contract';
+import { callApi } from '@/services/http';
+
+export function getVehiclePage(query: VehicleQuery, signal?: AbortSignal): Promise<VehiclePage> {
+  const params = toQueryParams(query);
+  return callApi({ path: '/vehicles', params, schema: vehiclePageSchema, signal });
+}
+
+/** Those of `ids` that the server knows, removed cars included. */
+export async function getVehiclesById(
+  ids: readonly string[],
+  signal?: AbortSignal,
+): Promise<Vehicle[]> {
+  const vehicles: Vehicle[] = [];
+  for (let start = 0; start < ids.length; start += MAX_VEHICLE_IDS) {
+    const batch = ids.slice(start, start + MAX_VEHICLE_IDS);
+    let page: string | undefined;
+    do {
+      const reply = await getVehiclePage({ ids: batch, page }, signal);
+      vehicles.push(...reply.items);
+      page = reply.next_page ?? undefined;
+    } while (page !== undefined);
+  }
+  return vehicles;
+}
+
+export async function getYardCounts(query: CountQuery, signal?: AbortSignal): Promise<YardCount[]> {
+  const params = toQueryParams(query);
+  return (await callApi({ path: '/vehicles/counts', params, schema: yardCountListSchema, signal }))
+    .items;
+}
+
+export function getVehicleSummary(
+  query: SummaryQuery,
+  signal?: AbortSignal,
+): Promise<VehicleSummary> {
+  const params = toQueryParams(query);
+  return callApi({ path: '/vehicles/summary', params, schema: vehicleSummarySchema, signal });
+}

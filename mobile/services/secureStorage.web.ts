@@ -1,0 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+// A browser has no keychain; the origin's own storage is the nearest thing.
+export function readSecret(key: string): Promise<string | null> {
+  return AsyncStorage.getItem(`secure.${key}`);
+}
+
+export function writeSecret(key: string, value: string): Promise<void> {
+  return AsyncStorage.setItem(`secure.${key}`, value);
+}

@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+export interface StoredFormat<Value> {
+  key: string;
+  schema: z.ZodType<Value>;
+  /** Entry n turns format version n + 1 into n + 2. Append one for each change of shape. */
+  upgrades?: readonly ((older: unknown) => unknown)[];
+}
+
+export type StoredRead<Value> =
+  { status: 'found'; value: Value } | { status: 'missing' | 'damaged' };
+
+const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
+
+function decode<Value>({ schema, upgrades = [] }: StoredFormat<Value>, text: string): Value {
+  const { version, data } = envelopeSchema.parse(JSON.parse(text));
+  if (version > upgrades.length + 1) throw new Error('Written by a later release');
+  return schema.parse(upgrades.slice(version - 1).reduce((value, upgrade) => upgrade(value), data));
+}
+
+/** Damaged text is moved to a key of its own, never dropped. Throws when storage fails. */
+export async function readStored<Value>(format: StoredFormat<Value>): Promise<StoredRead<Value>> {
+  const text = await AsyncStorage.getItem(format.key);
+  if (text === null) return { status: 'missing' };
+  try {
+    return { status: 'found', value: decode(format, text) };
+  } catch {
+    await AsyncStorage.setItem(`${format.key}.damaged.${Date.now()}`, text);
+    await removeStored(format.key);
+    return { status: 'damaged' };
+  }
+}
+
+export function writeStored<Value>(format: StoredFormat<Value>, data: Value): Promise<void> {
+  const version = (format.upgrades?.length ?? 0) + 1;
+  return AsyncStorage.setItem(format.key, JSON.stringify({ version, data }));
+}
+
+export function removeStored(key: string): Promise<void> {
+  return AsyncStorage.removeItem(key);
+}

@@ -1,0 +1,90 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { readStored, writeStored, type StoredFormat } from '@/services/storedValue';
+import { singleFlight } from '@/utils/singleFlight';
+import { setStorageFault, type StorageFault } from './storageHealthStore';
+
+interface StoredStoreOptions<State> extends StoredFormat<State> {
+  initial: State;
+  /** What the user calls this data. Faults are shown only for stores that have one. */
+  label?: string;
+}
+
+type Change<State> = (state: State) => Partial<State>;
+
+interface Persistence<State> {
+  /** Resolves to whether the stored state has been read. A failed read is tried again. */
+  whenLoaded: () => Promise<boolean>;
+  /**
+   * The only way to change the state. It shows at once, and resolves to whether it was saved.
+   * A change made before the read is applied again on top of what was read, so keep it pure.
+   */
+  update: (change: Change<State>) => Promise<boolean>;
+}
+
+export type StoredStore<State> = UseBoundStore<StoreApi<State>> & Persistence<State>;
+
+const flushers: (() => Promise<boolean>)[] = [];
+
+/** Reads every store that is not read yet, and saves each change that is not saved yet. */
+export async function syncStoredState(): Promise<void> {
+  await Promise.all(flushers.map((flush) => flush()));
+}
+
+export function createStoredStore<State extends object>(
+  options: StoredStoreOptions<State>,
+): StoredStore<State> {
+  const store = create<State>(() => options.initial);
+  let earlyChanges: Change<State>[] | null = [];
+  let saved = options.initial;
+  let lastWrite = Promise.resolve(true);
+  let fault: StorageFault | undefined;
+
+  const report = (next: StorageFault | undefined): void => {
+    // Damage stays on show until the user has dismissed it.
+    const keep = fault === 'damaged' && next === undefined;
+    if (options.label && !keep) setStorageFault(options.label, next);
+    if (!keep) fault = next;
+  };
+
+  const whenLoaded = singleFlight(async () => {
+    if (earlyChanges === null) return true;
+    const read = await readStored(options).catch(() => null);
+    report(read === null ? 'unreadable' : read.status === 'damaged' ? 'damaged' : undefined);
+    if (read === null) return false;
+    saved = read.status === 'found' ? read.value : options.initial;
+    const changes = earlyChanges;
+    earlyChanges = null;
+    store.setState(
+      changes.reduce((state, change) => ({ ...state, ...change(state) }), saved),
+      true,
+    );
+    return true;
+  });
+
+  const writeLatest = async (): Promise<boolean> => {
+    if (!(await whenLoaded())) return false;
+    const state = store.getState();
+    if (state === saved) return true;
+    try {
+      await writeStored(options, state);
+      saved = state;
+      report(undefined);
+      return true;
+    } catch {
+      report('unsaved');
+      return false;
+    }
+  };
+
+  const flush = (): Promise<boolean> => (lastWrite = lastWrite.then(writeLatest));
+  flushers.push(flush);
+
+  const update = (change: Change<State>): Promise<boolean> => {
+    earlyChanges?.push(change);
+    store.setState(change);
+    return flush();
+  };
+
+  void whenLoaded();
+  return Object.assign(store, { whenLoaded, update });
+}

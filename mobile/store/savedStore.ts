@@ -1,0 +1,76 @@
+import { vehicleSchema, yardSchema, type Vehicle } from '@junkyard/contract';
+import { z } from 'zod';
+import { currentTime } from '@/services/clock';
+import { getVehiclesById } from '@/services/repositories/vehicles';
+import { createStoredStore } from './persistence';
+import { refreshYards, useYardStore } from './yardStore';
+
+const savedVehicleSchema = z.object({
+  vehicle_id: z.string(),
+  /** The whole car and its yard, for when there is no signal. */
+  snapshot: z.object({ vehicle: vehicleSchema, yard: yardSchema.nullable() }),
+  saved_at: z.number(),
+  listed: z.boolean(),
+});
+export type SavedVehicle = z.infer<typeof savedVehicleSchema>;
+
+/** Newest bookmark first. */
+export const useSavedStore = createStoredStore<{ saved: SavedVehicle[] }>({
+  key: 'saved',
+  label: 'bookmarks',
+  schema: z.object({ saved: z.array(savedVehicleSchema) }),
+  initial: { saved: [] },
+});
+
+function without(saved: SavedVehicle[], vehicleId: string): SavedVehicle[] {
+  return saved.filter((bookmark) => bookmark.vehicle_id !== vehicleId);
+}
+
+/** Puts a bookmark at the place that its `saved_at` gives it. */
+export function restoreBookmark(bookmark: SavedVehicle): void {
+  void useSavedStore.update(({ saved }) => ({
+    saved: [bookmark, ...without(saved, bookmark.vehicle_id)].sort(
+      (a, b) => b.saved_at - a.saved_at,
+    ),
+  }));
+}
+
+export function addBookmark(vehicle: Vehicle): void {
+  const latest = useSavedStore.getState().saved[0]?.saved_at ?? 0;
+  restoreBookmark({
+    vehicle_id: vehicle.id,
+    snapshot: {
+      // Why one search found the car says nothing about the bookmark.
+      vehicle: { ...vehicle, match: undefined },
+      yard: useYardStore.getState().yards[vehicle.yard_id] ?? null,
+    },
+    // First in the list even after the clock was set back.
+    saved_at: Math.max(currentTime(), latest + 1),
+    listed: vehicle.removed_at === null,
+  });
+}
+
+export function removeBookmark(vehicleId: string): void {
+  void useSavedStore.update(({ saved }) => ({ saved: without(saved, vehicleId) }));
+}
+
+/** Asks the server about every bookmark. Only a successful answer changes one. */
+export async function refreshBookmarks(): Promise<void> {
+  await useSavedStore.whenLoaded();
+  const askedIds = useSavedStore.getState().saved.map((bookmark) => bookmark.vehicle_id);
+  if (askedIds.length === 0) return;
+  const [vehicles] = await Promise.all([getVehiclesById(askedIds), refreshYards()]);
+  const answers = new Map<string, Vehicle | null>(askedIds.map((id) => [id, null]));
+  vehicles.forEach((vehicle) => answers.set(vehicle.id, vehicle));
+  const { yards } = useYardStore.getState();
+  await useSavedStore.update(({ saved }) => ({
+    saved: saved.map((bookmark) => {
+      const vehicle = answers.get(bookmark.vehicle_id);
+      if (vehicle === undefined) return bookmark;
+      if (vehicle === null) return { ...bookmark, listed: false };
+      const yard = yards[vehicle.yard_id] ?? bookmark.snapshot.yard;
+      const listed = vehicle.removed_at === null && yard?.active !== false;
+      return { ...bookmark, snapshot: { vehicle, yard }, listed };
+    }),
+  }));
+}

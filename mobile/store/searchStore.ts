@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { criteriaKey, searchCriteriaSchema, type SearchCriteria } from '@/utils/criteria';
+import { resultFiltersSchema, type ResultFilters } from '@/utils/resultFilters';
+import { createStoredStore } from './persistence';
+
+const KEPT_SEARCHES = 50;
+
+const searchRecordSchema = z.object({
+  id: z.string(),
+  /** `yard` is a Yard Inventory: its criteria name one yard and nothing else. */
+  kind: z.enum(['search', 'yard']),
+  criteria: searchCriteriaSchema,
+  filters: resultFiltersSchema,
+  started_at: z.number(),
+  head_seq: z.number(),
+  /** The `head_seq` of the previous run of the same criteria. */
+  seen_seq: z.number().nullable(),
+});
+export type SearchRecord = z.infer<typeof searchRecordSchema>;
+
+/** The searches that succeeded, latest first. */
+export const useSearchStore = createStoredStore<{ searches: SearchRecord[] }>({
+  key: 'searches',
+  label: 'recent searches',
+  schema: z.object({ searches: z.array(searchRecordSchema) }),
+  initial: { searches: [] },
+});
+
+export function recordSearch(record: Omit<SearchRecord, 'seen_seq'>): Promise<boolean> {
+  const key = criteriaKey(record.criteria);
+  return useSearchStore.update(({ searches }) => {
+    const previous = searches.find((search) => criteriaKey(search.criteria) === key);
+    const latest = { ...record, seen_seq: previous?.head_seq ?? null };
+    return { searches: [latest, ...searches].slice(0, KEPT_SEARCHES) };
+  });
+}
+
+export function setSearchFilters(id: string, filters: ResultFilters): void {
+  void useSearchStore.update(({ searches }) => ({
+    searches: searches.map((search) => (search.id === id ? { ...search, filters } : search)),
+  }));
+}
+
+/** The criteria of the last successful search from the form, which the map counts. */
+export function lastCriteria({ searches }: { searches: SearchRecord[] }): SearchCriteria | null {
+  return searches.find((search) => search.kind === 'search')?.criteria ?? null;
+}

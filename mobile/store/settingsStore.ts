@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { createStoredStore } from './persistence';
+
+const settingsSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark']),
+  /** Null follows the phone's region. */
+  unit: z.enum(['mi', 'km']).nullable(),
+});
+export type AppSettings = z.infer<typeof settingsSchema>;
+
+export const useSettingsStore = createStoredStore<AppSettings>({
+  key: 'settings',
+  label: 'settings',
+  schema: settingsSchema,
+  initial: { theme: 'system', unit: null },
+});
+
+export function changeSettings(change: Partial<AppSettings>): void {
+  void useSettingsStore.update(() => change);
+}

@@ -1,0 +1,75 @@
+import {
+  ADDED_WITHIN_DAYS,
+  COLOR_NAMES,
+  earliestWithin,
+  type Point,
+  type VehicleQuery,
+} from '@junkyard/contract';
+import { z } from 'zod';
+import { toVehicleFilter, type SearchCriteria } from './criteria';
+
+/** The free narrowing of a submitted search. It never reaches outside the criteria. */
+export const resultFiltersSchema = z.object({
+  yard_ids: z.array(z.string()),
+  make: z.string().nullable(),
+  model: z.string().nullable(),
+  color: z.enum(COLOR_NAMES).nullable(),
+  added_within_days: z.literal(ADDED_WITHIN_DAYS).nullable(),
+  /** In kilometres. */
+  max_distance: z.number().nullable(),
+  hide_related: z.boolean(),
+  sort: z.enum(['newest', 'distance']),
+});
+export type ResultFilters = z.infer<typeof resultFiltersSchema>;
+
+export const NO_FILTERS: ResultFilters = {
+  yard_ids: [],
+  make: null,
+  model: null,
+  color: null,
+  added_within_days: null,
+  max_distance: null,
+  hide_related: false,
+  sort: 'newest',
+};
+
+/** With a location and no yards chosen, a search starts inside the radius. */
+export function startingFilters(
+  criteria: SearchCriteria,
+  place: Point | null,
+  radiusKm: number,
+): ResultFilters {
+  const withinRadius = place !== null && criteria.yard_ids.length === 0;
+  return { ...NO_FILTERS, max_distance: withinRadius ? radiusKm : null };
+}
+
+function narrowYards(submitted: readonly string[] | undefined, chosen: readonly string[]) {
+  if (chosen.length === 0) return submitted;
+  return submitted ? chosen.filter((id) => submitted.includes(id)) : chosen;
+}
+
+export function toVehicleQuery(
+  criteria: SearchCriteria,
+  filters: ResultFilters,
+  place: Point | null,
+  now: number,
+): VehicleQuery {
+  const submitted = toVehicleFilter(criteria);
+  const days = filters.added_within_days;
+  const byDistance =
+    place !== null && (filters.max_distance !== null || filters.sort === 'distance');
+  return {
+    ...submitted,
+    make: submitted.make ?? filters.make ?? undefined,
+    model: submitted.model ?? filters.model ?? undefined,
+    yard_ids: narrowYards(submitted.yard_ids, filters.yard_ids),
+    related: filters.hide_related ? undefined : submitted.related,
+    color: filters.color ?? undefined,
+    added_since: days === null ? undefined : new Date(earliestWithin(days, now)).toISOString(),
+    ...(byDistance && {
+      near: { lat: place.lat, lng: place.lng },
+      within_km: filters.max_distance ?? undefined,
+      sort: filters.sort,
+    }),
+  };
+}
