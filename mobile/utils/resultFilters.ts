@@ -43,6 +43,15 @@ export function startingFilters(
   return { ...NO_FILTERS, max_distance: withinRadius ? radiusKm : null };
 }
 
+/** The submitted criteria, with the make and model that a yard's inventory was narrowed to. */
+export function narrowedCriteria(criteria: SearchCriteria, filters: ResultFilters): SearchCriteria {
+  return {
+    ...criteria,
+    make: criteria.make ?? filters.make,
+    model: criteria.model ?? filters.model,
+  };
+}
+
 function narrowYards(submitted: readonly string[] | undefined, chosen: readonly string[]) {
   if (chosen.length === 0) return submitted;
   return submitted ? chosen.filter((id) => submitted.includes(id)) : chosen;
@@ -54,14 +63,12 @@ export function toVehicleQuery(
   place: Point | null,
   now: number,
 ): VehicleQuery {
-  const submitted = toVehicleFilter(criteria);
+  const submitted = toVehicleFilter(narrowedCriteria(criteria, filters));
   const days = filters.added_within_days;
   const byDistance =
     place !== null && (filters.max_distance !== null || filters.sort === 'distance');
   return {
     ...submitted,
-    make: submitted.make ?? filters.make ?? undefined,
-    model: submitted.model ?? filters.model ?? undefined,
     yard_ids: narrowYards(submitted.yard_ids, filters.yard_ids),
     related: filters.hide_related ? undefined : submitted.related,
     color: filters.color ?? undefined,

@@ -1,0 +1,144 @@
+import { isAgeNew, vehicleAge, type Vehicle, type Yard } from '@junkyard/contract';
+import { router } from 'expo-router';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
+import { Pill } from '@/components/ui/Pill';
+import { Tappable, type TappableProps } from '@/components/ui/Tappable';
+import { GAP, MIN_TARGET } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { useYardDistance } from '@/hooks/useYardDistance';
+import { useSavedStore } from '@/store/savedStore';
+import { addedLabel, staleWarning } from '@/utils/vehicle/addedDate';
+import { hasLeftYard, matchLabel, rowName } from '@/utils/vehicle/description';
+import { vehicleHref } from '@/utils/vehicle/link';
+import { vehicleTitle } from '@/utils/wording';
+import { IconFact } from './IconFact';
+import { VehicleTile } from './VehicleTile';
+
+interface VehicleCardProps extends Pick<
+  TappableProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
+  vehicle: Vehicle;
+  yard: Yard | null | undefined;
+  now: number;
+  /** The search that found the car, for its details. */
+  searchId?: string;
+  /** It arrived since the same search was last run. */
+  unseen?: boolean;
+  /** Overrides what the car and its yard say. */
+  listed?: boolean;
+  /** A 44 px control at the top right, which takes the place of the saved mark. */
+  action?: ReactNode;
+}
+
+/** One car in a list. A press opens its details. */
+export const VehicleCard = memo(function VehicleCard({
+  vehicle,
+  yard,
+  now,
+  searchId,
+  unseen = false,
+  listed = !hasLeftYard(vehicle, yard),
+  action,
+  ...accessibility
+}: VehicleCardProps): ReactElement {
+  const { hairline } = usePalette();
+  const distance = useYardDistance(yard);
+  const saved = useSavedStore(
+    (state) => !action && state.saved.some((bookmark) => bookmark.vehicle_id === vehicle.id),
+  );
+  const age = vehicleAge(vehicle, now);
+  const words = {
+    title: vehicleTitle(vehicle),
+    gone: listed ? null : 'No longer listed',
+    fresh: listed && isAgeNew(age) ? 'New' : null,
+    match: matchLabel(vehicle),
+    unseen: unseen ? 'Since your last search' : null,
+    looks: [vehicle.color, vehicle.trim, vehicle.engine].filter(Boolean).join(' · '),
+    yard: yard?.name,
+    distance,
+    row: vehicle.row_label && rowName(vehicle.row_label),
+    added: addedLabel(age),
+    stale: listed && yard ? staleWarning(yard, now) : null,
+    saved: saved ? 'Saved' : null,
+  };
+
+  return (
+    <Panel style={styles.panel}>
+      <Tappable
+        {...accessibility}
+        testID="vehicle-card"
+        aria-label={Object.values(words).filter(Boolean).join(', ')}
+        onPress={() => router.push(vehicleHref(vehicle.id, searchId))}
+        style={styles.card}
+      >
+        <View style={[styles.top, action ? styles.besideAction : null]}>
+          <VehicleTile imageUrl={vehicle.image_url} size={48} />
+          <View style={styles.names}>
+            <View style={styles.titleRow}>
+              <AppText variant="cardTitle" style={styles.title}>
+                {words.title}
+              </AppText>
+              {words.fresh && <Pill tone="good" label={words.fresh} />}
+            </View>
+            {words.looks !== '' && (
+              <AppText variant="note" color="inkMuted" numberOfLines={2}>
+                {words.looks}
+              </AppText>
+            )}
+            {words.yard !== undefined && (
+              <AppText variant="note" color="inkMuted">
+                {words.yard}
+              </AppText>
+            )}
+          </View>
+        </View>
+        {(words.gone ?? words.match ?? words.unseen) && (
+          <View style={styles.flags}>
+            {words.gone && <Pill tone="danger" icon="close-circle-outline" label={words.gone} />}
+            {words.match && <Pill tone="caution" icon="git-compare-outline" label={words.match} />}
+            {words.unseen && <Pill tone="brand" icon="sparkles-outline" label={words.unseen} />}
+          </View>
+        )}
+        <View style={[styles.facts, { borderTopColor: hairline }]}>
+          <IconFact icon="time-outline" text={words.added} />
+          {words.row ? <IconFact icon="flag-outline" text={words.row} /> : null}
+          {distance && <IconFact icon="navigate-outline" text={distance} />}
+          {words.saved && <IconFact icon="bookmark" color="brandText" text={words.saved} />}
+          {words.stale && (
+            <IconFact icon="warning-outline" color="cautionText" text={words.stale} />
+          )}
+        </View>
+      </Tappable>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: { padding: 0 },
+  card: { gap: GAP.sm, padding: GAP.md },
+  top: { flexDirection: 'row', gap: GAP.md },
+  besideAction: { paddingRight: MIN_TARGET - GAP.sm },
+  action: { position: 'absolute', top: GAP.xs, right: GAP.xs },
+  names: { flex: 1, justifyContent: 'center' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: GAP.sm,
+  },
+  title: { flexShrink: 1 },
+  flags: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.xs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: GAP.md,
+    rowGap: GAP.xs,
+    paddingTop: GAP.sm,
+    borderTopWidth: 1,
+  },
+});

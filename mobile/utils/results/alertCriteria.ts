@@ -1,0 +1,23 @@
+import { distanceKm, isInRange, MAX_YARD_IDS, type Point, type Yard } from '@junkyard/contract';
+import type { SearchCriteria } from '@/utils/criteria';
+import { narrowedCriteria, type ResultFilters } from '@/utils/resultFilters';
+
+/** An alert for the list on show. Alerts have no radius, so the yards in range stand for it. */
+export function alertCriteria(
+  submitted: SearchCriteria,
+  filters: ResultFilters,
+  place: Point | null,
+  activeYards: readonly Yard[],
+): SearchCriteria {
+  const chosen = filters.yard_ids.length > 0 ? filters.yard_ids : submitted.yard_ids;
+  const criteria = { ...narrowedCriteria(submitted, filters), yard_ids: chosen };
+  const maxKm = filters.max_distance;
+  if (place === null || maxKm === null) return criteria;
+  const inRange = activeYards
+    .filter((yard) => chosen.length === 0 || chosen.includes(yard.id))
+    .map((yard) => ({ id: yard.id, km: distanceKm(place, yard) }))
+    .filter(({ km }) => isInRange(km, maxKm))
+    .sort((a, b) => a.km - b.km)
+    .slice(0, MAX_YARD_IDS);
+  return inRange.length === 0 ? criteria : { ...criteria, yard_ids: inRange.map(({ id }) => id) };
+}

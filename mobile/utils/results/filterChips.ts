@@ -1,0 +1,71 @@
+import type { AddedWithinDays, Yard } from '@junkyard/contract';
+import type { ResultFilters } from '@/utils/resultFilters';
+import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { countOf } from '@/utils/wording';
+
+export interface ActiveFilter {
+  key: keyof ResultFilters;
+  label: string;
+  /** The words of an offer to drop it. */
+  offer: string;
+  removal: Partial<ResultFilters>;
+}
+
+export function addedWithinLabel(days: AddedWithinDays | null): string {
+  return days === null ? 'Any time' : countOf(days, 'day');
+}
+
+/** The filters that leave cars out. The sort is not one. */
+export function activeFilters(
+  filters: ResultFilters,
+  yards: Record<string, Yard>,
+  unit: DistanceUnit,
+): ActiveFilter[] {
+  const { max_distance, yard_ids, make, model, color, added_within_days, hide_related } = filters;
+  const onlyYard = yard_ids.length === 1 ? yards[yard_ids[0]] : undefined;
+  const candidates: (ActiveFilter | false)[] = [
+    max_distance !== null && {
+      key: 'max_distance',
+      label: `Within ${formatDistance(max_distance, unit)}`,
+      offer: 'Show any distance',
+      removal: { max_distance: null },
+    },
+    yard_ids.length > 0 && {
+      key: 'yard_ids',
+      label: onlyYard?.name ?? countOf(yard_ids.length, 'yard'),
+      offer: 'Drop the yard filter',
+      removal: { yard_ids: [] },
+    },
+    make !== null && {
+      key: 'make',
+      label: make,
+      offer: 'Show any make',
+      removal: { make: null, model: null },
+    },
+    model !== null && {
+      key: 'model',
+      label: model,
+      offer: 'Show any model',
+      removal: { model: null },
+    },
+    color !== null && {
+      key: 'color',
+      label: color,
+      offer: 'Show any colour',
+      removal: { color: null },
+    },
+    added_within_days !== null && {
+      key: 'added_within_days',
+      label: `Added within ${addedWithinLabel(added_within_days)}`,
+      offer: 'Show any date',
+      removal: { added_within_days: null },
+    },
+    hide_related && {
+      key: 'hide_related',
+      label: 'Related hidden',
+      offer: 'Show related vehicles',
+      removal: { hide_related: false },
+    },
+  ];
+  return candidates.filter((filter) => filter !== false);
+}

@@ -1,0 +1,24 @@
+import type { VehicleSummary } from '@junkyard/contract';
+import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { countOf, formatCount } from '@/utils/wording';
+
+/** "15 vehicles", or under a distance limit "12 within 50 mi · 340 anywhere". */
+export function totalsLine(
+  total: number,
+  totalAnywhere: number | undefined,
+  maxKm: number | null,
+  unit: DistanceUnit,
+): string {
+  if (maxKm === null) return countOf(total, 'vehicle');
+  const inRange = `${formatCount(total)} within ${formatDistance(maxKm, unit)}`;
+  return totalAnywhere === undefined
+    ? inRange
+    : `${inRange} · ${formatCount(totalAnywhere)} anywhere`;
+}
+
+/** "3 new · 2 since your last search". */
+export function arrivalsLine(summary: VehicleSummary, repeated: boolean): string {
+  const count = (cars: number): string => (cars === 0 ? 'none' : formatCount(cars));
+  const fresh = summary.new_count === 0 ? 'None new' : `${count(summary.new_count)} new`;
+  return repeated ? `${fresh} · ${count(summary.unseen_count)} since your last search` : fresh;
+}

@@ -1,0 +1,58 @@
+import {
+  ageInDays,
+  DAY_MS,
+  isYardStale,
+  type AgeBand,
+  type Vehicle,
+  type Yard,
+} from '@junkyard/contract';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+export const AGE_HEADINGS: Record<AgeBand, string> = {
+  today: 'Today',
+  new: 'Last 3 days',
+  week: 'This week',
+  month: 'This month',
+  older: 'Older',
+  unknown: 'Date unknown',
+};
+
+export const DATE_SOURCES: Record<Vehicle['added_source'], string> = {
+  yard: "The yard's own date",
+  first_seen: 'The day it first appeared on the list; the yard gives no date',
+  unknown: 'The yard gives no date, and the car was already on its first list',
+};
+
+/** "today", "1 day ago", "12 days ago". */
+function daysAgo(age: number): string {
+  if (age === 0) return 'today';
+  return formatDistanceStrict(0, age * DAY_MS, { unit: 'day', addSuffix: true });
+}
+
+export function addedLabel(age: number | null): string {
+  return age === null ? AGE_HEADINGS.unknown : `Added ${daysAgo(age)}`;
+}
+
+/** "31 January 2024", on the yard's calendar wherever the phone is. */
+export function dateAtYard(instant: string, yard: Pick<Yard, 'timezone'>): string {
+  return new Intl.DateTimeFormat('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: yard.timezone,
+  }).format(Date.parse(instant));
+}
+
+type Freshness = Pick<Yard, 'inventory_updated_at'>;
+
+/** "2 days ago"; null for a yard that was never loaded. */
+export function listUpdatedAgo(yard: Freshness, now: number): string | null {
+  if (yard.inventory_updated_at === null) return null;
+  const age = ageInDays(Date.parse(yard.inventory_updated_at), now);
+  // A load has a time of day, so last night's is under a day old and yet not "today".
+  return age === 0 ? 'less than a day ago' : daysAgo(age);
+}
+
+export function staleWarning(yard: Freshness, now: number): string | null {
+  return isYardStale(yard, now) ? `Yard list last updated ${listUpdatedAgo(yard, now)}` : null;
+}
