@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { criteriaKey, searchCriteriaSchema, type SearchCriteria } from '@/utils/criteria';
+import { dailyCountsSchema, withOneMore } from '@/utils/quota';
 import { resultFiltersSchema, type ResultFilters } from '@/utils/resultFilters';
 import { createStoredStore } from './persistence';
 
@@ -18,20 +19,32 @@ const searchRecordSchema = z.object({
 });
 export type SearchRecord = z.infer<typeof searchRecordSchema>;
 
-/** The searches that succeeded, latest first. */
-export const useSearchStore = createStoredStore<{ searches: SearchRecord[] }>({
-  key: 'searches',
-  label: 'recent searches',
-  schema: z.object({ searches: z.array(searchRecordSchema) }),
-  initial: { searches: [] },
+const searchStateSchema = z.object({
+  /** The searches that succeeded, latest first. */
+  searches: z.array(searchRecordSchema),
+  spent: dailyCountsSchema,
 });
 
-export function recordSearch(record: Omit<SearchRecord, 'seen_seq'>): Promise<boolean> {
+export const useSearchStore = createStoredStore<z.infer<typeof searchStateSchema>>({
+  key: 'searches',
+  label: 'recent searches',
+  schema: searchStateSchema,
+  initial: { searches: [], spent: {} },
+});
+
+/** A search and its charge are saved in one write, so a kill keeps both or neither. */
+export function recordSearch(
+  record: Omit<SearchRecord, 'seen_seq'>,
+  dayToCharge: string | null,
+): Promise<boolean> {
   const key = criteriaKey(record.criteria);
-  return useSearchStore.update(({ searches }) => {
+  return useSearchStore.update(({ searches, spent }) => {
     const previous = searches.find((search) => criteriaKey(search.criteria) === key);
     const latest = { ...record, seen_seq: previous?.head_seq ?? null };
-    return { searches: [latest, ...searches].slice(0, KEPT_SEARCHES) };
+    return {
+      searches: [latest, ...searches].slice(0, KEPT_SEARCHES),
+      spent: dayToCharge === null ? spent : withOneMore(spent, dayToCharge),
+    };
   });
 }
 

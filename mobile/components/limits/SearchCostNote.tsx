@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { useSearchesLeft } from '@/hooks/useSearchesLeft';
+import { describeSearchesLeft } from '@/utils/quota';
+
+/** Goes beside anything but the Search button that spends a search. Draws nothing for Premium. */
+export function SearchCostNote(): ReactElement | null {
+  const left = useSearchesLeft();
+  if (left === null) return null;
+  return (
+    <AppText variant="small" color={left > 0 ? 'inkMuted' : 'cautionText'}>
+      {`Uses 1 search · ${describeSearchesLeft(left)}`}
+    </AppText>
+  );
+}

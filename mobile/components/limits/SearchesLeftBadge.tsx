@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Pill } from '@/components/ui/Pill';
+import { useSearchesLeft } from '@/hooks/useSearchesLeft';
+import { describeSearchesLeft } from '@/utils/quota';
+
+/** Draws nothing for Premium. */
+export function SearchesLeftBadge(): ReactElement | null {
+  const left = useSearchesLeft();
+  if (left === null) return null;
+  return (
+    <View aria-live="polite">
+      <Pill
+        label={describeSearchesLeft(left)}
+        tone={left > 1 ? 'brand' : 'caution'}
+        icon={left > 0 ? 'search-outline' : 'lock-closed-outline'}
+      />
+    </View>
+  );
+}

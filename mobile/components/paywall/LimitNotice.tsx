@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { FREE_ALERTS, FREE_SEARCHES_PER_DAY } from '@/constants/limits';
+import { useNow } from '@/hooks/useNow';
+import type { PaywallReason } from '@/hooks/usePaywall';
+import { useSearchesLeft } from '@/hooks/useSearchesLeft';
+import { describeReturn, describeSearchesLeft } from '@/utils/quota';
+import { countOf } from '@/utils/wording';
+
+interface LimitNoticeProps {
+  reason: PaywallReason | undefined;
+}
+
+/** Which limit the user ran into, and how to go on without paying. */
+export function LimitNotice({ reason }: LimitNoticeProps): ReactElement | null {
+  const now = useNow();
+  const left = useSearchesLeft();
+  if (reason === 'alerts') {
+    return (
+      <Notice
+        icon="notifications-outline"
+        title={`The free version holds ${countOf(FREE_ALERTS, 'alert')}`}
+        text="Go Premium to add more, or edit or delete the one you have."
+      />
+    );
+  }
+  if (left === 0) {
+    return (
+      <Notice
+        icon="time-outline"
+        title={`You've used today's ${FREE_SEARCHES_PER_DAY} searches`}
+        text={describeReturn(now)}
+      />
+    );
+  }
+  if (reason !== 'searches' || left === null) return null;
+  return (
+    <Notice tone="good" title="Your free searches are back" text={describeSearchesLeft(left)} />
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
+import { FREE_ALERTS, FREE_SEARCHES_PER_DAY } from '@/constants/limits';
+import { usePaywall } from '@/hooks/usePaywall';
+import { usePremium } from '@/hooks/usePremium';
+import { usePurchase } from '@/hooks/usePurchase';
+import { countOf } from '@/utils/wording';
+import { ActivePlan } from './ActivePlan';
+import { ManageButton } from './ManageButton';
+import { PurchaseNotice } from './PurchaseNotice';
+import { TestStoreNote } from './testStore';
+
+export function SubscriptionSettings(): ReactElement {
+  const premium = usePremium();
+  const openPaywall = usePaywall();
+  const { restore, busy, report } = usePurchase();
+  return (
+    <Panel title="Subscription">
+      {premium ? (
+        <ActivePlan />
+      ) : (
+        <>
+          <AppText color="inkSoft">
+            {`Free version: ${FREE_SEARCHES_PER_DAY} searches a day and ${countOf(FREE_ALERTS, 'alert')}.`}
+          </AppText>
+          <ActionButton icon="star-outline" label="Get Premium" onPress={() => openPaywall(null)} />
+        </>
+      )}
+      <PurchaseNotice report={report} />
+      <ActionButton
+        variant="outlined"
+        icon="refresh"
+        label="Restore purchases"
+        busy={busy === 'restore'}
+        onPress={restore}
+      />
+      <ManageButton />
+      <TestStoreNote />
+    </Panel>
+  );
+}
