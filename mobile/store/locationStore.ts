@@ -1,9 +1,17 @@
-import { KM_PER_MILE, placeSchema } from '@junkyard/contract';
+import { KM_PER_MILE, placeSchema, roundPoint } from '@junkyard/contract';
 import { z } from 'zod';
 import { createStoredStore } from './persistence';
 
+const userPlaceSchema = placeSchema.extend({
+  mode: z.enum(['device', 'manual']),
+  /** The user let the app have only a rough position. */
+  approximate: z.boolean().optional(),
+});
+export type UserPlace = z.infer<typeof userPlaceSchema>;
+
 const locationStateSchema = z.object({
-  place: placeSchema.extend({ mode: z.enum(['device', 'manual']) }).nullable(),
+  place: userPlaceSchema.nullable(),
+  /** One distance whatever the unit, so changing the unit never changes the range. */
   radiusKm: z.number().positive(),
 });
 
@@ -13,3 +21,12 @@ export const useLocationStore = createStoredStore<z.infer<typeof locationStateSc
   schema: locationStateSchema,
   initial: { place: null, radiusKm: 50 * KM_PER_MILE },
 });
+
+export function setPlace(place: UserPlace | null): void {
+  const rounded = place && { ...place, ...roundPoint(place) };
+  void useLocationStore.update(() => ({ place: rounded }));
+}
+
+export function setRadius(radiusKm: number): void {
+  void useLocationStore.update(() => ({ radiusKm }));
+}

@@ -1,5 +1,5 @@
 import { KM_PER_MILE } from '@junkyard/contract';
-import { formatCount } from './wording';
+import { countOf, formatCount } from './wording';
 
 export type DistanceUnit = 'mi' | 'km';
 
@@ -9,7 +9,22 @@ export function unitOfRegion(regionCode: string | null): DistanceUnit {
   return regionCode === null || MILE_REGIONS.includes(regionCode) ? 'mi' : 'km';
 }
 
-/** "12 mi". */
+export function toKm(distance: number, unit: DistanceUnit): number {
+  return unit === 'mi' ? distance * KM_PER_MILE : distance;
+}
+
+export function fromKm(km: number, unit: DistanceUnit): number {
+  return unit === 'mi' ? km / KM_PER_MILE : km;
+}
+
+/** "12 mi", and "0.4 mi" where rounding would hide too much. */
 export function formatDistance(km: number, unit: DistanceUnit): string {
-  return `${formatCount(Math.round(unit === 'mi' ? km / KM_PER_MILE : km))} ${unit}`;
+  const distance = fromKm(km, unit);
+  const shown = distance < 1 ? Math.round(distance * 10) / 10 : Math.round(distance);
+  return `${formatCount(shown)} ${unit}`;
+}
+
+/** "12 miles", for a screen reader. */
+export function speakDistance(km: number, unit: DistanceUnit): string {
+  return countOf(Math.round(fromKm(km, unit)), unit === 'mi' ? 'mile' : 'kilometre');
 }

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Sheet } from '@/components/ui/Sheet';
+import { useLocateDevice } from '@/hooks/useLocateDevice';
+import type { PositionFailure } from '@/services/devicePosition';
+import { setPlace, useLocationStore } from '@/store/locationStore';
+import { CurrentPlace } from './CurrentPlace';
+import { PlaceFinder } from './PlaceFinder';
+import { PositionNotice } from './PositionNotice';
+
+interface LocationSheetProps {
+  onClose: () => void;
+  /** Closes once a place is set, for a screen that has the slider already. */
+  closeWhenSet?: boolean;
+  /** Why "Use my location" has just failed on the screen below. */
+  failure?: PositionFailure;
+}
+
+/** Changes the location and the radius. It is open for as long as it is mounted. */
+export function LocationSheet({
+  onClose,
+  closeWhenSet,
+  failure,
+}: LocationSheetProps): ReactElement {
+  const place = useLocationStore((state) => state.place);
+  const locator = useLocateDevice(failure);
+  const finish = (): void => {
+    locator.clearFailure();
+    if (closeWhenSet) onClose();
+  };
+  return (
+    <Sheet title="Location" onClose={onClose}>
+      {locator.failure && <PositionNotice failure={locator.failure} />}
+      <PlaceFinder
+        autoFocus={failure !== undefined}
+        onPick={(picked) => {
+          setPlace({ ...picked, mode: 'manual' });
+          finish();
+        }}
+      >
+        <ActionButton
+          variant={place ? 'outlined' : 'filled'}
+          icon="navigate"
+          label="Use my location"
+          busy={locator.locating}
+          onPress={() => void locator.locate().then((failed) => failed ?? finish())}
+        />
+        {place && <CurrentPlace place={place} />}
+      </PlaceFinder>
+      <AppText variant="small" color="inkMuted">
+        Your location is kept only on this device. Place names are from GeoNames (CC BY 4.0).
+      </AppText>
+    </Sheet>
+  );
+}

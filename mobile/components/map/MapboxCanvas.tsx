@@ -1,0 +1,153 @@
+import {
+  Camera,
+  CircleLayer,
+  FillLayer,
+  LineLayer,
+  MapView,
+  ShapeSource,
+  StyleURL,
+  SymbolLayer,
+} from '@rnmapbox/maps';
+import type { Point } from '@junkyard/contract';
+import type { Feature, FeatureCollection } from 'geojson';
+import { memo, useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMotionReduced } from '@/hooks/useMotionReduced';
+import { usePalette, useScheme } from '@/hooks/usePalette';
+import { useLiveRadius } from '@/store/liveRadius';
+import { PIN_SPACING } from '@/utils/map/clusters';
+import { ringAround } from '@/utils/map/geography';
+import { pinFeatures } from '@/utils/map/pinFeatures';
+import { isWithin } from '@/utils/map/yardStock';
+import type { CanvasProps } from './canvas';
+import { CLUSTER_SUMS, pinStyles } from './mapboxStyles';
+
+const GLIDE_MS = 300;
+const MAX_ZOOM = 16;
+const LOWEST_PIN_LAYER = 'yard-halos';
+
+export interface MapboxCanvasProps extends CanvasProps {
+  /** The map could not be drawn at all. */
+  onFailure: () => void;
+}
+
+export function MapboxCanvas(props: MapboxCanvasProps): ReactElement {
+  const { stock, origin, frame, margins, selectedIds, onPress, onFailure } = props;
+  const styleURL = useScheme() === 'dark' ? StyleURL.Dark : StyleURL.Light;
+  const still = useMotionReduced();
+  const camera = useRef<ComponentRef<typeof Camera>>(null);
+  const hasLoaded = useRef(false);
+
+  const stop = useMemo(
+    () => ({
+      bounds: { ne: [frame.east, frame.north], sw: [frame.west, frame.south] },
+      padding: {
+        paddingTop: margins.top,
+        paddingRight: margins.right,
+        paddingBottom: margins.bottom,
+        paddingLeft: margins.left,
+      },
+    }),
+    [frame, margins],
+  );
+  useEffect(() => {
+    const animationDuration = still ? 0 : GLIDE_MS;
+    camera.current?.setCamera({ ...stop, animationMode: 'easeTo', animationDuration });
+  }, [stop, still]);
+
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleURL={String(styleURL)}
+      projection="mercator"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoPosition={{ left: 8, bottom: margins.bottom }}
+      attributionPosition={{ left: 96, bottom: margins.bottom }}
+      onPress={() => onPress([])}
+      onDidFinishLoadingMap={() => (hasLoaded.current = true)}
+      // It also fires for a single tile, which is no reason to give up a map that has loaded.
+      onMapLoadingError={() => hasLoaded.current || onFailure()}
+    >
+      <Camera ref={camera} defaultSettings={stop} maxZoomLevel={MAX_ZOOM} />
+      <Pins stock={stock} selectedIds={selectedIds} onPress={onPress} />
+      {origin && <Range origin={origin} />}
+    </MapView>
+  );
+}
+
+/** A polygon, because Mapbox sizes its circles in pixels. */
+function Range({ origin }: { origin: Point }): ReactElement {
+  const palette = usePalette();
+  const radiusKm = useLiveRadius(({ km }) => km);
+  return (
+    <>
+      <ShapeSource
+        id="radius"
+        shape={{ type: 'Polygon', coordinates: [ringAround(origin, radiusKm)] }}
+      >
+        <FillLayer
+          id="radius-fill"
+          belowLayerID={LOWEST_PIN_LAYER}
+          style={{ fillColor: palette.brandText, fillOpacity: 0.08 }}
+        />
+        <LineLayer
+          id="radius-edge"
+          belowLayerID={LOWEST_PIN_LAYER}
+          style={{ lineColor: palette.brandText, lineWidth: 2 }}
+        />
+      </ShapeSource>
+      <ShapeSource id="origin" shape={{ type: 'Point', coordinates: [origin.lng, origin.lat] }}>
+        <CircleLayer
+          id="origin-dot"
+          belowLayerID={LOWEST_PIN_LAYER}
+          style={pinStyles(palette).origin}
+        />
+      </ShapeSource>
+    </>
+  );
+}
+
+const Pins = memo(function Pins({
+  stock,
+  selectedIds,
+  onPress,
+}: Pick<CanvasProps, 'stock' | 'selectedIds' | 'onPress'>) {
+  const styles = pinStyles(usePalette());
+  const source = useRef<ShapeSource>(null);
+  // The farthest yard in range stands for the radius, so pins are sent again only when one flips.
+  const reachKm = useLiveRadius(
+    ({ km }) => stock.filter((yard) => isWithin(yard, km)).pop()?.km ?? -1,
+  );
+
+  const pressPin = async (pin: Feature): Promise<void> => {
+    const size: unknown = pin.properties?.point_count;
+    const leaves =
+      typeof size === 'number'
+        ? ((await source.current?.getClusterLeaves(pin, size, 0)) as FeatureCollection).features
+        : [pin];
+    const ids = new Set(leaves.map(({ properties }): unknown => properties?.yard_id));
+    onPress(stock.filter(({ yard }) => ids.has(yard.id)));
+  };
+
+  return (
+    <ShapeSource
+      ref={source}
+      id="yards"
+      shape={pinFeatures(stock, reachKm, selectedIds)}
+      cluster
+      clusterRadius={PIN_SPACING}
+      // Clustered at every zoom, so that no pin ever hides another on the same spot.
+      clusterMaxZoomLevel={MAX_ZOOM + 1}
+      clusterProperties={CLUSTER_SUMS}
+      // A cluster that was redrawn under the finger has no leaves, and the press is let go.
+      onPress={({ features: [pin] }) => pin && void pressPin(pin).catch(() => undefined)}
+    >
+      <CircleLayer id={LOWEST_PIN_LAYER} style={styles.halo} />
+      <CircleLayer id="yard-stacks" filter={['has', 'point_count']} style={styles.stack} />
+      <CircleLayer id="yard-pins" style={styles.pin} />
+      <SymbolLayer id="yard-counts" style={styles.count} />
+    </ShapeSource>
+  );
+});

@@ -1,0 +1,16 @@
+import type { Point } from '@junkyard/contract';
+import type { Bounds } from '@/utils/map/geography';
+import type { Margins } from '@/utils/map/viewport';
+import type { YardStock } from '@/utils/map/yardStock';
+
+/** What both maps take. Each follows the live radius by itself. */
+export interface CanvasProps {
+  stock: readonly YardStock[];
+  origin: Point | null;
+  /** The view goes here each time that this is a new object. */
+  frame: Bounds;
+  margins: Margins;
+  selectedIds: readonly string[];
+  /** The yards under the pin that was pressed; none for the map itself. */
+  onPress: (stock: readonly YardStock[]) => void;
+}

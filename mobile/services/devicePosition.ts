@@ -1,0 +1,66 @@
+import { roundPoint, type Point } from '@junkyard/contract';
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+
+const FIX_WAIT_MS = 10_000;
+const RECENT_MS = 5 * 60_000;
+
+/** `blocked` is denied for good: only the system's settings can undo it. */
+export type PositionFailure = 'denied' | 'blocked' | 'servicesOff' | 'noFix';
+
+export interface DevicePosition {
+  point: Point;
+  approximate: boolean;
+}
+
+export type PositionOutcome = DevicePosition | { failure: PositionFailure };
+
+/** In a browser, expo-location accepts a cached position of any age unless it is told otherwise. */
+const FIX_OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: RECENT_MS };
+
+/** The library has no timeout of its own, and a fix may never come. */
+async function awaitFix(): Promise<Location.LocationObject | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const tooLate = new Promise<null>((resolve) => {
+    timer = setTimeout(() => resolve(null), FIX_WAIT_MS);
+  });
+  const fix = Location.getLastKnownPositionAsync({ maxAge: RECENT_MS }).then(
+    (recent) => recent ?? Location.getCurrentPositionAsync(FIX_OPTIONS),
+  );
+  try {
+    return await Promise.race([fix, tooLate]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function positionWith(
+  getPermission: () => Promise<Location.LocationPermissionResponse>,
+): Promise<PositionOutcome> {
+  // First, because iOS reports a denial when services are off.
+  if (!(await Location.hasServicesEnabledAsync())) return { failure: 'servicesOff' };
+  const permission = await getPermission();
+  if (permission.status !== Location.PermissionStatus.GRANTED) {
+    // A browser never asks twice, whatever `canAskAgain` says.
+    return { failure: permission.canAskAgain && Platform.OS !== 'web' ? 'denied' : 'blocked' };
+  }
+  const fix = await awaitFix();
+  if (!fix) return { failure: 'noFix' };
+  return {
+    point: roundPoint({ lat: fix.coords.latitude, lng: fix.coords.longitude }),
+    approximate:
+      permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse',
+  };
+}
+
+const noFix = (): PositionOutcome => ({ failure: 'noFix' });
+
+/** Asks for permission if need be. Never throws. */
+export function askForPosition(): Promise<PositionOutcome> {
+  return positionWith(Location.requestForegroundPermissionsAsync).catch(noFix);
+}
+
+/** The same, with no permission prompt: for keeping up with a phone that has moved. */
+export function peekAtPosition(): Promise<PositionOutcome> {
+  return positionWith(Location.getForegroundPermissionsAsync).catch(noFix);
+}
