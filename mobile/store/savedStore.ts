@@ -2,6 +2,8 @@ import { vehicleSchema, yardSchema, type Vehicle } from '@junkyard/contract';
 import { z } from 'zod';
 import { currentTime } from '@/services/clock';
 import { getVehiclesById } from '@/services/repositories/vehicles';
+import { offerUndo } from '@/services/toast';
+import { countOf } from '@/utils/wording';
 import { createStoredStore } from './persistence';
 import { refreshYards, useYardStore } from './yardStore';
 
@@ -27,7 +29,7 @@ function without(saved: SavedVehicle[], vehicleId: string): SavedVehicle[] {
 }
 
 /** Puts a bookmark at the place that its `saved_at` gives it. */
-export function restoreBookmark(bookmark: SavedVehicle): void {
+function placeBookmark(bookmark: SavedVehicle): void {
   void useSavedStore.update(({ saved }) => ({
     saved: [bookmark, ...without(saved, bookmark.vehicle_id)].sort(
       (a, b) => b.saved_at - a.saved_at,
@@ -37,7 +39,7 @@ export function restoreBookmark(bookmark: SavedVehicle): void {
 
 export function addBookmark(vehicle: Vehicle): void {
   const latest = useSavedStore.getState().saved[0]?.saved_at ?? 0;
-  restoreBookmark({
+  placeBookmark({
     vehicle_id: vehicle.id,
     snapshot: {
       // Why one search found the car says nothing about the bookmark.
@@ -50,8 +52,15 @@ export function addBookmark(vehicle: Vehicle): void {
   });
 }
 
-export function removeBookmark(vehicleId: string): void {
+export function removeBookmarkWithUndo(vehicleId: string): void {
+  const bookmark = useSavedStore.getState().saved.find((each) => each.vehicle_id === vehicleId);
+  if (!bookmark) return;
   void useSavedStore.update(({ saved }) => ({ saved: without(saved, vehicleId) }));
+  offerUndo(
+    'bookmarks',
+    (count) => `${countOf(count, 'bookmark')} removed`,
+    () => placeBookmark(bookmark),
+  );
 }
 
 /** Asks the server about every bookmark. Only a successful answer changes one. */

@@ -62,3 +62,14 @@ export function describeCriteria(criteria: SearchCriteria): string {
 export function describeYardScope(yardIds: readonly string[]): string {
   return yardIds.length === 0 ? 'All yards' : countOf(yardIds.length, 'yard');
 }
+
+/** A new make clears the model, and a new model is searched exactly until the user widens it. */
+export function changeCriteria(
+  criteria: SearchCriteria,
+  change: Partial<SearchCriteria>,
+): SearchCriteria {
+  const next = { ...criteria, ...change };
+  if (next.make !== criteria.make) next.model = change.model ?? null;
+  const sameCar = next.make === criteria.make && next.model === criteria.model;
+  return sameCar ? next : { ...next, related: false };
+}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GAP } from '@/constants/theme';
 
@@ -10,6 +10,8 @@ interface ChipRowProps {
   wrap?: boolean;
   /** Space before the first chip and after the last. */
   inset?: number;
+  /** Names the first chip. When it changes, the row scrolls back to show it. */
+  leadKey?: unknown;
   children: ReactNode;
 }
 
@@ -18,8 +20,13 @@ export function ChipRow({
   role = 'group',
   wrap = false,
   inset = 0,
+  leadKey,
   children,
 }: ChipRowProps): ReactElement {
+  const rail = useRef<ScrollView>(null);
+  useEffect(() => {
+    rail.current?.scrollTo({ x: 0, animated: false });
+  }, [leadKey]);
   const row = (
     <View
       role={role}
@@ -32,6 +39,7 @@ export function ChipRow({
   if (wrap) return row;
   return (
     <ScrollView
+      ref={rail}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

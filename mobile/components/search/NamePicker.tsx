@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { PickerField } from '@/components/ui/PickerField';
+import { useNames } from '@/hooks/useNames';
+import { nameOptions } from '@/utils/formOptions';
+
+interface NamePickerProps {
+  kind: 'make' | 'model';
+  /** For a model: its make. Without one the picker is disabled. */
+  make?: string | null;
+  value: string | null;
+  onChange: (name: string | null) => void;
+  required?: boolean;
+  outOfStock: boolean;
+  error?: string | null;
+}
+
+export function NamePicker({
+  kind,
+  make = null,
+  value,
+  onChange,
+  required,
+  outOfStock,
+  error,
+}: NamePickerProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const { names, failure, refresh } = useNames(make);
+  const label = kind === 'make' ? 'Make' : 'Model';
+  const anyLabel = required ? null : `Any ${kind}`;
+  const disabled = kind === 'model' && make === null;
+  return (
+    <>
+      <PickerField
+        label={label}
+        icon={kind === 'make' ? 'car-outline' : 'pricetag-outline'}
+        value={value}
+        placeholder={disabled ? 'Choose a make first' : (anyLabel ?? `Choose a ${kind}`)}
+        disabled={disabled}
+        error={error}
+        onPress={() => {
+          setOpen(true);
+          refresh();
+        }}
+      />
+      {open && (
+        <OptionSheet
+          title={label}
+          options={names && nameOptions(names, anyLabel, value, outOfStock)}
+          isSelected={(name) => name === value}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+          failure={failure}
+          onRetry={refresh}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { isInRange, MAX_YARD_IDS, type Yard } from '@junkyard/contract';
+import { useState, type ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { PickerField } from '@/components/ui/PickerField';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import { useYards } from '@/hooks/useYards';
+import { useLocationStore } from '@/store/locationStore';
+import { describeYardScope } from '@/utils/criteria';
+import { withDistances } from '@/utils/formOptions';
+import { formatDistance } from '@/utils/units';
+
+interface YardPickerProps {
+  /** Empty means all yards. */
+  yardIds: string[];
+  onChange: (yardIds: string[]) => void;
+  /** Offers only these, when there are any. */
+  among?: readonly string[];
+}
+
+export function YardPicker(props: YardPickerProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const [onlyId, ...others] = props.yardIds;
+  const { byId } = useYards();
+  const only = others.length === 0 && onlyId !== undefined ? byId[onlyId] : undefined;
+  return (
+    <>
+      <PickerField
+        label="Yards"
+        icon="business-outline"
+        value={onlyId === undefined ? null : (only?.name ?? describeYardScope(props.yardIds))}
+        placeholder="All yards"
+        onPress={() => setOpen(true)}
+      />
+      {open && <YardSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function YardSheet({
+  yardIds,
+  onChange,
+  among = [],
+  onClose,
+}: YardPickerProps & { onClose: () => void }): ReactElement {
+  const { active, known, failure, refresh } = useYards();
+  const { place, radiusKm } = useLocationStore();
+  const unit = useDistanceUnit();
+  const isOffered = (yard: Yard): boolean => among.length === 0 || among.includes(yard.id);
+  const yards = withDistances(active.filter(isOffered), place);
+  const inRange = yards.filter(({ km }) => km !== null && isInRange(km, radiusKm));
+  const full = yardIds.length >= MAX_YARD_IDS;
+  const options = yards.map(({ yard, km }) => ({
+    value: yard.id,
+    label: yard.name,
+    detail: [yard.chain, yard.address].filter(Boolean).join(' · '),
+    note: km === null ? undefined : formatDistance(km, unit),
+    disabled: full && !yardIds.includes(yard.id),
+  }));
+  return (
+    <OptionSheet
+      title="Yards"
+      multiple
+      options={known ? options : undefined}
+      isSelected={(id) => yardIds.includes(id)}
+      onPick={(id) =>
+        onChange(yardIds.includes(id) ? yardIds.filter((each) => each !== id) : [...yardIds, id])
+      }
+      onClose={onClose}
+      failure={failure}
+      onRetry={refresh}
+    >
+      <ChipRow label="Shortcuts">
+        <Chip label="All yards" selected={yardIds.length === 0} onPress={() => onChange([])} />
+        {place && (
+          <Chip
+            icon="locate-outline"
+            label={`All within my radius (${inRange.length})`}
+            disabled={inRange.length === 0 || inRange.length > MAX_YARD_IDS}
+            onPress={() => onChange(inRange.map(({ yard }) => yard.id))}
+          />
+        )}
+      </ChipRow>
+      {(full || inRange.length > MAX_YARD_IDS) && (
+        <AppText variant="note" color="inkMuted">
+          You can choose up to {MAX_YARD_IDS} yards.
+        </AppText>
+      )}
+    </OptionSheet>
+  );
+}

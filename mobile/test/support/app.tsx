@@ -1,0 +1,48 @@
+import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { join } from 'node:path';
+import { Platform } from 'react-native';
+import { phone, phoneListeners } from './fakes/phone';
+
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+/**
+ * Ends the app's process. The phone keeps what was stored. Modules imported before this are the
+ * old process's: `require` them again to reach the new one's.
+ */
+export function killApp() {
+  cleanup();
+  require('@/services/queryClient').queryClient.clear();
+  phoneListeners.appState.clear();
+  phoneListeners.connection.clear();
+  jest.resetModules();
+}
+
+/** A cold start of the whole app, at `url`. */
+export async function launchApp(url = '/') {
+  killApp();
+  require('@/services/queryClient').queryClient.setQueryDefaults([], { gcTime: Infinity });
+  render(<ExpoRoot context={getMockContext(join(__dirname, '../../app'))} location={url} />);
+  await screen.findAllByRole('heading');
+}
+
+/** Android wipes the keystore too; iOS keeps the keychain. */
+export function uninstallApp() {
+  killApp();
+  phone.storage.clear();
+  if (Platform.OS === 'android') phone.secrets.clear();
+}
+
+export async function setOnline(online: boolean) {
+  phone.online = online;
+  await act(async () => {
+    phoneListeners.connection.forEach((listener) => listener({ isConnected: online }));
+  });
+}
+
+export async function returnToForeground() {
+  for (const state of ['background', 'active']) {
+    await act(async () => [...phoneListeners.appState].forEach((listener) => listener(state)));
+  }
+}

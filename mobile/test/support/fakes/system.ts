@@ -1,0 +1,45 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { phone, phoneListeners } from './phone';
+
+// With its probe off, NetInfo always says that the internet is unreachable.
+const connection = () => ({ isConnected: phone.online, isInternetReachable: false });
+
+export const netInfoModule = {
+  __esModule: true,
+  default: {
+    configure() {},
+    fetch: async () => connection(),
+    addEventListener(listener: (state: { isConnected: boolean }) => void) {
+      phoneListeners.connection.add(listener);
+      listener(connection());
+      return () => phoneListeners.connection.delete(listener);
+    },
+  },
+};
+
+export const cryptoModule = {
+  randomUUID: () => randomUUID(),
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm: string, text: string) =>
+    createHash(algorithm).update(text).digest('hex'),
+};
+
+export const applicationModule = {
+  getAndroidId() {
+    if (process.env.EXPO_OS !== 'android') throw new Error('androidId is not available on ios');
+    return phone.androidId;
+  },
+};
+
+export const localizationModule = {
+  getLocales: () => [
+    { languageTag: `en-${phone.region}`, regionCode: phone.region, measurementSystem: null },
+  ],
+};
+
+export const clipboardModule = {
+  async setStringAsync(text: string) {
+    phone.clipboard = text;
+    return true;
+  },
+};
