@@ -57,6 +57,8 @@ export interface VehicleTable {
   removed_at: Date | null;
   /** The yard's `load_count` after the snapshot that removed it. */
   removed_in_load: number | null;
+  /** The dates it had before each correction, kept by a trigger so that paging holds still. */
+  earlier_dates: { until: number; added_ms: number | null }[] | null;
   /** A hash of the listing that last described it, so that a reload can skip it unread. */
   fingerprint: string;
   /** The inventory version that last changed this row. */

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Catalogue } from '../catalogue';
+import { cleanVin, foldColor, type Catalogue } from '../catalogue';
 import type { VehicleTable } from '../db/tables';
 import type { Listing } from './records';
 
@@ -58,8 +58,8 @@ export function readListing(listing: Listing, catalogue: Catalogue, loadDay: str
     listed_model: listing.model ?? '',
     listed_trim: listing.trim || null,
     year: listing.year,
-    color: listing.color ? catalogue.foldColor(listing.color) : null,
-    vin: listing.vin ? catalogue.cleanVin(listing.vin) : null,
+    color: listing.color ? foldColor(listing.color) : null,
+    vin: listing.vin ? cleanVin(listing.vin) : null,
     row_label: listing.row_label || null,
     stock_number: listing.stock_number || null,
     engine: listing.engine || null,

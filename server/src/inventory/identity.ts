@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Description } from './car';
-import type { UnreadRow } from './records';
+import { ROW_PART_SEPARATOR, type UnreadRow } from './records';
 
 const FULL_VIN_LENGTH = 17;
 /** Two VINs this close are one VIN and its mistyping. */
@@ -26,7 +26,8 @@ function idKey(value: string): string {
 
 const modelKey = (car: Description): string =>
   `${car.year}\t${car.make}\t${car.model}`.toUpperCase();
-const rowKey = (car: Description): string => idKey(car.row_label ?? '');
+const rowKey = ({ row_label }: Pick<UnreadRow, 'row_label'>): string =>
+  idKey(row_label?.split(ROW_PART_SEPARATOR)[0] ?? '');
 const placeKey = (car: Description): string => `${modelKey(car)}\t${rowKey(car)}`;
 
 export function groupBy<Item>(
@@ -169,7 +170,7 @@ export function carsBehind<Stored extends Description>(
     const alike = (row.model === undefined ? cells : [idKey(row.model ?? '')])
       .flatMap((cell) => (cell || row.model === undefined ? (byModel.get(cell) ?? []) : missing))
       .filter((one) => idsAgree({ stock, vin }, one))
-      .filter(({ car }) => !differ(idKey(row.row_label ?? '') || null, rowKey(car) || null));
+      .filter(({ car }) => !differ(rowKey(row) || null, rowKey(car) || null));
     for (const { car } of byId.length > 0 ? byId : alike) held.add(car);
   }
   return held;

@@ -9,6 +9,8 @@ export const MAX_LINK_LENGTH = 2_000;
 /** Yard software writes 1900 and 1901 for a year that nobody knows. */
 export const FIRST_MODEL_YEAR = 1902;
 const LAST_MODEL_YEAR = 2200;
+/** Between the row, the space and the section in a row label. */
+export const ROW_PART_SEPARATOR = ' · ';
 
 // A lone surrogate is no text at all, and PostgreSQL refuses it in JSON.
 const PRINTABLE = /^[^\p{Cc}\p{Cs}]*$/u;
@@ -50,6 +52,8 @@ export type UnreadRow = z.infer<typeof unreadRowSchema>;
 export const snapshotSchema = z.object({
   listings: z.array(listingSchema).max(MAX_CARS_PER_YARD),
   unread: z.array(unreadRowSchema).max(MAX_CARS_PER_YARD).optional(),
+  /** Rows with a missing or mistyped yard, which may be this one. */
+  strays: z.array(unreadRowSchema).max(MAX_CARS_PER_YARD).optional(),
   /** An instant, or a day of the yard's calendar. Now by default. */
   as_of: z.union([z.iso.date(), z.iso.datetime({ offset: true })]).optional(),
   force: z.boolean().optional(),
@@ -80,15 +84,17 @@ export const yardRecordSchema = z
 export type YardRecord = z.infer<typeof yardRecordSchema>;
 
 export const aliasSchema = z.object({
-  listed_make: name,
-  listed_model: name,
+  listedMake: name,
+  listedModel: name,
   make: name.min(1),
   model: name,
 });
-export type AliasRecord = z.infer<typeof aliasSchema>;
 
 /** A change that the rules turn down. Nothing was written, and the message says why. */
-export class Refusal extends Error {}
+export class Refusal extends Error {
+  readonly statusCode = 409;
+  readonly code = 'refused';
+}
 
 /** Yard names and codes compare without case, accents, spacing or punctuation. */
 export function looseKey(words: string): string {

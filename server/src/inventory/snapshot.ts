@@ -115,6 +115,7 @@ export function rowsToWrite(
       is_arrival: !isFirstLoad,
       removed_at: null,
       removed_in_load: null,
+      earlier_dates: null,
       version: change.state.version,
     })),
   ];
@@ -156,7 +157,12 @@ export function loadSnapshot(
     const cars = withoutRepeats(identify(all));
     const { listed, stock, missingSeqs } = await withoutUnchanged(change, yard, cars);
     const stored = await readCandidates(change, yard, missingSeqs, listed);
-    const leftovers = { listed, stored, unread, lastLoad: yard.load_count };
+    const leftovers = {
+      listed,
+      stored,
+      unread: unread.concat(snapshot.strays ?? []),
+      lastLoad: yard.load_count,
+    };
     const plan = planLoad(leftovers, catalogue, dayStarts(yard.timezone));
 
     const size = cars.length + plan.held;

@@ -1,37 +1,62 @@
 import type { FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Database } from '../db/tables';
 import { loadSnapshot, Refusal, upsertYards } from '../inventory';
-import { snapshotSchema } from '../inventory/records';
-import { MAX_REQUEST_BYTES, yardsRequestSchema } from './protocol';
+import { readAliases, removeAlias, saveAlias } from '../inventory/aliases';
+import { isSample, listYards, yardStatuses } from '../inventory/directory';
+import {
+  aliasSchema,
+  MAX_YARDS_PER_FILE,
+  snapshotSchema,
+  yardRecordSchema,
+} from '../inventory/records';
 
-const BULK = { bodyLimit: MAX_REQUEST_BYTES };
-const yardParams = z.object({ id: z.uuid() });
+const bodyLimit = 64 * 1024 * 1024;
+const dryRun = { dry_run: z.boolean().optional() };
+
+const yardsBody = z.object({
+  items: z.array(yardRecordSchema).max(MAX_YARDS_PER_FILE),
+  force: z.boolean().optional(),
+  ...dryRun,
+});
 
 /** The routes behind the command line. Whoever mounts them checks the operator's token. */
 export function operatorRoutes(
-  app: FastifyInstance,
+  server: FastifyInstance,
   { db }: { db: Database },
   done: () => void,
 ): void {
-  app.setErrorHandler((error, _request, reply) => {
-    if (error instanceof Refusal) {
-      return reply.code(409).send({ error: { code: 'refused', message: error.message } });
-    }
-    if (!(error instanceof z.ZodError)) throw error;
-    const [issue] = error.issues;
-    const message = `${issue?.path.join('.')}: ${issue?.message}`;
-    return reply.code(400).send({ error: { code: 'bad_request', message } });
+  const app = server.withTypeProvider<ZodTypeProvider>();
+
+  app.get('/yards', () => listYards(db));
+
+  app.get('/status', () => yardStatuses(db, Date.now()));
+
+  app.post('/yards', { bodyLimit, schema: { body: yardsBody } }, async ({ body }) => ({
+    items: await upsertYards(db, body.items, { force: body.force, dry_run: body.dry_run }),
+  }));
+
+  app.put(
+    '/yards/:id/snapshot',
+    { bodyLimit, schema: { params: z.object({ id: z.uuid() }), body: snapshotSchema } },
+    async ({ params, body }) => {
+      if (await isSample(db)) throw new Refusal('it is a sample yard, and takes no real cars');
+      return loadSnapshot(db, params.id, body);
+    },
+  );
+
+  app.get('/aliases', async () => ({ items: await readAliases(db) }));
+
+  app.put('/aliases', { schema: { body: aliasSchema.extend(dryRun) } }, ({ body }) => {
+    const { dry_run, ...alias } = body;
+    return saveAlias(db, alias, dry_run);
   });
 
-  app.post('/yards', BULK, async (request) => {
-    const { items, ...options } = yardsRequestSchema.parse(request.body);
-    return { items: await upsertYards(db, items, options) };
-  });
-
-  app.put('/yards/:id/snapshot', BULK, async (request) => {
-    const { id } = yardParams.parse(request.params);
-    return loadSnapshot(db, id, snapshotSchema.parse(request.body));
-  });
+  app.delete(
+    '/aliases',
+    { schema: { body: aliasSchema.omit({ make: true, model: true }).extend(dryRun) } },
+    ({ body }) => removeAlias(db, body, body.dry_run),
+  );
   done();
 }

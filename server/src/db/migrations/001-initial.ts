@@ -57,10 +57,23 @@ const STATEMENTS = [
     is_arrival boolean not null,
     removed_at timestamptz,
     removed_in_load integer,
+    earlier_dates jsonb,
     fingerprint text not null,
     version integer not null
   )`,
   sql`create index vehicles_by_yard on vehicles (yard_id, version)`,
+
+  sql`create function remember_date() returns trigger language plpgsql as $$
+  begin
+    new.earlier_dates := coalesce(old.earlier_dates, '[]') || jsonb_build_object(
+      'until', new.version,
+      'added_ms', case when old.added_source <> 'unknown' then extract(epoch from old.added_at) * 1000 end
+    );
+    return new;
+  end $$`,
+  sql`create trigger remember_date before update on vehicles for each row
+    when (old.added_at <> new.added_at or (old.added_source = 'unknown') <> (new.added_source = 'unknown'))
+    execute function remember_date()`,
 
   sql`create table aliases (
     listed_make text not null,

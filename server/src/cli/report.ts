@@ -1,0 +1,71 @@
+import { basename } from 'node:path';
+import type { Choices } from '../files/columns';
+import type { Findings, LineNote, LineNotes, RefusedYard } from '../files/findings';
+import { FileProblem } from '../files/sheet';
+import type { ServerOptions } from './client';
+import { counted, type Terminal } from './terminal';
+
+export interface FileOptions extends ServerOptions {
+  column?: Choices;
+  sheet?: string;
+  force?: boolean;
+  dryRun?: boolean;
+}
+
+export const MOST_LINES_SHOWN = 20;
+
+/** Runs `work`, and counts a file that it cannot use as refused. */
+export async function withFile(
+  path: string,
+  findings: Findings,
+  work: () => Promise<void>,
+): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    if (!(error instanceof FileProblem)) throw error;
+    findings.refused.push({ name: basename(path), reason: error.message });
+  }
+}
+
+function withOverflow(notes: LineNotes): LineNote[] {
+  const list = notes.list();
+  const more = notes.total - list.length;
+  return more > 0 ? [...list, { line: 0, reason: `and ${counted(more, 'more row')}` }] : list;
+}
+
+export function findingsAsJson({ refused, skipped, warnings }: Findings): {
+  refused: RefusedYard[];
+  skipped: LineNote[];
+  warnings?: LineNote[];
+} {
+  return {
+    refused,
+    skipped: withOverflow(skipped),
+    ...(warnings.total > 0 && { warnings: withOverflow(warnings) }),
+  };
+}
+
+export function printColumns(terminal: Terminal, columns: Choices): void {
+  const pairs = Object.entries(columns).map(([field, header]) => `${field}=${header}`);
+  if (pairs.length > 0) terminal.print(`Columns: ${pairs.join(', ')}`);
+}
+
+export function printFindings(terminal: Terminal, findings: Findings, dryRun?: boolean): void {
+  const sections = [
+    [`Skipped ${counted(findings.skipped.total, 'row')}:`, findings.skipped],
+    [`${counted(findings.warnings.total, 'warning')}:`, findings.warnings],
+  ] as const;
+  for (const [title, notes] of sections) {
+    if (notes.total === 0) continue;
+    terminal.print(title);
+    for (const { line, reason } of notes.list().slice(0, MOST_LINES_SHOWN)) {
+      terminal.print(line > 0 ? `  line ${line}: ${reason}` : `  ${reason}`);
+    }
+    if (notes.total > MOST_LINES_SHOWN) {
+      terminal.print(`  and ${notes.total - MOST_LINES_SHOWN} more, which --json lists`);
+    }
+  }
+  for (const { name, reason } of findings.refused) terminal.complain(`Refused ${name}: ${reason}.`);
+  if (dryRun) terminal.print('Dry run: nothing was changed.');
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { closeSync, openSync, readSync, unlinkSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const MOST_CHARACTERS_HELD = 4_000_000;
+
+interface Pile {
+  held: string[];
+  /** Offset and length, in turn, of each piece on disk. */
+  pieces: number[];
+}
+
+/** Sorts items into piles, on disk once they are many, so that a file of any size fits in memory. */
+export class Spool<Key, Item> {
+  private readonly piles = new Map<Key, Pile>();
+  private charactersHeld = 0;
+  private file: number | undefined;
+  private fileSize = 0;
+
+  add(key: Key, item: Item): void {
+    const pile = this.piles.get(key) ?? { held: [], pieces: [] };
+    this.piles.set(key, pile);
+    const text = JSON.stringify(item);
+    pile.held.push(text);
+    this.charactersHeld += text.length;
+    if (this.charactersHeld > MOST_CHARACTERS_HELD) this.spill();
+  }
+
+  read(key: Key): Item[] {
+    const { held = [], pieces = [] } = this.piles.get(key) ?? {};
+    const texts: string[] = [];
+    for (let index = 0; this.file !== undefined && index < pieces.length; index += 2) {
+      const bytes = Buffer.allocUnsafe(pieces[index + 1] ?? 0);
+      readSync(this.file, bytes, { position: pieces[index] });
+      texts.push(bytes.toString());
+    }
+    return JSON.parse(`[${texts.concat(held).join()}]`) as Item[];
+  }
+
+  close(): void {
+    if (this.file !== undefined) closeSync(this.file);
+    this.file = undefined;
+  }
+
+  private spill(): void {
+    if (this.file === undefined) {
+      const path = join(tmpdir(), `junkyard-${randomUUID()}`);
+      this.file = openSync(path, 'wx+', 0o600);
+      // With no name, it goes away however the process ends.
+      unlinkSync(path);
+    }
+    for (const pile of this.piles.values()) {
+      if (pile.held.length === 0) continue;
+      const bytes = Buffer.from(pile.held.join());
+      writeFileSync(this.file, bytes);
+      pile.pieces.push(this.fileSize, bytes.length);
+      pile.held = [];
+      this.fileSize += bytes.length;
+    }
+    this.charactersHeld = 0;
+  }
+}
