@@ -1,0 +1,31 @@
+import { join } from 'node:path';
+import { z } from 'zod';
+import { COLOR_NAMES } from '@junkyard/contract';
+import { CATALOGUE_FOLDER, readDataFile, spacedListSchema } from './dataFile';
+import { readMakeFiles } from './makeFiles';
+
+/** Commands that never look at a name should not pay for reading the files. */
+export function once<Value>(create: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= create());
+}
+
+const wordSetSchema = spacedListSchema.transform((words) => new Set(words));
+
+const vocabularySchema = z.strictObject({
+  placeholders: wordSetSchema,
+  bodies: z.record(z.string(), wordSetSchema),
+  fillers: wordSetSchema,
+  trims: wordSetSchema,
+});
+
+const paintsSchema = z.record(
+  z.enum(COLOR_NAMES),
+  z.strictObject({ words: wordSetSchema, hints: wordSetSchema }),
+);
+
+export const catalogueData = once(() => readMakeFiles());
+export const vocabulary = once(() =>
+  readDataFile(join(CATALOGUE_FOLDER, 'words.yaml'), vocabularySchema),
+);
+export const paints = once(() => readDataFile(join(CATALOGUE_FOLDER, 'colors.yaml'), paintsSchema));

@@ -1,0 +1,141 @@
+import type { NameCount } from '@junkyard/contract';
+import { aliasRewriter, checkAlias, resolveQuery, type Alias } from './aliases';
+import { catalogueData } from './data';
+import { UNKNOWN_NAME, type Make, type YearSpan } from './entries';
+import { createMatcher, type NameMatcher } from './matcher';
+import { compareNames, countMakes, countModels, type StockCount } from './pickers';
+import { resolveNames, type Resolution } from './resolver';
+import { joinNames } from './storedNames';
+import { cleanVin, makesOfVin, yearOfVin } from './vin';
+
+export { AliasError, type Alias } from './aliases';
+export { foldColor } from './colors';
+export { UNKNOWN_NAME } from './entries';
+export type { NameMatch, NameMatcher } from './matcher';
+export type { StockCount } from './pickers';
+export { nameKey } from './tokens';
+export { cleanVin, decodeVin } from './vin';
+
+type Text = string | null | undefined;
+
+export interface Listing {
+  make?: Text;
+  model?: Text;
+  year?: number | null;
+  vin?: Text;
+}
+
+export interface ResolvedListing {
+  make: string;
+  model: string;
+  trim: string | null;
+  /** False for a name that is kept as listed. A missing name is not an unrecognised one. */
+  recognised: boolean;
+}
+
+export interface ResolvedSearch {
+  make: string | null;
+  model: string | null;
+  recognised: boolean;
+}
+
+export interface CatalogueModel {
+  name: string;
+  /** Set for a variant. */
+  family: string | null;
+  years: readonly YearSpan[];
+}
+
+interface KnownSpelling {
+  text: string;
+  make: string;
+  /** Null for a spelling of the make. */
+  model: string | null;
+}
+
+export interface Catalogue {
+  /** The names to store for a yard's row. */
+  resolveListing(listing: Listing): ResolvedListing;
+  /** The catalogue's names for a query. Unknown names come back as typed. */
+  resolveSearch(make?: Text, model?: Text): ResolvedSearch;
+  /** Tests stored names against a query in any spelling. */
+  matcher(make?: Text, model?: Text): NameMatcher;
+  makes(): string[];
+  models(make: string): CatalogueModel[];
+  /** Every name and nickname, the operator's too, for completing half-typed words. */
+  spellings(): KnownSpelling[];
+  /** The makes in stock (with `all`, the catalogue's too), each with what a search finds. */
+  countMakes(stock: readonly StockCount[], all?: boolean): NameCount[];
+  countModels(make: string, stock: readonly StockCount[], all?: boolean): NameCount[];
+  /** The alias with its target in the catalogue's names. Throws an `AliasError`. */
+  checkAlias(alias: Alias): Alias;
+}
+
+function namesOf(found: Resolution, vinMakes: readonly Make[]): ResolvedSearch {
+  const { makes, models, makeText, modelText } = found;
+  if (models.length) {
+    const make = joinNames(models.map((model) => model.make));
+    return { make, model: joinNames(models), recognised: true };
+  }
+  const vinMake = vinMakes.length === 1 ? vinMakes[0] : undefined;
+  const listedMake = makes.find((make) => vinMakes.includes(make)) ?? makes.at(-1);
+  const make = listedMake?.name ?? (makeText || vinMake?.name) ?? null;
+  return { make, model: modelText || null, recognised: !modelText };
+}
+
+function spellingsOfMake({ name: make, also, models }: Make): KnownSpelling[] {
+  return [
+    ...[make, ...also].map((text) => ({ text, make, model: null })),
+    ...models.flatMap(({ name: model, also: nicknames }) =>
+      [model, ...nicknames].map((text) => ({ text, make, model })),
+    ),
+  ];
+}
+
+/** The data files are read once per process, so a catalogue for new aliases is cheap. */
+export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
+  const rewrite = aliasRewriter(aliases);
+  const query = (make: Text, model: Text): Resolution =>
+    resolveQuery(...rewrite(make ?? '', model ?? ''));
+  const matcher = (make: Text, model?: Text): NameMatcher =>
+    createMatcher(query(make, model), Boolean(make?.trim()), Boolean(model?.trim()));
+
+  return {
+    resolveListing(listing) {
+      const vin = cleanVin(listing.vin);
+      const clues = { year: listing.year ?? yearOfVin(vin), vinMakes: makesOfVin(vin) };
+      const found = resolveNames(...rewrite(listing.make ?? '', listing.model ?? ''), clues);
+      const { make, model, recognised } = namesOf(found, clues.vinMakes);
+      const { trim } = found;
+      return { make: make ?? UNKNOWN_NAME, model: model ?? UNKNOWN_NAME, trim, recognised };
+    },
+    resolveSearch(make, model) {
+      const found = query(make, model);
+      const names = namesOf(found, []);
+      const isUnknownMake = found.makeText !== '' && !found.makes.length && !found.models.length;
+      return { ...names, recognised: names.recognised && !isUnknownMake };
+    },
+    matcher,
+    makes: () =>
+      catalogueData()
+        .makes.map(({ name }) => name)
+        .sort(compareNames),
+    models: (make) =>
+      query(make, null)
+        .makes.flatMap(({ models }) => models)
+        .map(({ name, family, years }) => ({ name, family: family?.name ?? null, years }))
+        .sort((a, b) => compareNames(a.name, b.name)),
+    spellings: () => [
+      ...catalogueData().makes.flatMap(spellingsOfMake),
+      ...aliases.map(({ listedMake, listedModel, make, model }) => ({
+        text: listedModel || listedMake,
+        make,
+        model: model || null,
+      })),
+    ],
+    countMakes: (stock, all = false) => countMakes(stock, all, matcher),
+    countModels: (make, stock, all = false) =>
+      countModels({ name: make, entries: query(make, null).makes }, stock, all, matcher),
+    checkAlias,
+  };
+}

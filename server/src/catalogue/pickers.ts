@@ -1,0 +1,69 @@
+import type { NameCount } from '@junkyard/contract';
+import { catalogueData } from './data';
+import type { Make } from './entries';
+import { makeFinds, readStored, type NameMatcher } from './matcher';
+
+/** How many cars are stored under one make and model. */
+export interface StockCount {
+  make: string;
+  model: string;
+  count: number;
+}
+
+type MatcherOf = (make: string, model?: string) => NameMatcher;
+
+export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
+
+/** Counted by the search's own matcher, so that a picker never promises what it cannot find. */
+function countNames(
+  names: Iterable<string>,
+  stock: readonly StockCount[],
+  matcherOf: (name: string) => NameMatcher,
+): NameCount[] {
+  return [...new Set(names)].sort(compareNames).map((name) => {
+    const matches = matcherOf(name);
+    let count = 0;
+    for (const cars of stock) if (matches(cars.make, cars.model)) count += cars.count;
+    return { name, count };
+  });
+}
+
+export function countMakes(
+  stock: readonly StockCount[],
+  all: boolean,
+  matcherOf: MatcherOf,
+): NameCount[] {
+  const known = all ? catalogueData().makes.map(({ name }) => name) : [];
+  const asListed = new Map<string, string>();
+  for (const { make, model } of stock) {
+    const { makes, makeKey } = readStored(make, model);
+    known.push(...makes.map(({ name }) => name));
+    if (!makes.length && !asListed.has(makeKey)) asListed.set(makeKey, make);
+  }
+  return countNames([...known, ...asListed.values()], stock, (name) => matcherOf(name));
+}
+
+export function countModels(
+  make: { name: string; entries: readonly Make[] },
+  stock: readonly StockCount[],
+  all: boolean,
+  matcherOf: MatcherOf,
+): NameCount[] {
+  const isOwn = matcherOf(make.name);
+  const known = all ? make.entries.flatMap(({ models }) => models) : [];
+  const asListed = new Map<string, string>();
+  for (const cars of stock.filter((each) => isOwn(each.make, each.model))) {
+    const stored = readStored(cars.make, cars.model);
+    for (const model of stored.models) {
+      const own = [model, ...model.same].find((same) => make.entries.includes(same.make));
+      const isIncluded = make.entries.some((each) => makeFinds(each, { ...stored, makes: [] }));
+      const shown = own ?? (isIncluded ? model : null);
+      if (shown) known.push(shown, shown.family ?? shown);
+    }
+    if (!stored.models.length && !asListed.has(stored.modelKey)) {
+      asListed.set(stored.modelKey, cars.model);
+    }
+  }
+  const names = [...known.map(({ name }) => name), ...asListed.values()];
+  return countNames(names, stock, (name) => matcherOf(make.name, name));
+}
