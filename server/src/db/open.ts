@@ -1,27 +1,41 @@
-import { Kysely, Migrator, PostgresDialect } from 'kysely';
+import { Kysely, Migrator, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
-import { embeddedDialect } from './embedded';
 import * as initial from './migrations/001-initial';
 import type { Database, Tables } from './tables';
 
 const MIGRATIONS = { '001-initial': initial };
+const CONNECT_TIMEOUT_MS = 5000;
+/** Far above any real statement. It frees a connection whose other end has silently gone. */
+const QUERY_TIMEOUT_MS = 120_000;
 
-/** PostgreSQL with `url`; else embedded, in `folder` or in memory. */
+/** PostgreSQL with `url`; else embedded, in the data folder `folder` or in memory. */
 export interface DatabaseLocation {
   url?: string;
   folder?: string;
 }
 
+function postgresPool(url: string): PostgresPool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // A lost connection fails its own query and is replaced. Unheard, it would end the process.
+  const ignore = (): void => undefined;
+  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+}
+
 export async function openDatabase({ url, folder }: DatabaseLocation): Promise<Database> {
-  const dialect = url
-    ? new PostgresDialect({ pool: new pg.Pool({ connectionString: url }) })
-    : await embeddedDialect(folder);
-  const db = new Kysely<Tables>({ dialect });
+  const pool = url ? postgresPool(url) : await (await import('./embedded')).embeddedPool(folder);
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error instanceof Error) {
     await db.destroy();
-    throw error;
+    const reason = error.message || (error as NodeJS.ErrnoException).code;
+    const name = url ? 'The database of DATABASE_URL' : 'The embedded database';
+    throw new Error(`${name} cannot be opened: ${reason}`, { cause: error });
   }
   return db;
 }

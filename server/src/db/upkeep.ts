@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import type { Database } from './tables';
+
+/**
+ * The embedded database has no background workers: left alone, it never trims its log or reuses
+ * the room of replaced rows. Gives a function to call every minute or so. A vacuum holds up
+ * searches, so it waits for a call that finds the loads over.
+ */
+export function embeddedUpkeep(db: Database): () => Promise<void> {
+  let lastSeen: number | undefined;
+  let lastVacuumed: number | undefined;
+  return async () => {
+    const { version } = await db
+      .selectFrom('inventory_state')
+      .select('version')
+      .executeTakeFirstOrThrow();
+    if (version === lastSeen && version !== lastVacuumed) {
+      await sql`vacuum (analyze) vehicles, yards, inventory_state`.execute(db);
+      lastVacuumed = version;
+    }
+    lastSeen = version;
+    await sql`vacuum search_usage`.execute(db);
+    await sql`checkpoint`.execute(db);
+  };
+}

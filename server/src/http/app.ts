@@ -1,0 +1,132 @@
+import cors from '@fastify/cors';
+import jwt from '@fastify/jwt';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { signingSecret } from '../db/secret';
+import type { Database } from '../db/tables';
+import { operatorRoutes } from '../operator/routes';
+import { followInventory } from '../search/inventoryView';
+import type { ServerSettings } from '../settings';
+import { bearerToken, requireOperator, requireUser } from './access';
+import { answerError, HttpError } from './errors';
+import type { RouteContext } from './routeContext';
+import { nameRoutes } from './routes/names';
+import { openRoutes } from './routes/open';
+import { placeRoutes } from './routes/places';
+import { usageRoutes } from './routes/usage';
+import { vehicleRoutes } from './routes/vehicles';
+import { SECURITY_HEADERS } from './securityHeaders';
+import { serveWebApp } from './webApp';
+
+const MAX_BODY_BYTES = 4096;
+/** For a request to arrive in full, an operator's largest included. */
+const REQUEST_TIMEOUT_MS = 120_000;
+const REMEMBERED_TOKENS = 20_000;
+
+export interface AppOptions extends ServerSettings {
+  db: Database;
+  operatorToken: string;
+  webFolder: string;
+  now?: () => number;
+  log?: { write(line: string): void };
+  /** Runs before any route is added, so the hooks that it adds see every request first. */
+  prepare?: (app: FastifyInstance) => void;
+}
+
+function fastifyOptions({
+  trustedProxies,
+  log = process.stderr,
+}: AppOptions): FastifyServerOptions {
+  return {
+    // Below this level Fastify logs each request's address, which holds the user's position.
+    logger: { level: 'error', stream: log },
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+  };
+}
+
+/** Limits each caller in this scope: by address, unless another key is given. */
+async function limitRate(
+  scope: FastifyInstance,
+  max: number,
+  key?: { keyGenerator: typeof bearerToken },
+): Promise<void> {
+  if (max === 0) return;
+  await scope.register(rateLimit, {
+    max,
+    cache: REMEMBERED_TOKENS,
+    errorResponseBuilder: (_request, { after }) =>
+      new HttpError(429, `Too many requests. Try again in ${after}.`),
+    ...key,
+  });
+}
+
+async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> {
+  const { db, operatorToken, now = Date.now } = options;
+  const context: RouteContext = { db, inventory: followInventory(db), now };
+  api.addHook('onReady', async () => void (await context.inventory()));
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  await api.register(async (open) => {
+    await limitRate(open, options.rateLimit);
+    await open.register(openRoutes, context);
+  });
+  await api.register(async (signedIn) => {
+    signedIn.addHook('onRequest', requireUser);
+    await limitRate(signedIn, options.rateLimit, { keyGenerator: bearerToken });
+    for (const routes of [vehicleRoutes, nameRoutes, placeRoutes, usageRoutes]) {
+      await signedIn.register(routes, context);
+    }
+  });
+  await api.register(async (operator) => {
+    operator.addHook('onRequest', requireOperator(operatorToken));
+    await operator.register(operatorRoutes, { prefix: '/operator', db });
+  });
+}
+
+/** The API and the web app. Once it is ready, the whole inventory has been read into memory. */
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  // Reading a large inventory takes longer than Fastify allows a plugin by default.
+  const app = Fastify({ ...fastifyOptions(options), pluginTimeout: 0 });
+  app.setValidatorCompiler(validatorCompiler);
+  // The compiler checks replies against their schemas, so they are not parsed again on the way out.
+  app.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  app.setErrorHandler(answerError);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
+  if (options.allowedOrigins.length > 0) {
+    await app.register(cors, {
+      origin: options.allowedOrigins,
+      methods: ['GET', 'POST', 'PUT'],
+      exposedHeaders: ['date', 'retry-after'],
+    });
+  }
+  options.prepare?.(app);
+  await app.register(jwt, {
+    secret: await signingSecret(options.db),
+    verify: { algorithms: ['HS256'], cache: REMEMBERED_TOKENS },
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Junkyard Parts Search', version: '1' },
+      components: { securitySchemes: { user: { type: 'http', scheme: 'bearer' } } },
+      security: [{ user: [] }],
+    },
+    transform: (route) =>
+      route.url.startsWith('/operator/')
+        ? { url: route.url, schema: { hide: true } }
+        : jsonSchemaTransform(route),
+  });
+  await app.register((api) => addApi(api, options));
+  await serveWebApp(app, options.webFolder);
+  return app;
+}

@@ -1,0 +1,85 @@
+import {
+  COLOR_NAMES,
+  latitudeSchema,
+  longitudeSchema,
+  MAX_NAME_LENGTH,
+  MAX_TYPED_LENGTH,
+  MAX_YARD_IDS,
+} from '@junkyard/contract';
+import { z } from 'zod';
+
+const DECIMAL = String.raw`-?\d{1,9}(?:\.\d{1,30})?(?:e-\d{1,3})?`;
+
+export const wholeNumber = z
+  .string()
+  .regex(/^\d{1,15}$/, 'must be a whole number')
+  .transform(Number);
+
+export const flag = z.enum(['true', 'false']).transform((text) => text === 'true');
+
+export const instant = z.iso.datetime({
+  offset: true,
+  error: 'must be an instant such as 2025-03-02T09:00:00Z',
+});
+
+export const name = z.string().trim().max(MAX_NAME_LENGTH);
+export const typedText = z.string().max(MAX_TYPED_LENGTH);
+
+export const point = z
+  .string()
+  .regex(new RegExp(`^${DECIMAL}, *${DECIMAL}$`), 'must be lat,lng, as in 38.582,-121.494')
+  .transform((text) => {
+    const [lat = NaN, lng = NaN] = text.split(',').map(Number);
+    return { lat, lng };
+  })
+  .pipe(z.object({ lat: latitudeSchema, lng: longitudeSchema }));
+
+export function idList(most: number): z.ZodType<string[], string> {
+  return z
+    .string()
+    .describe(`Up to ${most} ids, joined with commas`)
+    .transform((text) => (text === '' ? [] : text.toLowerCase().split(',')))
+    .pipe(z.array(z.guid('must be ids joined with commas')).max(most, `takes up to ${most} ids`));
+}
+
+export const yardIds = idList(MAX_YARD_IDS).optional();
+
+const year = z
+  .string()
+  .regex(/^\d{4}$/, 'must be a year of four digits')
+  .transform(Number);
+
+const color = z
+  .string()
+  .describe(`One of ${COLOR_NAMES.join(', ')}`)
+  .transform((text) => text.charAt(0).toUpperCase() + text.slice(1).toLowerCase())
+  .pipe(z.enum(COLOR_NAMES));
+
+const kilometres = z
+  .string()
+  .regex(new RegExp(`^(?!-)${DECIMAL}$`), 'must be a distance of 0 or more')
+  .transform(Number);
+
+/** Unknown parameters are refused: a misspelt filter would otherwise widen the answer unseen. */
+export const vehicleFilter = z
+  .strictObject({
+    make: name.optional().describe('In any known spelling'),
+    model: name.optional().describe('A family finds all its variants'),
+    year_from: year.optional(),
+    year_to: year.optional(),
+    yard_ids: yardIds,
+    color: color.optional(),
+    related: flag.optional().describe('Adds other models on the same platform'),
+    added_since: instant.optional().describe('Inclusive. Leaves out cars of unknown date'),
+    removed: z.literal('false', 'must be false; removed cars are found by ids').optional(),
+    near: point.optional().describe('lat,lng. Neither logged nor stored'),
+    within_km: kilometres.optional().describe('Inclusive. Needs `near`'),
+  })
+  .refine(({ year_from = 0, year_to = Infinity }) => year_from <= year_to, {
+    path: ['year_from'],
+    message: 'must not be after year_to',
+  })
+  .refine(({ near, within_km }) => within_km === undefined || near !== undefined, {
+    path: ['within_km'],
+    message: 'needs near',
+  });

@@ -1,0 +1,50 @@
+import { generationListSchema, nameListSchema } from '@junkyard/contract';
+import { z } from 'zod';
+import { generationsOf } from '../../generations';
+import { listMakes, listModels } from '../../search/pickers';
+import { flag, name, yardIds } from '../parameters';
+import type { Routes } from '../routeContext';
+
+const pickerQuery = z.strictObject({
+  all: flag.optional().describe("Adds the catalogue's names that are out of stock"),
+  yard_ids: yardIds,
+});
+
+export const nameRoutes: Routes = (app, { inventory }, done) => {
+  app.get(
+    '/makes',
+    {
+      schema: {
+        summary: 'List makes, each with the number of cars that a search for it finds',
+        querystring: pickerQuery,
+        response: { 200: nameListSchema },
+      },
+    },
+    async ({ query }) => ({ items: listMakes(await inventory(), query) }),
+  );
+
+  app.get(
+    '/models',
+    {
+      schema: {
+        summary: "List a make's models, each with the number of cars that a search for it finds",
+        querystring: pickerQuery.extend({ make: name.min(1) }),
+        response: { 200: nameListSchema },
+      },
+    },
+    async ({ query }) => ({ items: listModels(await inventory(), query) }),
+  );
+
+  app.get(
+    '/generations',
+    {
+      schema: {
+        summary: "List a model's generations and their related vehicles",
+        querystring: z.strictObject({ make: name.min(1), model: name.min(1) }),
+        response: { 200: generationListSchema },
+      },
+    },
+    ({ query }) => ({ items: generationsOf(query.make, query.model) }),
+  );
+  done();
+};

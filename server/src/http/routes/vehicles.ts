@@ -1,0 +1,89 @@
+import {
+  MAX_VEHICLE_IDS,
+  vehiclePageSchema,
+  vehicleSummarySchema,
+  yardCountListSchema,
+} from '@junkyard/contract';
+import { z } from 'zod';
+import { readCarsById } from '../../db/carRows';
+import { countByYard, summarise } from '../../search/counts';
+import { readCursor } from '../../search/cursor';
+import { lookupPage } from '../../search/lookup';
+import { findPage } from '../../search/page';
+import { idList, instant, vehicleFilter, wholeNumber } from '../parameters';
+import type { Routes } from '../routeContext';
+
+const cursor = z.string().transform((text, context) => {
+  const read = readCursor(text);
+  if (!read) context.addIssue("must be an earlier answer's next_page");
+  return read;
+});
+
+const pageQuery = vehicleFilter
+  .safeExtend({
+    sort: z.enum(['newest', 'distance']).optional(),
+    page: cursor.optional().describe('The `next_page` of the page before'),
+    after_seq: wholeNumber.optional().describe('Arrivals after this `seq`, oldest first'),
+    first_seen_since: instant.optional().describe('Arrivals from this instant, oldest first'),
+    ids: idList(MAX_VEHICLE_IDS).optional(),
+  })
+  .refine(({ sort, near }) => sort !== 'distance' || near !== undefined, {
+    path: ['sort'],
+    message: 'distance needs near',
+  })
+  .refine((query) => !query.ids || Object.keys(query).length === 1, {
+    path: ['ids'],
+    message: 'goes with no other parameter',
+  });
+
+const countQuery = vehicleFilter.safeExtend({
+  now: instant.optional().describe("Ages are measured from here; by default, the server's clock"),
+});
+
+const summaryQuery = countQuery.safeExtend({ seen_seq: wholeNumber.optional() });
+
+export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
+  // The page is written from ready-made JSON, so this route's reply goes untyped.
+  app.get<{ Reply: string }>(
+    '/vehicles',
+    {
+      schema: {
+        summary: 'Search listed cars, or look up cars by id',
+        querystring: pageQuery,
+        response: { 200: vehiclePageSchema },
+      },
+    },
+    async (request, reply) => {
+      const { ids, ...query } = request.query as z.infer<typeof pageQuery>;
+      reply.type('application/json');
+      if (!ids) return findPage(await inventory(), query);
+      const found = await readCarsById(db, ids);
+      return lookupPage(await inventory(), ids, found);
+    },
+  );
+
+  app.get(
+    '/vehicles/counts',
+    {
+      schema: {
+        summary: 'Count matches at each yard that has any',
+        querystring: countQuery,
+        response: { 200: yardCountListSchema },
+      },
+    },
+    async ({ query }) => ({ items: countByYard(await inventory(), query) }),
+  );
+
+  app.get(
+    '/vehicles/summary',
+    {
+      schema: {
+        summary: "Count matches for a list's header and filter choices",
+        querystring: summaryQuery,
+        response: { 200: vehicleSummarySchema },
+      },
+    },
+    async ({ query }) => summarise(await inventory(), query),
+  );
+  done();
+};

@@ -1,0 +1,57 @@
+import { COLOR_NAMES } from '@junkyard/contract';
+
+type Column = Uint8Array | Uint16Array | Uint32Array | Float64Array;
+
+/** The column itself if it has room for `length` values, else a longer copy. */
+export function widened<Kind extends Column>(column: Kind, length: number): Kind {
+  if (length <= column.length) return column;
+  const Same = column.constructor as new (length: number) => Kind;
+  const wider = new Same(Math.ceil(length * 1.5));
+  wider.set(column);
+  return wider;
+}
+
+/** Earlier than any real instant, so it sorts last and passes no date filter. */
+export const NO_DATE = Number.MIN_SAFE_INTEGER;
+
+/** A colour's place in `COLOR_NAMES`, from 1. No colour is 0. */
+export function colorCode(color: string | null): number {
+  return (COLOR_NAMES as readonly (string | null)[]).indexOf(color) + 1;
+}
+
+/** What searches filter and sort by: one array per fact, indexed by the car's slot. */
+export class CarColumns {
+  seq = new Uint32Array(0);
+  added = new Float64Array(0);
+  /** When an arrival was first seen; `NO_DATE` for the stock of a first load. */
+  arrived = new Float64Array(0);
+  yard = new Uint32Array(0);
+  modelYear = new Uint32Array(0);
+  year = new Uint16Array(0);
+  color = new Uint8Array(0);
+
+  private slots = 0;
+  private readonly freeSlots: number[] = [];
+
+  takeSlot(): number {
+    const slot = this.freeSlots.pop() ?? this.slots++;
+    if (slot < this.seq.length) return slot;
+    this.seq = widened(this.seq, this.slots);
+    this.added = widened(this.added, this.slots);
+    this.arrived = widened(this.arrived, this.slots);
+    this.yard = widened(this.yard, this.slots);
+    this.modelYear = widened(this.modelYear, this.slots);
+    this.year = widened(this.year, this.slots);
+    this.color = widened(this.color, this.slots);
+    return slot;
+  }
+
+  freeSlot(slot: number): void {
+    this.freeSlots.push(slot);
+  }
+
+  /** Negative when the first car is the older. Ties in date go by `seq`. */
+  readonly compareAge = (first: number, second: number): number =>
+    (this.added[first] as number) - (this.added[second] as number) ||
+    (this.seq[first] as number) - (this.seq[second] as number);
+}

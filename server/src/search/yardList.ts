@@ -1,0 +1,28 @@
+import type { Yard, YardList } from '@junkyard/contract';
+import type { YardTable } from '../db/tables';
+import type { InventoryView } from './inventoryView';
+
+function publicYard(yard: YardTable): Yard {
+  const { id, name, chain, address, lat, lng, timezone, phone, hours, website, active } = yard;
+  return {
+    ...{ id, name, chain, address, lat, lng, timezone, phone, hours, website, active },
+    updated_at: yard.updated_at.toISOString(),
+    inventory_updated_at: yard.inventory_updated_at?.toISOString() ?? null,
+  };
+}
+
+/** `updated_at` rises in commit order, so its highest value marks exactly what has been seen. */
+export function listYards({ stock, state }: InventoryView, updatedSince?: string): YardList {
+  const since = updatedSince === undefined ? -Infinity : Date.parse(updatedSince);
+  const yards = stock.yards.map(({ record }) => record);
+  const latest = yards.reduce((most, { updated_at }) => Math.max(most, updated_at.getTime()), 0);
+  return {
+    items: yards
+      .filter(({ updated_at }) => updated_at.getTime() > since)
+      .sort((first, second) => first.name.localeCompare(second.name, 'en'))
+      .map(publicYard),
+    dataset_id: state.dataset_id,
+    sample: state.sample,
+    synced_at: new Date(latest).toISOString(),
+  };
+}

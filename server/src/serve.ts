@@ -1,0 +1,116 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { openDatabase } from './db/open';
+import type { Database } from './db/tables';
+import { embeddedUpkeep } from './db/upkeep';
+import { forgetOldUsage } from './db/usage';
+import { buildApp } from './http/app';
+import { ensureOperatorToken } from './operatorToken';
+import { WEB_FOLDER } from './paths';
+import { fillWithSample } from './sample';
+import { readServerSettings } from './settings';
+
+const UPKEEP_INTERVAL_MS = 60_000;
+/** After a stop is asked for, requests have this long to finish. */
+const STOP_GRACE_MS = 10_000;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
+export interface ServeOptions {
+  port: number;
+  host: string;
+  dataFolder: string;
+  sample?: boolean;
+}
+
+export interface RunningServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+/** Finds out before the database is opened and read, which can take a while. */
+async function checkAddress(port: number, host: string): Promise<void> {
+  const probe = createServer((socket) => socket.destroy());
+  try {
+    await once(probe.listen(port, host), 'listening');
+    await once(probe.close(), 'close');
+  } catch (cause) {
+    const { code, message } = cause as NodeJS.ErrnoException;
+    throw new Error(
+      code === 'EADDRINUSE'
+        ? `Port ${port} on ${host} is taken. Stop what is using it, or choose another with --port.`
+        : `Cannot listen on ${host}, port ${port}: ${message}`,
+      { cause },
+    );
+  }
+}
+
+function urlOf(app: FastifyInstance): string {
+  const { address, port } = app.server.address() as AddressInfo;
+  const host = { '0.0.0.0': '127.0.0.1', '::': '::1' }[address] ?? address;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+/** Runs the chores every minute, one round at a time. Gives the function that ends it. */
+function repeatChores(
+  app: FastifyInstance,
+  chores: (() => Promise<unknown>)[],
+): () => Promise<void> {
+  let round = Promise.resolve();
+  const timer = setInterval(() => {
+    round = round.then(async () => {
+      for (const chore of chores) {
+        await chore().catch((error: Error) => app.log.error(`Upkeep failed: ${error.message}`));
+      }
+    });
+  }, UPKEEP_INTERVAL_MS);
+  return () => {
+    clearInterval(timer);
+    return round;
+  };
+}
+
+async function addSample(db: Database): Promise<void> {
+  if ((await fillWithSample(db)) === 'has-real-yards') {
+    console.log('This database has real yards, so they are served in place of sample data.');
+  }
+}
+
+/** Serves until `close` is called or the process is told to stop. */
+export async function serve(options: ServeOptions): Promise<RunningServer> {
+  const { port, host, dataFolder, sample } = options;
+  const settings = readServerSettings(process.env);
+  await checkAddress(port, host);
+  const db = await openDatabase({ url: settings.databaseUrl, folder: dataFolder });
+  let app: FastifyInstance;
+  try {
+    if (sample) await addSample(db);
+    const operatorToken = await ensureOperatorToken(dataFolder);
+    app = await buildApp({ ...settings, db, operatorToken, webFolder: WEB_FOLDER });
+    await app.listen({ port, host });
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+
+  const endChores = repeatChores(app, [
+    () => forgetOldUsage(db, Date.now()),
+    ...(sample ? [() => fillWithSample(db)] : []),
+    ...(settings.databaseUrl ? [] : [embeddedUpkeep(db)]),
+  ]);
+  let closing: Promise<void> | undefined;
+  const onSignal = (): void => void close();
+  const close = (): Promise<void> =>
+    (closing ??= (async () => {
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+      await Promise.all([app.close(), endChores()]);
+      clearTimeout(cutOff);
+      await db.destroy();
+      for (const signal of STOP_SIGNALS) process.off(signal, onSignal);
+    })());
+  for (const signal of STOP_SIGNALS) process.on(signal, onSignal);
+
+  const url = urlOf(app);
+  console.log(`Junkyard Parts Search is running at ${url}`);
+  return { url, close };
+}
