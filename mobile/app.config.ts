@@ -18,6 +18,9 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    './plugins/withoutPushEntitlement',
+    'expo-notifications',
+    'expo-background-task',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
   ],
   experiments: { typedRoutes: true },

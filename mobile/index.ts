@@ -1,1 +1,2 @@
+import './store/alertEntry';
 import 'expo-router/entry';

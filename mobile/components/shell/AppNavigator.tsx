@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useAlertLifecycle } from '@/hooks/useAlertLifecycle';
 import { useMotionReduced } from '@/hooks/useMotionReduced';
 import { usePalette } from '@/hooks/usePalette';
 import { useQueryTriggers } from '@/hooks/useQueryTriggers';
@@ -10,6 +11,7 @@ import { ToastHost } from './ToastHost';
 export function AppNavigator(): ReactElement {
   useQueryTriggers();
   useYards();
+  useAlertLifecycle();
   const screenOptions = {
     headerShown: false,
     animation: useMotionReduced() ? 'none' : 'default',

@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { resetBackgroundTasks } from './fakes/backgroundTasks';
+import { resetNotifications } from './fakes/notifications';
 import { phoneListeners, resetPhone } from './fakes/phone';
 
 jest.mock(
@@ -12,6 +14,9 @@ jest.mock('@react-native-community/netinfo', () => require('./fakes/system').net
 jest.mock('expo-crypto', () => require('./fakes/system').cryptoModule);
 jest.mock('expo-application', () => require('./fakes/system').applicationModule);
 jest.mock('expo-localization', () => require('./fakes/system').localizationModule);
+jest.mock('expo-notifications', () => require('./fakes/notifications').notificationsModule);
+jest.mock('expo-task-manager', () => require('./fakes/backgroundTasks').taskManagerModule);
+jest.mock('expo-background-task', () => require('./fakes/backgroundTasks').backgroundTaskModule);
 jest.mock('expo-clipboard', () => require('./fakes/system').clipboardModule);
 
 // The preset's XMLHttpRequest answers nothing, so requests go through Node's own client.
@@ -68,4 +73,6 @@ console.error = (message, ...details) => {
 beforeEach(() => {
   jest.clearAllMocks();
   resetPhone();
+  resetNotifications();
+  resetBackgroundTasks();
 });

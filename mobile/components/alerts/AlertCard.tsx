@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Panel } from '@/components/ui/Panel';
+import { Pill } from '@/components/ui/Pill';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Tappable } from '@/components/ui/Tappable';
+import { GAP } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { switchAlert } from '@/store/alertStore';
+import { alertTitle, describeMoment, type VehicleAlert } from '@/utils/alert';
+import { describeCriteria, describeYardScope } from '@/utils/criteria';
+
+interface AlertCardProps {
+  alert: VehicleAlert;
+  locked: boolean;
+  /** None of its yards is listed any more, so it can never match. */
+  yardsGone: boolean;
+  now: number;
+  onRemove: () => void;
+}
+
+export function AlertCard({
+  alert,
+  locked,
+  yardsGone,
+  now,
+  onRemove,
+}: AlertCardProps): ReactElement {
+  const palette = usePalette();
+  const { id, criteria } = alert;
+  const title = alertTitle(alert);
+  const on = alert.enabled && !locked;
+  const scope = describeYardScope(criteria.yard_ids);
+  const matched = describeMoment(alert.last_match_at, now);
+  const lastMatch = matched === null ? 'No match yet' : `Last match ${matched}`;
+  return (
+    <SwipeRow onRemove={onRemove} testID={`alert-${id}`}>
+      <Panel style={styles.card}>
+        <View style={styles.top}>
+          <Tappable
+            accessibilityHint="Edits the alert"
+            style={styles.words}
+            onPress={() => router.push({ pathname: '/alert/[id]', params: { id } })}
+          >
+            <View style={styles.heading}>
+              <AppText variant="cardTitle" style={styles.title}>
+                {title}
+              </AppText>
+              {locked && <Pill tone="caution" icon="lock-closed" label="Premium" />}
+            </View>
+            <AppText variant="note" color="inkMuted">
+              {alert.name === '' ? scope : `${describeCriteria(criteria)} · ${scope}`}
+            </AppText>
+            {yardsGone && (
+              <AppText variant="label" color="cautionText">
+                Its yards are no longer listed. Tap to choose others.
+              </AppText>
+            )}
+          </Tappable>
+          <GlyphButton
+            icon="trash-outline"
+            color="inkMuted"
+            label={`Remove ${title}`}
+            onPress={onRemove}
+          />
+        </View>
+        <SwitchRow
+          label={on ? 'On' : 'Off'}
+          detail={lastMatch}
+          aria-label={`${title}. ${lastMatch}`}
+          value={on}
+          onChange={(enabled) => void switchAlert(id, enabled)}
+          style={[styles.switch, { borderTopColor: palette.hairline }]}
+        />
+      </Panel>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAP.sm },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP.xs },
+  words: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm },
+  title: { flexShrink: 1 },
+  switch: { borderTopWidth: 1, paddingTop: GAP.sm },
+});

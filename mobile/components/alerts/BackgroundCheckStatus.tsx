@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { FactRow } from '@/components/ui/FactRow';
+import { Panel } from '@/components/ui/Panel';
+import { useNotifyPermission } from '@/hooks/useNotifyPermission';
+import { useNow } from '@/hooks/useNow';
+import { usePremium } from '@/hooks/usePremium';
+import { getBackgroundSupport, type BackgroundSupport } from '@/services/backgroundTask';
+import { useAlertStore } from '@/store/alertStore';
+import { describeMoment, lastCheckOf } from '@/utils/alert';
+import { selectRunning } from '@/utils/alertLimit';
+import { NotificationsOffNotice } from './NotificationsOffNotice';
+
+const EXPLANATIONS: Record<BackgroundSupport, string> = {
+  available:
+    'Alerts are checked each time you open the app, and in the background when your phone allows it. That can be hours apart, and it stops if you force the app to quit.',
+  restricted:
+    'This phone does not let the app run in the background, so alerts are checked only when you open it.',
+  unsupported:
+    'In a browser, alerts are checked each time you open or return to this page, and matches show here.',
+};
+
+/** Settings' account of whether alerts are really being checked. */
+export function BackgroundCheckStatus(): ReactElement {
+  const now = useNow();
+  const state = useAlertStore();
+  const running = selectRunning(state, usePremium()).length > 0;
+  const permission = useNotifyPermission();
+  const support = useQuery({
+    queryKey: ['background-support'],
+    queryFn: getBackgroundSupport,
+  }).data;
+  const when = (time: number | null): string => describeMoment(time, now) ?? 'Not yet';
+  const onOrIdle = running ? 'On' : 'No alert is on';
+  return (
+    <Panel title="Alert checks">
+      <View>
+        {support && (
+          <FactRow
+            label="Background check"
+            value={support === 'available' ? onOrIdle : 'Not available'}
+          />
+        )}
+        {support === 'available' && (
+          <FactRow label="Last background check" value={when(state.last_background_run_at)} />
+        )}
+        <FactRow label="Last successful check" value={when(lastCheckOf(state.alerts))} />
+        {permission && (
+          <FactRow label="Notifications" value={permission === 'granted' ? 'On' : 'Off'} />
+        )}
+      </View>
+      {running && <NotificationsOffNotice />}
+      {support && (
+        <AppText variant="note" color="inkMuted">
+          {EXPLANATIONS[support]}
+        </AppText>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { scheduleBackgroundTask } from '@/services/backgroundTask';
+import { onForeground } from '@/services/foreground';
+import { notifier } from '@/services/notifier';
+import { checkAlerts } from '@/store/alertCheck';
+import { loadAlerts, useAlertStore } from '@/store/alertStore';
+import { vehicleHref } from '@/utils/vehicle/link';
+
+/** Checks alerts whenever the app comes to the front, and opens what a notification is about. */
+export function useAlertLifecycle(): void {
+  useEffect(() => {
+    void checkAlerts();
+    return onForeground(() => void checkAlerts());
+  }, []);
+
+  const watching = useAlertStore(({ alerts }) => alerts.some((alert) => alert.enabled));
+  useEffect(() => {
+    // Alerts that could not be read are no reason to stop the task. If scheduling fails,
+    // Settings shows no run, and the next launch tries again.
+    loadAlerts()
+      .then((read) => (read ? scheduleBackgroundTask(watching) : undefined))
+      .catch(() => undefined);
+  }, [watching]);
+
+  const router = useRouter();
+  useEffect(
+    () =>
+      notifier.onTap(({ id, vehicleId }) =>
+        router.push(
+          vehicleId === null
+            ? { pathname: '/matches/[id]', params: { id } }
+            : vehicleHref(vehicleId),
+        ),
+      ),
+    [router],
+  );
+}

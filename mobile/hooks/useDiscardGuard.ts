@@ -1,0 +1,35 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+export interface DiscardQuestion {
+  discard: () => void;
+  keep: () => void;
+}
+
+/** Holds the screen while it has unsaved changes, and gives the question to put to the user. */
+export function useDiscardGuard(unsaved: boolean): DiscardQuestion | null {
+  const navigation = useNavigation();
+  const [question, setQuestion] = useState<DiscardQuestion | null>(null);
+
+  usePreventRemove(unsaved, ({ data: { action } }) => {
+    const keep = (): void => setQuestion(null);
+    setQuestion({
+      keep,
+      discard() {
+        keep();
+        navigation.dispatch(action);
+      },
+    });
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !unsaved) return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
+
+  return question;
+}

@@ -1,0 +1,72 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Notifier, NotifyPermission } from './types';
+
+const CHANNEL_ID = 'arrivals';
+
+/** Android shows neither a notification nor its permission prompt until a channel exists. */
+async function ensureChannel(): Promise<Notifications.NotificationChannel | null> {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'New arrivals',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function permissionFrom(
+  ask: () => Promise<Notifications.NotificationPermissionsStatus>,
+): Promise<NotifyPermission> {
+  const channel = await ensureChannel();
+  const { granted, canAskAgain } = await ask();
+  if (!granted) return canAskAgain ? 'askable' : 'blocked';
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'blocked' : 'granted';
+}
+
+export const notifier: Notifier = {
+  prepare() {
+    // Without a handler, nothing is shown while the app is open.
+    Notifications.setNotificationHandler({
+      handleNotification: () =>
+        Promise.resolve({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+    });
+  },
+
+  getPermission: () => permissionFrom(Notifications.getPermissionsAsync),
+
+  requestPermission: () => permissionFrom(Notifications.requestPermissionsAsync),
+
+  async notify(title, body, vehicleId, id) {
+    await ensureChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: vehicleId === null ? {} : { vehicleId } },
+      trigger: { channelId: CHANNEL_ID },
+    });
+  },
+
+  onTap(listener) {
+    let launchId: string | null = null;
+    const open = ({ notification: { request } }: Notifications.NotificationResponse): void => {
+      Notifications.clearLastNotificationResponse();
+      // The tap that started the app can also arrive as an event.
+      if (request.identifier === launchId) return;
+      const vehicleId = request.content.data?.vehicleId;
+      listener({
+        id: request.identifier,
+        vehicleId: typeof vehicleId === 'string' ? vehicleId : null,
+      });
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    const launch = Notifications.getLastNotificationResponse();
+    if (launch) {
+      open(launch);
+      launchId = launch.notification.request.identifier;
+    }
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,18 @@
+/** `askable`: the system would still show its prompt. `blocked`: only its settings can help. */
+export type NotifyPermission = 'granted' | 'askable' | 'blocked';
+
+export interface NotificationTap {
+  id: string;
+  vehicleId: string | null;
+}
+
+export interface Notifier {
+  /** Called once at entry, before anything is sent. */
+  prepare(): void;
+  getPermission(): Promise<NotifyPermission>;
+  requestPermission(): Promise<NotifyPermission>;
+  /** A second notification with the same `id` replaces the first. */
+  notify(title: string, body: string, vehicleId: string | null, id: string): Promise<void>;
+  /** Calls `listener` once for each tap, the one that started the app included. */
+  onTap(listener: (tap: NotificationTap) => void): () => void;
+}

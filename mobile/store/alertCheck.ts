@@ -1,0 +1,75 @@
+import { readArrivals } from '@/services/arrivals';
+import { currentTime } from '@/services/clock';
+import { notifier } from '@/services/notifier';
+import { applyFindings } from '@/utils/alertMatches';
+import { loadAlerts, runningAlerts, useAlertStore, whenPositioned } from './alertStore';
+import { isPremiumNow, refreshEntitlement } from './entitlementStore';
+import { refreshYards, useYardStore } from './yardStore';
+
+/** Leaves a background run the time to save and send what it has read. */
+const READING_MS = 20_000;
+
+async function collectMatches(signal: AbortSignal): Promise<void> {
+  await refreshEntitlement();
+  if (runningAlerts().length === 0) return;
+  const phoneTime = Date.now();
+  await refreshYards();
+  await whenPositioned();
+  const { yards, dataset_id: datasetId } = useYardStore.getState();
+  if (datasetId === null) return;
+  const attempts = await Promise.all(
+    runningAlerts().map((alert) => readArrivals(alert, datasetId, signal)),
+  );
+  const readings = attempts.flatMap(({ reading }) => reading ?? []);
+  const moment = { premium: isPremiumNow(), now: currentTime(), phoneTime };
+  await useAlertStore.update((state) =>
+    applyFindings(state, { readings, datasetId, yards, ...moment }),
+  );
+  const failure = attempts.find((attempt) => attempt.failure)?.failure;
+  if (failure) throw failure;
+}
+
+/** A notice leaves the outbox only after it is sent, and is sent only once it is on disk. */
+async function drainOutbox(): Promise<void> {
+  const { outbox } = useAlertStore.getState();
+  if (outbox.length === 0) return;
+  if (!(await useAlertStore.update(() => ({})))) throw new Error('The alerts could not be saved');
+  // Held back until notifications are allowed, they would all come at once, and stale.
+  const allowed = (await notifier.getPermission()) === 'granted';
+  for (const { id, title, body, vehicle_id } of outbox) {
+    if (allowed) await notifier.notify(title, body, vehicle_id, id);
+    await useAlertStore.update((state) => ({
+      outbox: state.outbox.filter((notice) => notice.id !== id),
+    }));
+  }
+}
+
+async function runCheck(): Promise<void> {
+  if (!(await loadAlerts())) throw new Error('The alerts could not be read');
+  const reading = new AbortController();
+  const timer = setTimeout(() => reading.abort(), READING_MS);
+  try {
+    if (useAlertStore.getState().alerts.length > 0) await collectMatches(reading.signal);
+  } finally {
+    clearTimeout(timer);
+    await drainOutbox();
+  }
+}
+
+let latest = Promise.resolve(true);
+let waiting: Promise<boolean> | null = null;
+
+/**
+ * Checks the running alerts and notifies; resolves to whether all of it succeeded. Calls made
+ * during a check share the next one, since this one may have read before their car came in.
+ */
+export function checkAlerts(): Promise<boolean> {
+  waiting ??= latest = latest.then(() => {
+    waiting = null;
+    return runCheck().then(
+      () => true,
+      () => false,
+    );
+  });
+  return waiting;
+}
