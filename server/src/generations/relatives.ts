@@ -1,0 +1,67 @@
+import type { RelatedModel } from '@junkyard/contract';
+import type { Era } from './histories';
+import { groupName, wasSoldIn, type Lineage } from './lineage';
+import { includesYear, type YearSpan } from './yearSpan';
+
+/** A truck's load class is the first digit of its number: C/K 10, Sierra 1500 and G10 are all 1. */
+function loadClass({ model, family }: Lineage): string | undefined {
+  return family === null ? undefined : /(\d)\d+$/.exec(model)?.[1];
+}
+
+/** Of one family's names on the platform, the ones that stand for it best next to `subject`. */
+function representatives(subject: Lineage, era: Era, members: Lineage[]): Lineage[] {
+  const described = members.filter((member) => member.family !== null && member.hasOwnEntry);
+  if (members.some((member) => groupName(member) === groupName(subject))) {
+    // Siblings are related only where the data describes each of them by itself.
+    return subject.family !== null && subject.hasOwnEntry ? described : [];
+  }
+  const subjectClass = loadClass(subject);
+  const twins = members.filter(
+    (member) => subjectClass && loadClass(member) === subjectClass && wasSoldIn(member, era.years),
+  );
+  if (twins.length > 0) return twins;
+  const wholeFamily = members.filter((member) => member.family === null);
+  return wholeFamily.length > 0 ? wholeFamily : described;
+}
+
+function platformsIn({ eras }: Lineage, year: number): Set<string | undefined> {
+  return new Set(eras.filter((era) => includesYear(era.years, year)).map((era) => era.platform));
+}
+
+/**
+ * A listing gives only the year, so in a changeover year it may be either generation. Such a year
+ * is shared only when both models changed together, from one common platform to another.
+ */
+function sharesYear(a: Lineage, b: Lineage, year: number): boolean {
+  const [ofA, ofB] = [platformsIn(a, year), platformsIn(b, year)];
+  return ofA.size === ofB.size && [...ofA].every((platform) => platform && ofB.has(platform));
+}
+
+function sharedSpans(a: Lineage, b: Lineage, { year_from, year_to }: YearSpan): YearSpan[] {
+  const spans: YearSpan[] = [];
+  for (let year = year_from; year <= year_to; year++) {
+    if (!sharesYear(a, b, year)) continue;
+    const last = spans.at(-1);
+    if (last?.year_to === year - 1) last.year_to = year;
+    else spans.push({ year_from: year, year_to: year });
+  }
+  return spans;
+}
+
+/** The other models on the platform of one generation, each for the years that they share. */
+export function relativesOf(subject: Lineage, era: Era, all: readonly Lineage[]): RelatedModel[] {
+  if (era.platform === undefined) return [];
+  const onPlatform = all.filter(
+    (other) => other !== subject && other.eras.some(({ platform }) => platform === era.platform),
+  );
+  return [...new Set(onPlatform.map(groupName))]
+    .map((group) => onPlatform.filter((member) => groupName(member) === group))
+    .flatMap((members) => representatives(subject, era, members))
+    .flatMap((other) =>
+      sharedSpans(subject, other, era.years).map((span) => ({
+        make: other.make,
+        model: other.model,
+        ...span,
+      })),
+    );
+}

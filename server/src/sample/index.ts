@@ -1,0 +1,3 @@
+export { fillWithSample } from './fill';
+export { sampleStock } from './stock';
+export { sampleYards } from './yards';

@@ -1,0 +1,52 @@
+import { MAX_TYPED_LENGTH, type Suggestion } from '@junkyard/contract';
+import { cleanVin, type StockCount } from '../catalogue';
+import { storedEntries } from '../catalogue/storedNames';
+import { makesOfVin, yearOfVin } from '../catalogue/vin';
+import { toSuggestion } from './label';
+import { ANY_YEAR, searchYears } from './years';
+
+const VIN_LENGTH = 17;
+/** A VIN typed this far has said all that it says about the car. The rest is its serial. */
+const TELLING_LENGTH = 10;
+const MOST_MODELS = 3;
+
+/** The VIN in a text, whole or begun, filled up to its full length. */
+export function findVin(text: string): string | null {
+  const typed = text.slice(0, MAX_TYPED_LENGTH);
+  for (const [word] of typed.matchAll(/(?<![a-z\d])[a-z\d]{10,17}(?![a-z\d])/gi)) {
+    const vin = cleanVin(word.padEnd(VIN_LENGTH, '0'));
+    const looksWhole = word.length === VIN_LENGTH && /^.{8}[\dx].{3}\d{5}$/i.test(word);
+    if (looksWhole || (/\d/.test(word) && makesOfVin(vin).length > 0)) return vin;
+  }
+  // Spaced out, it could be words: "Grand Cherokee 1999" has 17 characters too.
+  const vin = cleanVin(typed);
+  return vin?.length === VIN_LENGTH && /\d{5}$/.test(vin) && makesOfVin(vin).length ? vin : null;
+}
+
+/** Maker, model, body, engine and year: a VIN less its check digit, plant and serial. */
+export function vinPattern(vin: string | null): string | null {
+  return vin?.length === VIN_LENGTH ? vin.slice(0, 8) + vin.charAt(TELLING_LENGTH - 1) : null;
+}
+
+/** The pattern of the VIN in a typed text, or null when it holds none. */
+export function typedVinPattern(text: string): string | null {
+  return vinPattern(findVin(text));
+}
+
+/** The models of the listed cars that share the VIN's pattern, then its make alone. */
+export function suggestFromVin(vin: string, peers: readonly StockCount[]): Suggestion[] {
+  const year = yearOfVin(vin);
+  const years = year === null ? ANY_YEAR : searchYears(year, year);
+  const listed = peers
+    .toSorted((a, b) => b.count - a.count)
+    .flatMap(({ make, model }) => storedEntries(make, model).models);
+  const models = [...new Set(listed)].slice(0, MOST_MODELS);
+  const makes = new Set(models.length > 0 ? models.map(({ make }) => make) : makesOfVin(vin));
+  const names = [
+    ...models.map(({ make, name }) => ({ make: make.name, model: name })),
+    ...[...makes].map(({ name }) => ({ make: name, model: null })),
+  ];
+  if (names.length === 0 && year !== null)
+    return [toSuggestion({ make: null, model: null }, years)];
+  return names.map((name) => toSuggestion(name, years));
+}

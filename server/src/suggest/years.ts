@@ -1,0 +1,68 @@
+import { FIRST_SEARCH_YEAR } from '@junkyard/contract';
+
+export interface TypedYears {
+  year_from: number | null;
+  year_to: number | null;
+}
+
+export const ANY_YEAR: TypedYears = { year_from: null, year_to: null };
+
+/** Earlier numbers, such as 1500 and 1800, are models. */
+const FIRST_MODEL_YEAR = 1920;
+
+const YEAR = String.raw`(?<![\w-])((?:19|20)?\d\d)`;
+const LAST_YEAR = String.raw`((?:19|20)?\d\d)(?![\w-])`;
+const phrase = (pattern: string): RegExp => new RegExp(pattern, 'g');
+
+/** Rewrites of year phrases into one word each: `96-00`, `05+`, `>05`, `<=99`, `<99`. */
+const YEAR_PHRASES: [RegExp, string][] = [
+  [phrase(String.raw`${YEAR}\s*(?:-+|/|\.\.|to|thru|through|until|and)\s*${LAST_YEAR}`), '$1-$2'],
+  [phrase(String.raw`(?<![\w-])(19\d\d|20\d\d) (19\d\d|20\d\d)(?![\w-])`), '$1-$2'],
+  [phrase(String.raw`${YEAR}\s*(?:\+|-up\b|(?:or|and|&) (?:newer|later|up)\b)`), '$1+ '],
+  [phrase(String.raw`${YEAR} (?:or|and|&) (?:older|earlier)\b`), '<=$1'],
+  [phrase(String.raw`\bsince ${LAST_YEAR}`), '$1+'],
+  [phrase(String.raw`\b(?:after|newer than) ${LAST_YEAR}`), '>$1'],
+  [phrase(String.raw`\b(?:up to|until) ${LAST_YEAR}`), '<=$1'],
+  [phrase(String.raw`\b(?:before|older than|pre)[ -]${LAST_YEAR}`), '<$1'],
+  // A year run into a name, as in 98civic. Short endings are left to names such as 2002tii.
+  [phrase(String.raw`${YEAR}-?([a-z]{4})`), '$1 $2'],
+];
+
+/** Lower-case text with each year phrase as a single word. */
+export function joinYearPhrases(text: string): string {
+  return YEAR_PHRASES.reduce((joined, [from, to]) => joined.replace(from, to), text);
+}
+
+function fullYear(digits: string, lastYear: number): number | null {
+  let year = Number(digits);
+  if (digits.length === 2) year += 2000 + year <= lastYear ? 2000 : 1900;
+  return year >= FIRST_MODEL_YEAR && year <= lastYear ? year : null;
+}
+
+function readSpan(word: string, lastYear: number): [from: number, to: number] | null {
+  const [, before, digits, after] =
+    /^(<=|<|>)?(\d\d|\d{4})(\+|s|-\d{0,4})?$/.exec(word) ?? ([] as undefined[]);
+  const year = digits === undefined ? null : fullYear(digits, lastYear);
+  if (year === null) return null;
+  if (before === '>') return year < lastYear ? [year + 1, Infinity] : null;
+  if (before) return [-Infinity, before === '<' ? year - 1 : year];
+  if (after === '+') return [year, Infinity];
+  if (after === 's') return year % 10 === 0 ? [year, Math.min(year + 9, lastYear)] : null;
+  // The end of a range that is still being typed is no year yet.
+  const end = fullYear(after?.slice(1) ?? '', lastYear) ?? year;
+  return [Math.min(year, end), Math.max(year, end)];
+}
+
+/** Years as the search form holds them: it finds cars before its first year by setting none. */
+export function searchYears(from: number, to: number): TypedYears {
+  return {
+    year_from: from < FIRST_SEARCH_YEAR ? null : from,
+    year_to: to === Infinity ? null : Math.max(to, FIRST_SEARCH_YEAR),
+  };
+}
+
+/** The years that a word could stand for, or null. `lastYear` is the newest model year. */
+export function readYears(word: string, lastYear: number): TypedYears | null {
+  const span = readSpan(word, lastYear);
+  return span && searchYears(...span);
+}
