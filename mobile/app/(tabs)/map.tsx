@@ -1,11 +1,70 @@
 import type { ReactElement } from 'react';
+import { MapButton } from '@/components/map/MapButton';
+import { MapLayout } from '@/components/map/MapLayout';
+import { RangeHeader } from '@/components/map/RangeHeader';
+import { useMapEngine } from '@/components/map/useMapEngine';
+import { YardPanel } from '@/components/map/YardPanel';
+import { FailureView } from '@/components/ui/FailureView';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { StatusView } from '@/components/ui/StatusView';
+import { useCountedSearch } from '@/hooks/useCountedSearch';
+import { useMapFocus } from '@/hooks/useMapFocus';
+import { useYardStock } from '@/hooks/useYardStock';
+import { useLocationStore } from '@/store/locationStore';
 
 export default function MapTab(): ReactElement {
+  const place = useLocationStore((state) => state.place);
+  const search = useCountedSearch();
+  const { stock, recounting, failure, retry } = useYardStock(search.criteria, place);
+  const { frame, selectedIds, pressPin, openYard, showRange } = useMapFocus(stock);
+  const { Canvas, onFailure, ...engine } = useMapEngine();
+
+  if (!stock) return <ScreenFrame title="Map" loading failure={failure} onRetry={retry} />;
   return (
-    <ScreenFrame title="Map">
-      <StatusView icon="construct-outline" title="Not built yet" />
+    <ScreenFrame title="Map" scroll={false} wide>
+      {failure && <FailureView compact failure={failure} onRetry={retry} />}
+      <MapLayout
+        subject={selectedIds}
+        header={
+          <RangeHeader
+            stock={stock}
+            hasRange={place !== null}
+            recounting={recounting}
+            search={search}
+            engine={engine}
+          />
+        }
+        map={(margins) =>
+          Canvas && (
+            <>
+              <Canvas
+                stock={stock}
+                origin={place}
+                frame={frame}
+                margins={margins}
+                selectedIds={selectedIds}
+                onPress={pressPin}
+                onFailure={onFailure}
+              />
+              <MapButton
+                icon="scan"
+                label={place ? 'Fit the radius' : 'Show the continent'}
+                slot={0}
+                margins={margins}
+                onPress={showRange}
+              />
+            </>
+          )
+        }
+        panel={
+          <YardPanel
+            stock={stock}
+            place={place}
+            selectedIds={selectedIds}
+            pressPin={pressPin}
+            openYard={openYard}
+          />
+        }
+      />
     </ScreenFrame>
   );
 }

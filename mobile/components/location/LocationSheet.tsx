@@ -11,7 +11,7 @@ import { PositionNotice } from './PositionNotice';
 
 interface LocationSheetProps {
   onClose: () => void;
-  /** Closes once a place is set, for a screen that has the slider already. */
+  /** For a screen that needs only a place: starts in the text field, and closes once one is set. */
   closeWhenSet?: boolean;
   /** Why "Use my location" has just failed on the screen below. */
   failure?: PositionFailure;
@@ -33,7 +33,7 @@ export function LocationSheet({
     <Sheet title="Location" onClose={onClose}>
       {locator.failure && <PositionNotice failure={locator.failure} />}
       <PlaceFinder
-        autoFocus={failure !== undefined}
+        autoFocus={closeWhenSet === true}
         onPick={(picked) => {
           setPlace({ ...picked, mode: 'manual' });
           finish();

@@ -26,12 +26,7 @@ const GLIDE_MS = 300;
 const MAX_ZOOM = 16;
 const LOWEST_PIN_LAYER = 'yard-halos';
 
-export interface MapboxCanvasProps extends CanvasProps {
-  /** The map could not be drawn at all. */
-  onFailure: () => void;
-}
-
-export function MapboxCanvas(props: MapboxCanvasProps): ReactElement {
+export function MapboxCanvas(props: CanvasProps): ReactElement {
   const { stock, origin, frame, margins, selectedIds, onPress, onFailure } = props;
   const styleURL = useScheme() === 'dark' ? StyleURL.Dark : StyleURL.Light;
   const still = useMotionReduced();

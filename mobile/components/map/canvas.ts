@@ -13,4 +13,6 @@ export interface CanvasProps {
   selectedIds: readonly string[];
   /** The yards under the pin that was pressed; none for the map itself. */
   onPress: (stock: readonly YardStock[]) => void;
+  /** The map could not be drawn at all. */
+  onFailure: () => void;
 }

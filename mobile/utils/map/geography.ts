@@ -1,5 +1,4 @@
 import { distanceKm, EARTH_RADIUS_KM, type Point } from '@junkyard/contract';
-import { geoCircle } from 'd3-geo';
 
 export interface Bounds {
   west: number;
@@ -14,19 +13,21 @@ export type LngLat = [number, number];
 export const CONTINENT: Bounds = { west: -126, south: 24, east: -66, north: 52 };
 export const CONTINENT_CENTER: Point = { lat: 39.5, lng: -98.35 };
 
-const DEGREES_PER_KM = 180 / Math.PI / EARTH_RADIUS_KM;
-const RING_STEP_DEGREES = 4;
+const RADIANS = Math.PI / 180;
+const RING_SIDES = 96;
 const SAME_SPOT_KM = 0.5;
 
 /** The points at exactly `km` from the centre on the globe, closed and anticlockwise. */
 export function ringAround(center: Point, km: number): LngLat[] {
-  // Drawn on the prime meridian and then slid over, so that it never wraps at the date line.
-  const circle = geoCircle()
-    .center([0, center.lat])
-    .radius(km * DEGREES_PER_KM)
-    .precision(RING_STEP_DEGREES)();
-  const ring = circle.coordinates[0] as LngLat[];
-  return ring.map(([lng, lat]): LngLat => [lng + center.lng, lat]).reverse();
+  const [sinLat, cosLat] = [Math.sin(center.lat * RADIANS), Math.cos(center.lat * RADIANS)];
+  const [sinArc, cosArc] = [Math.sin(km / EARTH_RADIUS_KM), Math.cos(km / EARTH_RADIUS_KM)];
+  return Array.from({ length: RING_SIDES + 1 }, (_, corner) => {
+    const bearing = (-2 * Math.PI * (corner % RING_SIDES)) / RING_SIDES;
+    const sinEnd = sinLat * cosArc + cosLat * sinArc * Math.cos(bearing);
+    const east = Math.atan2(Math.sin(bearing) * sinArc * cosLat, cosArc - sinLat * sinEnd);
+    // Not wrapped at the date line, so that the ring stays in one piece.
+    return [center.lng + east / RADIANS, Math.asin(sinEnd) / RADIANS];
+  });
 }
 
 export function boundsOf(points: readonly LngLat[]): Bounds {

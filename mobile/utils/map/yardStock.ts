@@ -71,6 +71,15 @@ export function pinFace(
   return { inRange, count: (inRange ? inside : tallyRange(stock, Infinity)).matching };
 }
 
+/** The nearest yard with a match, when none is in range. */
+export function nearestMatchBeyond(
+  stock: readonly YardStock[],
+  radiusKm: number,
+): YardStock | null {
+  const nearest = stock.find(({ matching }) => matching > 0);
+  return nearest && !isWithin(nearest, radiusKm) ? nearest : null;
+}
+
 /** At most four characters, to fit a pin: "980", "1.2k", "48k". */
 export function shortCount(count: number): string {
   if (count < 1000) return String(count);

@@ -1,0 +1,107 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GAP } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import type { Margins } from '@/utils/map/viewport';
+import { MapDrawer, DRAWER_LIP } from './MapDrawer';
+
+const SIDE_BY_SIDE_FROM = 760;
+const SIDEBAR_WIDTH = 380;
+const DRAWER_SHARE = 0.44;
+const MAX_DRAWER_HEIGHT = 330;
+/** The least of the map that stays clear of the header and the drawer. */
+const MIN_CLEAR_MAP = 170;
+/** Pins stand above their spots, and must clear the header too. */
+const PIN_ROOM = 36;
+
+interface MapLayoutProps {
+  header: ReactNode;
+  map: (margins: Margins) => ReactNode;
+  panel: ReactNode;
+  /** The drawer drops back, to show the map, whenever this changes. */
+  subject: unknown;
+}
+
+/** The map with a header over it, and the panel in a drawer below or, on a wide screen, beside. */
+export function MapLayout({ header, map, panel, subject }: MapLayoutProps): ReactElement {
+  const palette = usePalette();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const isWide = width >= SIDE_BY_SIDE_FROM;
+
+  // With large text or a short screen nothing is squeezed: the whole page scrolls.
+  const needed = (headerHeight + MIN_CLEAR_MAP) / (isWide ? 1 : 1 - DRAWER_SHARE);
+  const pageHeight = Math.max(height, needed);
+  const drawerHeight = Math.min(
+    pageHeight * DRAWER_SHARE,
+    Math.max(MAX_DRAWER_HEIGHT, headerHeight * 2),
+  );
+
+  const margins = useMemo(
+    () => ({
+      top: headerHeight + PIN_ROOM,
+      right: GAP.xxl,
+      bottom: (isWide ? 0 : DRAWER_LIP) + GAP.md,
+      left: GAP.xxl,
+    }),
+    [headerHeight, isWide],
+  );
+
+  return (
+    <ScrollView
+      testID="map-page"
+      scrollEnabled={pageHeight > height}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+    >
+      {height > 0 && (
+        <View style={{ height: pageHeight }}>
+          <View
+            style={[
+              styles.map,
+              { backgroundColor: palette.mapWater },
+              isWide ? { marginLeft: SIDEBAR_WIDTH } : { marginBottom: drawerHeight - DRAWER_LIP },
+            ]}
+          >
+            <View
+              testID="map-header"
+              style={styles.header}
+              onLayout={({ nativeEvent: { layout } }) =>
+                layout.height > 0 && setHeaderHeight(layout.height)
+              }
+            >
+              {header}
+            </View>
+            {headerHeight > 0 && map(margins)}
+          </View>
+          {isWide ? (
+            <View
+              style={[
+                styles.sidebar,
+                { backgroundColor: palette.card, borderColor: palette.hairline },
+              ]}
+            >
+              {panel}
+            </View>
+          ) : (
+            <MapDrawer low={drawerHeight} high={pageHeight - GAP.section} subject={subject}>
+              {panel}
+            </MapDrawer>
+          )}
+        </View>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+  header: { zIndex: 1, maxWidth: 440, margin: GAP.sm },
+  sidebar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: SIDEBAR_WIDTH,
+    paddingTop: GAP.md,
+    borderRightWidth: 1,
+  },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
+import { GAP } from '@/constants/theme';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import { useLiveRadius } from '@/store/liveRadius';
+import { setRadius, useLocationStore } from '@/store/locationStore';
+import { nearestMatchBeyond, type YardStock } from '@/utils/map/yardStock';
+import { radiusReaching } from '@/utils/radiusSteps';
+import { formatDistance } from '@/utils/units';
+
+interface NearestMatchProps {
+  stock: readonly YardStock[];
+  onOpen: (entry: YardStock) => void;
+}
+
+/** With no match in range: how far the nearest one is, and one tap to reach it. */
+export function NearestMatch({ stock, onOpen }: NearestMatchProps): ReactElement | null {
+  const unit = useDistanceUnit();
+  const nearest = useLiveRadius(({ km }) => nearestMatchBeyond(stock, km));
+  const radiusKm = useLocationStore((state) => state.radiusKm);
+
+  if (stock.length > 0 && stock.every(({ matching }) => matching === 0)) {
+    return (
+      <View style={styles.notice}>
+        <Notice tone="neutral" text="No yard has a match right now, at any distance." />
+      </View>
+    );
+  }
+  if (!nearest?.km) return null;
+
+  const distance = formatDistance(nearest.km, unit);
+  const over = distance === formatDistance(radiusKm, unit) ? 'just over ' : '';
+  const reachKm = radiusReaching(nearest.km, unit);
+  const action = reachKm
+    ? { label: `Widen to ${formatDistance(reachKm, unit)}`, onPress: () => setRadius(reachKm) }
+    : { label: 'Show that yard', onPress: () => onOpen(nearest) };
+  return (
+    <View style={styles.notice}>
+      <Notice
+        icon="resize"
+        text={`The nearest match is ${over}${distance} away.`}
+        action={action}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: GAP.lg, paddingBottom: GAP.md } });

@@ -1,0 +1,31 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
+import { StatusView } from '@/components/ui/StatusView';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import type { YardStock } from '@/utils/map/yardStock';
+import { NearestMatch } from './NearestMatch';
+import { YardRow } from './YardRow';
+
+interface YardListProps {
+  stock: readonly YardStock[];
+  onOpen: (entry: YardStock) => void;
+}
+
+const NO_YARDS = (
+  <StatusView icon="map-outline" title="No yards yet" detail="They show here as they join." />
+);
+
+export const YardList = memo(function YardList({ stock, onOpen }: YardListProps) {
+  const unit = useDistanceUnit();
+  return (
+    <FlashList
+      data={stock}
+      keyExtractor={({ yard }) => yard.id}
+      renderItem={({ item }) => <YardRow entry={item} unit={unit} onOpen={onOpen} />}
+      ListHeaderComponent={<NearestMatch stock={stock} onOpen={onOpen} />}
+      ListEmptyComponent={NO_YARDS}
+      maintainVisibleContentPosition={{ disabled: true }}
+      nestedScrollEnabled
+    />
+  );
+});

@@ -1,0 +1,53 @@
+import { memo, useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { GAP } from '@/constants/theme';
+import type { MapFocus } from '@/hooks/useMapFocus';
+import type { UserPlace } from '@/store/locationStore';
+import type { YardStock } from '@/utils/map/yardStock';
+import { RangeControls } from './RangeControls';
+import { YardCard } from './YardCard';
+import { YardList } from './YardList';
+
+interface YardPanelProps extends Pick<MapFocus, 'selectedIds' | 'pressPin' | 'openYard'> {
+  stock: readonly YardStock[];
+  place: UserPlace | null;
+}
+
+/** The slider and the list, or over them the cards of the yards that are open. */
+export const YardPanel = memo(function YardPanel(props: YardPanelProps) {
+  const { stock, place, selectedIds, pressPin, openYard } = props;
+  const open = useMemo(
+    () => stock.filter(({ yard }) => selectedIds.includes(yard.id)),
+    [stock, selectedIds],
+  );
+  if (open.length > 0) {
+    return (
+      <ScrollView key={selectedIds[0]} nestedScrollEnabled contentContainerStyle={styles.cards}>
+        {open.length > 1 && (
+          <AppText variant="label" color="inkMuted">{`${open.length} yards at this spot`}</AppText>
+        )}
+        {open.map((entry, index) => (
+          <YardCard
+            key={entry.yard.id}
+            entry={entry}
+            onClose={index === 0 ? () => pressPin([]) : undefined}
+          />
+        ))}
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <RangeControls place={place} />
+      <View role="group" aria-label={place ? 'Yards by distance' : 'Yards'} style={styles.list}>
+        <YardList key={`${place?.lat} ${place?.lng}`} stock={stock} onOpen={openYard} />
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  cards: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingBottom: GAP.lg },
+  list: { flex: 1 },
+});

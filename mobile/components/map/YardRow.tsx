@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Pill } from '@/components/ui/Pill';
+import { Tappable } from '@/components/ui/Tappable';
+import { CORNER, GAP } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { useLiveRadius } from '@/store/liveRadius';
+import { isWithin, shortCount, type YardStock } from '@/utils/map/yardStock';
+import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { countOf, formatCount } from '@/utils/wording';
+
+interface YardRowProps {
+  entry: YardStock;
+  unit: DistanceUnit;
+  onOpen: (entry: YardStock) => void;
+}
+
+/** A yard in the list. Its count wears the same look as its pin. */
+export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowProps) {
+  const palette = usePalette();
+  const inRange = useLiveRadius(({ km }) => isWithin(entry, km));
+  const { yard, km, matching, fresh } = entry;
+  const where = km === null ? yard.address : formatDistance(km, unit);
+  const detail = [where, !inRange && 'out of range'].filter(Boolean).join(' · ');
+  const news = fresh > 0 ? `${formatCount(fresh)} new` : null;
+  return (
+    <Tappable
+      aria-label={[yard.name, detail, countOf(matching, 'match', 'matches'), news]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onOpen(entry)}
+      style={[styles.row, { borderTopColor: palette.hairline }]}
+    >
+      <View
+        style={[
+          styles.count,
+          inRange
+            ? { backgroundColor: palette.brand, borderColor: palette.brand }
+            : { borderColor: palette.controlEdge, borderStyle: 'dashed' },
+        ]}
+      >
+        <AppText variant="label" color={inRange ? 'onBrand' : 'inkSoft'}>
+          {shortCount(matching)}
+        </AppText>
+      </View>
+      <View style={styles.words}>
+        <AppText variant="strong" color={inRange ? 'ink' : 'inkSoft'}>
+          {yard.name}
+        </AppText>
+        <AppText variant="note" color="inkMuted" numberOfLines={1}>
+          {detail}
+        </AppText>
+      </View>
+      {news && (
+        <View>
+          <Pill tone="good" label={news} />
+        </View>
+      )}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: GAP.sm,
+    paddingHorizontal: GAP.lg,
+    paddingVertical: GAP.sm,
+    borderTopWidth: 1,
+  },
+  count: {
+    alignItems: 'center',
+    minWidth: 44,
+    padding: GAP.xs,
+    borderWidth: 1,
+    borderRadius: CORNER.pill,
+  },
+  words: { flexGrow: 1, flexBasis: 130 },
+});

@@ -1,0 +1,99 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { CanvasProps } from '@/components/map/canvas';
+import { MapButton } from '@/components/map/MapButton';
+import { useMapGestures, ZOOM_STEP } from '@/hooks/useMapGestures';
+import { useMotionReduced } from '@/hooks/useMotionReduced';
+import { useOutlineCamera } from '@/hooks/useOutlineCamera';
+import { fitViewport, moveBetween, type Size } from '@/utils/map/viewport';
+import type { YardStock } from '@/utils/map/yardStock';
+import { OutlineScene } from './OutlineScene';
+
+/** The map that stands in for Mapbox: the same pins and circle, on outlines held in the app. */
+export function OutlineCanvas(props: CanvasProps): ReactElement {
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      testID="outline-map"
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent: { layout } }) => {
+        const { width, height } = layout;
+        // A hidden tab has no size, and must come back as it was left.
+        const isNew = width !== size?.width || height !== size.height;
+        if (width > 0 && height > 0 && isNew) setSize({ width, height });
+      }}
+    >
+      {size && <MovingMap {...props} size={size} />}
+    </View>
+  );
+}
+
+function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
+  const { stock, origin, frame, margins, selectedIds, onPress, size } = props;
+  const animated = !useMotionReduced();
+  const framed = useMemo(() => fitViewport(frame, size, margins), [frame, size, margins]);
+  const { drawn, shown, camera } = useOutlineCamera(framed, animated);
+  const { gesture, wasJustDragged, web } = useMapGestures(camera, animated);
+  const { x, y, scale } = moveBetween(drawn, shown);
+
+  const press = useCallback(
+    (pressed: readonly YardStock[]) => wasJustDragged() || onPress(pressed),
+    [onPress, wasJustDragged],
+  );
+
+  const zoomButtons = useMemo(
+    () => (
+      <>
+        <MapButton
+          icon="add"
+          label="Zoom in"
+          slot={2}
+          margins={margins}
+          onPress={() => camera.zoom(ZOOM_STEP, animated)}
+        />
+        <MapButton
+          icon="remove"
+          label="Zoom out"
+          slot={1}
+          margins={margins}
+          onPress={() => camera.zoom(1 / ZOOM_STEP, animated)}
+        />
+      </>
+    ),
+    [camera, animated, margins],
+  );
+
+  const surface = useMemo(
+    () => Platform.OS === 'web' && { ...web, tabIndex: 0 as const, 'aria-label': KEYS_HINT },
+    [web],
+  );
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View role="group" collapsable={false} {...surface} style={styles.window}>
+          <View
+            style={[styles.fill, { transform: [{ translateX: x }, { translateY: y }, { scale }] }]}
+          >
+            <OutlineScene
+              view={drawn}
+              stock={stock}
+              origin={origin}
+              selectedIds={selectedIds}
+              onPress={press}
+            />
+          </View>
+        </View>
+      </GestureDetector>
+      {zoomButtons}
+    </>
+  );
+}
+
+const KEYS_HINT = 'Map of yards. The arrow keys move it, and plus and minus zoom.';
+
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden', outlineOffset: -2, userSelect: 'none' },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { lastCriteria, useSearchStore } from '@/store/searchStore';
+import { ANY_VEHICLE, criteriaKey, type SearchCriteria } from '@/utils/criteria';
+
+export interface CountedSearch {
+  criteria: SearchCriteria;
+  isAll: boolean;
+  /** Between the last search and all vehicles; absent when they are the same. */
+  toggle?: () => void;
+}
+
+/** What the map counts: the last search, unless the user has set that very search aside. */
+export function useCountedSearch(): CountedSearch {
+  const last = useSearchStore(lastCriteria);
+  const [setAside, setSetAside] = useState<SearchCriteria | null>(null);
+  if (last === null || criteriaKey(last) === criteriaKey(ANY_VEHICLE)) {
+    return { criteria: ANY_VEHICLE, isAll: true };
+  }
+  const isAll = last === setAside;
+  return {
+    criteria: isAll ? ANY_VEHICLE : last,
+    isAll,
+    toggle: () => setSetAside(isAll ? null : last),
+  };
+}
