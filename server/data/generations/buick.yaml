@@ -4,6 +4,11 @@ Buick:
     - { years: 1978-1981, label: 4th generation, platform: gm-g-1978 }
     - { years: 1982-1996, label: 5th generation, platform: gm-a-1982 }
     - { years: 1997-2005, label: 6th generation, platform: gm-w-1997 }
+  Electra:
+    - { years: 1965-1970, label: 3rd generation }
+    - { years: 1971-1976, label: 4th generation }
+    - { years: 1977-1984, label: 5th generation }
+    - { years: 1985-1990, label: 6th generation }
   Enclave:
     - { years: 2008-2017, label: 1st generation, platform: gm-lambda }
     - { years: 2018-2024, label: 2nd generation, platform: gm-traverse-2018 }
@@ -26,6 +31,8 @@ Buick:
     - { years: 1997-2005, label: 2nd generation }
   Rainier:
     - { years: 2004-2007, label: Only generation, platform: gm-gmt360 }
+  Reatta:
+    - { years: 1988-1991, label: Only generation }
   Regal:
     - { years: 1973-1977, label: 1st generation, platform: gm-a-1973 }
     - { years: 1978-1987, label: 2nd generation, platform: gm-g-1978 }

@@ -1,6 +1,10 @@
 Cadillac:
   ATS:
     - { years: 2013-2019, label: Only generation }
+  Brougham:
+    - { years: 1987-1992, label: Only generation }
+  Catera:
+    - { years: 1997-2001, label: Only generation }
   CTS:
     - { years: 2003-2007, label: 1st generation }
     - { years: 2008-2014, label: 2nd generation }
@@ -45,5 +49,7 @@ Cadillac:
     - { years: 2010-2016, label: 2nd generation }
   STS:
     - { years: 2005-2011, label: Only generation }
+  XT5:
+    - { years: 2017-2025, label: Only generation }
   XTS:
     - { years: 2013-2019, label: Only generation, platform: gm-epsilon-2-long }

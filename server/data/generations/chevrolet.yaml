@@ -1,4 +1,10 @@
 Chevrolet:
+  '150':
+    - { years: 1953-1954, label: Early }
+    - { years: 1955-1957, label: Tri-Five, platform: chevrolet-1955 }
+  '210':
+    - { years: 1953-1954, label: Early }
+    - { years: 1955-1957, label: Tri-Five, platform: chevrolet-1955 }
   Astro:
     - { years: 1985-1994, label: 1st generation, platform: gm-m-1985 }
     - { years: 1995-2005, label: 2nd generation, platform: gm-m-1995 }
@@ -9,7 +15,7 @@ Chevrolet:
     - { years: 2004-2011, label: Only generation }
   Bel Air:
     - { years: 1950-1954, label: 1st generation }
-    - { years: 1955-1957, label: 2nd generation (Tri-Five) }
+    - { years: 1955-1957, label: 2nd generation (Tri-Five), platform: chevrolet-1955 }
     - { years: 1958-1958, label: 3rd generation }
     - { years: 1959-1960, label: 4th generation }
     - { years: 1961-1964, label: 5th generation, platform: chevrolet-1961 }
@@ -17,13 +23,12 @@ Chevrolet:
     - { years: 1971-1975, label: 7th generation, platform: gm-b-1971 }
   Beretta:
     - { years: 1987-1996, label: Only generation, platform: gm-l-1987 }
-  S-10 Blazer:
-    - { years: 1983-1994, label: 1st generation, platform: gm-s-suv-1983 }
-    - { years: 1995-2005, label: 2nd generation, platform: gm-s-suv-1995 }
-  K5 Blazer:
-    - { years: 1969-1972, label: 1st generation, platform: gm-ck-1967 }
-    - { years: 1973-1991, label: 2nd generation, platform: gm-square-body }
-    - { years: 1992-1994, label: 3rd generation, platform: gm-gmt400-suv }
+  Biscayne:
+    - { years: 1958-1958, label: 1st generation }
+    - { years: 1959-1960, label: 2nd generation }
+    - { years: 1961-1964, label: 3rd generation, platform: chevrolet-1961 }
+    - { years: 1965-1970, label: 4th generation, platform: gm-b-1965 }
+    - { years: 1971-1975, label: 5th generation, platform: gm-b-1971 }
   C/K:
     - { years: 1960-1966, label: 1st generation, platform: gm-ck-1960 }
     - { years: 1967-1972, label: 2nd generation, platform: gm-ck-1967 }
@@ -42,7 +47,7 @@ Chevrolet:
     - { years: 1977-1990, label: 3rd generation, platform: gm-b-1977 }
     - { years: 1991-1996, label: 4th generation, platform: gm-b-1991 }
   Captiva Sport:
-    - { years: 2012-2015, label: Only generation, platform: gm-vue-2008 }
+    - { years: 2012-2015, label: Only generation }
   Cavalier:
     - { years: 1982-1987, label: 1st generation, platform: gm-j-1982 }
     - { years: 1988-1994, label: 2nd generation, platform: gm-j-1988 }
@@ -53,6 +58,8 @@ Chevrolet:
     - { years: 1964-1967, label: 1st generation, platform: gm-a-1964 }
     - { years: 1968-1972, label: 2nd generation, platform: gm-a-1968 }
     - { years: 1973-1977, label: 3rd generation, platform: gm-a-1973 }
+  Chevette:
+    - { years: 1976-1987, label: Only generation }
   Cobalt:
     - { years: 2005-2010, label: Only generation, platform: gm-delta }
   Colorado:
@@ -103,9 +110,15 @@ Chevrolet:
     - { years: 2000-2005, label: 8th generation, platform: gm-w-1997, revived: true }
     - { years: 2006-2016, label: 9th generation, platform: gm-w-2004 }
     - { years: 2014-2020, label: 10th generation, platform: gm-epsilon-2-long }
+  K5 Blazer:
+    - { years: 1969-1972, label: 1st generation, platform: gm-ck-1967 }
+    - { years: 1973-1991, label: 2nd generation, platform: gm-square-body }
+    - { years: 1992-1994, label: 3rd generation, platform: gm-gmt400-suv }
   Lumina:
     - { years: 1990-1994, label: 1st generation, platform: gm-w-1988 }
     - { years: 1995-2001, label: 2nd generation, platform: gm-lumina-1995 }
+  Lumina APV:
+    - { years: 1990-1996, label: Only generation, platform: gm-u-1990 }
   Malibu:
     - { years: 1964-1967, label: 1st generation, platform: gm-a-1964 }
     - { years: 1968-1972, label: 2nd generation, platform: gm-a-1968 }
@@ -131,6 +144,8 @@ Chevrolet:
     - { years: 1995-1999, label: 5th generation, platform: gm-lumina-1995, revived: true }
     - { years: 2000-2005, label: 6th generation, platform: gm-w-1997 }
     - { years: 2006-2007, label: '6th generation, restyled', platform: gm-w-2004 }
+  Nomad:
+    - { years: 1955-1957, label: Tri-Five, platform: chevrolet-1955 }
   Nova:
     - { years: 1962-1965, label: 1st generation }
     - { years: 1966-1967, label: 2nd generation }
@@ -142,6 +157,9 @@ Chevrolet:
   S-10:
     - { years: 1982-1993, label: 1st generation, platform: gm-s-pickup-1982 }
     - { years: 1994-2004, label: 2nd generation, platform: gm-s-pickup-1994 }
+  S-10 Blazer:
+    - { years: 1983-1994, label: 1st generation, platform: gm-s-suv-1983 }
+    - { years: 1995-2005, label: 2nd generation, platform: gm-s-suv-1995 }
   Silverado:
     - { years: 1999-2007, label: 1st generation, platform: gm-gmt800-pickup }
     - { years: 2007-2013, label: 2nd generation, platform: gm-gmt900-pickup }
@@ -191,6 +209,8 @@ Chevrolet:
     - { years: 2024-2025, label: 2nd generation, revived: true }
   Uplander:
     - { years: 2005-2009, label: Only generation, platform: gm-u-2005 }
+  Vega:
+    - { years: 1971-1977, label: Only generation }
   Venture:
     - { years: 1997-2005, label: Only generation, platform: gm-u-1997 }
   Volt:

@@ -14,6 +14,9 @@ Chrysler:
   Concorde:
     - { years: 1993-1997, label: 1st generation, platform: chrysler-lh-1993 }
     - { years: 1998-2004, label: 2nd generation, platform: chrysler-lh-1998 }
+  Cordoba:
+    - { years: 1975-1979, label: 1st generation }
+    - { years: 1980-1983, label: 2nd generation }
   Crossfire:
     - { years: 2004-2008, label: Only generation }
   LHS:

@@ -1,10 +1,10 @@
 Datsun:
   240Z:
-    - { years: 1970-1973, label: S30, platform: datsun-s30 }
+    - { years: 1970-1973, label: S30 }
   260Z:
-    - { years: 1974-1975, label: S30, platform: datsun-s30 }
+    - { years: 1974-1975, label: S30 }
   280Z:
-    - { years: 1975-1978, label: S30, platform: datsun-s30 }
+    - { years: 1975-1978, label: S30 }
   280ZX:
     - { years: 1979-1983, label: S130 }
   '510':

@@ -39,6 +39,8 @@ Dodge:
     - { years: 1998-2003, label: 1st generation, platform: dodge-dakota-1997 }
     - { years: 2004-2009, label: 2nd generation, platform: dodge-durango-2004 }
     - { years: 2011-2025, label: 3rd generation, platform: jeep-wk2, revived: true }
+  Dynasty:
+    - { years: 1988-1993, label: Only generation }
   Intrepid:
     - { years: 1993-1997, label: 1st generation, platform: chrysler-lh-1993 }
     - { years: 1998-2004, label: 2nd generation, platform: chrysler-lh-1998 }
@@ -77,6 +79,16 @@ Dodge:
     - { years: 1971-1978, label: 1st generation }
     - { years: 1979-1997, label: 2nd generation }
     - { years: 1998-2003, label: 3rd generation }
+  Ramcharger:
+    - { years: 1974-1980, label: 1st generation }
+    - { years: 1981-1993, label: 2nd generation }
+  Shadow:
+    - { years: 1987-1994, label: Only generation, platform: chrysler-p }
+  Spirit:
+    - { years: 1989-1995, label: Only generation, platform: chrysler-aa }
+  Sprinter:
+    - { years: 2003-2006, label: 1st generation }
+    - { years: 2007-2009, label: 2nd generation }
   Stealth:
     - { years: 1991-1996, label: Only generation, platform: mitsubishi-3000gt }
   Stratus:

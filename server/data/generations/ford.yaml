@@ -113,6 +113,8 @@ Ford:
     - { years: 1960-1963, label: 1st generation, platform: ford-falcon-1960 }
     - { years: 1964-1965, label: 2nd generation, platform: ford-falcon-1964 }
     - { years: 1966-1970, label: 3rd generation }
+  Festiva:
+    - { years: 1988-1993, label: Only generation }
   Fiesta:
     - { years: 1978-1980, label: 1st generation }
     - { years: 2011-2019, label: 6th generation, revived: true }
@@ -131,14 +133,24 @@ Ford:
   Fusion:
     - { years: 2006-2012, label: 1st generation, platform: ford-cd3 }
     - { years: 2013-2020, label: 2nd generation, platform: ford-cd4 }
+  Galaxie:
+    - { years: 1959-1959, label: 1st generation }
+    - { years: 1960-1964, label: 2nd generation }
+    - { years: 1965-1968, label: 3rd generation }
+    - { years: 1969-1974, label: 4th generation }
+  Maverick:
+    - { years: 1970-1977, label: Compact car, platform: ford-maverick }
+    - { years: 2022-2025, label: Pickup, revived: true }
   Mustang:
-    - { years: 1965-1973, label: 1st generation }
+    - { years: 1964-1973, label: 1st generation }
     - { years: 1974-1978, label: 2nd generation (Mustang II) }
     - { years: 1979-1993, label: 3rd generation (Fox body), platform: ford-fox }
     - { years: 1994-2004, label: 4th generation (SN95) }
     - { years: 2005-2014, label: 5th generation (S197) }
     - { years: 2015-2023, label: 6th generation (S550) }
     - { years: 2024-2025, label: 7th generation (S650) }
+  Pinto:
+    - { years: 1971-1980, label: Only generation }
   Probe:
     - { years: 1989-1992, label: 1st generation, platform: mazda-gd }
     - { years: 1993-1997, label: 2nd generation, platform: mazda-ge }
@@ -171,6 +183,12 @@ Ford:
     - { years: 1983-1988, label: 9th generation, platform: ford-thunderbird-1983 }
     - { years: 1989-1997, label: 10th generation, platform: ford-mn12 }
     - { years: 2002-2005, label: 11th generation, revived: true }
+  Torino:
+    - { years: 1968-1969, label: 1st generation }
+    - { years: 1970-1971, label: 2nd generation }
+    - { years: 1972-1976, label: 3rd generation }
+  Transit:
+    - { years: 2015-2025, label: North American }
   Transit Connect:
     - { years: 2010-2013, label: 1st generation }
     - { years: 2014-2023, label: 2nd generation }

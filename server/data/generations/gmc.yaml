@@ -2,10 +2,8 @@ GMC:
   Acadia:
     - { years: 2007-2016, label: 1st generation, platform: gm-lambda }
     - { years: 2017-2023, label: 2nd generation }
-  Suburban:
-    - { years: 1967-1972, label: 6th generation, platform: gm-ck-1967 }
-    - { years: 1973-1991, label: 7th generation, platform: gm-square-body }
-    - { years: 1992-1999, label: 8th generation, platform: gm-gmt400-suv }
+  Caballero:
+    - { years: 1978-1987, label: Only generation, platform: gm-g-1978 }
   Canyon:
     - { years: 2004-2012, label: 1st generation, platform: gm-gmt355 }
     - { years: 2015-2022, label: 2nd generation, platform: gm-colorado-2015, revived: true }
@@ -54,6 +52,10 @@ GMC:
   Sonoma:
     - { years: 1982-1993, label: 1st generation, platform: gm-s-pickup-1982 }
     - { years: 1994-2004, label: 2nd generation, platform: gm-s-pickup-1994 }
+  Suburban:
+    - { years: 1967-1972, label: 6th generation, platform: gm-ck-1967 }
+    - { years: 1973-1991, label: 7th generation, platform: gm-square-body }
+    - { years: 1992-1999, label: 8th generation, platform: gm-gmt400-suv }
   Terrain:
     - { years: 2010-2017, label: 1st generation, platform: gm-theta-2010 }
     - { years: 2018-2024, label: 2nd generation, platform: gm-equinox-2018 }

@@ -30,6 +30,10 @@ Honda:
     - { years: 2012-2016, label: 4th generation }
     - { years: 2017-2022, label: 5th generation }
     - { years: 2023-2025, label: 6th generation }
+  CR-Z:
+    - { years: 2011-2016, label: Only generation }
+  Crosstour:
+    - { years: 2010-2015, label: Only generation }
   CRX:
     - { years: 1984-1987, label: 1st generation, platform: honda-civic-1984 }
     - { years: 1988-1991, label: 2nd generation, platform: honda-civic-1988 }

@@ -42,3 +42,5 @@ Hyundai:
   Veloster:
     - { years: 2012-2017, label: 1st generation }
     - { years: 2019-2022, label: 2nd generation, revived: true }
+  Veracruz:
+    - { years: 2007-2012, label: Only generation }

@@ -2,6 +2,9 @@ Infiniti:
   FX:
     - { years: 2003-2008, label: 1st generation }
     - { years: 2009-2013, label: 2nd generation }
+  G20:
+    - { years: 1991-1996, label: P10 }
+    - { years: 1999-2002, label: P11, revived: true }
   G25:
     - { years: 2011-2012, label: V36, platform: infiniti-v36 }
   G35:
@@ -21,6 +24,10 @@ Infiniti:
   M45:
     - { years: 2003-2004, label: Y34 }
     - { years: 2006-2010, label: Y50, platform: infiniti-y50, revived: true }
+  Q45:
+    - { years: 1990-1996, label: 1st generation }
+    - { years: 1997-2001, label: 2nd generation }
+    - { years: 2002-2006, label: 3rd generation }
   Q50:
     - { years: 2014-2024, label: Only generation }
   QX4:

@@ -1,4 +1,7 @@
 Isuzu:
+  Amigo:
+    - { years: 1989-1994, label: 1st generation }
+    - { years: 1998-2000, label: 2nd generation, platform: isuzu-rodeo-1998, revived: true }
   Ascender:
     - { years: 2003-2008, label: Only generation, platform: gm-gmt360 }
   Hombre:

@@ -23,6 +23,8 @@ Jeep:
     - { years: 2022-2025, label: 5th generation (WL) }
   Grand Wagoneer:
     - { years: 1984-1991, label: SJ, platform: jeep-sj }
+  J-Series:
+    - { years: 1971-1988, label: SJ, platform: jeep-sj }
   Liberty:
     - { years: 2002-2007, label: 1st generation (KJ) }
     - { years: 2008-2012, label: 2nd generation (KK), platform: jeep-kk }
@@ -30,6 +32,9 @@ Jeep:
     - { years: 2007-2017, label: Only generation, platform: chrysler-mk }
   Renegade:
     - { years: 2015-2023, label: Only generation }
+  Wagoneer:
+    - { years: 1963-1983, label: SJ, platform: jeep-sj }
+    - { years: 1984-1990, label: XJ, platform: jeep-xj }
   Wrangler:
     - { years: 1987-1995, label: 1st generation (YJ) }
     - { years: 1997-2006, label: 2nd generation (TJ), revived: true }

@@ -1,4 +1,8 @@
 Kia:
+  Amanti:
+    - { years: 2004-2009, label: Only generation }
+  Borrego:
+    - { years: 2009-2011, label: Only generation }
   Forte:
     - { years: 2010-2013, label: 1st generation }
     - { years: 2014-2018, label: 2nd generation }
@@ -17,6 +21,9 @@ Kia:
     - { years: 2002-2005, label: 1st generation }
     - { years: 2006-2014, label: 2nd generation, platform: kia-sedona-2006 }
     - { years: 2015-2021, label: 3rd generation }
+  Sephia:
+    - { years: 1994-1997, label: 1st generation }
+    - { years: 1998-2001, label: 2nd generation }
   Sorento:
     - { years: 2003-2009, label: 1st generation }
     - { years: 2011-2015, label: 2nd generation, revived: true }

@@ -1,4 +1,6 @@
 Lexus:
+  CT:
+    - { years: 2011-2017, label: Only generation }
   ES:
     - { years: 1990-1991, label: 1st generation }
     - { years: 1992-1996, label: 2nd generation, platform: toyota-xv10 }
@@ -15,6 +17,8 @@ Lexus:
   GX:
     - { years: 2003-2009, label: 1st generation, platform: toyota-4runner-2003 }
     - { years: 2010-2023, label: 2nd generation, platform: toyota-4runner-2010 }
+  HS:
+    - { years: 2010-2012, label: Only generation }
   IS:
     - { years: 2001-2005, label: 1st generation }
     - { years: 2006-2013, label: 2nd generation }
@@ -29,6 +33,9 @@ Lexus:
     - { years: 1996-1997, label: 1st generation, platform: toyota-j80 }
     - { years: 1998-2007, label: 2nd generation, platform: toyota-j100 }
     - { years: 2008-2021, label: 3rd generation, platform: toyota-j200 }
+  NX:
+    - { years: 2015-2021, label: 1st generation }
+    - { years: 2022-2025, label: 2nd generation }
   RX:
     - { years: 1999-2003, label: 1st generation, platform: toyota-highlander-2001 }
     - { years: 2004-2009, label: 2nd generation }

@@ -14,6 +14,10 @@ Lincoln:
     - { years: 2000-2006, label: Only generation }
   Mark LT:
     - { years: 2006-2008, label: Only generation, platform: ford-f-2004 }
+  Mark VII:
+    - { years: 1984-1992, label: Only generation }
+  Mark VIII:
+    - { years: 1993-1998, label: Only generation }
   MKS:
     - { years: 2009-2016, label: Only generation, platform: ford-d3-2010 }
   MKT:

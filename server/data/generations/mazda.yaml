@@ -17,6 +17,8 @@ Mazda:
   CX-9:
     - { years: 2007-2015, label: 1st generation }
     - { years: 2016-2023, label: 2nd generation }
+  Mazda2:
+    - { years: 2011-2014, label: DE }
   Mazda3:
     - { years: 2004-2009, label: 1st generation }
     - { years: 2010-2013, label: 2nd generation }
@@ -29,6 +31,8 @@ Mazda:
     - { years: 2003-2008, label: 1st generation }
     - { years: 2009-2013, label: 2nd generation }
     - { years: 2014-2021, label: 3rd generation }
+  Millenia:
+    - { years: 1995-2002, label: Only generation }
   MPV:
     - { years: 1989-1998, label: 1st generation }
     - { years: 2000-2006, label: 2nd generation, revived: true }

@@ -7,7 +7,7 @@ Mercury:
     - { years: 1964-1965, label: 2nd generation, platform: ford-falcon-1964 }
     - { years: 1966-1967, label: 3rd generation }
     - { years: 1968-1969, label: 4th generation }
-    - { years: 1971-1977, label: 5th generation, revived: true }
+    - { years: 1971-1977, label: 5th generation, platform: ford-maverick, revived: true }
   Cougar:
     - { years: 1967-1970, label: 1st generation }
     - { years: 1971-1973, label: 2nd generation }

@@ -19,12 +19,17 @@ Nissan:
   Armada:
     - { years: 2004-2015, label: 1st generation, platform: nissan-titan-2004 }
     - { years: 2017-2024, label: 2nd generation, revived: true }
+  Cube:
+    - { years: 2009-2014, label: Z12 }
   Frontier:
     - { years: 1998-2004, label: 1st generation, platform: nissan-d22 }
     - { years: 2005-2021, label: 2nd generation, platform: nissan-d40 }
     - { years: 2022-2025, label: 3rd generation }
   Juke:
     - { years: 2011-2017, label: Only generation }
+  Leaf:
+    - { years: 2011-2017, label: 1st generation }
+    - { years: 2018-2025, label: 2nd generation }
   Maxima:
     - { years: 1981-1984, label: 1st generation }
     - { years: 1985-1988, label: 2nd generation }
@@ -44,6 +49,9 @@ Nissan:
     - { years: 2005-2012, label: 3rd generation, platform: nissan-d40 }
     - { years: 2013-2020, label: 4th generation }
     - { years: 2022-2025, label: 5th generation, revived: true }
+  Pickup:
+    - { years: 1984-1986, label: '720' }
+    - { years: 1986-1997, label: D21 Hardbody }
   Quest:
     - { years: 1993-1998, label: 1st generation, platform: nissan-quest-1993 }
     - { years: 1999-2002, label: 2nd generation, platform: nissan-quest-1999 }

@@ -1,4 +1,6 @@
 Plymouth:
+  Acclaim:
+    - { years: 1989-1995, label: Only generation, platform: chrysler-aa }
   Barracuda:
     - { years: 1964-1966, label: 1st generation }
     - { years: 1967-1969, label: 2nd generation, platform: chrysler-a-1967 }
@@ -17,6 +19,8 @@ Plymouth:
     - { years: 1965-1967, label: 1st generation, platform: chrysler-b-1966 }
     - { years: 1968-1970, label: 2nd generation, platform: chrysler-b-1968 }
     - { years: 1971-1974, label: 3rd generation, platform: chrysler-b-1971 }
+  Sundance:
+    - { years: 1987-1994, label: Only generation, platform: chrysler-p }
   Valiant:
     - { years: 1960-1962, label: 1st generation }
     - { years: 1963-1966, label: 2nd generation }

@@ -19,4 +19,4 @@ Saturn:
     - { years: 2007-2010, label: Only generation, platform: gm-kappa }
   Vue:
     - { years: 2002-2007, label: 1st generation }
-    - { years: 2008-2010, label: 2nd generation, platform: gm-vue-2008 }
+    - { years: 2008-2010, label: 2nd generation }

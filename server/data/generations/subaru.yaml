@@ -1,4 +1,6 @@
 Subaru:
+  Baja:
+    - { years: 2003-2006, label: Only generation }
   BRZ:
     - { years: 2013-2020, label: 1st generation, platform: subaru-brz-2013 }
     - { years: 2022-2025, label: 2nd generation, revived: true }

@@ -75,9 +75,6 @@ Toyota:
     - { years: 2023-2025, label: 5th generation }
   Prius c:
     - { years: 2012-2019, label: Only generation }
-  Prius Prime:
-    - { years: 2017-2022, label: 1st generation }
-    - { years: 2023-2025, label: 2nd generation }
   Prius v:
     - { years: 2012-2018, label: Only generation }
   RAV4:

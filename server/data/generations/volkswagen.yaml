@@ -3,22 +3,29 @@ Volkswagen:
     - { years: 1949-1979, label: Air-cooled }
     - { years: 1998-2010, label: New Beetle, revived: true }
     - { years: 2012-2019, label: A5, revived: true }
+  Bus:
+    - { years: 1950-1967, label: 1st generation (T1) }
+    - { years: 1968-1979, label: 2nd generation (T2) }
   CC:
     - { years: 2009-2017, label: Only generation, platform: vw-b6 }
+  Eos:
+    - { years: 2007-2016, label: Only generation }
+  Fox:
+    - { years: 1987-1993, label: Only generation }
   Golf:
     - { years: 1985-1992, label: 2nd generation (Mk2), platform: vw-mk2 }
     - { years: 1993-1999, label: 3rd generation (Mk3), platform: vw-mk3 }
     - { years: 1999-2006, label: 4th generation (Mk4), platform: vw-mk4 }
-    - { years: 2010-2014, label: 6th generation (Mk6), platform: vw-mk6, revived: true }
-    - { years: 2015-2021, label: 7th generation (Mk7), platform: vw-mk7 }
+    - { years: 2010-2014, label: 6th generation (Mk6), revived: true }
+    - { years: 2015-2021, label: 7th generation (Mk7) }
   GTI:
     - { years: 1983-1984, label: 1st generation (Mk1), platform: vw-mk1 }
     - { years: 1985-1992, label: 2nd generation (Mk2), platform: vw-mk2 }
     - { years: 1995-1999, label: 3rd generation (Mk3), platform: vw-mk3, revived: true }
     - { years: 1999-2006, label: 4th generation (Mk4), platform: vw-mk4 }
     - { years: 2006-2009, label: 5th generation (Mk5), platform: vw-mk5 }
-    - { years: 2010-2014, label: 6th generation (Mk6), platform: vw-mk6 }
-    - { years: 2015-2021, label: 7th generation (Mk7), platform: vw-mk7 }
+    - { years: 2010-2014, label: 6th generation (Mk6) }
+    - { years: 2015-2021, label: 7th generation (Mk7) }
   Jetta:
     - { years: 1980-1984, label: 1st generation (Mk1), platform: vw-mk1 }
     - { years: 1985-1992, label: 2nd generation (Mk2), platform: vw-mk2 }

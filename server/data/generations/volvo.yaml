@@ -5,6 +5,11 @@ Volvo:
     - { years: 1985-1992, label: Only generation }
   '850':
     - { years: 1993-1997, label: Only generation }
+  '940':
+    - { years: 1991-1995, label: Only generation }
+  C70:
+    - { years: 1998-2004, label: 1st generation }
+    - { years: 2006-2013, label: 2nd generation, revived: true }
   S40:
     - { years: 2000-2004, label: 1st generation, platform: volvo-40-2000 }
     - { years: 2004-2011, label: 2nd generation, platform: volvo-p1 }

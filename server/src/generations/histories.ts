@@ -1,7 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { parse } from 'yaml';
 import { z } from 'zod';
+import { readDataFile } from '../catalogue/dataFile';
 import { DATA_FOLDER } from '../paths';
 import { yearSpanSchema } from './yearSpan';
 
@@ -23,20 +23,12 @@ export interface ModelHistory {
   eras: Era[];
 }
 
-/** The histories in one file's text. A mistake is reported with the file's name and the entry. */
-export function parseHistories(text: string, fileName: string): ModelHistory[] {
-  // The failsafe schema reads every value as text: "911" and "1e3" are names.
-  const file = fileSchema.safeParse(parse(text, { schema: 'failsafe' }));
-  if (!file.success) throw new Error(`${fileName}: ${z.prettifyError(file.error)}`);
-  return Object.entries(file.data).flatMap(([make, models]) =>
-    Object.entries(models).map(([model, eras]) => ({ make, model, eras })),
-  );
-}
-
-export function readHistories(): ModelHistory[] {
-  const folder = join(DATA_FOLDER, 'generations');
+export function readHistories(folder = join(DATA_FOLDER, 'generations')): ModelHistory[] {
   return readdirSync(folder)
     .filter((name) => name.endsWith('.yaml'))
     .sort()
-    .flatMap((name) => parseHistories(readFileSync(join(folder, name), 'utf8'), name));
+    .flatMap((name) => Object.entries(readDataFile(join(folder, name), fileSchema)))
+    .flatMap(([make, models]) =>
+      Object.entries(models).map(([model, eras]) => ({ make, model, eras })),
+    );
 }

@@ -20,8 +20,7 @@ function representatives(subject: Lineage, era: Era, members: Lineage[]): Lineag
     (member) => subjectClass && loadClass(member) === subjectClass && wasSoldIn(member, era.years),
   );
   if (twins.length > 0) return twins;
-  const wholeFamily = members.filter((member) => member.family === null);
-  return wholeFamily.length > 0 ? wholeFamily : described;
+  return [...members.filter((member) => member.family === null), ...described];
 }
 
 function platformsIn({ eras }: Lineage, year: number): Set<string | undefined> {
@@ -37,15 +36,29 @@ function sharesYear(a: Lineage, b: Lineage, year: number): boolean {
   return ofA.size === ofB.size && [...ofA].every((platform) => platform && ofB.has(platform));
 }
 
-function sharedSpans(a: Lineage, b: Lineage, { year_from, year_to }: YearSpan): YearSpan[] {
+/** The years of a span that pass a test, as spans. */
+function spansWhere({ year_from, year_to }: YearSpan, test: (year: number) => boolean): YearSpan[] {
   const spans: YearSpan[] = [];
   for (let year = year_from; year <= year_to; year++) {
-    if (!sharesYear(a, b, year)) continue;
+    if (!test(year)) continue;
     const last = spans.at(-1);
     if (last?.year_to === year - 1) last.year_to = year;
     else spans.push({ year_from: year, year_to: year });
   }
   return spans;
+}
+
+function relativesInFamily(subject: Lineage, era: Era, members: Lineage[]): RelatedModel[] {
+  const chosen = representatives(subject, era, members);
+  const head = chosen.find(({ family }) => family === null);
+  return chosen.flatMap((other) => {
+    // A family's name finds its variants, so they are named only for years that it lacks.
+    const isNeededIn = (year: number): boolean =>
+      sharesYear(subject, other, year) &&
+      !(head && head !== other && sharesYear(subject, head, year));
+    const { make, model } = other;
+    return spansWhere(era.years, isNeededIn).map((span) => ({ make, model, ...span }));
+  });
 }
 
 /** The other models on the platform of one generation, each for the years that they share. */
@@ -56,12 +69,5 @@ export function relativesOf(subject: Lineage, era: Era, all: readonly Lineage[])
   );
   return [...new Set(onPlatform.map(groupName))]
     .map((group) => onPlatform.filter((member) => groupName(member) === group))
-    .flatMap((members) => representatives(subject, era, members))
-    .flatMap((other) =>
-      sharedSpans(subject, other, era.years).map((span) => ({
-        make: other.make,
-        model: other.model,
-        ...span,
-      })),
-    );
+    .flatMap((members) => relativesInFamily(subject, era, members));
 }

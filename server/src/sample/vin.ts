@@ -7,7 +7,8 @@ const LETTER_VALUES = '12345678123457923456789';
 const DIGITS = '0123456789';
 const CHECK_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 
-function checkDigit(vin: string): string {
+/** The ninth character, which the other sixteen decide. */
+export function checkDigit(vin: string): string {
   let sum = 0;
   CHECK_WEIGHTS.forEach((weight, position) => {
     const character = vin.charAt(position);

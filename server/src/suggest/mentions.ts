@@ -36,13 +36,21 @@ function mentionsOfRun(run: readonly Word[], key: string, stockOf: StockOf): Men
   const isNumeric = isNumber(key);
   const mayBeCutShort =
     isLast || (key.length >= SHORT_KEY && !isNumeric && run.some((word) => !word.isAside));
-  const isShort = isLast && key.length <= SHORT_KEY && !isNumeric;
+  const isOneTellingWord = run.length === 1 && !run[0]?.isAside;
+  const isShort = isLast && isOneTellingWord && key.length <= SHORT_KEY && !isNumeric;
   const isDoubtful = ({ make, model }: TypedName): boolean =>
     isShort && (key.length === 1 || stockOf(model ?? make) === 0);
   const [bits, fullScore] = [bitsOf(run), worth(run)];
 
-  return namesStartingWith(key)
-    .filter((name) => mayBeCutShort || name.key === key)
+  const names = namesStartingWith(key);
+  const isWholeName = names[0]?.key === key && key.length > SHORT_KEY;
+  const isPlainWord = run.length === 1 && !/\d/.test(key);
+  // "Civic" is not the start of the nickname "Civic CRX", nor "Ranger" of "Range Rover".
+  const isFarFetched = ({ kind, firstWordLength }: TypedName): boolean =>
+    isWholeName && (kind === 'nickname' || (isPlainWord && key.length > firstWordLength));
+
+  return names
+    .filter((name) => name.key === key || (mayBeCutShort && !isFarFetched(name)))
     .map((name) => {
       const isGuess = name.key !== key || name.kind === 'ending' || isDoubtful(name);
       const kindCost = isNumeric && name.kind === 'nickname' ? 0 : KIND_COST[name.kind];

@@ -6,6 +6,8 @@ import { joinTokens, tokenize } from '../catalogue/tokens';
 /** One way to type a make or, with `model`, one of its models. */
 export interface TypedName {
   key: string;
+  /** How much of the key is its first word. */
+  firstWordLength: number;
   make: Make;
   model: Model | null;
   /** `ending`: only the last words of a name, as Cherokee is of Grand Cherokee. */
@@ -20,20 +22,24 @@ export function keyOf(text: string): string {
 const SHORTEST_ENDING = 4;
 
 function namesOf(make: Make): TypedName[] {
-  const names = [make.name, ...make.also].map((text): TypedName => ({
-    key: keyOf(text),
+  const named = (words: string[], model: Model | null, kind: TypedName['kind']): TypedName => ({
+    key: words.join(''),
+    firstWordLength: words[0]?.length ?? 0,
     make,
-    model: null,
-    kind: 'name',
-  }));
-  for (const { model, key, origin } of spellingsOf(make)) {
-    names.push({ key, make, model, kind: origin === Origin.name ? 'name' : 'nickname' });
-  }
-  for (const model of make.models) {
-    const key = keyOf(model.name.split(' ').slice(1).join(' '));
-    if (key.length >= SHORTEST_ENDING) names.push({ key, make, model, kind: 'ending' });
-  }
-  return names;
+    model,
+    kind,
+  });
+  const wordsOf = (text: string): string[] => tokenize(text).map((token) => token.text);
+  const endings = make.models.map((model) =>
+    named(wordsOf(model.name.split(' ').slice(1).join(' ')), model, 'ending'),
+  );
+  return [
+    ...[make.name, ...make.also].map((text) => named(wordsOf(text), null, 'name')),
+    ...spellingsOf(make).map(({ words, model, origin }) =>
+      named(words, model, origin === Origin.name ? 'name' : 'nickname'),
+    ),
+    ...endings.filter(({ key }) => key.length >= SHORTEST_ENDING),
+  ];
 }
 
 const sortedNames = once(() =>

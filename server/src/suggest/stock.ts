@@ -5,15 +5,22 @@ import { storedEntries } from '../catalogue/storedNames';
 /** How many listed cars there are of a make, a family or a model. */
 export type StockOf = (entry: Make | Model) => number;
 
+/** Of a Dodge Neon and a Chrysler Neon, which find the same cars, the commoner badge leads. */
+const OWN_BADGE_EDGE = 1e-9;
+
+function withFamilies(models: readonly Model[]): Set<Model> {
+  return new Set(models.flatMap((model) => [model, model.family ?? model]));
+}
+
 export function tallyStock(stock: readonly StockCount[]): StockOf {
   const counts = new Map<Make | Model, number>();
+  const add = (entry: Make | Model, count: number): void =>
+    void counts.set(entry, (counts.get(entry) ?? 0) + count);
   for (const { make, model, count } of stock) {
     const { makes, models } = storedEntries(make, model);
     const underAnyMake = models.flatMap(({ same }) => [...same]);
-    const families = underAnyMake.flatMap(({ family }) => family ?? []);
-    for (const entry of new Set([...makes, ...underAnyMake, ...families])) {
-      counts.set(entry, (counts.get(entry) ?? 0) + count);
-    }
+    for (const entry of [...makes, ...withFamilies(underAnyMake)]) add(entry, count);
+    for (const entry of withFamilies(models)) add(entry, count * OWN_BADGE_EDGE);
   }
   return (entry) => counts.get(entry) ?? 0;
 }
