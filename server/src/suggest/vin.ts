@@ -1,16 +1,16 @@
 import { MAX_TYPED_LENGTH, type Suggestion } from '@junkyard/contract';
 import { cleanVin, type StockCount } from '../catalogue';
+import { yearsOff } from '../catalogue/entries';
 import { storedEntries } from '../catalogue/storedNames';
 import { makesOfVin, yearOfVin } from '../catalogue/vin';
 import { toSuggestion } from './label';
 import { ANY_YEAR, searchYears } from './years';
 
 const VIN_LENGTH = 17;
-/** A VIN typed this far has said all that it says about the car. The rest is its serial. */
-const TELLING_LENGTH = 10;
+const PATTERN_LENGTH = 8;
 const MOST_MODELS = 3;
 
-/** The VIN in a text, whole or begun, filled up to its full length. */
+/** The VIN in a text, typed at least as far as its year, and filled up to its full length. */
 export function findVin(text: string): string | null {
   const typed = text.slice(0, MAX_TYPED_LENGTH);
   for (const [word] of typed.matchAll(/(?<![a-z\d])[a-z\d]{10,17}(?![a-z\d])/gi)) {
@@ -23,9 +23,9 @@ export function findVin(text: string): string | null {
   return vin?.length === VIN_LENGTH && /\d{5}$/.test(vin) && makesOfVin(vin).length ? vin : null;
 }
 
-/** Maker, model, body, engine and year: a VIN less its check digit, plant and serial. */
+/** The characters for maker, model, body and engine, which makers keep for years on end. */
 export function vinPattern(vin: string | null): string | null {
-  return vin?.length === VIN_LENGTH ? vin.slice(0, 8) + vin.charAt(TELLING_LENGTH - 1) : null;
+  return vin?.length === VIN_LENGTH ? vin.slice(0, PATTERN_LENGTH) : null;
 }
 
 /** The pattern of the VIN in a typed text, or null when it holds none. */
@@ -39,7 +39,8 @@ export function suggestFromVin(vin: string, peers: readonly StockCount[]): Sugge
   const years = year === null ? ANY_YEAR : searchYears(year, year);
   const listed = peers
     .toSorted((a, b) => b.count - a.count)
-    .flatMap(({ make, model }) => storedEntries(make, model).models);
+    .flatMap(({ make, model }) => storedEntries(make, model).models)
+    .filter((model) => [...model.same].some((same) => yearsOff(same, year) === 0));
   const models = [...new Set(listed)].slice(0, MOST_MODELS);
   const makes = new Set(models.length > 0 ? models.map(({ make }) => make) : makesOfVin(vin));
   const names = [

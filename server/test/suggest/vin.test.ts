@@ -26,6 +26,10 @@ it('adds the models of the listed cars that share its pattern, the commonest fir
   ]);
 });
 
+it('leaves out a model that had the pattern in other years', () => {
+  expect(labels(VIN, { 'Honda|Ridgeline': 5 })).toEqual(['1998 Honda']);
+});
+
 it('offers each make that shares a maker code, until listed cars settle it', () => {
   expect(labels('1C3CDZAB5DN123456')).toEqual(['2013 Chrysler', '2013 Dodge']);
   expect(labels('1C3CDZAB5DN123456', { 'Dodge|Avenger': 2 })).toEqual([
@@ -38,10 +42,10 @@ it('gives the year alone for a maker code that it does not know', () => {
   expect(labels('8ZZEJ6672WH500123')).toEqual(['Any make, 1998']);
 });
 
-it('shares a pattern across serials, and not across engines or years', () => {
+it('shares a pattern across serials and years, and not across engines', () => {
   expect(vinPattern('2HGEJ667XWL999999')).toBe(vinPattern(VIN));
   expect(vinPattern('2HGEJ6682WH500123')).not.toBe(vinPattern(VIN));
-  expect(vinPattern('2HGEJ6672XH500123')).not.toBe(vinPattern(VIN));
+  expect(vinPattern('2HGEJ6672XH500123')).toBe(vinPattern(VIN));
   expect(vinPattern('5F07C123456')).toBeNull();
 });
 
