@@ -4,7 +4,7 @@ import { sampleCar } from './car';
 import { seeded } from './chance';
 import type { SampleYard } from './yards';
 
-export interface StockOptions {
+interface StockOptions {
   /** The stock of an average yard. This one holds `cars * yard.size`. */
   cars: number;
   /** A day of the yard's calendar, as YYYY-MM-DD. */

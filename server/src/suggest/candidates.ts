@@ -5,7 +5,7 @@ import type { Word } from './words';
 import { ANY_YEAR, readYears, type TypedYears } from './years';
 
 /** One choice of which word, if any, gives the years: in "Olds 98", none may. */
-export interface Dating {
+interface Dating {
   years: TypedYears;
   bits: number;
   score: number;

@@ -1,7 +1,7 @@
 import type { Suggestion } from '@junkyard/contract';
 import type { TypedYears } from './years';
 
-export interface CarName {
+interface CarName {
   make: string | null;
   model: string | null;
 }
