@@ -22,11 +22,8 @@ function offUnderAnyMake(model: Model, year: number | null): number {
 }
 
 /** A name spelt out stands even against the year, which may be the typo. A guess does not. */
-function isPlausible(reading: Reading, year: number | null): boolean {
-  const isGuess =
-    reading.doubt !== Doubt.exact ||
-    (reading.isVague && (reading.origin !== Origin.name || reading.ground >= Ground.kin));
-  return !isGuess || offUnderAnyMake(reading.model, year) <= 1;
+function isPlausible({ isGuess, model }: Reading, year: number | null): boolean {
+  return !isGuess || offUnderAnyMake(model, year) <= 1;
 }
 
 function bestReadings(readings: readonly Reading[], { year, vinMakes }: Clues): Reading[] {
@@ -35,7 +32,7 @@ function bestReadings(readings: readonly Reading[], { year, vinMakes }: Clues): 
     ({ doubt }) => doubt,
     ({ ground }) => ground,
     ({ model }) => Number(offUnderAnyMake(model, year) > 1),
-    ({ tokenCount }) => -tokenCount,
+    ({ used }) => -used.length,
     ({ isInOrder }) => Number(!isInOrder),
     ({ model }) => offUnderAnyMake(model, year),
     ({ model }) => Number(!vinMakes.includes(model.make)),
@@ -53,16 +50,15 @@ function agreedModels(best: readonly Reading[]): Model[] | null {
   if (!first) return null;
   if (models.every((model) => first.model.same.has(model))) return models;
   const isOneName = best.every(({ key }) => key === first.key);
-  if (first.doubt === Doubt.exact || isOneName) {
-    return first.isVague && first.ground === Ground.none ? null : models;
-  }
+  if (first.doubt === Doubt.exact || isOneName) return models;
   const families = unique(models.map((model) => model.family ?? model));
   return families.length === 1 ? families : null;
 }
 
 /** Under the make that sold it that year, and as the only variant on sale then, if so. */
 function settle(model: Model, year: number | null): Model {
-  const [sold = model] = lowest([model, ...model.same], (same) => yearsOff(same, year));
+  const renamed = [...model.same].filter(({ make }) => model.make.kin.includes(make));
+  const [sold = model] = lowest([model, ...renamed], (same) => yearsOff(same, year));
   if (!sold.isGroup || year === null) return sold;
   const [variant, another] = sold.variants.filter((each) => fitsYear(each, year));
   return variant && !another ? variant : sold;
@@ -89,11 +85,28 @@ function namedForTrim(readings: readonly Reading[], winner: Reading): Model[] {
     .map(({ model }) => model);
 }
 
+/** With no make and no VIN, 1500 or LS could be anyone's. */
+function isAnyonesName(
+  winner: Reading,
+  readings: readonly Reading[],
+  year: number | null,
+): boolean {
+  if (!winner.isVague || winner.ground !== Ground.none) return false;
+  const off = offUnderAnyMake(winner.model, year);
+  return readings.some(
+    ({ key, model }) =>
+      key === winner.key &&
+      model.make !== winner.model.make &&
+      !winner.model.same.has(model) &&
+      offUnderAnyMake(model, year) <= off,
+  );
+}
+
 export function chooseModel(readings: readonly Reading[], clues: Clues): Choice | null {
   const best = bestReadings(readings, clues);
   const agreed = agreedModels(best);
   const [winner] = best;
-  if (!agreed || !winner) return null;
+  if (!agreed || !winner || isAnyonesName(winner, readings, clues.year)) return null;
   const settled = agreed.map((model) => settle(model, clues.year));
   const models = distinctCars([...settled, ...namedForTrim(readings, winner)]);
   return models.length > MAX_TWINS ? null : { models, trim: winner.trim };

@@ -14,9 +14,16 @@ const wordSetSchema = spacedListSchema.transform((words) => new Set(words));
 
 const vocabularySchema = z.strictObject({
   placeholders: wordSetSchema,
-  bodies: z.record(z.string(), wordSetSchema),
+  synonyms: z
+    .record(z.string(), spacedListSchema)
+    .transform(
+      (byWord) =>
+        new Map(Object.entries(byWord).flatMap(([word, forms]) => forms.map((f) => [f, word]))),
+    ),
+  bodies: wordSetSchema,
   fillers: wordSetSchema,
   trims: wordSetSchema,
+  otherGoods: wordSetSchema,
 });
 
 const paintsSchema = z.record(

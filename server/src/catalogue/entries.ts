@@ -21,6 +21,8 @@ export interface Model {
   make: Make;
   name: string;
   also: readonly string[];
+  /** Trim levels that yards write in place of the name: Trans Am. */
+  editions: readonly string[];
   years: YearSpan[];
   family: Model | null;
   variants: Model[];
@@ -28,6 +30,8 @@ export interface Model {
   isGroup: boolean;
   /** Was a trim level of another model before its own years. */
   wasTrim: boolean;
+  /** Other models that yards file under this one's name, and the VINs that give them away. */
+  hides: { model: Model; vin: RegExp }[];
   /** The same car under each make that sold it, this one included. */
   same: Set<Model>;
 }

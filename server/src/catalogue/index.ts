@@ -6,7 +6,7 @@ import { createMatcher, type NameMatcher } from './matcher';
 import { compareNames, countMakes, countModels, type StockCount } from './pickers';
 import { resolveNames, type Resolution } from './resolver';
 import { joinNames } from './storedNames';
-import { cleanVin, makesOfVin, yearOfVin } from './vin';
+import { cleanVin, makesOfVin, withHiddenModel, yearOfVin } from './vin';
 
 export { AliasError, type Alias } from './aliases';
 export { foldColor } from './colors';
@@ -46,13 +46,6 @@ export interface CatalogueModel {
   years: readonly YearSpan[];
 }
 
-interface KnownSpelling {
-  text: string;
-  make: string;
-  /** Null for a spelling of the make. */
-  model: string | null;
-}
-
 export interface Catalogue {
   /** The names to store for a yard's row. */
   resolveListing(listing: Listing): ResolvedListing;
@@ -62,8 +55,6 @@ export interface Catalogue {
   matcher(make?: Text, model?: Text): NameMatcher;
   makes(): string[];
   models(make: string): CatalogueModel[];
-  /** Every name and nickname, the operator's too, for completing half-typed words. */
-  spellings(): KnownSpelling[];
   /** The makes in stock (with `all`, the catalogue's too), each with what a search finds. */
   countMakes(stock: readonly StockCount[], all?: boolean): NameCount[];
   countModels(make: string, stock: readonly StockCount[], all?: boolean): NameCount[];
@@ -83,15 +74,6 @@ function namesOf(found: Resolution, vinMakes: readonly Make[]): ResolvedSearch {
   return { make, model: modelText || null, recognised: !modelText };
 }
 
-function spellingsOfMake({ name: make, also, models }: Make): KnownSpelling[] {
-  return [
-    ...[make, ...also].map((text) => ({ text, make, model: null })),
-    ...models.flatMap(({ name: model, also: nicknames }) =>
-      [model, ...nicknames].map((text) => ({ text, make, model })),
-    ),
-  ];
-}
-
 /** The data files are read once per process, so a catalogue for new aliases is cheap. */
 export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
   const rewrite = aliasRewriter(aliases);
@@ -105,7 +87,8 @@ export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
       const vin = cleanVin(listing.vin);
       const clues = { year: listing.year ?? yearOfVin(vin), vinMakes: makesOfVin(vin) };
       const found = resolveNames(...rewrite(listing.make ?? '', listing.model ?? ''), clues);
-      const { make, model, recognised } = namesOf(found, clues.vinMakes);
+      const models = withHiddenModel(found.models, vin, clues.year);
+      const { make, model, recognised } = namesOf({ ...found, models }, clues.vinMakes);
       const { trim } = found;
       return { make: make ?? UNKNOWN_NAME, model: model ?? UNKNOWN_NAME, trim, recognised };
     },
@@ -125,14 +108,6 @@ export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
         .makes.flatMap(({ models }) => models)
         .map(({ name, family, years }) => ({ name, family: family?.name ?? null, years }))
         .sort((a, b) => compareNames(a.name, b.name)),
-    spellings: () => [
-      ...catalogueData().makes.flatMap(spellingsOfMake),
-      ...aliases.map(({ listedMake, listedModel, make, model }) => ({
-        text: listedModel || listedMake,
-        make,
-        model: model || null,
-      })),
-    ],
     countMakes: (stock, all = false) => countMakes(stock, all, matcher),
     countModels: (make, stock, all = false) =>
       countModels({ name: make, entries: query(make, null).makes }, stock, all, matcher),

@@ -21,18 +21,23 @@ const yearSpanSchema = z
 const yearsSchema = spacedListSchema.pipe(z.array(yearSpanSchema));
 const namesSchema = z.array(z.string().min(1)).default([]);
 const flagSchema = z.stringbool().default(false);
+const vinStartsSchema = spacedListSchema
+  .pipe(z.array(z.string().regex(/^[A-Z\d*]+$/)))
+  .transform((starts) => new RegExp(`^(?:${starts.join('|').replaceAll('*', '.')})`));
 const expandYears = (entry: unknown): unknown =>
   typeof entry === 'string' ? { years: entry } : entry;
 
 const variantSchema = z.strictObject({
   years: yearsSchema,
   also: namesSchema,
+  editions: namesSchema,
   sameAs: z.string().optional(),
 });
 const familySchema = variantSchema
   .extend({
     years: yearsSchema.optional(),
     wasTrim: flagSchema,
+    hides: z.record(z.string(), vinStartsSchema).default({}),
     variants: z.record(z.string(), z.preprocess(expandYears, variantSchema)).default({}),
   })
   .refine(({ years, variants }) => years ?? Object.keys(variants).length, 'give years or variants');
@@ -67,11 +72,13 @@ function addFamily(
       make,
       name,
       also: own.also,
+      editions: own.editions,
       years: mergeSpans(own.years),
       family,
       variants: [],
       isGroup: !family && !entry.years,
       wasTrim: entry.wasTrim,
+      hides: [],
       same: new Set(),
     };
     model.same.add(model);
@@ -117,6 +124,10 @@ export function readMakeFiles(folder = join(CATALOGUE_FOLDER, 'makes')): Catalog
         return [model, ...model.variants];
       }),
     );
+    for (const [name, { hides }] of Object.entries(entry.models)) {
+      const own = (model: string): Model => named(modelsByName, `${make.name} ${model}`);
+      own(name).hides = Object.entries(hides).map(([model, vin]) => ({ model: own(model), vin }));
+    }
     for (const code of entry.vin) makerCodes.set(code, [...(makerCodes.get(code) ?? []), make]);
   }
   for (const [model, name] of links) {

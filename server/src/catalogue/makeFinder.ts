@@ -31,13 +31,15 @@ function likelyMake(text: string): Make | undefined {
   return rival ? undefined : make;
 }
 
-/** The make that the tokens start with, in any spelling. */
-export function leadingMake(tokens: readonly Token[]): FoundMake | null {
+/** The make that the tokens start with. One that is already named may be repeated very short. */
+export function leadingMake(tokens: readonly Token[], named: readonly Make[]): FoundMake | null {
   const longest = Math.min(tokens.length, MAX_MAKE_TOKENS);
   for (let length = longest; length > 0; length--) {
     const make = makesByKey().get(joinTokens(tokens.slice(0, length)));
     if (make) return { make, length, exact: true };
   }
+  const again = named.find((make) => abbreviatesMake(tokens[0]?.text ?? '', [make]));
+  if (again) return { make: again, length: 1, exact: false };
   for (let length = longest; length > 0; length--) {
     const make = likelyMake(joinTokens(tokens.slice(0, length)));
     if (make) return { make, length, exact: false };
@@ -45,6 +47,17 @@ export function leadingMake(tokens: readonly Token[]): FoundMake | null {
   return null;
 }
 
-export function isMakeName(token: Token): boolean {
-  return makesByKey().has(token.text);
+/** Whether the text is one of these makes' names, whole or cut short: GM, DOD, LINC. */
+export function abbreviatesMake(text: string, makes: readonly Make[]): boolean {
+  if (text.length < 2) return false;
+  for (const [key, make] of makesByKey()) {
+    if (key.startsWith(text) && makes.includes(make)) return true;
+  }
+  return false;
+}
+
+/** The makes whose whole name the text starts with: FORDF150. */
+export function makesStarting(text: string): Make[] {
+  const starting = [...makesByKey()].filter(([key]) => key.length > 2 && text.startsWith(key));
+  return unique(starting.map(([, make]) => make));
 }

@@ -51,7 +51,8 @@ export function createMatcher(query: Resolution, hasMake: boolean, hasModel: boo
   return (storedMake, storedModel) => {
     const stored = readStored(storedMake, storedModel);
     const { models } = stored;
-    if (!hasModel && !exact.size) return fitsMake(stored) ? 'exact' : null;
+    // A make alone can also name a model: RANGE ROVER.
+    if (!hasModel && !(exact.size && models.length)) return fitsMake(stored) ? 'exact' : null;
     if (!models.length) return stored.modelKey === modelKey && fitsMake(stored) ? 'exact' : null;
     if (models.every((model) => exact.has(model))) return 'exact';
     return models.some((model) => exact.has(model) || families.has(model)) ? 'family' : null;

@@ -1,7 +1,8 @@
-import { catalogueData } from './data';
-import { unique, type Make, type Model } from './entries';
+import { catalogueData, vocabulary } from './data';
+import { unique, type Make } from './entries';
 import { Doubt, fitter, type Fit } from './fit';
-import { isMakeName, leadingMake } from './makeFinder';
+import { abbreviatesMake, leadingMake, makesStarting } from './makeFinder';
+import { peeledForms } from './peel';
 import { Origin, spellingsOf, type Spelling } from './spellings';
 import { isNumber, joinTokens, trimOf, type Token } from './tokens';
 
@@ -10,18 +11,15 @@ export const Ground = { listed: 0, vin: 1, kin: 2, none: 3 } as const;
 type Ground = (typeof Ground)[keyof typeof Ground];
 
 /** One model that a text could name, whatever the year. */
-export interface Reading {
-  model: Model;
-  /** How much of the text it explains. Trim words count for nothing. */
-  weight: number;
-  tokenCount: number;
-  doubt: Doubt;
+export interface Reading extends Spelling, Fit {
   ground: Ground;
-  origin: Origin;
-  isInOrder: boolean;
+  /** How much of the text it explains. */
+  weight: number;
   /** A number, a letter or two, or a body: many cars could be meant. */
   isVague: boolean;
-  key: string;
+  /** Stands only if the model was on sale in the car's year. */
+  isGuess: boolean;
+  hasUnknownWord: boolean;
   trim: string | null;
 }
 
@@ -34,49 +32,92 @@ export interface ReadText {
 }
 
 const WEIGHTS: Record<Token['kind'], number> = { name: 1, body: 0.5, trim: 0, filler: 0 };
+/** Enough for K1500 TAHOE to be a Tahoe, and too little to beat a name that has the code in it. */
+const CODE_WEIGHT = 0.75;
 const MAX_LEADING_MAKES = 4;
+/** From this length, a model column that only resembles a make is that make: STUDEBAKE. */
+const MIN_LONE_MAKE_LENGTH = 7;
 
-function weigh({ used, doubt }: Fit): number {
+function weigh({ used, code, doubt }: Fit): number {
   // A lone letter is too little to turn one model into a longer one: CIVIC D is no del Sol.
   const telling = used.filter(({ text }) => doubt === Doubt.exact || !/^\D$/.test(text));
-  return telling.reduce((sum, token) => sum + WEIGHTS[token.kind], 0);
+  return telling.reduce((sum, token) => sum + WEIGHTS[token.kind], code.length * CODE_WEIGHT);
 }
 
-function readModels(
-  tokens: readonly Token[],
-  grounds: ReadonlyMap<Make, Ground>,
-  tokensBefore: number,
-): Reading[] {
-  const fitsOf = fitter(tokens);
-  const read = (spelling: Spelling, fit: Fit, ground: Ground): Reading[] => {
-    const { model, key, origin } = spelling;
-    const leftover = tokens.filter((token) => !fit.used.includes(token) && !isMakeName(token));
-    const hasUnknownWord = leftover.some((token) => token.kind === 'name');
-    const isBody = fit.used.every(({ kind }) => kind === 'body' || kind === 'filler');
-    const isVague = isBody || isNumber(key) || key.length <= 2;
-    if (hasUnknownWord && (isBody || (isVague && ground >= Ground.kin))) return [];
-    if (ground === Ground.kin && isVague && (isBody || origin !== Origin.name)) return [];
-    if (ground === Ground.none && fit.doubt === Doubt.unfinished) return [];
-    const weight = tokensBefore + weigh(fit);
-    const tokenCount = tokensBefore + fit.used.length;
-    const { doubt, isInOrder } = fit;
-    const trim = trimOf(leftover);
-    return [{ model, key, origin, isVague, ground, doubt, weight, tokenCount, isInOrder, trim }];
-  };
-  return [...grounds].flatMap(([make, ground]) =>
-    spellingsOf(make).flatMap((spelling) =>
-      fitsOf(spelling).flatMap((fit) => read(spelling, fit, ground)),
-    ),
+function describe(spelling: Spelling, fit: Fit, tokens: readonly Token[], ground: Ground): Reading {
+  const { key, origin, model, edition } = spelling;
+  const makes = [model.make, ...model.make.kin];
+  const leftover = tokens.filter(
+    (token) =>
+      !fit.used.includes(token) && !(token.kind === 'name' && abbreviatesMake(token.text, makes)),
   );
+  const isVague = isBodyOnly(fit) || isNumber(key) || key.length <= 2;
+  const hasUnknownWord = leftover.some(({ kind }) => kind === 'name');
+  const isLoose = origin !== Origin.name || ground >= Ground.kin;
+  return {
+    ...spelling,
+    ...fit,
+    ground,
+    isVague,
+    weight: weigh(fit),
+    isGuess: fit.doubt !== Doubt.exact || hasUnknownWord || (isVague && isLoose),
+    hasUnknownWord,
+    trim: [edition, trimOf(leftover)].filter(Boolean).join(' ') || null,
+  };
 }
 
-function groundsOf(listed: readonly Make[], vinMakes: readonly Make[]): Map<Make, Ground> {
+function isBodyOnly({ used }: Fit): boolean {
+  return used.every(({ kind }) => kind === 'body' || kind === 'filler');
+}
+
+/** The less a fit says, the more else must agree with it. */
+function isSound(reading: Reading): boolean {
+  const { doubt, ground, origin, isVague, hasUnknownWord, used, model } = reading;
+  const isForeign = ground >= Ground.kin;
+  if (doubt === Doubt.unfinished && (hasUnknownWord || isForeign)) return false;
+  if (hasUnknownWord && (isBodyOnly(reading) || (isVague && isForeign))) return false;
+  if (ground === Ground.kin && (origin === Origin.nickname || isBodyOnly(reading))) return false;
+  const isOtherGoods = used.some(({ text }) => vocabulary().otherGoods.has(text));
+  if (isOtherGoods && (doubt !== Doubt.exact || isForeign)) return false;
+  if (ground === Ground.none && used.every(({ kind }) => kind !== 'name')) return false;
+  // CHEV is the make once more, and no Chevelle.
+  const isMakeAgain = ({ kind, text }: Token): boolean =>
+    kind !== 'name' || abbreviatesMake(text, [model.make]);
+  return doubt === Doubt.exact || !used.every(isMakeAgain);
+}
+
+function readModels(tokens: readonly Token[], grounds: ReadonlyMap<Make, Ground>): Reading[] {
+  const fitsOf = fitter(tokens);
+  const readings: Reading[] = [];
+  for (const [make, ground] of grounds) {
+    for (const spelling of spellingsOf(make)) {
+      for (const fit of fitsOf(spelling)) readings.push(describe(spelling, fit, tokens, ground));
+    }
+  }
+  return readings.filter(isSound);
+}
+
+function knownGrounds(listed: readonly Make[], vinMakes: readonly Make[]): Map<Make, Ground> {
   const grounds = new Map<Make, Ground>();
-  if (!listed.length) for (const make of catalogueData().makes) grounds.set(make, Ground.none);
   for (const make of listed.flatMap(({ kin }) => kin)) grounds.set(make, Ground.kin);
   for (const make of vinMakes) grounds.set(make, Ground.vin);
   for (const make of listed) grounds.set(make, Ground.listed);
   return grounds;
+}
+
+function readWithoutMake(
+  makeColumn: readonly Token[],
+  modelColumn: readonly Token[],
+  vinMakes: readonly Make[],
+): Reading[] {
+  const byVin = knownGrounds([], vinMakes);
+  const anyMake = catalogueData().makes.map((make) => [make, Ground.none] as const);
+  const readings = readModels([...makeColumn, ...modelColumn], new Map([...anyMake, ...byVin]));
+  if (!makeColumn.length) return readings;
+  // An unknown make is some other maker (POLARIS RANGER), unless it is a model's first word.
+  const start = joinTokens(makeColumn);
+  const split = readings.filter(({ key }) => key.startsWith(start));
+  return [...split, ...readModels(modelColumn, byVin)].map((each) => ({ ...each, isGuess: true }));
 }
 
 /**
@@ -89,29 +130,37 @@ export function readText(
   vinMakes: readonly Make[],
 ): ReadText {
   const tokens = [...makeColumn, ...modelColumn];
-  const readings: Reading[] = [];
+  const text: ReadText = { makes: [], rest: tokens, readings: [] };
   const seen: Make[] = [];
-  const text: ReadText = { makes: [], rest: tokens, readings };
-  let at = 0;
-  while (seen.length < MAX_LEADING_MAKES) {
-    const found = leadingMake(tokens.slice(at));
-    const isSure = found?.exact || at < makeColumn.length;
-    if (!found || (!isSure && at > 0 && !seen.includes(found.make))) break;
+  for (let at = 0; seen.length < MAX_LEADING_MAKES;) {
+    const found = leadingMake(tokens.slice(at), seen);
+    if (!found) break;
+    const isInColumn = at < makeColumn.length;
+    // After DODGE, RAM may be a make, and MINI is not.
+    if (at > 0 && !isInColumn && !knownGrounds(seen, vinMakes).has(found.make)) break;
     seen.push(found.make);
     at += found.length;
     const rest = tokens.slice(at);
-    readings.push(...readModels(rest, groundsOf(seen, vinMakes), at));
-    if (isSure) Object.assign(text, { makes: unique(seen), rest });
+    for (const reading of readModels(rest, knownGrounds(seen, vinMakes))) {
+      text.readings.push({ ...reading, weight: reading.weight + at });
+    }
+    const isWholeText =
+      at === found.length && !rest.length && joinTokens(tokens).length >= MIN_LONE_MAKE_LENGTH;
+    if (found.exact || isInColumn || isWholeText)
+      Object.assign(text, { makes: unique(seen), rest });
   }
   if (!makeColumn.length || !text.makes.length) {
-    // An unknown make is some other maker (POLARIS RANGER), unless it is a model's first word.
-    const start = joinTokens(makeColumn);
-    const makeless = readModels(tokens, groundsOf([], vinMakes), 0);
-    readings.push(...makeless.filter(({ key }) => key.startsWith(start)));
-  }
-  if (!text.makes.length && makeColumn.length) {
-    const byVin = readModels(modelColumn, new Map(vinMakes.map((make) => [make, Ground.vin])), 0);
-    readings.push(...byVin);
+    text.readings.push(...readWithoutMake(makeColumn, modelColumn, vinMakes));
   }
   return text;
+}
+
+/** The last resort, for a text that names no model as it stands. */
+export function readPeeled({ makes, rest }: ReadText, vinMakes: readonly Make[]): Reading[] {
+  const grounds = knownGrounds(makes.length ? makes : makesStarting(joinTokens(rest)), vinMakes);
+  return peeledForms(rest, [...grounds.keys()])
+    .flatMap((tokens) => readModels(tokens, grounds))
+    .filter(({ hasUnknownWord, doubt }) => !hasUnknownWord && doubt <= Doubt.shortened)
+    .filter(({ isVague, ground }) => !(isVague && ground === Ground.kin))
+    .map((reading) => ({ ...reading, isGuess: true }));
 }

@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { chooseModel, chooseTwin, type Clues } from './choose';
+import { once } from './data';
 import type { Make, Model } from './entries';
-import { readText, type Reading, type ReadText } from './readings';
+import { readPeeled, readText, type Reading, type ReadText } from './readings';
 import { isPlaceholder, joinTokens, tokenize } from './tokens';
 
 /** What a make and a model, as someone wrote them, turn out to be. */
@@ -20,6 +21,7 @@ export interface Resolution {
 interface Parsed extends Pick<Resolution, 'makes' | 'makeText' | 'modelText'> {
   readings: Reading[];
   twinParts: Reading[][];
+  peeled: () => Reading[];
 }
 
 /** A large chain's whole stock has a few thousand distinct names. */
@@ -27,6 +29,7 @@ const parsedNames = new LRUCache<string, Parsed>({ max: 30_000 });
 
 /** A slash parts twins, except after a lone letter: C/K, R/T, P/U. */
 const TWIN_SEPARATOR = /(?<!\b[a-z])\/|\bor\b/i;
+const LEADING_YEAR = /^\s*(?:19|20)\d\d\s+(?=\p{L})/u;
 const MAX_TWIN_PARTS = 6;
 
 function tidy(text: string): string {
@@ -46,7 +49,7 @@ function withoutMake(modelText: string, { rest }: ReadText): string {
 
 function parse(make: string, model: string, vinMakes: readonly Make[]): Parsed {
   const makeText = tidy(make);
-  const listedModel = tidy(model);
+  const listedModel = tidy(model.replace(LEADING_YEAR, makeText ? '$&' : ''));
   const makeColumn = tokenize(makeText);
   const whole = readText(makeColumn, tokenize(listedModel), vinMakes);
   const { makes, readings } = whole;
@@ -56,8 +59,9 @@ function parse(make: string, model: string, vinMakes: readonly Make[]): Parsed {
   const twinParts = later.length
     ? [first, ...later].map((part) => readText(sharedMake, tokenize(part), vinMakes).readings)
     : [];
+  const peeled = once(() => readPeeled(whole, vinMakes));
   const modelText = makes.length ? withoutMake(listedModel, whole) : listedModel;
-  return { makes, makeText, modelText, readings, twinParts };
+  return { makes, makeText, modelText, readings, twinParts, peeled };
 }
 
 export function resolveNames(make: string, model: string, clues: Clues): Resolution {
@@ -67,7 +71,10 @@ export function resolveNames(make: string, model: string, clues: Clues): Resolut
     parsed = parse(make, model, clues.vinMakes);
     parsedNames.set(key, parsed);
   }
-  const { makes, makeText, modelText, readings, twinParts } = parsed;
-  const choice = chooseTwin(twinParts, makes, clues) ?? chooseModel(readings, clues);
+  const { makes, makeText, modelText, readings, twinParts, peeled } = parsed;
+  const choice =
+    chooseTwin(twinParts, makes, clues) ??
+    chooseModel(readings, clues) ??
+    chooseModel(peeled(), clues);
   return { makes, makeText, modelText, models: choice?.models ?? [], trim: choice?.trim ?? null };
 }

@@ -1,5 +1,9 @@
 import type { Make, Model } from './entries';
-import { joinTokens, tokenize } from './tokens';
+import { isNumber, joinTokens, tokenize } from './tokens';
+
+/** Where a spelling comes from, best first. */
+export const Origin = { name: 0, familyName: 1, nickname: 2 } as const;
+type Origin = (typeof Origin)[keyof typeof Origin];
 
 /** One way to write a model. */
 export interface Spelling {
@@ -7,41 +11,48 @@ export interface Spelling {
   words: string[];
   key: string;
   origin: Origin;
+  /** Set when the spelling is also the car's trim: Trans Am. */
+  edition: string | null;
 }
 
-/** Where a spelling comes from, best first. */
-export const Origin = { name: 0, familyName: 1, nickname: 2 } as const;
-export type Origin = (typeof Origin)[keyof typeof Origin];
+interface Form {
+  text: string;
+  origin: Origin;
+  edition?: string;
+}
 
-type Written = readonly [text: string, origin: Origin];
-
-function listedForms(model: Model): Written[] {
-  return [[model.name, Origin.name], ...model.also.map((text): Written => [text, Origin.nickname])];
+function listedForms({ name, also, editions }: Model): Form[] {
+  const bare = name.replace(/[ -](Series|Class)$/, '');
+  return [
+    { text: name, origin: Origin.name },
+    ...[bare, ...also].map((text) => ({ text, origin: Origin.nickname })),
+    ...editions.map((text) => ({ text, origin: Origin.nickname, edition: text })),
+  ];
 }
 
 /** A variant is also written after its family, whole or by number: GOLF GTI, ECONOLINE 150. */
-function formsWithFamily(variant: Model, family: Model): Written[] {
-  const number = /\d{2,}/.exec(variant.name)?.[0];
+function formsWithFamily(variant: Model, family: Model): Form[] {
   const endings = [variant.name, ...variant.also].filter((text) => !text.includes(family.name));
-  if (number) endings.push(number);
-  return listedForms(family)
-    .filter(([start]) => tokenize(start).some(({ kind }) => kind !== 'body'))
-    .flatMap(([start, origin]) =>
-      endings.map((end): Written => [
-        `${start} ${end}`,
-        origin === Origin.name ? Origin.familyName : Origin.nickname,
-      ]),
-    );
+  endings.push(...(/\d{2,}/.exec(variant.name) ?? []));
+  return listedForms(family).flatMap((start) => {
+    const origin = start.origin === Origin.name ? Origin.familyName : Origin.nickname;
+    // A letter or a body takes only a number: E 150 and PICKUP 1500.
+    const isSlight =
+      start.text.length === 1 || tokenize(start.text).every(({ kind }) => kind === 'body');
+    const fitting = isSlight ? endings.filter(isNumber) : endings;
+    return fitting.map((end) => ({ ...start, text: `${start.text} ${end}`, origin }));
+  });
 }
 
 function spell(model: Model): Spelling[] {
   const forms = listedForms(model);
   if (model.family) forms.push(...formsWithFamily(model, model.family));
   const byKey = new Map<string, Spelling>();
-  for (const [text, origin] of forms) {
+  for (const { text, origin, edition = null } of forms) {
     const tokens = tokenize(text);
     const key = joinTokens(tokens);
-    if (!byKey.has(key)) byKey.set(key, { model, words: tokens.map((t) => t.text), key, origin });
+    const words = tokens.map((token) => token.text);
+    if (!byKey.has(key)) byKey.set(key, { model, words, key, origin, edition });
   }
   return [...byKey.values()];
 }

@@ -16,6 +16,10 @@ const MAX_TOKENS = 16;
 const SPECIFICATION =
   /\b(?:[2-5][ -]?(?:DR|DOORS?)\b|[24]-?WD\b|[46]X[24]\b|\d[ -]?CYL\b|[13]\/[24][ -]?TON\b|[1-8]\.\d(?:[LTI]\b)?(?!\d))/g;
 
+/** Notes in interchange lists: (1999 UP), (PRE-81), (SEE ALSO ...), (NOT SUPER DUTY). */
+const REMARK =
+  /\([^()]*\b(?:UP|DOWN|PRE|THRU|SEE|NOT|EXCEPT|EXCL?)\b[^()]*\)|\b(?:NOT|EXCEPT)\b.*/g;
+
 function capitals(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toUpperCase();
 }
@@ -34,25 +38,25 @@ export function isNumber(text: string): boolean {
   return /^\d+$/.test(text);
 }
 
-function toToken(text: string, word: Token['word']): Token {
-  const { bodies, fillers, trims } = vocabulary();
-  for (const [body, spellings] of Object.entries(bodies)) {
-    if (spellings.has(text)) return { text: body, word, kind: 'body' };
-  }
+export function toToken(run: string, word: Token['word']): Token {
+  const { synonyms, bodies, fillers, trims } = vocabulary();
+  const text = synonyms.get(run) ?? run;
+  if (bodies.has(text)) return { text, word, kind: 'body' };
   if (fillers.has(text)) return { text, word, kind: 'filler' };
   return { text, word, kind: trims.has(text) ? 'trim' : 'name' };
 }
 
 export function tokenize(text: string): Token[] {
   return capitals(text.slice(0, 2 * MAX_NAME_LENGTH))
+    .replace(/&AMP;/g, '&')
+    .replace(REMARK, ' ')
     .replace(SPECIFICATION, ' ')
-    .replace(/\bP[/.-]?U\b|\bPICK[ -]UP\b/g, 'PICKUP')
+    .replace(/\bPICK[ -]UP\b/g, 'PICKUP')
     .split(/[\s,()]+/)
     .flatMap((written) => {
       const word = { written };
-      return (written.match(/\p{L}+|\d+/gu) ?? [])
-        .filter((run) => run !== 'AND')
-        .map((run) => toToken(run, word));
+      const runs = vocabulary().synonyms.has(written) ? [written] : written.match(/\p{L}+|\d+/gu);
+      return (runs ?? []).filter((run) => run !== 'AND').map((run) => toToken(run, word));
     })
     .slice(0, MAX_TOKENS);
 }
@@ -68,7 +72,8 @@ export function trimOf(leftover: readonly Token[]): string | null {
     const [only, ...others] = telling.filter((token) => token.word === word);
     // The `K` of `K1500` or the `CI` of `325CI` says little without the rest of its word.
     const standsAlone = only && !others.length && (only.kind === 'trim' || only.text.length > 2);
-    return standsAlone ? only.text : word.written;
+    if (standsAlone) return only.text;
+    return /\d/.test(word.written) || others.length ? word.written : (only?.text ?? '');
   });
   const trim = words.join(' ').replace(/\b\p{L}{4,}\b/gu, (w) => w[0] + w.slice(1).toLowerCase());
   return trim || null;

@@ -1,9 +1,11 @@
 Chrysler:
   kin: [Dodge, Plymouth, Jeep, Eagle]
-  vin: 1A4 1A8 2A4 2A8 3A4 3A8 3C8 2C8 1C8 4C3 1C3 2C3 3C3 1C4 2C4 3C4
+  vin: >
+    1A3 1A4 1A7 1A8 1C3 1C4 1C8 2A3 2A4 2A7 2A8 2C3 2C4 2C6 2C8 2CA 3A3 3A4 3A7 3A8 3C3 3C4 3C8
+    3CA 4C3 ZC2
   models:
     200: 2011-2017
-    300: { years: 1955-1971 1979 2005-2023, also: [300C] }
+    300: { years: 1955-1971 1979 2005-2023, editions: [300C, 300S] }
     300M: { years: 1999-2004, also: [300] }
     Aspen: 2007-2009
     Cirrus: 1995-2000
@@ -14,7 +16,8 @@ Chrysler:
     Daytona: 1984-1993
     Dynasty: { years: 1988-1993, sameAs: Dodge Dynasty }
     E-Class: 1983-1984
-    Fifth Avenue: { years: 1983-1993, also: [5th Avenue, 5th Ave] }
+    Executive: 1983-1986
+    Fifth Avenue: { years: 1979-1993, also: [5th Avenue, 5th Ave] }
     Grand Caravan: { years: 2021-, sameAs: Dodge Grand Caravan }
     Imperial: 1926-1983 1990-1993
     Intrepid: { years: 1993-2004, sameAs: Dodge Intrepid }
@@ -22,7 +25,7 @@ Chrysler:
     LeBaron: 1977-1995
     LHS: 1994-2001
     Neon: { years: 2000-2002, sameAs: Dodge Neon }
-    New Yorker: 1940-1996
+    New Yorker: { years: 1940-1996, also: [NY] }
     Newport: 1961-1981
     Pacifica: 2004-2008 2017-
     Prowler: { years: 2001-2002, sameAs: Plymouth Prowler }
@@ -31,15 +34,18 @@ Chrysler:
     Saratoga: 1939-1965
     Sebring: 1995-2010
     TC by Maserati: { years: 1989-1991, also: [TC] }
-    Town & Country: { years: 1941-2016, also: [T&C, Town N Country, Town Country] }
+    Town & Country: { years: 1941-2016, also: [Town N Country, TownAndCountry, TC] }
     Voyager: { years: 2000-2003 2020-, also: [Grand Voyager], sameAs: Plymouth Voyager }
     Windsor: 1939-1966
 
 Dodge:
   kin: [Ram, Plymouth, Chrysler]
   includes: [Ram]
-  vin: 1B3 1B4 1B6 1B7 1D3 1D4 1D7 1D8 2B3 2B4 2B5 2B6 2B7 2B8 2D3 2D4 2D8 3B3 3B4 3B6 3B7 3D3 3D4 3D6 3D7 4B3 JB3 JB4 JB7 1C3 2C3 1C4 2C4 3C4 1C6 3C6 ZAC
+  vin: >
+    1B3 1B4 1B6 1B7 1B8 1C3 1C4 1C6 1D3 1D4 1D7 1D8 2B3 2B4 2B5 2B6 2B7 2B8 2C3 2C4 2C6 2D3 2D4
+    2D7 2D8 3B3 3B4 3B6 3B7 3B8 3C4 3C6 3D3 3D4 3D6 3D7 3D8 4B3 JB3 JB4 JB7 WD0 WD8 ZAC
   models:
+    2000 GTX: 1989-1991
     400: 1982-1983
     600: 1983-1988
     A100: 1964-1970
@@ -47,14 +53,16 @@ Dodge:
     Aspen: 1976-1980
     Avenger: 1995-2000 2008-2014
     Caliber: 2007-2012
-    Caravan: { years: 1984-2007, variants: { Grand Caravan: 1987-2020 } }
+    Caravan:
+      { years: 1984-2007, also: [Mini Ram, Mini Van], variants: { Grand Caravan: 1987-2020 } }
     Challenger: 1970-1983 2008-2023
-    Charger: 1966-1987 2006-
-    Colt: 1971-1994
+    Charger: { years: 1966-1987 2006-, editions: [Shelby Charger] }
+    Colt: { years: 1971-1994, editions: [Colt Vista, Vista] }
     Conquest: 1984-1986
     Coronet: { years: 1949-1976, also: [Super Bee] }
     D-Series:
-      also: [Pickup, Power Wagon]
+      also: [Pickup, W-Series]
+      editions: [Power Wagon]
       years: 1946-1989
       variants:
         D/W 100: { years: 1957-1989, also: [D100, W100, 100, Ram 100] }
@@ -74,21 +82,22 @@ Dodge:
     Meadowbrook: 1949-1954
     Mirada: 1980-1983
     Monaco: { years: 1965-1978 1990-1992, also: [Royal Monaco] }
-    Neon: { years: 1995-2005, also: [SRT-4, SX 2.0] }
+    Neon: { years: 1995-2005, also: [SX 2.0], editions: [SRT-4] }
     Nitro: 2007-2011
-    Omni: { years: 1978-1990, also: [024] }
+    Omni: { years: 1978-1990, editions: [024, GLH] }
     Polara: 1960-1973
     Raider: 1987-1989
     Ram:
       also: [Pickup, Ram Pickup]
       sameAs: Ram Pickup
       variants:
-        D/W 150: { years: 1977-1993, also: [D150, W150, 150, Ram 150] }
-        D/W 250: { years: 1981-1993, also: [D250, W250, 250, Ram 250] }
-        D/W 350: { years: 1981-1993, also: [D350, W350, 350, Ram 350] }
-        Ram 1500: { years: 1994-2010, also: [1500, D1500], sameAs: Ram 1500 }
-        Ram 2500: { years: 1994-2010, also: [2500, D2500], sameAs: Ram 2500 }
-        Ram 3500: { years: 1994-2010, also: [3500, D3500], sameAs: Ram 3500 }
+        D/W 150: { years: 1977-1993, also: [D150, W150, 150, Ram 150, 1500] }
+        D/W 250: { years: 1981-1993, also: [D250, W250, 250, Ram 250, 2500] }
+        D/W 350: { years: 1981-1993, also: [D350, W350, 350, Ram 350, 3500] }
+        Ram 1500:
+          { years: 1994-2010, also: [1500, D1500, R1500], editions: [SRT-10], sameAs: Ram 1500 }
+        Ram 2500: { years: 1994-2010, also: [2500, D2500, R2500], sameAs: Ram 2500 }
+        Ram 3500: { years: 1994-2010, also: [3500, D3500, R3500], sameAs: Ram 3500 }
         Ram 4500: { years: 2008-2010, also: [4500], sameAs: Ram 4500 }
         Ram 5500: { years: 2008-2010, also: [5500], sameAs: Ram 5500 }
     Ram 50: { years: 1979-1993, also: [D50, Power Ram 50] }
@@ -119,8 +128,9 @@ Dodge:
 Ram:
   kin: [Dodge]
   includes: [Dodge Ram]
-  vin: 1C6 3C6 3C7 2C4 ZFB 1D7 3D7
+  vin: 1C6 1D7 2C4 2C6 3C6 3C7 3D7 ZFB
   models:
+    Dakota: { years: 2011, sameAs: Dodge Dakota }
     C/V: { years: 2012-2015, also: [Cargo Van, C/V Tradesman] }
     Pickup:
       variants: { 1500: 2011-, 2500: 2011-, 3500: 2011-, 4500: 2011-, 5500: 2011- }
@@ -131,7 +141,7 @@ Ram:
 
 Jeep:
   kin: [AMC, Willys]
-  vin: 1J4 1J7 1J8 1JC 1JT 2J4 2BC 1C4 3C4 1C6 ZAC
+  vin: 1C4 1C6 1J3 1J4 1J7 1J8 1JC 1JT 2BC 2C6 2J4 3C4 3J4 ZAC
   models:
     Cherokee: 1974-2001 2014-
     CJ:
@@ -148,17 +158,18 @@ Jeep:
     Gladiator: 1963-1971 2020-
     Grand Cherokee: 1993-
     Grand Wagoneer: 1984-1993 2022-
-    J-Series: { years: 1971-1988, also: [J10, J20, Pickup] }
+    J-Series: { years: 1971-1988, also: [J10, J20, Pickup, J Truck] }
     Jeepster: { years: 1948-1950 1967-1973, also: [Commando] }
     Liberty: 2002-2012
     Patriot: 2007-2017
+    Recon: 2026-
     Renegade: 2015-2023
     Wagoneer: 1963-1990 2022-
-    Wrangler: { years: 1987-, also: [YJ, TJ, JK] }
+    Wrangler: { years: 1987-, also: [YJ, TJ, JK], editions: [Rubicon] }
 
 Plymouth:
-  kin: [Chrysler, Dodge]
-  vin: 1P3 1P4 2P4 3P3 4P3 JP3 JP4
+  kin: [Chrysler, Dodge, Eagle]
+  vin: 1P3 1P4 1P7 2P3 2P4 2P7 3P3 3P4 3P7 4P3 JP3 JP4 JP7 MP3
   models:
     Acclaim: 1989-1995
     Arrow: 1976-1982
@@ -168,12 +179,12 @@ Plymouth:
     Cambridge: 1951-1953
     Caravelle: 1978-1989
     Champ: 1979-1982
-    Colt: 1983-1994
+    Colt: { years: 1979-1994, editions: [Colt Vista, Vista] }
     Conquest: 1984-1986
     Cranbrook: 1951-1953
     Cricket: 1971-1975
     Deluxe: { years: 1933-1950, also: [Special Deluxe] }
-    Duster: 1970-1976
+    Duster: 1970-1976 1979-1987
     Fury: 1956-1978
     Gran Fury: { years: 1972-1989, also: [Grand Fury] }
     GTX: 1967-1971
@@ -193,12 +204,13 @@ Plymouth:
     Turismo: 1983-1987
     Valiant: 1960-1976
     Volare: 1976-1980
-    Voyager: { years: 1974-2000, variants: { Grand Voyager: 1987-2000 } }
+    Voyager: { years: 1974-2000, also: [Mini Van], variants: { Grand Voyager: 1987-2000 } }
 
 Eagle:
   kin: [AMC]
-  vin: 2E3 4E3 JE3 JE4
+  vin: 1E3 2E3 2XM 3E3 4E3 JE3 JE4 MN3
   models:
+    2000 GTX: 1991-1992
     Medallion: 1988-1989
     Premier: 1988-1992
     Summit: 1989-1996
@@ -223,6 +235,7 @@ AMC:
     Marlin: 1965-1967
     Matador: 1971-1978
     Pacer: 1975-1980
+    Rambler: 1958-1969
     Rebel: 1957-1970
     Spirit: 1979-1983
 

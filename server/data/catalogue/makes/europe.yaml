@@ -9,22 +9,25 @@ Alfa Romeo:
     Giulietta: 1955-1965
     GTV: 1965-1986
     Milano: 1987-1989
-    Spider: 1966-1994
+    Spider: { years: 1966-1994, editions: [Graduate, Quadrifoglio] }
     Stelvio: 2018-
     Tonale: 2024-
 
 Aston Martin:
   rare: true
-  vin: SCF
+  vin: SCF SD7
   models:
     DB7: 1997-2004
     DB9: 2005-2016
     DB11: 2017-2023
+    DB12: 2024-
+    Lagonda: 1982-1990
+    Virage: 1990-2012
     DBS: 1967-1972 2008-2023
     DBX: 2021-
     Rapide: 2010-2019
     Vanquish: 2002-
-    Vantage: 1977-
+    Vantage: { years: 1977-, also: [V8 Vantage, V12 Vantage] }
 
 Austin:
   rare: true
@@ -41,7 +44,9 @@ Bentley:
     Arnage: 1999-2009
     Azure: 1996-2010
     Bentayga: 2017-
+    Brooklands: 1993-2010
     Continental: 1952-
+    Eight: 1987-1992
     Flying Spur: { years: 2006-, also: [Continental Flying Spur] }
     Mulsanne: 1981-1992 2011-2020
     Turbo R: 1989-1997
@@ -52,7 +57,7 @@ Citroen:
 
 Ferrari:
   rare: true
-  vin: ZFF
+  vin: ZFD ZFF ZSG
   models:
     308: 1975-1985
     328: 1986-1989
@@ -60,16 +65,29 @@ Ferrari:
     360: 1999-2005
     458: 2010-2015
     488: 2016-2020
+    296: 2022-
+    456: 1995-2003
+    550: 1997-2001
+    575M: 2002-2006
+    599: 2007-2012
+    612: 2005-2011
+    812: 2018-2024
     California: 2009-2018
-    F355: 1995-1999
-    F430: 2005-2009
+    F8: 2020-2023
+    F12: 2013-2017
+    F355: { years: 1995-1999, also: [355] }
+    F430: { years: 2005-2009, also: [430] }
+    FF: 2012-2016
+    Portofino: 2019-2023
+    Roma: 2021-
     Mondial: 1981-1993
     Testarossa: 1985-1991
 
 Fiat:
-  vin: ZFA ZFB 3C3 JC1
+  kin: [Lancia]
+  vin: 2C6 3C3 3E4 JC1 ZFA ZFB
   models:
-    124: { years: 1967-1985 2017-2020, also: [Spider, 124 Spider] }
+    124: { years: 1967-1985 2017-2020, also: [Spider, 124 Spider, 2000] }
     128: 1971-1979
     131: { years: 1975-1981, also: [Brava] }
     500: { years: 1957-1961 2012-, also: [Abarth] }
@@ -82,7 +100,7 @@ Fiat:
 
 Jaguar:
   also: [Jag]
-  vin: SAJ SAD
+  vin: SAD SAJ
   models:
     E-Pace: 2018-2024
     E-Type: { years: 1961-1974, also: [XKE] }
@@ -107,7 +125,7 @@ Lada:
 
 Lamborghini:
   rare: true
-  vin: ZHW
+  vin: ZHW ZPB
   models:
     Aventador: 2012-2022
     Countach: 1974-1990
@@ -123,6 +141,7 @@ Lancia:
 
 Land Rover:
   also: [Rover]
+  kin: [Sterling]
   vin: SAL
   models:
     Defender: 1993-1997 2020-
@@ -132,14 +151,14 @@ Land Rover:
     LR2: 2008-2015
     LR3: 2005-2009
     LR4: 2010-2016
-    Range Rover: 1987-
+    Range Rover: { years: 1987-, also: [Range] }
     Range Rover Evoque: { years: 2012-, also: [Evoque] }
-    Range Rover Sport: 2006-
+    Range Rover Sport: { years: 2006-, also: [Rover Sport] }
     Range Rover Velar: { years: 2018-, also: [Velar] }
 
 Lotus:
   rare: true
-  vin: SCC
+  vin: LJU SCC
   models:
     Elan: 1963-1974 1991
     Elise: 2005-2011
@@ -158,6 +177,7 @@ Maserati:
     Ghibli: 1967-1973 2014-2024
     GranTurismo: 2008-
     Grecale: 2023-
+    MC20: 2022-
     Levante: 2017-2024
     Quattroporte: 1980-1986 2005-2024
     Spyder: 1986-2006
@@ -196,37 +216,40 @@ Peugeot:
 
 Polestar:
   rare: true
-  vin: LPS
-  models: { Polestar 1: 2020-2021, Polestar 2: 2021-, Polestar 3: 2025- }
+  vin: 7SY LPS YSM YSR
+  models: { Polestar 1: 2020-2021, Polestar 2: 2021-, Polestar 3: 2025-, Polestar 4: 2025- }
 
 Renault:
   kin: [AMC]
-  vin: VF1 1XM
+  vin: 1XM VF1
   models:
-    18i: { years: 1981-1986, also: [18] }
+    18i: { years: 1981-1986, also: [18, R18] }
     Alliance: 1983-1987
     Dauphine: 1957-1967
     Encore: 1984-1986
     Fuego: 1982-1985
+    Medallion: { years: 1988, sameAs: Eagle Medallion }
     Le Car: { years: 1976-1986, also: [R5] }
 
 Rolls-Royce:
   also: [Rolls]
   rare: true
-  vin: SCA
+  vin: SCA SLA
   models:
     Corniche: 1971-2002
     Cullinan: 2019-
+    Dawn: 2016-2021
     Ghost: 2010-
     Phantom: 1950-
     Silver Cloud: 1955-1966
+    Silver Seraph: 1999-2002
     Silver Shadow: 1966-1980
     Silver Spirit: 1981-1998
     Silver Spur: 1981-1999
     Wraith: 2014-2021
 
 Saab:
-  vin: YS3 5S3 JF4
+  vin: 3G0 5S3 JF4 YK1 YS3
   models:
     9-2X: { years: 2005-2006, also: [9-2] }
     9-3: 1999-2011
@@ -261,7 +284,7 @@ Triumph:
     TR8: 1980-1982
 
 Volvo:
-  vin: YV1 YV4 LYV LVY 7JR
+  vin: 4VJ 7JD 7JR 9BV LVY LYV YV1 YV4
   models:
     30 Series: { variants: { C30: 2008-2013 } }
     40 Series: { variants: { C40: 2022-2024, S40: 2000-2011, V40: 2000-2004, XC40: 2019- } }
@@ -275,10 +298,10 @@ Volvo:
         XC70: { years: 1998-2016, also: [V70 XC, Cross Country] }
     80 Series: { variants: { S80: 1999-2016 } }
     90 Series: { variants: { S90: 1997-1998 2017-, V90: 1997-1998 2017-, XC90: 2003- } }
-    122: { years: 1959-1970, also: [Amazon] }
+    122: { years: 1959-1970, also: [Amazon, 120] }
     140: { years: 1967-1974, also: [142, 144, 145] }
     164: 1969-1975
-    240: { years: 1975-1993, also: [242, 244, 245, DL, GL, GLT] }
+    240: { years: 1975-1993, also: [242, 244, 245], editions: [DL, GL, GLT] }
     260: { years: 1976-1982, also: [262, 264, 265] }
     544: { years: 1958-1965, also: [PV544] }
     740: { years: 1985-1992, also: [745] }
@@ -289,8 +312,9 @@ Volvo:
     960: 1992-1997
     1800: { years: 1961-1973, also: [P1800] }
     EX30: 2025-
+    EX40: 2025-
     EX90: 2025-
 
 Yugo:
   vin: VX1
-  models: { GV: { years: 1986-1992, also: [GVX, GVL] } }
+  models: { GV: { years: 1986-1992, editions: [GVX, GVL, GVC] } }

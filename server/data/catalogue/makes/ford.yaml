@@ -1,6 +1,8 @@
 Ford:
   kin: [Mercury, Lincoln]
-  vin: 1FA 1FB 1FC 1FD 1FM 1FT 1ZV 2FA 2FD 2FM 2FT 3FA 3FC 3FD 3FE 3FM 3FR 3FT KNJ NM0 MAJ WF0
+  vin: >
+    177 1F1 1F7 1FA 1FB 1FC 1FD 1FM 1FT 1ZV 2FA 2FD 2FM 2FT 3FA 3FC 3FD 3FE 3FM 3FN 3FR 3FT 9BF
+    JC2 KNJ MAJ NM0 WF0
   models:
     Aerostar: 1986-1997
     Aspire: 1994-1997
@@ -19,15 +21,17 @@ Ford:
     Custom: { years: 1949-1981, also: [Custom 500, Customline] }
     Deluxe: 1937-1951
     E-Series:
-      also: [Econoline, Van, Club Wagon, E Van]
+      also: [Econoline, Van, E Van]
+      editions: [Club Wagon]
       variants:
-        E-100: 1961-1983
-        E-150: { years: 1975-2014, also: [150 Van] }
+        E-100: { years: 1961-1983, also: [100 Van] }
+        E-150: { years: 1975-2014, also: [150 Van, 1500 Van] }
         E-200: 1969-1974
-        E-250: { years: 1975-2014, also: [250 Van] }
+        E-250: { years: 1975-2014, also: [250 Van, 2500 Van] }
         E-300: 1969-1974
-        E-350: { years: 1975-, also: [350 Van] }
+        E-350: { years: 1975-, also: [350 Van, 3500 Van] }
         E-450: 1996-
+        E-550: 2002-2003
     EcoSport: 2018-2022
     Edge: 2007-2024
     Elite: 1974-1976
@@ -38,66 +42,72 @@ Ford:
     Expedition: 1997-
     Explorer:
       years: 1991-
-      also: [Police Interceptor Utility]
+      editions: [Police Interceptor Utility]
+      hides: { Explorer Sport Trac: 1FM*U67 1FM*U77 1FM*U31 1FM*U33 1FM*U51 1FM*U53 }
     Explorer Sport Trac: { years: 2001-2010, also: [Sport Trac, Sport Track] }
     F-Series:
-      also: [Pickup, Super Duty, F Super Duty]
+      also: [Pickup]
+      editions: [Super Duty]
       variants:
         F-1: 1948-1952
-        F-100: 1953-1983
-        F-150: { years: 1975-, also: [150, Raptor, Lightning] }
-        F-250: { years: 1953-, also: [250] }
-        F-350: { years: 1953-, also: [350] }
+        F-100: { years: 1953-1983, also: [100] }
+        F-150: { years: 1975-, also: [150, 1500 Pickup], editions: [Raptor, Lightning] }
+        F-250: { years: 1953-, also: [250, 2500 Pickup] }
+        F-350: { years: 1953-, also: [350, 3500 Pickup] }
         F-450: 1987-
         F-550: 1999-
+        F-53: { years: 1988-, also: [Motorhome Chassis] }
         F-600: 1953-1994 2020-
         F-650: 2000-
         F-700: 1953-1999
         F-750: 1953-
         F-800: 1953-1999
     Fairlane: 1955-1970
-    Fairmont: 1978-1983
+    Fairmont: { years: 1978-1983, editions: [Futura] }
     Falcon: 1960-1970
     Festiva: 1988-1993
     Fiesta: 1978-1980 2011-2019
     Five Hundred: { years: 2005-2007, also: [500] }
     Flex: 2009-2019
-    Focus: { years: 2000-2018, also: [ZX3, ZX4, ZX5] }
+    Focus: { years: 2000-2018, editions: [ZX3, ZX4, ZX5] }
     Freestar: 2004-2007
     Freestyle: 2005-2007
     Fusion: 2006-2020
     Galaxie: { years: 1959-1974, also: [Galaxy] }
     Granada: 1975-1982
     GT: 2005-2006 2017-2022
+    L-Series: { years: 1970-1998, editions: [L8000, L9000, LN700, LN8000, LT9000] }
+    LCF: 2006-2009
     LTD: 1965-1986
     LTD II: 1977-1979
     Mainline: 1952-1956
     Maverick: 1970-1977 2022-
     Model A: 1928-1931
     Model T: 1908-1927
-    Mustang: { years: 1964-, also: [Shelby, GT500, GT350] }
+    Mustang: { years: 1964-, editions: [Shelby, GT500, GT350, Cobra, Mach 1] }
     Mustang Mach-E: { years: 2021-, also: [Mach-E] }
     Pinto: 1971-1980
     Probe: 1989-1997
     Ranchero: 1957-1979
     Ranger: 1983-2011 2019-
-    Taurus: { years: 1986-2019, also: [SHO, Police Interceptor Sedan] }
+    Taurus: { years: 1986-2019, editions: [SHO, Police Interceptor Sedan] }
     Taurus X: 2008-2009
     Tempo: 1984-1994
     Thunderbird: { years: 1955-1997 2002-2005, also: [T-Bird] }
     Torino: { years: 1968-1976, also: [Gran Torino] }
     Transit:
       years: 2015-
+      editions: [E-Transit]
       variants:
-        Transit 150: { years: 2015-, also: [T-150] }
-        Transit 250: { years: 2015-, also: [T-250] }
-        Transit 350: { years: 2015-, also: [T-350] }
+        Transit 150: { years: 2015-, also: [T-150, Transit 1500] }
+        Transit 250: { years: 2015-, also: [T-250, Transit 2500] }
+        Transit 350: { years: 2015-, also: [T-350, Transit 3500] }
     Transit Connect: 2010-2023
     Windstar: 1995-2003
 
 Lincoln:
   kin: [Mercury]
-  vin: 1LN 2LM 2LN 3LN 5LM 5LT 1MR
+  vin: 1L1 1LN 1MR 2LM 2LN 3LN 5L1 5LM 5LT
   models:
     Aviator: 2003-2005 2020-
     Blackwood: 2002
@@ -108,7 +118,8 @@ Lincoln:
     LS: { years: 2000-2006, also: [LS6, LS8] }
     Mark LT: { years: 2006-2008, also: [LT] }
     Mark Series:
-      also: [Mark]
+      also: [Mark, Continental Mark]
+      editions: [LSC]
       variants:
         Mark II: { years: 1956-1957, also: [Continental Mark II] }
         Mark III: { years: 1969-1971, also: [Mark 3, Continental Mark III] }
@@ -131,8 +142,8 @@ Lincoln:
 
 Mercury:
   also: [Merc]
-  kin: [Ford, Lincoln, Merkur]
-  vin: 1ME 2ME 2MH 2MR 3MA 3ME 4M2 1ZW 6MP
+  kin: [Ford, Lincoln, Merkur, Mercedes-Benz]
+  vin: 1ME 1ZW 2ME 2MH 2MR 3MA 3ME 4M2 4M4 6MP
   models:
     Bobcat: 1974-1980
     Capri: 1970-1986 1991-1994
@@ -159,7 +170,7 @@ Mercury:
     Sable: 1986-2009
     Topaz: 1984-1994
     Tracer: 1987-1999
-    Villager: 1993-2002
+    Villager: 1962-1984 1993-2002
     Zephyr: 1978-1983
 
 Merkur:

@@ -1,6 +1,6 @@
 Buick:
   kin: [Opel]
-  vin: 1G4 2G4 3G4 3G5 4GL 5GA 5GL KL4 LRB W04 2G5
+  vin: 1G4 2G4 2G5 3G4 3G5 4GL 5GA 5GL KL4 LRB W04
   models:
     Allure: { years: 2005-2010, sameAs: Buick LaCrosse }
     Apollo: 1973-1975
@@ -19,10 +19,10 @@ Buick:
     LaCrosse: 2005-2019
     LeSabre: 1959-2005
     Lucerne: 2006-2011
-    Park Avenue: { years: 1975-2005, also: [Park Ave, Electra Park Avenue] }
+    Park Avenue: { years: 1975-2005, also: [Park Ave, Electra Park Avenue], editions: [Ultra] }
     Rainier: 2004-2007
     Reatta: 1988-1991
-    Regal: { years: 1973-2004 2011-2020, also: [Grand National, GNX] }
+    Regal: { years: 1973-2004 2011-2020, editions: [Grand National, GNX] }
     Rendezvous: 2002-2007
     Riviera: 1963-1999
     Roadmaster: 1936-1958 1991-1996
@@ -38,23 +38,34 @@ Buick:
 
 Cadillac:
   also: [Caddy, Cad]
-  vin: 1G6 1GY 2G6 3GY W06 1GE LRE
+  vin: 1G6 1GE 1GY 2G6 3GG 3GY LRE LSG W06
   models:
     Allante: 1987-1993
     ATS: 2013-2019
     Brougham: 1987-1992
     Calais: 1965-1976
     Catera: 1997-2001
+    Celestiq: 2024-
     Cimarron: 1982-1988
     CT4: 2020-
     CT5: 2020-
     CT6: 2016-2020
     CTS: 2003-2019
-    DeVille: { years: 1949-2005, also: [Sedan DeVille, Coupe DeVille, Concours, DHS] }
+    DeVille:
+      { years: 1949-2005, also: [Sedan DeVille, Coupe DeVille], editions: [Concours, DHS, DTS] }
     DTS: 2006-2011
     Eldorado: { years: 1953-2002, also: [ETC] }
     ELR: 2014-2016
-    Escalade: { years: 1999-, variants: { Escalade ESV: 2003-, Escalade EXT: 2002-2013 } }
+    Escalade:
+      {
+        years: 1999-,
+        variants:
+          {
+            Escalade ESV: { years: 2003-, also: [ESV] },
+            Escalade EXT: { years: 2002-2013, also: [EXT] },
+          },
+      }
+    Commercial Chassis: { years: 1935-2019, also: [Hearse, Limousine] }
     Escalade IQ: 2025-
     Fleetwood: 1947-1996
     Lyriq: 2023-
@@ -77,7 +88,9 @@ Chevrolet:
   also: [Chevy, Chev, Chevie, Cheverolet]
   kin: [Geo, GMC]
   includes: [Geo]
-  vin: 1G1 1GA 1GB 1GC 1GN 2G1 2GA 2GB 2GC 2GN 3G1 3GB 3GC 3GN KL1 KL7 KL8 6G1 6G3 3N63
+  vin: >
+    1G1 1GA 1GB 1GC 1GN 1Y1 2C1 2CN 2G1 2G8 2GA 2GB 2GC 2GN 3G1 3GB 3GC 3GM 3GN 3N63 4G1 4G3 4W1
+    6G1 6G3 J8Z JG1 KL1 KL7 KL8
   models:
     150: { years: 1953-1957, also: [One-Fifty] }
     210: { years: 1953-1957, also: [Two-Ten] }
@@ -94,13 +107,19 @@ Chevrolet:
     Blazer:
       years: 1969-2005 2019-
       variants:
-        K5 Blazer: { years: 1969-1994, also: [K5, Full Size Blazer, K1500 Blazer, K10 Blazer] }
-        S-10 Blazer: { years: 1983-2005, also: [T-10 Blazer, S Blazer] }
+        K5 Blazer:
+          {
+            years: 1969-1994,
+            also: [K5, Full Size Blazer, K1500 Blazer, K10 Blazer, V10 Blazer, V1500 Blazer],
+          }
+        S-10 Blazer: { years: 1983-2005, also: [T-10 Blazer, S Blazer, S-10 Utility] }
     Blazer EV: 2024-
     Bolt: { years: 2017-, variants: { Bolt EUV: 2022-2023, Bolt EV: 2017-2023 } }
+    BrightDrop: 2025-
     Brookwood: 1958-1972
     C/K:
-      also: [Pickup, C/K Series, Cheyenne, Scottsdale, Silverado, GMT-400, R/V]
+      also: [Pickup, C/K Series, Silverado, GMT-400, R/V, R Conventional, V Conventional]
+      editions: [Cheyenne, Scottsdale, Custom Deluxe]
       variants:
         C/K 10: { years: 1960-1987, also: [C10, K10, R10, V10, 10, 1500] }
         C/K 20: { years: 1960-1988, also: [C20, K20, R20, V20, 20, 2500] }
@@ -108,10 +127,10 @@ Chevrolet:
         C/K 1500: { years: 1988-1999, also: [C1500, K1500, 1500, Silverado 1500] }
         C/K 2500: { years: 1988-2000, also: [C2500, K2500, R2500, 2500, Silverado 2500] }
         C/K 3500: { years: 1988-2002, also: [C3500, K3500, R3500, V3500, 3500, Silverado 3500] }
-    Camaro: { years: 1967-2002 2010-2024, also: [Z28, IROC] }
+    Camaro: { years: 1967-2002 2010-2024, editions: [Z28, IROC-Z, IROC, Berlinetta] }
     Caprice: 1965-1996 2011-2017
     Captiva Sport: { years: 2012-2015, also: [Captiva] }
-    Cavalier: { years: 1982-2005, also: [Z24] }
+    Cavalier: { years: 1982-2005, editions: [Z24] }
     Celebrity: 1982-1990
     Chevelle: { years: 1964-1977, also: [Laguna] }
     Chevette: 1976-1987
@@ -137,7 +156,8 @@ Chevrolet:
         Express 3500: { years: 1996-, also: [G3500, 3500 Van] }
         Express 4500: { years: 2009-, also: [G4500, 4500 Van] }
     G-Series Van:
-      also: [Van, G-Series, G Van, Sportvan, Beauville]
+      also: [Van, G-Series, G Van, G Cutaway]
+      editions: [Sportvan, Beauville, Hi-Cube]
       variants:
         G10: { years: 1964-1995, also: [10 Van, 1500 Van, G1500] }
         G20: { years: 1967-1995, also: [20 Van, 2500 Van, G2500] }
@@ -145,7 +165,7 @@ Chevrolet:
     HHR: 2006-2011
     Impala: 1958-1985 1994-1996 2000-2020
     Kingswood: 1959-1972
-    Kodiak: { years: 1981-2009, also: [C4500, C5500, C6500, C7500, C50, C60, C70] }
+    Kodiak: { years: 1981-2009, also: [C4500, C5500, C6500, C7500, C8500, C50, C60, C70] }
     Lumina: 1990-2001
     Lumina APV: { years: 1990-1996, also: [Lumina Van, APV] }
     LUV: 1972-1982
@@ -163,7 +183,7 @@ Chevrolet:
     Orlando: 2012-2014
     P-Series: { years: 1960-1999, also: [P10, P20, P30, Step Van, Forward Control] }
     Prizm: { years: 1998-2002, sameAs: Geo Prizm }
-    S-10: { years: 1982-2004, also: [T-10, S Pickup] }
+    S-10: { years: 1982-2004, also: [T-10, S-15, S Pickup] }
     Silverado:
       wasTrim: true
       also: [Pickup]
@@ -171,6 +191,8 @@ Chevrolet:
         Silverado 1500: { years: 1999-, also: [1500, C1500, K1500] }
         Silverado 2500: { years: 1999-, also: [2500, C2500, K2500] }
         Silverado 3500: { years: 2001-, also: [3500, C3500, K3500] }
+        Silverado 4500: 2019-
+        Silverado 5500: 2019-
     Silverado EV: 2024-
     Sonic: 2012-2020
     Spark: 2013-2022
@@ -192,11 +214,12 @@ Chevrolet:
     Vega: 1971-1977
     Venture: 1997-2005
     Volt: 2011-2019
+    W-Series: { years: 1984-2010, editions: [W3500, W4500, W5500, W4, Tiltmaster] }
 
 Geo:
   kin: [Chevrolet]
   includes: [Chevrolet Metro, Chevrolet Prizm, Chevrolet Tracker]
-  vin: J81
+  vin: 1Y1 2C1 2CN J81 JG1
   models:
     Metro: 1989-1997
     Prizm: { years: 1989-1997, also: [Prism] }
@@ -205,11 +228,11 @@ Geo:
     Tracker: 1989-1997
 
 GMC:
-  kin: [Chevrolet]
-  vin: 1GD 1GJ 1GK 1GT 2GD 2GJ 2GK 2GT 3GD 3GK 3GT 2CK 2CT
+  kin: [Chevrolet, Geo]
+  vin: 1G5 1GD 1GJ 1GK 1GT 2C0 2CK 2CT 2GD 2GJ 2GK 2GT 3GD 3GK 3GT 4G5 4GD 5G3 JGT
   models:
     Acadia: 2007-
-    Caballero: 1978-1987
+    Caballero: { years: 1978-1987, editions: [Diablo] }
     Canyon: 2004-
     Envoy:
       years: 1998-2009
@@ -219,7 +242,8 @@ GMC:
       years: 1970-2005
       variants:
         K5 Jimmy: { years: 1970-1991, also: [Full Size Jimmy] }
-        S-15 Jimmy: { years: 1983-2005, also: [T-15 Jimmy] }
+        S-15 Jimmy: { years: 1983-2005, also: [T-15 Jimmy, S-15 Utility, S-10 Jimmy] }
+    P-Series: { years: 1960-1999, also: [P2500, P3500, P30, Value Van, Forward Control] }
     Safari: 1985-2005
     Savana:
       also: [Van, G-Series, Savannah]
@@ -229,9 +253,10 @@ GMC:
         Savana 3500: { years: 1996-, also: [G3500, 3500 Van] }
     Sierra:
       years: 1950-
-      also: [Pickup, C/K]
+      also: [Pickup, C/K, GMT-400, R/V, R Conventional, V Conventional]
       variants:
-        Sierra 1500: { years: 1960-, also: [1500, C1500, K1500, R1500, V1500, C15, K15, 1000] }
+        Sierra 1500:
+          { years: 1960-, also: [1500, C/K 1500, C1500, K1500, R1500, V1500, C15, K15, 1000] }
         Sierra 2500: { years: 1960-, also: [2500, C2500, K2500, R2500, C25, K25] }
         Sierra 3500: { years: 1960-, also: [3500, C3500, K3500, R3500, V3500, C35, K35] }
     Sierra EV: 2024-
@@ -251,15 +276,16 @@ GMC:
         Vandura 1500: { years: 1964-1995, also: [G1500, G15, 1500 Van, Rally 1500] }
         Vandura 2500: { years: 1967-1995, also: [G2500, G25, 2500 Van, Rally 2500] }
         Vandura 3500: { years: 1971-1996, also: [G3500, G35, 3500 Van, Rally 3500] }
-    Yukon:
-      years: 1992-
-      also: [Denali]
-      variants:
-        Yukon XL: { years: 2000-, also: [Denali XL] }
+    W-Series: { years: 1984-2010, editions: [W3500, W4500, W5500, W4, Forward] }
+    Yukon: { years: 1992-, editions: [Denali] }
+    Yukon XL:
+      years: 2000-
+      editions: [Denali XL]
+      variants: { Yukon XL 1500: 2000-, Yukon XL 2500: 2000-2013 }
 
 Hummer:
   also: [AM General]
-  vin: 5GR 5GT 137
+  vin: 137 5GN 5GR 5GT ADM
   models:
     H1: 1992-2006
     H2: 2003-2009
@@ -267,7 +293,7 @@ Hummer:
 
 Oldsmobile:
   also: [Olds]
-  vin: 1G3 2G3 1GH
+  vin: 1G3 1GH 2G3 3G3
   models:
     442: 1964-1991
     Achieva: 1992-1998
@@ -279,16 +305,17 @@ Oldsmobile:
       years: 1961-1999
       variants:
         Cutlass Calais: { years: 1978-1991, also: [Calais] }
-        Cutlass Ciera: { years: 1982-1996, also: [Ciera] }
+        Cutlass Ciera: { years: 1982-1996, also: [Ciera, Cutlass Cruiser] }
         Cutlass Supreme: { years: 1966-1997, also: [Supreme] }
     Eighty-Eight:
       years: 1949-1999
-      also: [88, Delta 88, Delta, Dynamic 88, Super 88, Delmont 88, Royale, LSS]
+      also: [88, Delta 88, Delta]
+      editions: [Dynamic 88, Super 88, Delmont 88, Royale, LSS]
     F-85: 1961-1972
     Firenza: 1982-1988
     Intrigue: 1998-2002
     Jetstar: 1964-1966
-    Ninety-Eight: { years: 1941-1996, also: [98, Regency] }
+    Ninety-Eight: { years: 1941-1996, also: [98], editions: [Regency] }
     Omega: 1973-1984
     Silhouette: 1990-2004
     Starfire: 1961-1966 1975-1980
@@ -296,11 +323,12 @@ Oldsmobile:
     Vista Cruiser: 1964-1977
 
 Pontiac:
-  vin: 1G2 2G2 3G2 1GM 3G7 5Y2 6G2 KL2
+  kin: [Asuna]
+  vin: 2CK 1G2 1G5 1G7 1GM 2C2 2CG 2G2 2G7 3G2 3G7 4G2 5Y2 6G2 JG2 KL2
   models:
     1000: { years: 1981-1987, also: [T1000] }
     6000: 1982-1991
-    Acadian: 1976-1987
+    Acadian: 1962-1971 1976-1987
     Astre: 1973-1977
     Aztek: { years: 2001-2005, also: [Aztec] }
     Bonneville: 1957-2005
@@ -308,7 +336,7 @@ Pontiac:
     Chieftain: 1949-1958
     Executive: 1967-1970
     Fiero: 1984-1988
-    Firebird: { years: 1967-2002, also: [Trans Am, Formula] }
+    Firebird: { years: 1967-2002, editions: [Trans Am, Formula] }
     Firefly: 1985-2000
     G3: { years: 2005-2010, also: [Wave] }
     G5: { years: 2005-2010, also: [Pursuit] }
@@ -320,8 +348,8 @@ Pontiac:
     Grand Ville: 1971-1975
     GTO: 1964-1974 2004-2006
     Laurentian: 1955-1981
-    LeMans: 1962-1981 1988-1993
-    Montana: { years: 1999-2009, also: [SV6, Trans Sport Montana] }
+    LeMans: { years: 1962-1983 1988-1993, also: [Grand LeMans] }
+    Montana: { years: 1997-2009, also: [SV6, Trans Sport Montana] }
     Parisienne: 1958-1986
     Phoenix: 1977-1984
     Safari: 1955-1989
@@ -329,6 +357,7 @@ Pontiac:
     Star Chief: 1954-1966
     Streamliner: 1941-1951
     Sunbird: { years: 1976-1994, also: [J2000, 2000] }
+    Sunburst: 1985-1989
     Sunfire: 1995-2005
     Sunrunner: 1994-1998
     Tempest: 1961-1970 1987-1991
@@ -338,21 +367,22 @@ Pontiac:
     Vibe: 2003-2010
 
 Saturn:
-  vin: 1G8 5GZ 3GS W08
+  vin: 1G8 3GS 4NT 5GZ W08
   models:
     Astra: 2008-2009
     Aura: 2007-2010
+    EV1: 1997-1999
     Ion: 2003-2007
     L-Series:
       years: 2000-2005
-      also: [LS, LS1, LS2, LW, LW1, LW2, L100, L200, L300, LW200, LW300]
+      editions: [LS, LS1, LS2, LW, LW1, LW2, L100, L200, L300, LW200, LW300]
     Outlook: 2007-2010
     Relay: 2005-2007
     S-Series:
       variants:
-        SC: { years: 1991-2002, also: [SC1, SC2] }
-        SL: { years: 1991-2002, also: [SL1, SL2] }
-        SW: { years: 1993-2001, also: [SW1, SW2] }
+        SC: { years: 1991-2002, also: [Coupe], editions: [SC1, SC2] }
+        SL: { years: 1991-2002, also: [Sedan], editions: [SL1, SL2] }
+        SW: { years: 1993-2001, also: [Wagon], editions: [SW1, SW2] }
     Sky: 2007-2010
     Vue: 2002-2010
 

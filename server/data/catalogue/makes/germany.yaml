@@ -1,5 +1,5 @@
 Audi:
-  vin: WAU WA1 TRU WUA
+  vin: TRU WA1 WAU WU1 WUA
   models:
     80: 1988-1992
     90: 1988-1995
@@ -38,6 +38,7 @@ Audi:
     S7: 2013-
     S8: 2001-
     SQ5: 2014-
+    SQ6: 2025-
     SQ7: 2020-
     SQ8: 2020-
     TT: { years: 2000-2023, also: [TTS] }
@@ -45,7 +46,7 @@ Audi:
 
 BMW:
   kin: [Mini]
-  vin: WBA WBS WBX WBY 4US 5UX 5UM 5YM 3MW
+  vin: 3MF 3MW 4US 5UM 5UX 5YM WAP WB5 WBA WBS WBX WBY
   models:
     1 Series:
       variants:
@@ -67,7 +68,7 @@ BMW:
         325i: { years: 1984-1995 2001-2006, also: [325] }
         328i: { years: 1996-2000 2007-2018, also: [328] }
         330i: { years: 2001-2006 2016-, also: [330] }
-        335i: { years: 2007-2015, also: [335] }
+        335i: { years: 2007-2015, also: [335, ActiveHybrid 3] }
         340i: { years: 2016-, also: [340, M340] }
         M3: 1988-
     4 Series:
@@ -84,7 +85,7 @@ BMW:
         528i: { years: 1979-1988 1997-2000 2008-2016, also: [528] }
         530i: { years: 1975-1978 1994-1995 2001-2007 2017-, also: [530] }
         533i: { years: 1983-1984, also: [533] }
-        535i: { years: 1985-1993 2008-2017, also: [535] }
+        535i: { years: 1985-1993 2008-2017, also: [535, ActiveHybrid 5] }
         540i: { years: 1994-2003 2017-, also: [540] }
         545i: { years: 2004-2005, also: [545] }
         550i: { years: 2006-2023, also: [550, M550] }
@@ -104,7 +105,7 @@ BMW:
         735i: { years: 1985-1992, also: [735, L7] }
         740i: { years: 1993-2001 2011-, also: [740] }
         745i: { years: 2002-2005 2020-2022, also: [745] }
-        750i: { years: 1988-2001 2006-, also: [750, Alpina B7] }
+        750i: { years: 1988-2001 2006-, also: [750, ActiveHybrid 7], editions: [Alpina B7] }
         760i: { years: 2003-, also: [760, M760] }
     8 Series:
       variants:
@@ -129,30 +130,30 @@ BMW:
     X6: 2008-
     X7: 2019-
     XM: 2023-
-    Z3: 1996-2002
+    Z3: { years: 1996-2002, editions: [M Roadster, M Coupe] }
     Z4: 2003-
     Z8: 2000-2003
 
 Mercedes-Benz:
   also: [Mercedes, Benz, MB, M-Benz, Mercedez, Merc Benz, MBZ, Merz]
   kin: [Smart, Freightliner]
-  vin: WDB WDC WDD WDZ WD3 WD4 4JG 55S W1K W1N W1V W1Y W1Z
+  vin: 1MB 4JG 55S 8BT 8BU 9DB W1K W1N W1V W1W W1Y W1Z WD3 WD4 WDB WDC WDD WDZ
   models:
     190: { years: 1955-1965 1984-1993, variants: { 190D: 1958-1989, 190E: 1984-1993 } }
     200: 1966-1968
     220: 1951-1973
     230: 1963-1978
-    240: { years: 1974-1983, also: [240D] }
+    240: { years: 1974-1983, editions: [240D] }
     250: 1966-1972
-    260: { years: 1987-1989, also: [260E] }
+    260: { years: 1987-1989, editions: [260E] }
     280: 1968-1981
     300:
       years: 1951-1993
       variants:
-        300D: { years: 1975-1993, also: [300CD, 300TD] }
-        300E: { years: 1986-1993, also: [300CE, 300TE] }
-        300SD: { years: 1978-1993, also: [300SDL] }
-        300SE: { years: 1961-1993, also: [300SEL] }
+        300D: { years: 1975-1993, editions: [300CD, 300TD] }
+        300E: { years: 1986-1993, editions: [300CE, 300TE] }
+        300SD: { years: 1978-1993, editions: [300SDL] }
+        300SE: { years: 1961-1993, editions: [300SEL] }
         300SL: 1954-1963 1990-1993
     350: 1971-1972 1990-1991
     380: 1981-1985
@@ -167,7 +168,6 @@ Mercedes-Benz:
     B-Class: { years: 2006-2019, also: [B200, B250] }
     C-Class:
       years: 1994-
-      also: [C]
       variants:
         C220: 1994-1996
         C230: 1997-2009
@@ -178,22 +178,27 @@ Mercedes-Benz:
         C320: 2001-2005
         C350: 2006-2018
         C400: 2015
-    CL-Class: { years: 1998-2014, also: [CL] }
-    CLA-Class: { years: 2014-, also: [CLA] }
-    CLE-Class: { years: 2024-, also: [CLE] }
+        C32 AMG: { years: 2002-2004, also: [C32] }
+        C36 AMG: { years: 1995-1997, also: [C36] }
+        C43 AMG: { years: 1998-2000 2017-, also: [C43] }
+        C55 AMG: { years: 2005-2006, also: [C55] }
+        C63 AMG: { years: 2008-, also: [C63] }
+    CL-Class: 1998-2014
+    CLA-Class: 2014-
+    CLE-Class: 2024-
     CLK-Class:
       years: 1998-2009
-      also: [CLK]
       variants:
         CLK320: 1998-2005
         CLK350: 2006-2009
         CLK430: 1999-2003
         CLK500: 2003-2006
         CLK550: 2007-2009
-    CLS-Class: { years: 2006-2023, also: [CLS] }
+        CLK55 AMG: { years: 2001-2006, also: [CLK55] }
+        CLK63 AMG: { years: 2007-2009, also: [CLK63] }
+    CLS-Class: 2006-2023
     E-Class:
       years: 1994-
-      also: [E]
       variants:
         E300: 1995-1999 2017-2019
         E320: 1994-2009
@@ -204,17 +209,21 @@ Mercedes-Benz:
         E450: 2019-
         E500: 1994-2006
         E550: 2007-2017
+        E250: 2014-2016
+        E280: 2007
+        E55 AMG: { years: 1999-2006, also: [E55] }
+        E63 AMG: { years: 2007-, also: [E63] }
     EQB: 2022-
     EQE: 2023-
     EQS: 2022-
     G-Class: { years: 2002-, also: [G, G Wagon] }
-    GL-Class: { years: 2007-2016, also: [GL] }
-    GLA-Class: { years: 2015-, also: [GLA] }
-    GLB-Class: { years: 2020-, also: [GLB] }
-    GLC-Class: { years: 2016-, also: [GLC] }
-    GLE-Class: { years: 2016-, also: [GLE] }
-    GLK-Class: { years: 2010-2015, also: [GLK] }
-    GLS-Class: { years: 2017-, also: [GLS] }
+    GL-Class: 2007-2016
+    GLA-Class: 2015-
+    GLB-Class: 2020-
+    GLC-Class: 2016-
+    GLE-Class: 2016-
+    GLK-Class: 2010-2015
+    GLS-Class: 2017-
     M-Class:
       years: 1998-2015
       also: [ML, ML-Class]
@@ -224,11 +233,15 @@ Mercedes-Benz:
         ML430: 1999-2001
         ML500: 2002-2007
         ML550: 2008-2014
+        ML250: 2015
+        ML400: 2015
+        ML450: 2010-2011
+        ML55 AMG: { years: 2000-2003, also: [ML55] }
+        ML63 AMG: { years: 2007-2015, also: [ML63] }
     Metris: 2016-2023
-    R-Class: { years: 2006-2013, also: [R] }
+    R-Class: 2006-2013
     S-Class:
       years: 1973-
-      also: [S]
       variants:
         S320: 1994-1999
         S350: 1994-1995 2006 2012-2013
@@ -238,11 +251,22 @@ Mercedes-Benz:
         S550: 2007-2017
         S560: 2018-2021
         S600: 1994-2017
-    SL-Class: { years: 1954-, also: [SL, 380SL, 450SL, 500SL, 560SL, 600SL] }
-    SLC-Class: { years: 2017-2020, also: [SLC] }
-    SLK-Class: { years: 1998-2016, also: [SLK] }
+        S400: 2010-2013
+        S450: 2008-2011 2018-2020
+        S580: 2021-
+        S55 AMG: { years: 2001-2006, also: [S55] }
+        S63 AMG: { years: 2008-, also: [S63] }
+        S65 AMG: { years: 2006-2020, also: [S65] }
+    SL-Class:
+      {
+        years: 1954-,
+        editions: [190SL, 230SL, 250SL, 280SL, 350SL, 380SL, 450SL, 500SL, 560SL, 600SL],
+      }
+    SLC-Class: 2017-2020
+    SLK-Class: { years: 1998-2016, editions: [SLK230, SLK320] }
+    SLR McLaren: { years: 2005-2009, also: [SLR] }
     SLS AMG: { years: 2011-2015, also: [SLS] }
-    Sprinter: 2010-
+    Sprinter: { years: 2010-, editions: [eSprinter] }
 
 Mini:
   vin: WMW WMZ
@@ -264,10 +288,11 @@ Porsche:
     912: 1965-1976
     914: 1970-1976
     924: 1977-1988
+    918: 2015
     928: 1978-1995
     944: 1983-1991
     968: 1992-1995
-    Boxster: { years: 1997-, also: [718 Boxster] }
+    Boxster: { years: 1997-, also: [718 Boxster, 718 Spyder] }
     Cayenne: 2003-
     Cayman: { years: 2006-, also: [718 Cayman] }
     Macan: 2015-
@@ -277,11 +302,11 @@ Porsche:
 Smart:
   vin: WME
   models:
-    Fortwo: { years: 2005-2019, also: [Car, For 2] }
+    Fortwo: { years: 2005-2019, also: [EQ Fortwo, Car, For 2, Coupe, Convertible] }
 
 Volkswagen:
   also: [VW, Volks, Volkswagon]
-  vin: WVW WVG WV1 WV2 1VW 1V2 3VW 3VV 9BW 2V4 2V8 1V1
+  vin: 1V1 1V2 1VW 2C4 2C6 2V4 2V8 3VV 3VW 9BW WV1 WV2 WVG WVW
   models:
     412: { years: 1971-1974, also: [411, Type 4] }
     Arteon: 2019-2023
@@ -290,7 +315,7 @@ Volkswagen:
       years: 1949-1979 1998-2019
       also: [Bug, Type 1]
       variants: { New Beetle: 1998-2010, Super Beetle: 1971-1979 }
-    Bus: { years: 1950-1979, also: [Type 2, Transporter, Microbus, Van, Kombi] }
+    Bus: { years: 1950-1979, also: [Type 2, Transporter, Microbus, Van, Kombi, Campmobile] }
     Cabrio: { years: 1980-2002, also: [Cabriolet] }
     CC: { years: 2009-2017, also: [Passat CC] }
     Corrado: 1990-1995
@@ -302,11 +327,11 @@ Volkswagen:
       years: 1985-
       variants:
         e-Golf: 2015-2020
-        Golf R: { years: 2004-, also: [R32] }
+        Golf R: { years: 2004-, editions: [R32] }
         GTI: 1983-
     ID.4: 2021-
     ID. Buzz: 2025-
-    Jetta: { years: 1980-, also: [GLI] }
+    Jetta: { years: 1980-, editions: [GLI] }
     Karmann Ghia: { years: 1956-1974, also: [Ghia] }
     Passat: 1990-2022
     Phaeton: 2004-2006

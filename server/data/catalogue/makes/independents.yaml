@@ -4,19 +4,26 @@ Bricklin:
 
 Checker:
   rare: true
+  vin: 1CM
   models: { Marathon: 1961-1982, Superba: 1960-1963 }
 
 DeLorean:
   rare: true
+  vin: SCE
   models: { DMC-12: 1981-1983 }
 
 Fisker:
   rare: true
+  vin: 514 VCF YH4
   models: { Karma: 2012, Ocean: 2023-2024 }
 
 Freightliner:
   rare: true
+  vin: 1FU 2FU 3AK AFV KFB RSB W1H W2W W2Y WD2 WD6 WDR WDY WYB
   models:
+    Cascadia: 2008-
+    Columbia: 2000-2020
+    M2: 2003-
     Sprinter: { years: 2002-2021, sameAs: Mercedes-Benz Sprinter }
 
 Hudson:
@@ -31,7 +38,12 @@ Hudson:
 International:
   also: [International Harvester, IHC, IH, Intl]
   rare: true
+  vin: 1HP 1HS 2HP 2HS 3HC 3HR 3HS 4KA 5RJ 5T4 7NA 93M 93S JPB JPE
   models:
+    4300: 2002-2018
+    4400: 2002-2018
+    4700: 1989-2002
+    4900: 1989-2002
     Pickup: 1940-1975
     Scout: 1961-1980
     Travelall: 1953-1975
@@ -42,7 +54,7 @@ Kaiser:
 
 Lucid:
   rare: true
-  vin: 50E
+  vin: 50E 7UU
   models: { Air: 2022-, Gravity: 2026- }
 
 Nash:
@@ -70,7 +82,7 @@ Studebaker:
     President: 1955-1958
 
 Tesla:
-  vin: 5YJ 7SA 7G2
+  vin: 5YJ 7G2 7SA LRW SFZ XP7
   models:
     Cybertruck: 2024-
     Model 3: { years: 2017-, also: [3] }
@@ -81,6 +93,7 @@ Tesla:
 
 VinFast:
   rare: true
+  vin: RLL
   models: { VF 8: 2023-, VF 9: 2024- }
 
 Willys:

@@ -1,6 +1,6 @@
 Acura:
   kin: [Honda]
-  vin: JH4 19U 19V 2HH 2HN 5J8 5FR
+  vin: 19U 19V 2HH 2HN 2HU 3HD 4W5 5FR 5FS 5J8 5KC JAE JH4
   models:
     ADX: 2025-
     CL: 1997-2003
@@ -24,12 +24,12 @@ Acura:
 
 Honda:
   kin: [Acura]
-  vin: JHM JHL 1HG 2HG 2HK 2HJ 3HG 3CZ 5FN 5FP 5J6 19X SHH SHS 7FA 4S6 5KB
+  vin: 19X 1HG 2HG 2HJ 2HK 3CZ 3DH 3GP 3HD 3HG 4S6 5FN 5FP 5J6 5J7 5KB 7FA JH1 JHL JHM SHH SHS
   models:
     600: { years: 1970-1972, also: [N600, Z600] }
-    Accord: 1976-
-    Civic: 1973-
-    Clarity: 2017-2021
+    Accord: { years: 1976-, hides: { Crosstour: 5J6TF } }
+    Civic: { years: 1973-, also: [CVCC] }
+    Clarity: { years: 2009-2014 2017-2021, also: [FCX] }
     CR-V: 1997-
     CR-Z: 2011-2016
     Crosstour: { years: 2010-2015, also: [Accord Crosstour] }
@@ -49,17 +49,19 @@ Honda:
 
 Toyota:
   kin: [Scion, Lexus]
-  vin: JT2 JT3 JT4 JT5 JTD JTE JTM JTN JTK JTL 1NX 2T1 2T3 3TM 3TY 3MY 4T1 4T3 4T4 4TA 5TB 5TD 5TE 5TF 5YF NMT VNK 7MU
+  vin: >
+    1NX 2T1 2T3 3MY 3TM 3TY 4T1 4T3 4T4 4TA 5TB 5TD 5TE 5TF 5YF 7MU 7SV JF1ZN JT2 JT3 JT4 JT5 JTD
+    JTE JTK JTL JTM JTN NMT SB1 VNK WZ1
   models:
     4Runner: { years: 1984-, also: [Four Runner, Forerunner] }
     86: { years: 2017-, also: [GR86, GT86] }
     Avalon: 1995-2022
     bZ4X: { years: 2023-, also: [bZ] }
     C-HR: 2018-2022 2026-
-    Camry: 1983-
+    Camry: { years: 1983-, hides: { Solara: 2T1C 2T1F 4T1C 4T1F } }
     Carina: 1972-1973
     Celica: 1971-2005
-    Corolla: 1968-
+    Corolla: { years: 1968-, editions: [FX16, FX, GR Corolla] }
     Corolla Cross: 2022-
     Corolla iM: { years: 2017-2018, sameAs: Scion iM }
     Corona: 1965-1982
@@ -77,7 +79,7 @@ Toyota:
     Paseo: 1992-1999
     Pickup: { years: 1964-1995, also: [Hilux, Half Ton, 1 Ton, Stout] }
     Previa: 1991-1997
-    Prius: 2001-
+    Prius: { years: 2001-, hides: { Prius c: JTDKDTB, Prius v: JTDZN } }
     Prius c: 2012-2019
     Prius v: 2012-2018
     RAV4: 1996-
@@ -97,7 +99,7 @@ Toyota:
 
 Scion:
   kin: [Toyota]
-  vin: JTK JTL
+  vin: 3MY JF1ZN JTK JTL
   models:
     FR-S: 2013-2016
     iA: 2016
@@ -109,7 +111,7 @@ Scion:
     xD: 2008-2014
 
 Lexus:
-  vin: JT6 JT8 JTH JTJ 2T2 58A
+  vin: 2T2 58A JT6 JT8 JTH JTJ
   models:
     CT: { variants: { CT 200h: { years: 2011-2017, also: [CT 200] } } }
     ES:
@@ -140,6 +142,7 @@ Lexus:
         IS 500: 2022-
         IS F: 2008-2014
     LC: 2018-
+    LFA: 2012
     LS:
       variants:
         LS 400: 1990-2000
@@ -166,7 +169,7 @@ Lexus:
 Nissan:
   kin: [Datsun]
   includes: [Datsun]
-  vin: JN1 JN6 JN8 1N4 1N6 3N1 3N6 3N8 4N2 5N1 5BZ KNM
+  vin: 1N4 1N6 3N1 3N6 3N8 4N2 4N4 5BZ 5N1 JN1 JN6 JN8 KNM
   models:
     200SX: { years: 1984-1988 1995-1998, sameAs: Datsun 200SX }
     240SX: 1989-1998
@@ -196,7 +199,7 @@ Nissan:
     Rogue: 2008-
     Rogue Sport: { years: 2017-2023, also: [Qashqai] }
     Sentra: 1982-
-    Stanza: 1982-1992
+    Stanza: { years: 1982-1992, also: [Multi] }
     Titan: 2004-2024
     Van: 1987-1990
     Versa: { years: 2007-, variants: { Versa Note: 2014-2019 } }
@@ -228,7 +231,7 @@ Datsun:
 
 Infiniti:
   also: [Infinity]
-  vin: JNK JNR 5N3 3PC SJK JN1 JN8 5N1
+  vin: 3PC 5N1 5N3 JN1 JN8 JNK JNR JNT SJK
   models:
     EX: { variants: { EX35: 2008-2012, EX37: 2013 } }
     FX: { variants: { FX35: 2003-2012, FX37: 2013, FX45: 2003-2008, FX50: 2009-2013 } }
@@ -253,7 +256,7 @@ Infiniti:
     QX80: 2014-
 
 Mazda:
-  vin: JM1 JM2 JM3 1YV 4F2 4F4 3MZ 3MV 3MD 7MM
+  vin: 1YV 3MD 3MV 3MZ 4F2 4F3 4F4 7MM JM1 JM2 JM3
   models:
     323: 1986-1995
     626: 1979-2002
@@ -282,9 +285,9 @@ Mazda:
     CX-90: 2024-
     GLC: 1977-1985
     Mazda2: { years: 2011-2014, also: [2] }
-    Mazda3: { years: 2004-, also: [3, Mazdaspeed3, Speed3] }
+    Mazda3: { years: 2004-, also: [3, Speed3], editions: [Mazdaspeed3] }
     Mazda5: { years: 2006-2017, also: [5] }
-    Mazda6: { years: 2003-2021, also: [6, Mazdaspeed6, Speed6] }
+    Mazda6: { years: 2003-2021, also: [6, Speed6], editions: [Mazdaspeed6] }
     Millenia: 1995-2002
     MPV: 1989-2006
     MX-3: { years: 1992-1996, also: [Precidia] }
@@ -302,7 +305,7 @@ Mazda:
 
 Mitsubishi:
   also: [Mitsu]
-  vin: JA3 JA4 JA7 4A3 4A4 6MM ML3 1Z7 1Z3
+  vin: 1Z3 1Z4 1Z6 1Z7 1Z8 4A3 4A4 6MM JA3 JA4 JA7 JJ3 KPH ML3
   models:
     3000GT: { years: 1991-1999, also: [3000] }
     Cordia: 1983-1988
@@ -311,6 +314,7 @@ Mitsubishi:
     Eclipse Cross: 2018-
     Endeavor: 2004-2011
     Expo: 1992-1995
+    Fuso: { years: 1986-2020, also: [Canter] }
     Galant: 1985-2012
     i-MiEV: 2012-2017
     Lancer:
@@ -327,10 +331,10 @@ Mitsubishi:
     Sigma: 1988-1990
     Starion: 1983-1989
     Tredia: 1983-1987
-    Van: 1987-1990
+    Van: { years: 1987-1990, also: [Wagon] }
 
 Subaru:
-  vin: JF1 JF2 4S3 4S4
+  vin: 4S3 4S4 JF1 JF2 JF3
   models:
     360: 1968-1970
     Ascent: 2019-
@@ -339,23 +343,27 @@ Subaru:
     BRZ: 2013-
     Crosstrek: { years: 2013-, also: [XV Crosstrek, XV] }
     Forester: 1998-
-    GL/DL: { years: 1972-1989, also: [GL, DL, Leone, 1600, 1800] }
+    GL/DL: { years: 1972-1989, also: [Leone, 1600, 1800], editions: [GL, DL, GLF, RX, STD] }
     Impreza:
       years: 1993-
       variants:
         Outback Sport: { years: 1995-2011, also: [Impreza Outback, Impreza Outback Sport] }
-        WRX: { years: 2002-, also: [STI] }
+        WRX: { years: 2002-, editions: [STI] }
     Justy: 1987-1995
-    Legacy: 1990-2025
+    Legacy:
+      years: 1990-2025
+      hides:
+        Outback: 4S4BL 4S4BP 4S4BR 4S4BS 4S4BT 4S3BG68 4S3BH66 4S3BH67 4S3BH68 4S3BH8 4S3BE68 4S3BE8
     Loyale: 1990-1994
-    Outback: { years: 1995-, also: [Legacy Outback] }
+    Outback: { years: 1995-, also: [Legacy Outback, Outback Legacy] }
     Solterra: 2023-
     SVX: 1992-1997
+    Trailseeker: 2026-
     Tribeca: { years: 2006-2014, also: [B9 Tribeca, B9] }
     XT: 1985-1991
 
 Suzuki:
-  vin: JS2 JS3 JS4 2S2 2S3 KL5 5Z6
+  vin: 2S2 2S3 5Z6 JG7 JGC JGT JS2 JS3 JS4 KL5
   models:
     Aerio: 2002-2007
     Equator: 2009-2012
@@ -369,21 +377,25 @@ Suzuki:
     Swift: 1989-2001 2004-2011
     SX4: 2007-2014
     Verona: 2004-2006
-    Vitara: { years: 1999-2004, variants: { Grand Vitara: 1999-2013 } }
+    Vitara:
+      years: 1999-2004
+      hides: { XL-7: JS3TX JS3TY 2S3D }
+      variants: { Grand Vitara: 1999-2013 }
     X-90: 1996-1998
     XL-7: { years: 2001-2009, also: [Grand Vitara XL-7] }
 
 Isuzu:
-  vin: JAA JAB JAC JAL 4S1 4S2 4NU 1GG
+  vin: 1GG 4GT 4NU 4S1 4S2 J87 J8C J8T JAA JAB JAC JAL JR2 LES LM5
   models:
     Amigo: 1989-2000
     Ascender: 2003-2008
     Axiom: 2002-2004
     Hombre: 1996-2000
     I-Mark: 1981-1989
-    i-Series: { years: 2006-2008, also: [i-280, i-290, i-350, i-370] }
+    i-Series: { years: 2006-2008, editions: [i-280, i-290, i-350, i-370] }
     Impulse: 1983-1992
-    N-Series: { years: 1984-, also: [NPR, NQR, NRR] }
+    N-Series: { years: 1984-, editions: [NPR, NQR, NRR] }
+    F-Series: { years: 1986-, editions: [FRR, FSR, FTR, FVR] }
     Oasis: 1996-1999
     Pickup: { years: 1981-1995, also: [Pup] }
     Rodeo: 1991-2004
@@ -391,6 +403,18 @@ Isuzu:
     Stylus: 1991-1993
     Trooper: 1984-2002
     VehiCROSS: 1999-2001
+
+Hino:
+  rare: true
+  models:
+    {
+      155: 2012-2020,
+      195: 2012-2020,
+      238: 2005-2020,
+      258: 2005-2020,
+      268: 2005-2020,
+      338: 2005-2020,
+    }
 
 Daihatsu:
   vin: JD1 JD2

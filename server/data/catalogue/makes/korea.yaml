@@ -1,7 +1,7 @@
 Hyundai:
   also: [Hundai, Hyundia, Hundy]
   kin: [Genesis]
-  vin: KMH KM8 5NM 5NP 5NT 2HM 3KP
+  vin: 2HM 3KM 3KP 5NM 5NP 5NT 5XY 7YA KM8 KME KMH KNDMC PFD U5Y
   models:
     Accent: 1995-2022
     Azera: 2006-2017
@@ -35,7 +35,7 @@ Genesis:
   models: { G70: 2019-, G80: 2017-, G90: 2017-, GV60: 2023-, GV70: 2022-, GV80: 2021- }
 
 Kia:
-  vin: KNA KND 5XX 5XY 3KP
+  vin: 3KM 3KP 5XX 5XY KNA KND U5Y
   models:
     Amanti: 2004-2009
     Borrego: 2009-2011
@@ -63,5 +63,5 @@ Kia:
     Telluride: 2020-
 
 Daewoo:
-  vin: KLA
+  vin: 5GD KLA
   models: { Lanos: 1999-2002, Leganza: 1999-2002, Nubira: 1999-2002 }
