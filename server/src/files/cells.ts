@@ -1,4 +1,5 @@
-const BEYOND_PLAIN_ASCII = /[^\x20-\x7e]| {2}|&#?\w+;/;
+const BEYOND_PLAIN_ASCII = /[^\x20-\x7e]| {2}|&#?\w+;|</;
+const HTML_TAG = /<\/?(?:a|b|br|i|em|strong|span|div|p)\b[^<>]*>/gi;
 // eslint-disable-next-line no-control-regex -- these are a terminal's colour and cursor codes
 const TERMINAL_CODE = /\x1b\[[0-9;?]*[A-Za-z]/g;
 const ENTITIES: Record<string, string> = { amp: '&', nbsp: ' ', quot: '"', '#39': "'", apos: "'" };
@@ -8,6 +9,7 @@ export function cleanText(cell: string): string {
   if (!BEYOND_PLAIN_ASCII.test(cell)) return cell.trim();
   return cell
     .replace(TERMINAL_CODE, '')
+    .replace(HTML_TAG, ' ')
     .normalize('NFKC')
     .replace(/&(amp|nbsp|quot|#39|apos);/g, (entity, name: string) => ENTITIES[name] ?? entity)
     .replace(/[\s\x85]/g, ' ')
@@ -26,9 +28,15 @@ export function valueOf(cell: string | undefined): string | undefined {
   return cell.startsWith('="') && cell.endsWith('"') ? valueOf(cell.slice(2, -1).trim()) : cell;
 }
 
-/** A number or code used as a label, without the ".0" or leading apostrophe of a spreadsheet. */
+/** A number or code used as a label, without the number formatting of a spreadsheet. */
 export function labelOf(cell: string | undefined): string | undefined {
-  return valueOf(cell)?.replace(/^'(?=\d)|(?<=^\d+)\.0{1,2}$/g, '');
+  const value = valueOf(cell);
+  if (value === undefined || !/^'?\d/.test(value)) return value;
+  if (/^\d{1,3}(?:[,. ]\d{3})+$/.test(value)) return value.replace(/\D/g, '');
+  // An exponent can be undone only while every digit is still there.
+  const [, decimals, power] = /^\d\.(\d+)E\+(\d+)$/i.exec(value) ?? [];
+  if (decimals && decimals.length >= Number(power)) return String(Number(value));
+  return value.replace(/^'|(?<=^\d+)\.0{1,2}$/g, '');
 }
 
 const YES = /^(?:y|yes|t|true|1|1\.0|x|on|active|open|enabled|oui|s[ií])$/i;

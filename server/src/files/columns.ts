@@ -24,6 +24,8 @@ export type Choices = Record<string, string>;
 const PREFIX = '(?:vehicle|veh|car|auto|unit|is|has)?';
 const SUFFIX = '(?:number|num|nbr|no|name|description|desc|text|value|label)?';
 
+const headerKey = (header: string): string => looseKey(header.replace(/# *$/, ' number'));
+
 /** Finds the columns of a layout by their headers, and by their values where headers leave doubt. */
 export class ColumnFinder<Field extends string> {
   private readonly patterns: [Field, RegExp[]][];
@@ -55,13 +57,13 @@ export class ColumnFinder<Field extends string> {
       (cell: string) => cell,
       (cell: string) => cell.split(/[/([]/)[0] ?? '',
       (cell: string) => cell.split('.').at(-1) ?? '',
-    ].map((part) => header.map((cell) => looseKey(part(cell.slice(0, 100)))));
+    ].map((part) => header.map((cell) => headerKey(part(cell.slice(0, 100)))));
     const [whole = []] = spellings;
     const where = (keys: string[], test: (key: string) => boolean): number[] =>
       keys.flatMap((key, column) => (test(key) ? [column] : []));
     const isKnownWhole = (column: number): boolean =>
       this.patterns.some(([, patterns]) => patterns.some((one) => one.test(whole[column] ?? '')));
-    const chosen = Object.values(this.choices).map(looseKey);
+    const chosen = Object.values(this.choices).map(headerKey);
 
     return new Map(
       this.patterns.map(([field, patterns]) => {
@@ -71,7 +73,7 @@ export class ColumnFinder<Field extends string> {
           return [
             field,
             choice
-              ? [...exact, ...where(whole, (key) => key === looseKey(choice))].slice(0, 1)
+              ? [...exact, ...where(whole, (key) => key === headerKey(choice))].slice(0, 1)
               : [],
           ];
         }
@@ -92,10 +94,15 @@ export class ColumnFinder<Field extends string> {
   readonly score = (cells: readonly string[]): number =>
     new Set([...this.candidates(cells).values()].flat()).size;
 
-  readonly isHeader = (cells: readonly string[]): boolean => {
+  /** Whether the needed fields are all named. A field's stand-in must also fit its value, if given. */
+  readonly isHeader = (cells: readonly string[], values?: readonly string[]): boolean => {
     const candidates = this.candidates(cells);
+    const fits = (field: Field, column: number): boolean =>
+      !values || (this.layout.fields[field].fits?.(values[column] ?? '') ?? true);
     return this.layout.required.every((group) =>
-      group.some((field) => candidates.get(field)?.length),
+      group.some((field, rank) =>
+        candidates.get(field)?.some((column) => rank === 0 || fits(field, column)),
+      ),
     );
   };
 

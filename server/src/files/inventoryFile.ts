@@ -104,7 +104,7 @@ export class InventoryFile {
     const sheetYard = yardColumn < 0 && this.lookup.knows(table.name) ? table.name : '';
     if (yardColumn < 0 && !sheetYard && this.options.yard === undefined) {
       throw new FileProblem(
-        'it has no yard column. Name the yard with --yard NAME, or the column with --column yard=HEADER',
+        'no column names a known yard. Name the yard with --yard NAME, or the column with --column yard=HEADER',
       );
     }
     const piles = new Map<string, Pile>();

@@ -6,7 +6,7 @@ interface JsonObject {
   [key: string]: Json;
 }
 type Fields = Map<string, string>;
-type IsHeader = (keys: readonly string[]) => boolean;
+type IsHeader = (keys: readonly string[], values?: readonly string[]) => boolean;
 
 const DEEPEST_LIST = 8;
 const DEEPEST_FIELD = 3;
@@ -47,6 +47,11 @@ function flatten(value: Json, fields: Fields = new Map(), path = '', depth = 0):
   return fields;
 }
 
+function holdsRecord(value: Json, isHeader: IsHeader): boolean {
+  const fields = flatten(value);
+  return isHeader([...fields.keys()], [...fields.values()]);
+}
+
 interface RecordList {
   records: Json[];
   /** What the objects around the list say about its yard. */
@@ -66,7 +71,7 @@ function findLists(
   const isRecord = (item: Json): boolean =>
     Array.isArray(item)
       ? item.every((cell) => typeof cell === 'string') && isHeader(item)
-      : isHeader([...flatten(item).keys()]);
+      : holdsRecord(item, isHeader);
   if (items.slice(0, ROWS_BEFORE_HEADER).some(isRecord)) {
     return [{ records: items, owner, isWanted: true }];
   }
@@ -97,8 +102,7 @@ export async function readJson(path: string, isHeader: IsHeader): Promise<Row[]>
   const lists = findLists(root, isHeader, [], 0);
   const wanted = lists.filter(({ isWanted }) => isWanted);
   // With no list that fits, the first one gives the message its column names.
-  const fallback =
-    isObject(root) && isHeader([...flatten(root).keys()]) ? [root] : lists[0]?.records;
+  const fallback = isObject(root) && holdsRecord(root, isHeader) ? [root] : lists[0]?.records;
   const chosen = wanted.length > 0 ? wanted : [{ records: fallback ?? [], owner: [] }];
 
   const columns = new Map<string, number>();

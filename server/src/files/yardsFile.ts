@@ -48,7 +48,7 @@ const LAYOUT: Layout<YardField> = {
 const LOOSE_ZONE =
   /^(?:[a-z]{1,2}[sd]?t|(?:eastern|central|mountain|pacific|atlantic|alaska|hawaii)\b[^/]*)$/i;
 const DEGREES =
-  /^([NSEW])? ?([-+])?(\d{1,3}(?:[.,]\d+)?)(?: ?[°o] ?(?:(\d\d?(?:\.\d+)?) ?['′’] ?(?:(\d\d?(?:\.\d+)?) ?(?:"|''|′′|”))?)?)? ?([NSEW])?$/i;
+  /^([NSEW])? ?([-+])?(\d{1,3}(?:[.,]\d+)?(?:e[-+]\d+)?)(?: ?[°o] ?(?:(\d\d?(?:\.\d+)?) ?['′’] ?(?:(\d\d?(?:\.\d+)?) ?(?:"|''|′′|”))?)?)? ?([NSEW])?$/i;
 
 function degrees(cell: string | undefined, field: 'lat' | 'lng'): number {
   if (cell === undefined) throw new RowProblem(`it has no ${field}`);

@@ -112,7 +112,10 @@ interface Pass {
 /** From the surest evidence to the weakest, so that id columns may come and go between days. */
 const PASSES: Pass[] = [
   { key: ({ stock, vin }) => stock && vin && `${stock}\t${vin}`, accepts: () => true },
-  { key: ({ stock, car }) => stock && `${stock}\t${modelKey(car)}`, accepts: idsAgree },
+  {
+    key: ({ car }) => car.stock_number && `${idKey(car.stock_number)}\t${modelKey(car)}`,
+    accepts: (a, b) => a.stock !== null && idsAgree(a, b),
+  },
   {
     key: ({ vin }) => vin,
     accepts: (a, b) => a.vin?.length === FULL_VIN_LENGTH || (idsAgree(a, b) && !isAnotherCar(a, b)),

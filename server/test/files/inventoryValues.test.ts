@@ -1,0 +1,285 @@
+import { describe, expect, it } from 'vitest';
+import { parseDay } from '../../src/files/dates';
+import { readInventory } from './scratch';
+
+/** One Taurus at Pine Hollow, with more columns. */
+const taurusWith = (headers: string, ...rows: string[]) =>
+  readInventory(
+    `Year,Make,Model,${headers}\n${rows.map((row) => `2002,FORD,TAURUS,${row}\n`).join('')}`,
+    { yard: '1' },
+  );
+
+describe('headers', () => {
+  it.each([
+    ...['Stock#', 'stockId', 'STOCK_NUMBER', 'Stk No.', 'Tag #', 'ticketID'].map((header) => [
+      header,
+      'A1',
+      { stock_number: 'A1' },
+    ]),
+    ...[
+      'Date Received',
+      'rcvdDtTm',
+      'Yard Date',
+      'dateYardOn',
+      'yard_in_date',
+      'Set Date',
+      'Arrival Date',
+      'Date Set in Yard',
+      'added_at',
+      'Available',
+      'Date Added (UTC)',
+    ].map((header) => [header, '2026-06-01', { added_on: '2026-06-01' }]),
+    ...['Vin', 'VIN / Part Type', 'vin_number'].map((header) => [
+      header,
+      'G284099',
+      { vin: 'G284099' },
+    ]),
+    ...['Vehicle Row', 'yardRow', 'Row #', 'Location'].map((header) => [
+      header,
+      'L20',
+      { row_label: 'L20' },
+    ]),
+    ['Section,Row,Space', 'Import,Row 12,4', { row_label: '12 · Space 4 · Import' }],
+    [
+      'Colour,engineDesc,transmissionDesc',
+      'Red,3.0L,AT',
+      { color: 'Red', engine: '3.0L', transmission: 'AT' },
+    ],
+    [
+      'Last Updated,vinID,id',
+      '2026-06-01,77,5',
+      { added_on: undefined, vin: undefined, stock_number: undefined },
+    ],
+  ])('reads %s', async (headers, cells, expected) => {
+    expect((await taurusWith(headers as string, cells as string)).cars).toMatchObject([expected]);
+  });
+
+  it('prefers names to ids, and the yard column whose values are yards', async () => {
+    const file =
+      'store,locName,make,makeName,modelID,modelName,modelYear\n77,River Bend,12,FORD,340,TAURUS,2002\n';
+    expect(await readInventory(file)).toMatchObject({
+      sizes: { 'River Bend': 1 },
+      cars: [{ make: 'FORD', model: 'TAURUS', year: 2002 }],
+    });
+  });
+
+  it('reads year, make and model from one column', async () => {
+    expect((await readInventory('Yard,Vehicle\n1,2003 HONDA CIVIC\n')).cars).toMatchObject([
+      { year: 2003, model: 'HONDA CIVIC' },
+    ]);
+  });
+
+  it("follows the operator's choice of columns, and names a wrong one", async () => {
+    const file = 'Yard,Built,Model,Kind,Row\n1,2002,X,TAURUS,4\n';
+    const choices = { year: 'built', model: 'Kind', row: '' };
+    expect((await readInventory(file, { choices })).cars).toEqual([
+      { year: 2002, model: 'TAURUS' },
+    ]);
+    await expect(readInventory(file, { choices: { year: 'Made' } })).rejects.toThrow(
+      /no column "Made" for year/,
+    );
+    await expect(readInventory(file, { choices: { yaer: 'Built' } })).rejects.toThrow(
+      /no field "yaer"/,
+    );
+  });
+});
+
+describe('values', () => {
+  it('reads years as people and spreadsheets write them, and skips placeholders by line', async () => {
+    const years = [
+      '98',
+      "'03",
+      '27',
+      '48',
+      '1941',
+      '2004.0',
+      '"2,004"',
+      '1900',
+      '0',
+      '9999',
+      '2031',
+      'old',
+      '',
+    ];
+    const { cars, skipped } = await readInventory(
+      `Yard,Model,Year\n${years.map((year) => `1,X,${year}\n`).join('')}`,
+    );
+    expect(cars.map(({ year }) => year)).toEqual([1998, 2003, 2027, 1948, 1941, 2004, 2004]);
+    expect(skipped.map(({ line }) => line)).toEqual([9, 10, 11, 12, 13, 14]);
+  });
+
+  it('takes no stock number from a filler', async () => {
+    const { cars } = await taurusWith(
+      'Stock',
+      'N/A',
+      'NONE',
+      '0',
+      '-',
+      '1.23E+11',
+      '"=""0012"""',
+      '77.0',
+      '"10,231"',
+      '1.0232E+04',
+    );
+    expect(cars.flatMap(({ stock_number }) => stock_number ?? [])).toEqual([
+      '0012',
+      '77',
+      '10231',
+      '10232',
+    ]);
+  });
+
+  it('undoes what a spreadsheet does to a Saab', async () => {
+    const { cars } = await readInventory(
+      'Yard,Year,Make,Model\n1,2004,SAAB,3-Sep\n1,2004,SAAB,9/5/2026\n',
+    );
+    expect(cars.map(({ model }) => model)).toEqual(['9-3', '9-5']);
+  });
+
+  it.each([
+    ['Status', ['Available', 'Unsold', ''], ['SOLD', 'Crushed', 'No longer available']],
+    ['Available', ['yes', 'TRUE', ''], ['no', 'false']],
+    ['Crushed', ['N', ''], ['Y']],
+    ['Crush Date', ['', '2026-07-01', '0001-01-01'], ['2026-06-01']],
+  ])('leaves out the cars that %s marks as gone', async (header, stay, gone) => {
+    const { cars, snapshots } = await taurusWith(
+      `${header},Stock`,
+      ...stay.map((cell) => `${cell},STAYS`),
+      ...gone.map((cell) => `${cell},GONE`),
+    );
+    expect(cars.map(({ stock_number }) => stock_number)).toEqual(stay.map(() => 'STAYS'));
+    expect(snapshots[0].unread).toEqual([]);
+  });
+
+  it('keeps only https photos', async () => {
+    const links = [
+      'https://example.com/a b.jpg',
+      'http://example.com/a.jpg',
+      'javascript:alert(1)',
+      'https://me@example.com/',
+    ];
+    const { cars, warnings } = await taurusWith('Photo', ...links);
+    expect(cars.map(({ image_url }) => image_url)).toEqual([
+      'https://example.com/a%20b.jpg',
+      undefined,
+      undefined,
+      undefined,
+    ]);
+    expect(warnings.map(({ line }) => line)).toEqual([3, 4, 5]);
+  });
+
+  it('keeps only printable text', async () => {
+    const { cars } = await taurusWith('Trim', '\x1b[31mS\0E\u202e\u00a0 &amp; \t<b>SEL</b>\x07');
+    expect(cars[0].trim).toBe('SE & SEL');
+  });
+});
+
+describe('dates', () => {
+  it.each([
+    '2026-06-03',
+    '2026/6/3',
+    '20260603',
+    '6/3/26',
+    '06-03-2026',
+    '6/3/2026 11:30 PM',
+    '6/3/2026 9:00 MDT',
+    'Jun 3, 2026',
+    'Wednesday, June 3rd, 2026',
+    '3-Jun-26',
+    '03JUN2026',
+    '46176',
+    '46176.99',
+    '2026-06-03T23:59:01.987',
+    '2026-06-03T00:00:00Z',
+    '2026-06-03T00:00:00.000+00:00',
+    '2026-06-03T00:00:00-04:00',
+    '2026-06-04T05:59:00Z',
+    '2026-06-04 01:30:00 -0400',
+    'Wed, 03 Jun 2026 18:00:00 GMT',
+    '1780444800',
+    '1780549200000',
+    '/Date(1780549200000)/',
+  ])('reads %s as 3 June in Boise', (cell) => {
+    expect(parseDay(cell, 'America/Boise', 'mdy')).toBe('2026-06-03');
+  });
+
+  it('reports a future, placeholder or impossible date, and keeps the car without it', async () => {
+    const { cars, warnings } = await taurusWith(
+      'Date In',
+      '2026-06-15',
+      '2026-06-16',
+      '0001-01-01',
+      '0000-00-00',
+      '2/30/2026',
+    );
+    expect(cars.map(({ added_on }) => added_on)).toEqual([
+      '2026-06-15',
+      undefined,
+      undefined,
+      undefined,
+      undefined,
+    ]);
+    expect(
+      warnings.map(({ reason }) => /future|placeholder|cannot be read/.exec(reason)?.[0]),
+    ).toEqual(['future', 'placeholder', 'placeholder', 'cannot be read']);
+  });
+
+  const dated = (...rows: string[]) =>
+    `Year,Model,Yard,Date In\n${rows.map((row) => `2002,TAURUS,${row}\n`).join('')}`;
+
+  it('takes the order from any row of the file, else month first in the US, else asks', async () => {
+    expect((await readInventory(dated('1,03/04/26', '2,25/04/26'))).cars[0].added_on).toBe(
+      '2026-04-03',
+    );
+    expect(await readInventory(dated('1,03/04/26', '3,03/04/26'))).toMatchObject({
+      cars: [{ added_on: '2026-03-04' }],
+      refused: [{ name: 'Pièces Léger', reason: expect.stringMatching(/--date-order/) }],
+    });
+    expect((await readInventory(dated('3,03/04/26'), { dateOrder: 'dmy' })).cars[0].added_on).toBe(
+      '2026-04-03',
+    );
+    await expect(readInventory(dated('1,25/04/26', '1,04/25/26'))).rejects.toThrow(
+      /line 3.*line 2/,
+    );
+  });
+
+  it('does not take the day of the export for the day of arrival', async () => {
+    const rows = Array<string>(101).fill('2026-06-15');
+    expect((await taurusWith('Date', ...rows)).cars[0].added_on).toBeUndefined();
+    expect((await taurusWith('Date In', ...rows)).cars[0].added_on).toBe('2026-06-15');
+  });
+});
+
+describe('yards', () => {
+  const at = (...yards: string[]) =>
+    `Yard,Year,Model,Stock\n${yards.map((yard, index) => `${yard},2002,TAURUS,S${index}\n`).join('')}`;
+
+  it('are found by name or code in any spelling, and an unknown one stops no other', async () => {
+    expect(await readInventory(at('PINE-HOLLOW', '1', 'pieces leger', 'Elsewhere'))).toMatchObject({
+      sizes: { 'Pine Hollow': 2, 'Pièces Léger': 1 },
+      refused: [{ name: 'Elsewhere' }],
+    });
+  });
+
+  it('keep the car of a row whose yard is blank or mistyped', async () => {
+    const { snapshots, skipped } = await readInventory(at('1', '2', '', 'Pine Holow'));
+    expect(snapshots.map(({ strays }) => strays?.map(({ stock_number }) => stock_number))).toEqual([
+      ['S2', 'S3'],
+      ['S2'],
+    ]);
+    expect(skipped).toEqual([{ line: 4, reason: 'it names no yard' }]);
+  });
+
+  it("never get another known yard's rows through --yard", async () => {
+    expect((await readInventory(at('1', '2', '2'), { yard: 'Pine Hollow' })).sizes).toEqual({
+      'Pine Hollow': 1,
+    });
+    expect((await readInventory(at('BOISE', 'BOISE'), { yard: 'Pine Hollow' })).sizes).toEqual({
+      'Pine Hollow': 2,
+    });
+    expect(await readInventory(at('2'), { yard: 'Pine Hollow' })).toMatchObject({
+      cars: [],
+      refused: [{ name: 'Pine Hollow' }],
+    });
+  });
+});
