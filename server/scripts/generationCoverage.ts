@@ -3,6 +3,7 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { loadCatalogue } from '../src/catalogue';
+import { storedEntries } from '../src/catalogue/storedNames';
 import { generationsOf } from '../src/generations';
 import { includesYear } from '../src/generations/yearSpan';
 
@@ -22,7 +23,9 @@ let withRelated = 0;
 for (const row of rows) {
   const year = Number(row.year);
   const { make, model } = catalogue.resolveListing({ ...row, year });
-  const generations = generationsOf(make, model).filter((one) => includesYear(one, year));
+  const generations = storedEntries(make, model)
+    .models.flatMap((one) => generationsOf(one.make.name, one.name))
+    .filter((one) => includesYear(one, year));
   const name = `${year} ${make} ${model}`;
   if (generations.length > 0) covered++;
   else missing.set(name, (missing.get(name) ?? 0) + 1);
