@@ -3,7 +3,7 @@ import { Doubt } from './fit';
 import { Ground, type Reading } from './readings';
 import { Origin } from './spellings';
 
-export interface Choice {
+interface Choice {
   /** More than one when the text covers twins, and nothing tells which this car is. */
   models: Model[];
   trim: string | null;

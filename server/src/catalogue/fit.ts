@@ -49,14 +49,16 @@ function hasKnownSuffix(text: string, key: string): boolean {
 function doubtOfRun({ text, used }: Run, { key, words }: Spelling): Doubt | null {
   if (text === key) return Doubt.exact;
   if (text[0] !== key[0] || used.every((token) => token.kind !== 'name')) return null;
+  // A trim stands for itself: the SPORT of EXPLR SPORT is not the start of SPORT TRAC.
+  const last = used.at(-1);
+  if (!last || (last.kind === 'trim' && last.text !== words.at(-1))) return null;
   if (!isEnoughToGuess(text)) {
     return countLetters(text) === 3 && key.startsWith(text) ? Doubt.unfinished : null;
   }
   if (abbreviates(text, words)) return Doubt.shortened;
   if (used.length === 1 && hasKnownSuffix(text, key)) return Doubt.shortened;
   // A short word after a name is a trim or another model, and no slip: TRAVERSE Z, PRIUS X.
-  const last = used.at(-1)?.text ?? '';
-  if ((last.length > 2 || isNumber(last)) && misspells(text, key)) return Doubt.misspelt;
+  if ((last.text.length > 2 || isNumber(last.text)) && misspells(text, key)) return Doubt.misspelt;
   for (let count = 1; count < words.length; count++) {
     if (abbreviates(text, words.slice(0, count))) return Doubt.unfinished;
   }

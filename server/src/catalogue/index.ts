@@ -10,8 +10,7 @@ import { cleanVin, makesOfVin, withHiddenModel, yearOfVin } from './vin';
 
 export { AliasError, type Alias } from './aliases';
 export { foldColor } from './colors';
-export { UNKNOWN_NAME } from './entries';
-export type { NameMatch, NameMatcher } from './matcher';
+export type { NameMatcher } from './matcher';
 export type { StockCount } from './pickers';
 export { nameKey } from './tokens';
 export { cleanVin, decodeVin } from './vin';
@@ -80,7 +79,7 @@ export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
   const query = (make: Text, model: Text): Resolution =>
     resolveQuery(...rewrite(make ?? '', model ?? ''));
   const matcher = (make: Text, model?: Text): NameMatcher =>
-    createMatcher(query(make, model), Boolean(make?.trim()), Boolean(model?.trim()));
+    createMatcher(query(make, model), make ?? '', model ?? '');
 
   return {
     resolveListing(listing) {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { CATALOGUE_FOLDER, readDataFile, spacedListSchema } from './dataFile';
 import type { Make, Model, YearSpan } from './entries';
 
-export interface CatalogueData {
+interface CatalogueData {
   makes: Make[];
   /** The makes that use each start of a VIN. */
   makerCodes: Map<string, Make[]>;
@@ -32,12 +32,13 @@ const variantSchema = z.strictObject({
   also: namesSchema,
   editions: namesSchema,
   sameAs: z.string().optional(),
+  hides: z.record(z.string(), vinStartsSchema).default({}),
 });
+type ModelEntry = z.infer<typeof variantSchema>;
 const familySchema = variantSchema
   .extend({
     years: yearsSchema.optional(),
     wasTrim: flagSchema,
-    hides: z.record(z.string(), vinStartsSchema).default({}),
     variants: z.record(z.string(), z.preprocess(expandYears, variantSchema)).default({}),
   })
   .refine(({ years, variants }) => years ?? Object.keys(variants).length, 'give years or variants');
@@ -65,9 +66,9 @@ function addFamily(
   make: Make,
   name: string,
   entry: z.infer<typeof familySchema>,
-  links: Map<Model, string>,
+  entries: Map<Model, ModelEntry>,
 ): void {
-  const add = (name: string, own: z.infer<typeof variantSchema>, family: Model | null): Model => {
+  const add = (name: string, own: ModelEntry, family: Model | null): Model => {
     const model: Model = {
       make,
       name,
@@ -82,7 +83,7 @@ function addFamily(
       same: new Set(),
     };
     model.same.add(model);
-    if (own.sameAs) links.set(model, own.sameAs);
+    entries.set(model, own);
     make.models.push(model);
     return model;
   };
@@ -93,7 +94,7 @@ function addFamily(
 }
 
 export function readMakeFiles(folder = join(CATALOGUE_FOLDER, 'makes')): CatalogueData {
-  const links = new Map<Model, string>();
+  const entries = new Map<Model, ModelEntry>();
   const loaded = readdirSync(folder)
     .filter((file) => file.endsWith('.yaml'))
     .sort()
@@ -102,7 +103,7 @@ export function readMakeFiles(folder = join(CATALOGUE_FOLDER, 'makes')): Catalog
       const { also, rare } = entry;
       const make: Make = { name, also, rare, kin: [], includes: new Set(), models: [] };
       for (const [model, family] of Object.entries(entry.models)) {
-        addFamily(make, model, family, links);
+        addFamily(make, model, family, entries);
       }
       return { make, entry };
     });
@@ -124,14 +125,15 @@ export function readMakeFiles(folder = join(CATALOGUE_FOLDER, 'makes')): Catalog
         return [model, ...model.variants];
       }),
     );
-    for (const [name, { hides }] of Object.entries(entry.models)) {
-      const own = (model: string): Model => named(modelsByName, `${make.name} ${model}`);
-      own(name).hides = Object.entries(hides).map(([model, vin]) => ({ model: own(model), vin }));
-    }
     for (const code of entry.vin) makerCodes.set(code, [...(makerCodes.get(code) ?? []), make]);
   }
-  for (const [model, name] of links) {
-    const same = new Set([...model.same, ...named(modelsByName, name).same]);
+  for (const [model, { hides, sameAs }] of entries) {
+    model.hides = Object.entries(hides).map(([name, vin]) => ({
+      model: named(modelsByName, `${model.make.name} ${name}`),
+      vin,
+    }));
+    if (!sameAs) continue;
+    const same = new Set([...model.same, ...named(modelsByName, sameAs).same]);
     for (const member of same) member.same = same;
   }
   return { makes, makerCodes };

@@ -3,7 +3,7 @@ import { lowest, unique, type Make } from './entries';
 import { misspells, shortens } from './likeness';
 import { joinTokens, nameKey, type Token } from './tokens';
 
-export interface FoundMake {
+interface FoundMake {
   make: Make;
   /** How many tokens it took. */
   length: number;

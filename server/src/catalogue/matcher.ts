@@ -5,7 +5,7 @@ import { storedEntries } from './storedNames';
 import { nameKey } from './tokens';
 
 /** `family`: the yard's words cover the car that was asked for, and others too. */
-export type NameMatch = 'exact' | 'family' | null;
+type NameMatch = 'exact' | 'family' | null;
 export type NameMatcher = (storedMake: string, storedModel: string) => NameMatch;
 
 interface Stored {
@@ -36,15 +36,17 @@ export function makeFinds(make: Make, { makes, models }: Stored): boolean {
 }
 
 /** A name left out of the query is any; one given as "Unknown" is the cars kept under that. */
-export function createMatcher(query: Resolution, hasMake: boolean, hasModel: boolean): NameMatcher {
+export function createMatcher(query: Resolution, make: string, model: string): NameMatcher {
+  const hasMake = make.trim() !== '';
+  const hasModel = model.trim() !== '';
   const makeKey = nameKey(query.makeText || UNKNOWN_NAME);
-  const modelKey = nameKey(query.modelText || UNKNOWN_NAME);
+  const modelKeys = [nameKey(query.modelText || UNKNOWN_NAME), nameKey(model)];
   const asked = underEveryMake(query.models);
   const exact = new Set([...asked, ...underEveryMake(asked.flatMap(({ variants }) => variants))]);
   const families = new Set(underEveryMake(asked.flatMap(({ family }) => family ?? [])));
 
   const fitsMake = (stored: Stored): boolean => {
-    if (query.makes.length) return query.makes.some((make) => makeFinds(make, stored));
+    if (query.makes.length) return query.makes.some((each) => makeFinds(each, stored));
     return !hasMake || stored.makeKey === makeKey;
   };
 
@@ -53,8 +55,9 @@ export function createMatcher(query: Resolution, hasMake: boolean, hasModel: boo
     const { models } = stored;
     // A make alone can also name a model: RANGE ROVER.
     if (!hasModel && !(exact.size && models.length)) return fitsMake(stored) ? 'exact' : null;
-    if (!models.length) return stored.modelKey === modelKey && fitsMake(stored) ? 'exact' : null;
-    if (models.every((model) => exact.has(model))) return 'exact';
-    return models.some((model) => exact.has(model) || families.has(model)) ? 'family' : null;
+    if (!models.length)
+      return modelKeys.includes(stored.modelKey) && fitsMake(stored) ? 'exact' : null;
+    if (models.every((each) => exact.has(each))) return 'exact';
+    return models.some((each) => exact.has(each) || families.has(each)) ? 'family' : null;
   };
 }

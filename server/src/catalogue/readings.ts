@@ -149,6 +149,8 @@ export function readText(
     if (found.exact || isInColumn || isWholeText)
       Object.assign(text, { makes: unique(seen), rest });
   }
+  // Words that are all makes hide no shortened model.
+  if (!text.rest.length) text.readings = text.readings.filter(({ doubt }) => doubt === Doubt.exact);
   if (!makeColumn.length || !text.makes.length) {
     text.readings.push(...readWithoutMake(makeColumn, modelColumn, vinMakes));
   }

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { MAX_NAME_LENGTH } from '@junkyard/contract';
 import { chooseModel, chooseTwin, type Clues } from './choose';
 import { once } from './data';
 import type { Make, Model } from './entries';
@@ -64,7 +65,14 @@ function parse(make: string, model: string, vinMakes: readonly Make[]): Parsed {
   return { makes, makeText, modelText, readings, twinParts, peeled };
 }
 
-export function resolveNames(make: string, model: string, clues: Clues): Resolution {
+/** No longer than a query may be, so that a name kept as listed can always be searched for. */
+function clip(text: string): string {
+  return text.length > MAX_NAME_LENGTH ? text.trim().slice(0, MAX_NAME_LENGTH) : text;
+}
+
+export function resolveNames(listedMake: string, listedModel: string, clues: Clues): Resolution {
+  const make = clip(listedMake);
+  const model = clip(listedModel);
   const key = JSON.stringify([make, model, ...clues.vinMakes.map(({ name }) => name)]);
   let parsed = parsedNames.get(key);
   if (!parsed) {

@@ -15,5 +15,6 @@ export function storedEntries(make: string, model: string): { makes: Make[]; mod
   const makes = make.split(TWIN_JOINER).flatMap((name) => makesByName().get(name) ?? []);
   const names = model.split(TWIN_JOINER);
   const models = makes.flatMap((each) => each.models.filter(({ name }) => names.includes(name)));
-  return { makes, models };
+  const isWhole = names.every((name) => models.some((each) => each.name === name));
+  return { makes, models: isWhole ? models : [] };
 }

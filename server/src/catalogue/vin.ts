@@ -3,6 +3,8 @@ import { fitsYear, type Make, type Model } from './entries';
 import { nameKey } from './tokens';
 
 const FULL_VIN = /^[A-HJ-NPR-Z\d]{17}$/;
+/** What a spreadsheet leaves of a long serial: 1.23457E+16. */
+const SPREADSHEET_NUMBER = /^\s*\d[.,]\d+E\+?\d+\s*$/i;
 const VIN_LENGTH = 17;
 /** Before 1981 each maker had its own form, some only a few digits long. */
 const MIN_SERIAL_LENGTH = 5;
@@ -12,7 +14,8 @@ const MAKER_CODE_LENGTHS = [6, 5, 4, 3];
 
 /** The VIN in capitals without separators, or null for a placeholder. Short VINs are kept. */
 export function cleanVin(text: string | null | undefined): string | null {
-  const vin = nameKey((text ?? '').replace(/^\s*VIN\b/i, ''));
+  if (!text || SPREADSHEET_NUMBER.test(text)) return null;
+  const vin = nameKey(text.replace(/^\s*VIN\b/i, ''));
   const isSerial = /^[A-Z\d]+$/.test(vin) && /[1-9]/.test(vin);
   if (!isSerial || vin.length < MIN_SERIAL_LENGTH || vin.length > VIN_LENGTH + 2) return null;
   const isFiller = /^(.)\1+$|^(NO(NE|VIN)|UNK|MISSING|TBD)/.test(vin);

@@ -88,6 +88,7 @@ Dodge:
     Polara: 1960-1973
     Raider: 1987-1989
     Ram:
+      years: 1981-2010
       also: [Pickup, Ram Pickup]
       sameAs: Ram Pickup
       variants:

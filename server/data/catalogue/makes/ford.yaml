@@ -123,11 +123,11 @@ Lincoln:
       variants:
         Mark II: { years: 1956-1957, also: [Continental Mark II] }
         Mark III: { years: 1969-1971, also: [Mark 3, Continental Mark III] }
-        Mark IV: { years: 1972-1976, also: [Mark 4, Continental Mark IV] }
-        Mark V: { years: 1977-1979, also: [Mark 5, Continental Mark V] }
-        Mark VI: { years: 1980-1983, also: [Mark 6, Continental Mark VI] }
-        Mark VII: { years: 1984-1992, also: [Mark 7, MK VII, Continental Mark VII] }
-        Mark VIII: { years: 1993-1998, also: [Mark 8, MK VIII] }
+        Mark IV: { years: 1972-1976, also: [Mark 4, MK4, MK IV, Continental Mark IV] }
+        Mark V: { years: 1977-1979, also: [Mark 5, MK5, MK V, Continental Mark V] }
+        Mark VI: { years: 1980-1983, also: [Mark 6, MK6, MK VI, Continental Mark VI] }
+        Mark VII: { years: 1984-1992, also: [Mark 7, MK7, MK VII, Continental Mark VII] }
+        Mark VIII: { years: 1993-1998, also: [Mark 8, MK8, MK VIII] }
     MKC: 2015-2019
     MKS: 2009-2016
     MKT: 2010-2019

@@ -112,7 +112,10 @@ Chevrolet:
             years: 1969-1994,
             also: [K5, Full Size Blazer, K1500 Blazer, K10 Blazer, V10 Blazer, V1500 Blazer],
           }
-        S-10 Blazer: { years: 1983-2005, also: [T-10 Blazer, S Blazer, S-10 Utility] }
+        S-10 Blazer:
+          years: 1983-2005
+          also: [T-10 Blazer, S Blazer, S-10 Utility]
+          hides: { S-10: 1GC }
     Blazer EV: 2024-
     Bolt: { years: 2017-, variants: { Bolt EUV: 2022-2023, Bolt EV: 2017-2023 } }
     BrightDrop: 2025-
@@ -242,7 +245,10 @@ GMC:
       years: 1970-2005
       variants:
         K5 Jimmy: { years: 1970-1991, also: [Full Size Jimmy] }
-        S-15 Jimmy: { years: 1983-2005, also: [T-15 Jimmy, S-15 Utility, S-10 Jimmy] }
+        S-15 Jimmy:
+          years: 1983-2005
+          also: [T-15 Jimmy, S-15 Utility, S-10 Jimmy]
+          hides: { Sonoma: 1GT }
     P-Series: { years: 1960-1999, also: [P2500, P3500, P30, Value Van, Forward Control] }
     Safari: 1985-2005
     Savana:

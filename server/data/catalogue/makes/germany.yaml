@@ -337,6 +337,7 @@ Volkswagen:
     Phaeton: 2004-2006
     Quantum: 1982-1988
     Rabbit: 1975-1984 2006-2009
+    Rabbit Pickup: { years: 1980-1984, also: [Pickup, Caddy] }
     Routan: 2009-2014
     Scirocco: 1975-1989
     Taos: 2022-

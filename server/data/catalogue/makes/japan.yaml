@@ -343,7 +343,7 @@ Subaru:
     BRZ: 2013-
     Crosstrek: { years: 2013-, also: [XV Crosstrek, XV] }
     Forester: 1998-
-    GL/DL: { years: 1972-1989, also: [Leone, 1600, 1800], editions: [GL, DL, GLF, RX, STD] }
+    GL/DL: { years: 1972-1989, also: [Leone, L Line, 1600, 1800], editions: [GL, DL, GLF, RX, STD] }
     Impreza:
       years: 1993-
       variants:
