@@ -53,6 +53,7 @@ function describe(spelling: Spelling, fit: Fit, tokens: readonly Token[], ground
   );
   const isVague = isBodyOnly(fit) || isNumber(key) || key.length <= 2;
   const hasUnknownWord = leftover.some(({ kind }) => kind === 'name');
+  const isUnnamed = fit.used.every(({ kind }) => kind !== 'name');
   const isLoose = origin !== Origin.name || ground >= Ground.kin;
   return {
     ...spelling,
@@ -60,7 +61,7 @@ function describe(spelling: Spelling, fit: Fit, tokens: readonly Token[], ground
     ground,
     isVague,
     weight: weigh(fit),
-    isGuess: fit.doubt !== Doubt.exact || hasUnknownWord || (isVague && isLoose),
+    isGuess: fit.doubt !== Doubt.exact || hasUnknownWord || ((isVague || isUnnamed) && isLoose),
     hasUnknownWord,
     trim: [edition, trimOf(leftover)].filter(Boolean).join(' ') || null,
   };

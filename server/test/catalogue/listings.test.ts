@@ -104,6 +104,7 @@ const KINDS = {
     ['FORD', 'BRONCO SPORT', 1990, 'Ford|Bronco'],
     ['FORD', 'BRONCO SPORT', 2022, 'Ford|Bronco Sport'],
     ['CHEVROLET', 'SILVERADO 1500', 1995, 'Chevrolet|C/K 1500 / Silverado 1500'],
+    ['PLYMOUTH', 'STATION WAGON', 1955, 'Plymouth|Suburban'],
     ['MAZDA', 'MAZDA3', 2001, 'Mazda|Mazda3'],
   ],
   'names that only look like another': [
@@ -135,6 +136,7 @@ describe('a name that is in doubt', () => {
     ['CHEVROLET', 'TRAILER', 2005, 'Chevrolet|TRAILER'],
     ['FORD', 'TRACTOR', 1995, 'Ford|TRACTOR'],
     ['CHEVROLET', 'HEAVY DUTY TRUCK', 1995, 'Chevrolet|HEAVY DUTY TRUCK'],
+    ['PLYMOUTH', 'STATION WAGON', 1979, 'Plymouth|STATION WAGON'],
     ['POLARIS', 'RANGER', 2010, 'POLARIS|RANGER'],
     ['', 'TOYOTA  Hiace', 2000, 'Toyota|Hiace'],
     ['', '1500', 2004, 'Unknown|1500'],

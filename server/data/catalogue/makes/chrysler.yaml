@@ -200,6 +200,7 @@ Plymouth:
     Satellite: 1965-1974
     Savoy: 1951-1964
     Scamp: 1971-1976 1983
+    Suburban: { years: 1949-1961, also: [Station Wagon] }
     Sundance: 1987-1994
     Trail Duster: 1974-1981
     Turismo: 1983-1987
