@@ -1,15 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { showToast } from '@/services/toast';
-import { useLiveRadius } from '@/store/liveRadius';
-import { boundsAround, boundsOf, isOneSpot, type Bounds } from '@/utils/map/geography';
-import { isWithin, type YardStock } from '@/utils/map/yardStock';
-import { useMapFrame } from './useMapFrame';
+import { boundsAround, boundsOf, isOneSpot } from '@/utils/map/geography';
+import type { YardStock } from '@/utils/map/yardStock';
+import { useMapFrame, type FrameStore } from './useMapFrame';
 
-const AROUND_A_YARD_KM = 12;
+const AROUND_A_YARD_KM = 20;
+const WITH_THE_USER_KM = 160;
+const CLOSEST_KM = 4;
 
 export interface MapFocus {
-  frame: Bounds;
+  frame: FrameStore;
   selectedIds: readonly string[];
   /** Opens the yards of a pin, or zooms in on them if that would part them. None closes them. */
   pressPin: (stock: readonly YardStock[]) => void;
@@ -45,10 +46,11 @@ export function useMapFocus(stock: readonly YardStock[] | null): MapFocus {
   const openYard = useCallback(
     (entry: YardStock) => {
       select([entry]);
-      if (entry.km !== null && isWithin(entry, useLiveRadius.getState().km)) showRange();
-      else show(boundsAround(entry.yard, AROUND_A_YARD_KM));
+      // Wide enough to show the user too, unless the yard is a long way off.
+      const km = entry.km !== null && entry.km <= WITH_THE_USER_KM ? entry.km : AROUND_A_YARD_KM;
+      show(boundsAround(entry.yard, Math.max(km, CLOSEST_KM)));
     },
-    [select, show, showRange],
+    [select, show],
   );
 
   const followLink = useEffectEvent(() => {

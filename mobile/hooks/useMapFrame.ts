@@ -1,52 +1,57 @@
-import type { Point } from '@junkyard/contract';
-import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import { useLiveRadius } from '@/store/liveRadius';
 import { useLocationStore } from '@/store/locationStore';
 import { boundsAround, CONTINENT, framedRadius, type Bounds } from '@/utils/map/geography';
 
+/** What the map should show. A store, so that only the map hears of it, and nothing else renders. */
+export type FrameStore = StoreApi<{
+  bounds: Bounds;
+  /** The radius that the bounds are around; null while they are on something else. */
+  radiusKm: number | null;
+}>;
+
 interface MapFrame {
-  frame: Bounds;
+  frame: FrameStore;
   show: (bounds: Bounds) => void;
   /** Shows the whole circle, or with no location the continent. */
   showRange: () => void;
 }
 
-function rangeBounds(place: Point | null, km: number): Bounds {
-  return place ? boundsAround(place, km) : { ...CONTINENT };
+function aroundPlace(radiusKm: number): ReturnType<FrameStore['getState']> {
+  const { place } = useLocationStore.getState();
+  return { bounds: place ? boundsAround(place, radiusKm) : { ...CONTINENT }, radiusKm };
 }
 
-/** What the map shows. It follows the place and the radius without rendering at each stop. */
+function createFrame(): MapFrame {
+  const frame: FrameStore = createStore(() => aroundPlace(useLiveRadius.getState().km));
+  return {
+    frame,
+    show: (bounds) => frame.setState({ bounds, radiusKm: null }),
+    showRange: () => frame.setState(aroundPlace(useLiveRadius.getState().km)),
+  };
+}
+
+/** The map's frame, which follows the place and the radius. */
 export function useMapFrame(): MapFrame {
-  const { place, radiusKm } = useLocationStore.getState();
-  const [frame, setFrame] = useState(() => rangeBounds(place, radiusKm));
-  /** NaN while the frame is on something other than the circle. */
-  const framedKm = useRef(radiusKm);
-
-  const frameRadius = useCallback((km: number) => {
-    framedKm.current = km;
-    // A transition, so that redrawing the map never holds up the slider.
-    startTransition(() => setFrame(rangeBounds(useLocationStore.getState().place, km)));
-  }, []);
-  const showRange = useCallback(() => frameRadius(useLiveRadius.getState().km), [frameRadius]);
-  const show = useCallback((bounds: Bounds) => {
-    framedKm.current = NaN;
-    setFrame(bounds);
-  }, []);
-
+  const [mapFrame] = useState(createFrame);
   useEffect(() => {
+    const { frame, showRange } = mapFrame;
+    // The stored location may have been read since the first render.
+    showRange();
     const stops = [
       useLiveRadius.subscribe(({ km }) => {
-        const next = framedRadius(framedKm.current || km, km);
-        if (next !== framedKm.current) frameRadius(next);
+        const framed = frame.getState().radiusKm;
+        const next = framedRadius(framed ?? km, km);
+        if (next !== framed) frame.setState(aroundPlace(next));
       }),
-      useLocationStore.subscribe((now, before) => {
-        const moved = now.place?.lat !== before.place?.lat || now.place?.lng !== before.place?.lng;
-        const rested = now.place === before.place;
-        if (moved || rested) frameRadius(now.radiusKm);
+      useLocationStore.subscribe(({ place }, before) => {
+        const hasMoved = place?.lat !== before.place?.lat || place?.lng !== before.place?.lng;
+        const hasSliderRested = place === before.place;
+        if (hasMoved || hasSliderRested) showRange();
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [frameRadius]);
-
-  return { frame, show, showRange };
+  }, [mapFrame]);
+  return mapFrame;
 }

@@ -1,14 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { Platform, type View } from 'react-native';
 import {
+  fitViewport,
   isMoveWithin,
   moveBetween,
   movedViewport,
   viewportBetween,
   zoomMove,
+  type Margins,
   type Move,
+  type Size,
   type Spot,
   type Viewport,
 } from '@/utils/map/viewport';
+import type { FrameStore } from './useMapFrame';
 
 /** The picture is drawn this far beyond the screen, so that a drag uncovers no gap. */
 export const DRAWN_BEYOND = 140;
@@ -86,14 +91,53 @@ function createCamera(start: Viewport, onChange: (views: Views) => void): Outlin
   };
 }
 
-/** The outline map's camera. It goes to `framed` whenever that changes. */
+/** Set on the node itself, since a render at every frame would cost more than the move. */
+function stretch(node: View | null, { x, y, scale }: Move): void {
+  if (!node) return;
+  if (Platform.OS === 'web') {
+    (node as unknown as HTMLElement).style.transform = `translate(${x}px, ${y}px) scale(${scale})`;
+  } else {
+    node.setNativeProps({ style: { transform: [{ translateX: x }, { translateY: y }, { scale }] } });
+  }
+}
+
+interface CameraRig {
+  camera: OutlineCamera;
+  /** The view to draw. */
+  drawn: Viewport;
+  /** For the view that holds the drawing. */
+  picture: RefObject<View | null>;
+}
+
+/** The outline map's camera. It goes wherever the frame does. */
 export function useOutlineCamera(
-  framed: Viewport,
+  frame: FrameStore,
+  size: Size,
+  margins: Margins,
   animated: boolean,
-): Views & { camera: OutlineCamera } {
-  const [views, setViews] = useState<Views>({ drawn: framed, shown: framed });
-  const [camera] = useState(() => createCamera(framed, setViews));
-  useEffect(() => camera.glideTo(framed, animated), [camera, framed, animated]);
+): CameraRig {
+  const picture = useRef<View>(null);
+  const [drawn, setDrawn] = useState(() => fitViewport(frame.getState().bounds, size, margins));
+  const onScreen = useRef<Views>({ drawn, shown: drawn });
+  const [camera] = useState(() =>
+    createCamera(drawn, (views) => {
+      onScreen.current.shown = views.shown;
+      stretch(picture.current, moveBetween(onScreen.current.drawn, views.shown));
+      setDrawn(views.drawn);
+    }),
+  );
+
+  useLayoutEffect(() => {
+    onScreen.current.drawn = drawn;
+    stretch(picture.current, moveBetween(drawn, onScreen.current.shown));
+  }, [drawn]);
+
+  useEffect(() => {
+    const follow = (): void => camera.glideTo(fitViewport(frame.getState().bounds, size, margins), animated);
+    follow();
+    return frame.subscribe(follow);
+  }, [camera, frame, size, margins, animated]);
   useEffect(() => camera.stop, [camera]);
-  return { ...views, camera };
+
+  return { camera, drawn, picture };
 }

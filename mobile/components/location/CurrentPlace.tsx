@@ -40,7 +40,7 @@ export function CurrentPlace({ place }: { place: UserPlace }): ReactElement {
           onPress={() => setPlace(null)}
         />
       </View>
-      <View>
+      <View style={styles.radius}>
         <View style={styles.row}>
           <AppText variant="label" color="inkSoft" aria-hidden style={styles.words}>
             Search radius
@@ -61,5 +61,6 @@ export function CurrentPlace({ place }: { place: UserPlace }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
+  radius: { gap: GAP.xs },
   words: { flex: 1 },
 });

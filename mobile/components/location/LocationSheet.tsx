@@ -33,7 +33,7 @@ export function LocationSheet({
     <Sheet title="Location" onClose={onClose}>
       {locator.failure && <PositionNotice failure={locator.failure} />}
       <PlaceFinder
-        autoFocus={closeWhenSet === true}
+        autoFocus={closeWhenSet === true || locator.failure !== null}
         onPick={(picked) => {
           setPlace({ ...picked, mode: 'manual' });
           finish();
@@ -49,7 +49,7 @@ export function LocationSheet({
         {place && <CurrentPlace place={place} />}
       </PlaceFinder>
       <AppText variant="small" color="inkMuted">
-        Your location is kept only on this device. Place names are from GeoNames (CC BY 4.0).
+        Your location is stored only on this device. Place names are from GeoNames (CC BY 4.0).
       </AppText>
     </Sheet>
   );

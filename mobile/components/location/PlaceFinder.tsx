@@ -1,12 +1,15 @@
 import { MAX_TYPED_LENGTH, type Place } from '@junkyard/contract';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FailureView } from '@/components/ui/FailureView';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { StatusView } from '@/components/ui/StatusView';
 import { TextField } from '@/components/ui/TextField';
 import { usePlaceSuggestions } from '@/hooks/usePlaceSuggestions';
+
+/** A browser scrolls the whole page to a field that takes the focus while still below the screen. */
+const SHEET_OPENING_MS = 450;
 
 interface PlaceFinderProps {
   autoFocus: boolean;
@@ -19,6 +22,13 @@ export function PlaceFinder({ autoFocus, onPick, children }: PlaceFinderProps): 
   const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState(false);
   const { status, places, failure, retry } = usePlaceSuggestions(text);
+
+  const field = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => field.current?.focus(), SHEET_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   const pick = (place: Place): void => {
     Keyboard.dismiss();
@@ -47,7 +57,7 @@ export function PlaceFinder({ autoFocus, onPick, children }: PlaceFinderProps): 
           setText(typed);
         }}
         onSubmitEditing={() => setSubmitted(true)}
-        autoFocus={autoFocus}
+        {...{ ref: field }}
         autoCorrect={false}
         autoCapitalize="words"
         enterKeyHint="search"

@@ -83,7 +83,11 @@ export function MapLayout({ header, map, panel, subject }: MapLayoutProps): Reac
               {panel}
             </View>
           ) : (
-            <MapDrawer low={drawerHeight} high={pageHeight - GAP.section} subject={subject}>
+            <MapDrawer
+              low={drawerHeight}
+              high={pageHeight - headerHeight - GAP.lg}
+              subject={subject}
+            >
               {panel}
             </MapDrawer>
           )}

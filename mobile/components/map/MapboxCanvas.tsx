@@ -12,6 +12,7 @@ import type { Point } from '@junkyard/contract';
 import type { Feature, FeatureCollection } from 'geojson';
 import { memo, useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { useMotionReduced } from '@/hooks/useMotionReduced';
 import { usePalette, useScheme } from '@/hooks/usePalette';
 import { useLiveRadius } from '@/store/liveRadius';
@@ -33,9 +34,10 @@ export function MapboxCanvas(props: CanvasProps): ReactElement {
   const camera = useRef<ComponentRef<typeof Camera>>(null);
   const hasLoaded = useRef(false);
 
+  const { bounds } = useStore(frame);
   const stop = useMemo(
     () => ({
-      bounds: { ne: [frame.east, frame.north], sw: [frame.west, frame.south] },
+      bounds: { ne: [bounds.east, bounds.north], sw: [bounds.west, bounds.south] },
       padding: {
         paddingTop: margins.top,
         paddingRight: margins.right,
@@ -43,7 +45,7 @@ export function MapboxCanvas(props: CanvasProps): ReactElement {
         paddingLeft: margins.left,
       },
     }),
-    [frame, margins],
+    [bounds, margins],
   );
   useEffect(() => {
     const animationDuration = still ? 0 : GLIDE_MS;

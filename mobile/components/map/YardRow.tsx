@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Pill } from '@/components/ui/Pill';
+import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -48,15 +48,17 @@ export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowPro
         <AppText variant="strong" color={inRange ? 'ink' : 'inkSoft'}>
           {yard.name}
         </AppText>
-        <AppText variant="note" color="inkMuted" numberOfLines={1}>
+        <AppText variant="note" color="inkMuted">
           {detail}
+          {news && detail ? ' · ' : ''}
+          {news && (
+            <AppText variant="label" color="goodText">
+              {news}
+            </AppText>
+          )}
         </AppText>
       </View>
-      {news && (
-        <View>
-          <Pill tone="good" label={news} />
-        </View>
-      )}
+      <Glyph name="chevron-forward" size={16} />
     </Tappable>
   );
 });
@@ -64,9 +66,8 @@ export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowPro
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: GAP.sm,
+    columnGap: GAP.md,
     paddingHorizontal: GAP.lg,
     paddingVertical: GAP.sm,
     borderTopWidth: 1,
@@ -78,5 +79,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER.pill,
   },
-  words: { flexGrow: 1, flexBasis: 130 },
+  words: { flex: 1 },
 });

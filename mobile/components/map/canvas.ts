@@ -1,5 +1,5 @@
 import type { Point } from '@junkyard/contract';
-import type { Bounds } from '@/utils/map/geography';
+import type { FrameStore } from '@/hooks/useMapFrame';
 import type { Margins } from '@/utils/map/viewport';
 import type { YardStock } from '@/utils/map/yardStock';
 
@@ -7,8 +7,7 @@ import type { YardStock } from '@/utils/map/yardStock';
 export interface CanvasProps {
   stock: readonly YardStock[];
   origin: Point | null;
-  /** The view goes here each time that this is a new object. */
-  frame: Bounds;
+  frame: FrameStore;
   margins: Margins;
   selectedIds: readonly string[];
   /** The yards under the pin that was pressed; none for the map itself. */

@@ -2,7 +2,7 @@ import { isOnScreen, toScreen, toWorld, type Spot, type Viewport } from './viewp
 import type { YardStock } from './yardStock';
 
 /** Pins are at least this far apart, so each keeps a whole touch target. */
-export const PIN_SPACING = 48;
+export const PIN_SPACING = 44;
 
 export interface Cluster extends Spot {
   /** The first is the yard that the pin stands on. */

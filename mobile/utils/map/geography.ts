@@ -55,6 +55,6 @@ export function isOneSpot([first, ...others]: readonly Point[]): boolean {
  * in a few strides with room to spare, so that the circle is seen to grow and shrink.
  */
 export function framedRadius(framedKm: number, radiusKm: number): number {
-  if (radiusKm > framedKm) return radiusKm * 2;
-  return radiusKm < framedKm / 2.5 ? radiusKm : framedKm;
+  if (radiusKm > framedKm) return radiusKm * 2.2;
+  return radiusKm < framedKm / 3 ? radiusKm : framedKm;
 }

@@ -4,10 +4,9 @@ import { isOnScreen, toScreen, toWorld, type Spot, type Viewport } from './viewp
 const MAX_LABELS = 10;
 const LETTER_WIDTH = 6.5;
 const LINE_HEIGHT = 14;
-const PIN_HALF = { width: 24, height: 16 };
 const LABEL_GAP = 14;
 /** On the town, else just below a pin that stands on it. */
-const OFFSETS = [0, 12, 24];
+const OFFSETS = [0, 9, 16];
 
 export interface TownLabel extends Spot {
   key: string;
@@ -26,18 +25,13 @@ function overlaps(a: Box, b: Box): boolean {
   );
 }
 
-/** As many of the towns, largest first, as fit on screen clear of the pins and of each other. */
+/** As many of the towns, largest first, as fit on screen clear of the obstacles and of each other. */
 export function placeLabels(
   towns: readonly Place[],
   view: Viewport,
-  pins: readonly Spot[],
+  obstacles: readonly Box[],
 ): TownLabel[] {
-  const taken = pins.map(({ x, y }) => ({
-    x,
-    y,
-    halfWidth: PIN_HALF.width,
-    halfHeight: PIN_HALF.height,
-  }));
+  const taken = [...obstacles];
   const labels: TownLabel[] = [];
   for (const town of towns) {
     if (labels.length === MAX_LABELS) break;

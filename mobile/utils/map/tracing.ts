@@ -12,7 +12,7 @@ export interface Trace {
 }
 
 /** Points closer than this to the last one drawn add nothing that the eye can see. */
-const MIN_STEP = 2;
+const MIN_STEP = 2.5;
 
 export function toTrace(line: readonly LngLat[]): Trace {
   const xs = new Float64Array(line.length);

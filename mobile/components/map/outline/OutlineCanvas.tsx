@@ -6,7 +6,7 @@ import { MapButton } from '@/components/map/MapButton';
 import { useMapGestures, ZOOM_STEP } from '@/hooks/useMapGestures';
 import { useMotionReduced } from '@/hooks/useMotionReduced';
 import { useOutlineCamera } from '@/hooks/useOutlineCamera';
-import { fitViewport, moveBetween, type Size } from '@/utils/map/viewport';
+import type { Size } from '@/utils/map/viewport';
 import type { YardStock } from '@/utils/map/yardStock';
 import { OutlineScene } from './OutlineScene';
 
@@ -32,10 +32,8 @@ export function OutlineCanvas(props: CanvasProps): ReactElement {
 function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
   const { stock, origin, frame, margins, selectedIds, onPress, size } = props;
   const animated = !useMotionReduced();
-  const framed = useMemo(() => fitViewport(frame, size, margins), [frame, size, margins]);
-  const { drawn, shown, camera } = useOutlineCamera(framed, animated);
+  const { camera, drawn, picture } = useOutlineCamera(frame, size, margins, animated);
   const { gesture, wasJustDragged, web } = useMapGestures(camera, animated);
-  const { x, y, scale } = moveBetween(drawn, shown);
 
   const press = useCallback(
     (pressed: readonly YardStock[]) => wasJustDragged() || onPress(pressed),
@@ -73,13 +71,12 @@ function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
     <>
       <GestureDetector gesture={gesture}>
         <View role="group" collapsable={false} {...surface} style={styles.window}>
-          <View
-            style={[styles.fill, { transform: [{ translateX: x }, { translateY: y }, { scale }] }]}
-          >
+          <View ref={picture} collapsable={false} style={styles.fill}>
             <OutlineScene
               view={drawn}
               stock={stock}
               origin={origin}
+              margins={margins}
               selectedIds={selectedIds}
               onPress={press}
             />

@@ -1,30 +1,25 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import type { CanvasProps } from '@/components/map/canvas';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, MIN_TARGET } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { useLiveRadius } from '@/store/liveRadius';
-import type { Cluster } from '@/utils/map/clusters';
-import { pinFace, shortCount } from '@/utils/map/yardStock';
+import { shortCount } from '@/utils/map/yardStock';
 import { countOf } from '@/utils/wording';
 
-/** How far the middle of a pin's head is above the spot that it points at. */
-export const PIN_RISE = 18;
-
-interface OutlinePinProps extends Pick<CanvasProps, 'onPress'> {
-  pin: Cluster;
+export interface OutlinePinProps {
+  id: string;
+  name: string;
+  count: number;
+  inRange: boolean;
+  isCluster: boolean;
   selected: boolean;
+  onPress: (id: string) => void;
 }
 
 /** Solid in range; smaller, hollow and dashed out of range; doubled for several yards. */
-export const OutlinePin = memo(function OutlinePin({ pin, selected, onPress }: OutlinePinProps) {
+export const OutlinePin = memo(function OutlinePin(props: OutlinePinProps) {
+  const { id, name, count, inRange, isCluster, selected, onPress } = props;
   const palette = usePalette();
-  const { inRange, count } = useLiveRadius(useShallow(({ km }) => pinFace(pin.stock, km)));
-  const isCluster = pin.stock.length > 1;
-  const name = isCluster ? countOf(pin.stock.length, 'yard') : pin.stock[0].yard.name;
-
   const solid = selected ? palette.highlight : palette.brand;
   const isSolid = inRange || selected;
   const ink = selected ? palette.onHighlight : inRange ? palette.onBrand : palette.inkSoft;
@@ -40,8 +35,8 @@ export const OutlinePin = memo(function OutlinePin({ pin, selected, onPress }: O
       aria-label={`Pin: ${name}, ${countOf(count, 'match', 'matches')}${inRange ? '' : ', out of range'}`}
       // The list reaches every yard by keyboard, in a better order.
       tabIndex={-1}
-      onPress={() => onPress(pin.stock)}
-      style={[styles.target, { left: pin.x, top: pin.y }, selected && styles.selected]}
+      onPress={() => onPress(id)}
+      style={[styles.target, selected && styles.selected]}
     >
       <View>
         {isCluster && <View style={[head, styles.behind]} />}
@@ -58,15 +53,11 @@ export const OutlinePin = memo(function OutlinePin({ pin, selected, onPress }: O
 
 const styles = StyleSheet.create({
   target: {
-    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'flex-end',
     width: MIN_TARGET,
-    height: MIN_TARGET,
-    marginLeft: -MIN_TARGET / 2,
-    marginTop: -MIN_TARGET,
   },
-  selected: { zIndex: 1, transform: [{ scale: 1.2 }], transformOrigin: 'bottom' },
+  selected: { transform: [{ scale: 1.2 }], transformOrigin: 'bottom' },
   head: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.pill },
   inside: { minWidth: 32, height: 28, paddingHorizontal: 5, borderWidth: 1.5 },
   outside: {

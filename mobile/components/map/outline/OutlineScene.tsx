@@ -9,36 +9,49 @@ import { clusterYards } from '@/utils/map/clusters';
 import { CONTINENT_CENTER } from '@/utils/map/geography';
 import { placeLabels } from '@/utils/map/townLabels';
 import { isOnScreen, toScreen, toWorld, type Viewport } from '@/utils/map/viewport';
-import { OutlinePin, PIN_RISE } from './OutlinePin';
+import type { YardStock } from '@/utils/map/yardStock';
+import { OutlinePins } from './OutlinePins';
 import { Ground, RangeCircle } from './OutlineShapes';
 
 const PIN_SLACK = 20;
 const LABEL_WIDTH = 180;
 const DOT_SIZE = 16;
 
+/** What town names keep clear of. */
+const PIN_HALF = { halfWidth: 22, halfHeight: 18 };
+const BUTTON_CORNER = { halfWidth: 54, halfHeight: 175 };
+const HEADER_WIDTH = 450;
+
 interface OutlineSceneProps extends Pick<
   CanvasProps,
-  'stock' | 'origin' | 'selectedIds' | 'onPress'
+  'stock' | 'origin' | 'margins' | 'selectedIds' | 'onPress'
 > {
   view: Viewport;
 }
 
 /** One still picture of the map. */
 export const OutlineScene = memo(function OutlineScene(props: OutlineSceneProps) {
-  const { view, stock, origin, selectedIds, onPress } = props;
+  const { view, stock, origin, margins, selectedIds, onPress } = props;
   const palette = usePalette();
   const selected = stock.find(({ yard }) => yard.id === selectedIds[0]);
   const farSelected =
     selected && (selected.km ?? Infinity) > NAMED_WITHIN_KM ? selected.yard : null;
   const towns = useTownsAround(farSelected ?? origin ?? CONTINENT_CENTER);
 
-  const pins = useMemo(
-    () => clusterYards(stock, view, DRAWN_BEYOND).filter((pin) => isOnScreen(view, pin, PIN_SLACK)),
-    [stock, view],
-  );
+  const pins = useMemo(() => {
+    // The open yards keep a pin to themselves.
+    const isOpen = ({ yard }: YardStock): boolean => selectedIds.includes(yard.id);
+    return [stock.filter((entry) => !isOpen(entry)), stock.filter(isOpen)]
+      .flatMap((group) => clusterYards(group, view, DRAWN_BEYOND))
+      .filter((pin) => isOnScreen(view, pin, PIN_SLACK));
+  }, [stock, view, selectedIds]);
   const dot = origin && toScreen(view, toWorld(origin));
-  const covered = pins.map(({ x, y }) => ({ x, y: y - PIN_RISE }));
-  const labels = placeLabels(towns, view, dot ? [...covered, dot] : covered);
+  const labels = placeLabels(towns, view, [
+    ...pins.map(({ x, y }) => ({ x, y: y - PIN_HALF.halfHeight, ...PIN_HALF })),
+    ...(dot ? [{ ...dot, halfWidth: DOT_SIZE / 2, halfHeight: DOT_SIZE / 2 }] : []),
+    { x: view.width, y: view.height, ...BUTTON_CORNER },
+    { x: 0, y: 0, halfWidth: HEADER_WIDTH, halfHeight: margins.top - PIN_HALF.halfHeight * 2 },
+  ]);
 
   return (
     <>
@@ -75,14 +88,7 @@ export const OutlineScene = memo(function OutlineScene(props: OutlineSceneProps)
           />
         )}
       </Pressable>
-      {pins.map((pin) => (
-        <OutlinePin
-          key={pin.stock[0].yard.id}
-          pin={pin}
-          selected={pin.stock.some(({ yard }) => selectedIds.includes(yard.id))}
-          onPress={onPress}
-        />
-      ))}
+      <OutlinePins pins={pins} selectedIds={selectedIds} onPress={onPress} />
     </>
   );
 });

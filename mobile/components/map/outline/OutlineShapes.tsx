@@ -14,7 +14,7 @@ const OUTLINES = traceOutlines();
 
 /** Farther out, counties and rivers are only noise. */
 const RIVERS_FROM_SCALE = 5000;
-const COUNTIES_FROM_SCALE = 24_000;
+const COUNTIES_FROM_SCALE = 14_000;
 
 function Layer({ view, children }: { view: Viewport; children: ReactNode }): ReactElement {
   const width = view.width + 2 * DRAWN_BEYOND;
@@ -54,19 +54,31 @@ export const Ground = memo(function Ground({ view }: { view: Viewport }) {
   );
 });
 
-export function RangeCircle({ view, origin }: { view: Viewport; origin: Point }): ReactElement {
+interface RangeCircleProps {
+  view: Viewport;
+  origin: Point;
+}
+
+function Ring({ view, origin }: RangeCircleProps): ReactElement {
   const { brandText } = usePalette();
   const radiusKm = useLiveRadius(({ km }) => km);
   return (
-    <Layer view={view}>
-      <Path
-        testID="radius-circle"
-        d={pathData([toTrace(ringAround(origin, radiusKm))], view, DRAWN_BEYOND)}
-        fill={brandText}
-        fillOpacity={0.07}
-        stroke={brandText}
-        strokeWidth={2}
-      />
+    <Path
+      testID="radius-circle"
+      d={pathData([toTrace(ringAround(origin, radiusKm))], view, DRAWN_BEYOND)}
+      fill={brandText}
+      fillOpacity={0.06}
+      stroke={brandText}
+      strokeWidth={2}
+    />
+  );
+}
+
+/** On a layer of its own, so that the slider never redraws the ground. */
+export function RangeCircle(props: RangeCircleProps): ReactElement {
+  return (
+    <Layer view={props.view}>
+      <Ring {...props} />
     </Layer>
   );
 }

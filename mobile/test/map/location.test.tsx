@@ -1,0 +1,116 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchApp, returnToForeground } from '../support/app';
+import { withStandIn } from '../support/server';
+import { openMap, press, SACRAMENTO, storeLocation } from './openMap';
+
+const GRANTED = { status: 'granted', canAskAgain: true };
+const at = (latitude, longitude) => async () => ({ coords: { latitude, longitude } });
+const mockGps = { on: true, permission: GRANTED, prompts: 0, fix: at(0, 0), recent: async () => null };
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  PermissionStatus: { GRANTED: 'granted' },
+  hasServicesEnabledAsync: async () => mockGps.on,
+  getForegroundPermissionsAsync: async () => mockGps.permission,
+  requestForegroundPermissionsAsync: async () => (mockGps.prompts++, mockGps.permission),
+  getLastKnownPositionAsync: () => mockGps.recent(),
+  getCurrentPositionAsync: () => mockGps.fix(),
+}));
+
+const server = withStandIn();
+const never = () => new Promise(() => undefined);
+const type = async (text) => fireEvent.changeText(await screen.findByLabelText('City or postcode'), text);
+
+beforeEach(() => {
+  const fix = at(38.56123456, -121.47123456);
+  Object.assign(mockGps, { on: true, permission: GRANTED, prompts: 0, fix, recent: async () => null });
+});
+
+test('a position is rounded, named for its town, kept, and follows the phone with no prompt', async () => {
+  await openMap();
+  expect(screen.getByText('7 yards · 143 matching vehicles')).toBeVisible();
+  await press('Use my location');
+  expect(await screen.findByText('Near Sacramento, CA')).toBeVisible();
+  expect(screen.getByText('2 yards · 130 matching vehicles in range')).toBeVisible();
+  const sent = (await server.requests()).map(({ query }) => query.near).filter(Boolean);
+  expect(sent).toEqual(['38.561,-121.471']);
+
+  await openMap();
+  expect(screen.getByText('Near Sacramento, CA')).toBeVisible();
+  mockGps.fix = at(39.53, -119.81);
+  await returnToForeground();
+  expect(await screen.findByText('Near Reno, NV')).toBeVisible();
+  expect(mockGps.prompts).toBe(1);
+});
+
+test('an approximate, last known position counts, and says that it is approximate', async () => {
+  const permission = { ...GRANTED, ios: { accuracy: 'reduced' }, android: { accuracy: 'coarse' } };
+  Object.assign(mockGps, { permission, fix: never, recent: at(38.56, -121.47) });
+  await openMap();
+  await press('Use my location');
+  await press('Change location: Near Sacramento, CA');
+  expect(await screen.findByText(/approximate position/)).toBeVisible();
+});
+
+test.each([
+  ['Location was not allowed', { permission: { status: 'denied', canAskAgain: true } }, 0],
+  ['Location is blocked for this app', { permission: { status: 'denied', canAskAgain: false } }, 1],
+  ['Location services are off', { on: false }, 0],
+  ['Your position could not be found', { fix: () => Promise.reject(new Error('No signal')) }, 0],
+])('"%s" falls to manual entry', async (message, gps, settingsButtons) => {
+  Object.assign(mockGps, gps);
+  await openMap();
+  await press('Use my location');
+  expect(await screen.findByText(message)).toBeVisible();
+  expect(screen.queryAllByRole('button', { name: 'Open settings' })).toHaveLength(settingsButtons);
+  await type('95814');
+  await press('Sacramento, CA 95814');
+  expect(await screen.findByText('2 yards · 130 matching vehicles in range')).toBeVisible();
+  expect(screen.queryByText(message)).toBeNull();
+});
+
+test('a fix that never comes is given up after ten seconds', async () => {
+  mockGps.fix = never;
+  jest.useFakeTimers();
+  const settled = jest.fn();
+  void require('@/services/devicePosition').askForPosition().then(settled);
+  await jest.advanceTimersByTimeAsync(9_999);
+  const early = settled.mock.calls.length;
+  await jest.advanceTimersByTimeAsync(1);
+  jest.useRealTimers();
+  expect(early).toBe(0);
+  expect(settled).toHaveBeenCalledWith({ failure: 'noFix' });
+});
+
+test('a place chosen while a fix is awaited wins over it', async () => {
+  await launchApp('/settings');
+  let arrive;
+  mockGps.fix = () => new Promise((resolve) => (arrive = resolve));
+  const { setPlace, useLocationStore } = require('@/store/locationStore');
+  const locating = require('@/store/locating').locateDevice();
+  await waitFor(() => expect(arrive).toBeDefined());
+  await act(async () => setPlace(SACRAMENTO));
+  arrive(await at(45, -93)());
+  await locating;
+  expect(useLocationStore.getState().place).toEqual(SACRAMENTO);
+});
+
+test('typing tells an unknown place from a failed lookup, and Return takes the best match', async () => {
+  storeLocation(SACRAMENTO);
+  await openMap();
+  await press(/^Change location/);
+  await type('xyzzyq');
+  expect(await screen.findByText('Place not found')).toBeVisible();
+
+  await server.setSwitches({ failure: '500', path: '/geocode' });
+  await type('Portland');
+  expect(await screen.findByText("You're offline")).toBeVisible();
+  expect(screen.queryByText('Place not found')).toBeNull();
+  await server.setSwitches({});
+  await press('Retry');
+  expect(await screen.findByRole('button', { name: 'Portland, ME' })).toBeVisible();
+
+  await type('reno');
+  fireEvent(screen.getByLabelText('City or postcode'), 'submitEditing');
+  expect(await screen.findByRole('button', { name: 'Change location: Reno, NV' })).toBeVisible();
+});

@@ -1,0 +1,144 @@
+import { distanceKm, KM_PER_MILE } from '@junkyard/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, NativeModules, Platform } from 'react-native';
+import { phone } from '../support/fakes/phone';
+import { withStandIn } from '../support/server';
+import { layOut, openMap, press, SACRAMENTO, storeLocation } from './openMap';
+
+const mockNative = { calls: [], cameraStops: [], leaves: [] };
+
+// As the library behaves: it throws on import without native code, and a map needs a token first.
+jest.mock('@rnmapbox/maps', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  const { NativeModules, View } = require('react-native');
+  if (!NativeModules.RNMBXModule) throw new Error('@rnmapbox/maps native code not available.');
+  const part =
+    (testID?: string, methods = {}) =>
+    ({ ref, ...props }) => {
+      if (!mockNative.calls.includes('token')) throw new Error('A map was made without a token');
+      useImperativeHandle(ref, () => methods);
+      return createElement(View, { testID: testID ?? props.id, ...props });
+    };
+  return {
+    StyleURL: { Light: 'light-style', Dark: 'dark-style' },
+    setAccessToken: async () => mockNative.calls.push('token'),
+    setTelemetryEnabled: (on) => mockNative.calls.push(`telemetry ${on}`),
+    MapView: part('mapbox'),
+    Camera: part('camera', { setCamera: (stop) => mockNative.cameraStops.push(stop) }),
+    ShapeSource: part(undefined, { getClusterLeaves: async () => ({ features: mockNative.leaves }) }),
+    CircleLayer: part(),
+    FillLayer: part(),
+    LineLayer: part(),
+    SymbolLayer: part(),
+  };
+});
+
+const server = withStandIn();
+const BANNER = /The map is unavailable/;
+
+beforeEach(() => {
+  Object.assign(mockNative, { calls: [], cameraStops: [], leaves: [] });
+  NativeModules.RNMBXModule = {};
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+  storeLocation(SACRAMENTO);
+});
+
+const propsOf = (id) => screen.getByTestId(id).props;
+const pinAt = (lat) => propsOf('yards').shape.features.filter(({ geometry }) => geometry.coordinates[1] === lat);
+const ring = () => propsOf('radius').shape.coordinates[0];
+const ringMiles = () => [
+  ...new Set(ring().map(([lng, lat]) => (distanceKm(SACRAMENTO, { lat, lng }) / KM_PER_MILE).toFixed(2))),
+];
+const pressPin = (feature) => act(async () => propsOf('yards').onPress({ features: [feature] }));
+
+async function openMapbox(url?: string) {
+  await openMap(url);
+  await screen.findByTestId('mapbox');
+}
+
+test('draws a true circle, the user and counted pins, which follow the slider unasked', async () => {
+  await openMapbox();
+  expect(mockNative.calls).toEqual(['token', 'telemetry false']);
+  expect(propsOf('mapbox').styleURL).toBe('light-style');
+  expect(screen.queryByText(BANNER)).toBeNull();
+  expect(ringMiles()).toEqual(['25.00']);
+  expect(propsOf('origin').shape.coordinates).toEqual([-121.494, 38.582]);
+  expect(propsOf('yards').cluster).toBe(true);
+  expect(pinAt(38.654)[0].properties).toMatchObject({ inside: 1, matching_inside: 126 });
+  expect(pinAt(37.714)[0].properties).toMatchObject({ inside: 0, matching: 3, matching_inside: 0 });
+
+  const asked = (await server.requests()).length;
+  fireEvent(screen.getByTestId('radius-track'), 'valueChange', 24);
+  expect(ringMiles()).toEqual(['100.00']);
+  expect(pinAt(37.714)[0].properties).toMatchObject({ inside: 1, matching_inside: 3 });
+  const counts = '4 yards · 136 matching vehicles in range';
+  expect(screen.getByText(counts)).toBeVisible();
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(counts));
+  expect(mockNative.cameraStops.at(-1).bounds.ne[1]).toBe(Math.max(...ring().map(([, lat]) => lat)));
+  expect(await server.requests()).toHaveLength(asked);
+});
+
+test('a screen reader steps the radius, in the dark style and in kilometres', async () => {
+  phone.region = 'CA';
+  phone.storage.set('settings', JSON.stringify({ version: 1, data: { theme: 'dark', unit: null } }));
+  await openMapbox();
+  expect(propsOf('mapbox').styleURL).toBe('dark-style');
+  const slider = screen.getByLabelText('Search radius');
+  expect(slider).toHaveAccessibilityValue({ min: 8, max: 402, now: 40, text: '40 kilometres' });
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(slider).toHaveAccessibilityValue({ now: 45 });
+  await waitFor(() => expect(phone.storage.get('location')).toContain('"radiusKm":45'));
+});
+
+test('a pin opens its card and directions; a cluster zooms in, or opens yards on one spot', async () => {
+  await openMapbox();
+  await pressPin(pinAt(38.871)[0]);
+  expect(await screen.findByRole('heading', { name: 'Oak Hollow Pick-a-Part' })).toBeVisible();
+  expect(screen.getByText('20 mi away')).toBeVisible();
+  for (const figure of ['4 matching', '2 new', '4 in the yard']) {
+    expect(screen.getByLabelText(figure)).toBeVisible();
+  }
+  await press('Directions');
+  expect(require('expo-linking').openURL).toHaveBeenCalledWith(
+    Platform.OS === 'ios'
+      ? 'maps://?daddr=38.871,-121.494&dirflg=d'
+      : 'geo:38.871,-121.494?q=38.871,-121.494(Oak%20Hollow%20Pick-a-Part)',
+  );
+
+  const cluster = { properties: { point_count: 2 } };
+  mockNative.leaves = [...pinAt(38.654), ...pinAt(38.871)];
+  await pressPin(cluster);
+  expect(mockNative.cameraStops.at(-1).bounds).toEqual({ ne: [-121.494, 38.871], sw: [-121.494, 38.654] });
+
+  mockNative.leaves = pinAt(37.714);
+  await pressPin(cluster);
+  expect(screen.getByRole('heading', { name: 'Twin Gates Cars' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Twin Gates Trucks' })).toBeVisible();
+});
+
+test('a failure to load brings the banner and the outline map, and Mapbox can be tried again', async () => {
+  await openMapbox();
+  fireEvent(screen.getByTestId('mapbox'), 'mapLoadingError');
+  expect(await screen.findByText(BANNER)).toBeVisible();
+  await layOut('outline-map', 400);
+  expect(await screen.findByRole('button', { name: /^Pin: River Bend.*126 matches$/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Oak Hollow Pick-a-Part, 20 mi/ })).toBeVisible();
+
+  await press('Reload map');
+  const map = await screen.findByTestId('mapbox');
+  fireEvent(map, 'didFinishLoadingMap');
+  fireEvent(map, 'mapLoadingError');
+  await act(async () => undefined);
+  expect(screen.queryByText(BANNER)).toBeNull();
+});
+
+test.each([
+  ['a token', () => delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN],
+  ['native code', () => delete NativeModules.RNMBXModule],
+])('without %s, Mapbox is left alone and the outline map stands in', async (_, takeAway) => {
+  takeAway();
+  await openMap();
+  expect(await screen.findByText(BANNER)).toBeVisible();
+  expect(screen.getByTestId('outline-map')).toBeVisible();
+  expect(mockNative.calls).toEqual([]);
+});
