@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { onForeground } from '@/services/foreground';
 import { followDevice } from '@/store/locating';
 
-/** Mounted once, at the root: "my location" follows the phone at launch and on each return. */
+/** While the location is on show, it follows the phone: at once, and on each return to the app. */
 export function useLocationLifecycle(): void {
   useEffect(() => {
     void followDevice();

@@ -7,6 +7,7 @@ import {
 } from '@/services/devicePosition';
 import { getPlaces } from '@/services/repositories/places';
 import { UNNAMED_PLACE } from '@/utils/placeWording';
+import { singleFlight } from '@/utils/singleFlight';
 import { setPlace, useLocationStore, type UserPlace } from './locationStore';
 
 /** A smaller move would reload results for no difference that a driver would notice. */
@@ -38,7 +39,7 @@ export async function locateDevice(): Promise<PositionFailure | null> {
 }
 
 /** Keeps a location that came from the phone up to date. Any failure leaves the last one. */
-export async function followDevice(): Promise<void> {
+export const followDevice = singleFlight(async (): Promise<void> => {
   await useLocationStore.whenLoaded();
   const before = currentPlace();
   if (before?.mode !== 'device') return;
@@ -46,4 +47,4 @@ export async function followDevice(): Promise<void> {
   if ('failure' in outcome || currentPlace() !== before) return;
   if (before.label === UNNAMED_PLACE || distanceKm(before, outcome.point) > MOVED_KM)
     settleAt(outcome);
-}
+});

@@ -7,11 +7,13 @@ import { YardPanel } from '@/components/map/YardPanel';
 import { FailureView } from '@/components/ui/FailureView';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useCountedSearch } from '@/hooks/useCountedSearch';
+import { useLocationLifecycle } from '@/hooks/useLocationLifecycle';
 import { useMapFocus } from '@/hooks/useMapFocus';
 import { useYardStock } from '@/hooks/useYardStock';
 import { useLocationStore } from '@/store/locationStore';
 
 export default function MapTab(): ReactElement {
+  useLocationLifecycle();
   const place = useLocationStore((state) => state.place);
   const search = useCountedSearch();
   const { stock, recounting, failure, retry } = useYardStock(search.criteria, place);

@@ -5,6 +5,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP } from '@/constants/theme';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import { useLocationLifecycle } from '@/hooks/useLocationLifecycle';
 import { usePalette } from '@/hooks/usePalette';
 import { useLocationStore } from '@/store/locationStore';
 import { describePlace } from '@/utils/placeWording';
@@ -13,6 +14,7 @@ import { LocationSheet } from './LocationSheet';
 
 /** Shows the location and the radius, and opens the sheet that changes them. */
 export function LocationBar(): ReactElement {
+  useLocationLifecycle();
   const palette = usePalette();
   const unit = useDistanceUnit();
   const { place, radiusKm } = useLocationStore();

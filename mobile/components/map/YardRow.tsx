@@ -6,9 +6,9 @@ import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useLiveRadius } from '@/store/liveRadius';
-import { isWithin, shortCount, type YardStock } from '@/utils/map/yardStock';
+import { isWithin, matchesOf, shortCount, type YardStock } from '@/utils/map/yardStock';
 import { formatDistance, type DistanceUnit } from '@/utils/units';
-import { countOf, formatCount } from '@/utils/wording';
+import { formatCount } from '@/utils/wording';
 
 interface YardRowProps {
   entry: YardStock;
@@ -26,24 +26,11 @@ export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowPro
   const news = fresh > 0 ? `${formatCount(fresh)} new` : null;
   return (
     <Tappable
-      aria-label={[yard.name, detail, countOf(matching, 'match', 'matches'), news]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={`${yard.name}, ${[detail, news].filter(Boolean).join(' · ')}, ${matchesOf(matching)}`}
       onPress={() => onOpen(entry)}
       style={[styles.row, { borderTopColor: palette.hairline }]}
     >
-      <View
-        style={[
-          styles.count,
-          inRange
-            ? { backgroundColor: palette.brand, borderColor: palette.brand }
-            : { borderColor: palette.controlEdge, borderStyle: 'dashed' },
-        ]}
-      >
-        <AppText variant="label" color={inRange ? 'onBrand' : 'inkSoft'}>
-          {shortCount(matching)}
-        </AppText>
-      </View>
+      <Glyph name="chevron-forward" size={16} />
       <View style={styles.words}>
         <AppText variant="strong" color={inRange ? 'ink' : 'inkSoft'}>
           {yard.name}
@@ -58,14 +45,26 @@ export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowPro
           )}
         </AppText>
       </View>
-      <Glyph name="chevron-forward" size={16} />
+      <View
+        style={[
+          styles.count,
+          inRange
+            ? { backgroundColor: palette.brand, borderColor: palette.brand }
+            : { borderColor: palette.controlEdge, borderStyle: 'dashed' },
+        ]}
+      >
+        <AppText variant="label" color={inRange ? 'onBrand' : 'inkSoft'}>
+          {shortCount(matching)}
+        </AppText>
+      </View>
     </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
+    // The count is seen first and read last.
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     columnGap: GAP.md,
     paddingHorizontal: GAP.lg,

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ComponentType } from 'react';
 import { useOffline } from '@/hooks/useOffline';
 import type { CanvasProps } from './canvas';
-import { loadMapbox } from './loadMapbox';
+import { loadMapbox, loadOutlineMap } from './loadCanvas';
 
 export interface MapEngine {
   /** Null while its code loads. */
@@ -19,9 +19,8 @@ async function loadEngine(tilesFailed: boolean): Promise<Engine> {
   const mapbox = tilesFailed ? null : await loadMapbox().catch(() => null);
   if (mapbox) return { Canvas: mapbox, banner: null };
   try {
-    const { OutlineCanvas } = await import('./outline/OutlineCanvas');
     const banner = 'The map is unavailable. Showing outlines.';
-    return { Canvas: OutlineCanvas, banner, canRetry: tilesFailed };
+    return { Canvas: await loadOutlineMap(), banner, canRetry: tilesFailed };
   } catch {
     return { Canvas: null, banner: 'The map is unavailable. Use the list.', canRetry: true };
   }

@@ -25,7 +25,9 @@ jest.mock('@rnmapbox/maps', () => {
     setTelemetryEnabled: (on) => mockNative.calls.push(`telemetry ${on}`),
     MapView: part('mapbox'),
     Camera: part('camera', { setCamera: (stop) => mockNative.cameraStops.push(stop) }),
-    ShapeSource: part(undefined, { getClusterLeaves: async () => ({ features: mockNative.leaves }) }),
+    ShapeSource: part(undefined, {
+      getClusterLeaves: async () => ({ features: mockNative.leaves }),
+    }),
     CircleLayer: part(),
     FillLayer: part(),
     LineLayer: part(),
@@ -44,10 +46,13 @@ beforeEach(() => {
 });
 
 const propsOf = (id) => screen.getByTestId(id).props;
-const pinAt = (lat) => propsOf('yards').shape.features.filter(({ geometry }) => geometry.coordinates[1] === lat);
+const pinAt = (lat) =>
+  propsOf('yards').shape.features.filter(({ geometry }) => geometry.coordinates[1] === lat);
 const ring = () => propsOf('radius').shape.coordinates[0];
 const ringMiles = () => [
-  ...new Set(ring().map(([lng, lat]) => (distanceKm(SACRAMENTO, { lat, lng }) / KM_PER_MILE).toFixed(2))),
+  ...new Set(
+    ring().map(([lng, lat]) => (distanceKm(SACRAMENTO, { lat, lng }) / KM_PER_MILE).toFixed(2)),
+  ),
 ];
 const pressPin = (feature) => act(async () => propsOf('yards').onPress({ features: [feature] }));
 
@@ -68,19 +73,26 @@ test('draws a true circle, the user and counted pins, which follow the slider un
   expect(pinAt(37.714)[0].properties).toMatchObject({ inside: 0, matching: 3, matching_inside: 0 });
 
   const asked = (await server.requests()).length;
-  fireEvent(screen.getByTestId('radius-track'), 'valueChange', 24);
+  fireEvent(screen.getByTestId('radius-track', { includeHiddenElements: true }), 'valueChange', 24);
   expect(ringMiles()).toEqual(['100.00']);
   expect(pinAt(37.714)[0].properties).toMatchObject({ inside: 1, matching_inside: 3 });
   const counts = '4 yards · 136 matching vehicles in range';
   expect(screen.getByText(counts)).toBeVisible();
-  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(counts));
-  expect(mockNative.cameraStops.at(-1).bounds.ne[1]).toBe(Math.max(...ring().map(([, lat]) => lat)));
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(counts),
+  );
+  expect(mockNative.cameraStops.at(-1).bounds.ne[1]).toBe(
+    Math.max(...ring().map(([, lat]) => lat)),
+  );
   expect(await server.requests()).toHaveLength(asked);
 });
 
 test('a screen reader steps the radius, in the dark style and in kilometres', async () => {
   phone.region = 'CA';
-  phone.storage.set('settings', JSON.stringify({ version: 1, data: { theme: 'dark', unit: null } }));
+  phone.storage.set(
+    'settings',
+    JSON.stringify({ version: 1, data: { theme: 'dark', unit: null } }),
+  );
   await openMapbox();
   expect(propsOf('mapbox').styleURL).toBe('dark-style');
   const slider = screen.getByLabelText('Search radius');
@@ -108,7 +120,10 @@ test('a pin opens its card and directions; a cluster zooms in, or opens yards on
   const cluster = { properties: { point_count: 2 } };
   mockNative.leaves = [...pinAt(38.654), ...pinAt(38.871)];
   await pressPin(cluster);
-  expect(mockNative.cameraStops.at(-1).bounds).toEqual({ ne: [-121.494, 38.871], sw: [-121.494, 38.654] });
+  expect(mockNative.cameraStops.at(-1).bounds).toEqual({
+    ne: [-121.494, 38.871],
+    sw: [-121.494, 38.654],
+  });
 
   mockNative.leaves = pinAt(37.714);
   await pressPin(cluster);
@@ -121,7 +136,9 @@ test('a failure to load brings the banner and the outline map, and Mapbox can be
   fireEvent(screen.getByTestId('mapbox'), 'mapLoadingError');
   expect(await screen.findByText(BANNER)).toBeVisible();
   await layOut('outline-map', 400);
-  expect(await screen.findByRole('button', { name: /^Pin: River Bend.*126 matches$/ })).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: /^Pin: River Bend.*126 matches$/ }),
+  ).toBeVisible();
   expect(screen.getByRole('button', { name: /^Oak Hollow Pick-a-Part, 20 mi/ })).toBeVisible();
 
   await press('Reload map');
@@ -141,4 +158,21 @@ test.each([
   expect(await screen.findByText(BANNER)).toBeVisible();
   expect(screen.getByTestId('outline-map')).toBeVisible();
   expect(mockNative.calls).toEqual([]);
+});
+
+test('the header names the last search and counts it, or all vehicles', async () => {
+  await openMapbox();
+  const criteria = {
+    make: 'Honda',
+    model: 'Civic',
+    year_from: 1996,
+    year_to: 2000,
+    yard_ids: [],
+    related: false,
+  };
+  await require('@/store/runSearch').runSearch({ kind: 'search', criteria });
+  expect(await screen.findByText('2 yards · 5 matching vehicles in range')).toBeVisible();
+  expect(screen.getByText('Honda Civic 1996–2000')).toBeVisible();
+  await press('Count all');
+  expect(await screen.findByText('2 yards · 130 matching vehicles in range')).toBeVisible();
 });

@@ -86,3 +86,8 @@ export function shortCount(count: number): string {
   const [size, letter] = count < 999_500 ? [count / 1e3, 'k'] : [count / 1e6, 'M'];
   return `${Number(size.toFixed(size < 10 ? 1 : 0))}${letter}`;
 }
+
+/** A pin's count in words, for a screen reader. */
+export function matchesOf(count: number): string {
+  return `${shortCount(count)} ${count === 1 ? 'match' : 'matches'}`;
+}

@@ -71,7 +71,7 @@ function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
     <>
       <GestureDetector gesture={gesture}>
         <View role="group" collapsable={false} {...surface} style={styles.window}>
-          <View ref={picture} collapsable={false} style={styles.fill}>
+          <View ref={picture} collapsable={false} style={[styles.picture, OWN_LAYER]}>
             <OutlineScene
               view={drawn}
               stock={stock}
@@ -88,9 +88,14 @@ function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
   );
 }
 
+/** Lets a browser move the picture without painting it again. */
+const OWN_LAYER = Platform.select<object>({
+  web: { willChange: 'transform', contain: 'layout size' },
+});
+
 const KEYS_HINT = 'Map of yards. The arrow keys move it, and plus and minus zoom.';
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden', outlineOffset: -2, userSelect: 'none' },
-  fill: { flex: 1 },
+  picture: { flex: 1 },
 });

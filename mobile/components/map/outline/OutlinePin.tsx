@@ -3,8 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, MIN_TARGET } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { shortCount } from '@/utils/map/yardStock';
-import { countOf } from '@/utils/wording';
+import { matchesOf, shortCount } from '@/utils/map/yardStock';
 
 export interface OutlinePinProps {
   id: string;
@@ -32,7 +31,7 @@ export const OutlinePin = memo(function OutlinePin(props: OutlinePinProps) {
 
   return (
     <Tappable
-      aria-label={`Pin: ${name}, ${countOf(count, 'match', 'matches')}${inRange ? '' : ', out of range'}`}
+      aria-label={`Pin: ${name}, ${matchesOf(count)}${inRange ? '' : ', out of range'}`}
       // The list reaches every yard by keyboard, in a better order.
       tabIndex={-1}
       onPress={() => onPress(id)}

@@ -1,4 +1,12 @@
-import { memo, useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CanvasProps } from '@/components/map/canvas';
 import { MIN_TARGET } from '@/constants/theme';
@@ -38,7 +46,8 @@ export function OutlinePins({ pins, selectedIds, onPress }: OutlinePinsProps): R
   const latest = useRef(pins);
   useLayoutEffect(() => void (latest.current = pins));
   const press = useCallback(
-    (id: string) => onPress(latest.current.find(({ stock }) => stock[0].yard.id === id)?.stock ?? []),
+    (id: string) =>
+      onPress(latest.current.find(({ stock }) => stock[0].yard.id === id)?.stock ?? []),
     [onPress],
   );
 
@@ -46,8 +55,17 @@ export function OutlinePins({ pins, selectedIds, onPress }: OutlinePinsProps): R
     const { id, name } = stock[0].yard;
     const isCluster = stock.length > 1;
     return (
-      <PinSpot key={id} x={x} y={y} id={id} onPress={press} name={isCluster ? countOf(stock.length, 'yard') : name}
-        isCluster={isCluster} selected={selectedIds.includes(id)} {...pinFace(stock, radiusKm)} />
+      <PinSpot
+        key={id}
+        x={x}
+        y={y}
+        id={id}
+        onPress={press}
+        name={isCluster ? countOf(stock.length, 'yard') : name}
+        isCluster={isCluster}
+        selected={selectedIds.includes(id)}
+        {...pinFace(stock, radiusKm)}
+      />
     );
   });
 }
