@@ -23,6 +23,7 @@ import { serveWebApp } from './webApp';
 const MAX_BODY_BYTES = 4096;
 /** For a request to arrive in full, an operator's largest included. */
 const REQUEST_TIMEOUT_MS = 120_000;
+const FOLLOW_INTERVAL_MS = 1000;
 const REMEMBERED_TOKENS = 20_000;
 
 export interface AppOptions extends ServerSettings {
@@ -66,10 +67,25 @@ async function limitRate(
   });
 }
 
+/** Reads the inventory before the first search, and follows loads while nobody is searching. */
+function keepWarm(api: FastifyInstance, { inventory }: RouteContext): void {
+  let timer: NodeJS.Timeout | undefined;
+  // A failure is left for the next request to meet and report.
+  const follow = (): Promise<unknown> => inventory().catch(() => undefined);
+  api.addHook('onReady', async () => {
+    await inventory();
+    timer = setInterval(() => void follow(), FOLLOW_INTERVAL_MS).unref();
+  });
+  api.addHook('onClose', async () => {
+    clearInterval(timer);
+    await follow();
+  });
+}
+
 async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> {
   const { db, operatorToken, now = Date.now } = options;
   const context: RouteContext = { db, inventory: followInventory(db), now };
-  api.addHook('onReady', async () => void (await context.inventory()));
+  keepWarm(api, context);
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();

@@ -56,11 +56,10 @@ export class CarTexts {
     return match ? `${text},"match":"${match}"}` : `${text}}`;
   }
 
-  /** The car's VIN, if it starts with `prefix`. */
-  vinStarting(slot: number, prefix: string): string | undefined {
-    if (!this.own[slot]?.includes(prefix)) return undefined;
-    const vin = JSON.parse(this.ownValues(slot)[2] as string) as string | null;
-    return vin?.startsWith(prefix) ? vin : undefined;
+  /** The car's VIN. Most cars that lack `part` are ruled out unparsed, and give null. */
+  vinWith(slot: number, part: string): string | null {
+    if (!this.own[slot]?.includes(part)) return null;
+    return JSON.parse(this.ownValues(slot)[2] as string) as string | null;
   }
 
   private ownValues(slot: number): string[] {

@@ -11,10 +11,10 @@ const DEBIAN_FOLDER = '/usr/lib/postgresql';
 export interface Cluster {
   /** Without a database's name. */
   url: string;
-  start(): Promise<void>;
+  start: () => Promise<void>;
   /** `immediate` is as abrupt as a crash. */
-  stop(mode?: 'fast' | 'immediate'): Promise<void>;
-  remove(): Promise<void>;
+  stop: (mode?: 'fast' | 'immediate') => Promise<void>;
+  remove: () => Promise<void>;
 }
 
 /** The folder of `initdb`: POSTGRES_BIN, else on PATH, else Debian's newest. */

@@ -1,8 +1,9 @@
-import { generationListSchema, nameListSchema } from '@junkyard/contract';
+import { generationListSchema, nameListSchema, suggestionListSchema } from '@junkyard/contract';
 import { z } from 'zod';
 import { generationsOf } from '../../generations';
 import { listMakes, listModels } from '../../search/pickers';
-import { flag, name, yardIds } from '../parameters';
+import { suggestSearches } from '../../search/typedSearch';
+import { flag, name, typedText, yardIds } from '../parameters';
 import type { Routes } from '../routeContext';
 
 const pickerQuery = z.strictObject({
@@ -33,6 +34,18 @@ export const nameRoutes: Routes = (app, { inventory }, done) => {
       },
     },
     async ({ query }) => ({ items: listModels(await inventory(), query) }),
+  );
+
+  app.get(
+    '/suggest',
+    {
+      schema: {
+        summary: 'Read typed text or a VIN as searches, best first',
+        querystring: z.strictObject({ q: typedText }),
+        response: { 200: suggestionListSchema },
+      },
+    },
+    async ({ query }) => ({ items: suggestSearches(await inventory(), query.q) }),
   );
 
   app.get(
