@@ -37,11 +37,14 @@ class ImportRun {
     private readonly options: ImportOptions,
   ) {}
 
-  async send({ yard: { id, name }, ...cars }: YardSnapshot): Promise<void> {
+  /** Sends at once, and records the outcome after `earlier`, so that yards keep the file's order. */
+  async send({ yard: { id, name }, ...cars }: YardSnapshot, earlier: Promise<void>): Promise<void> {
     const { asOf, force, dryRun } = this.options;
     const snapshot: Snapshot = { ...cars, as_of: asOf, force, dry_run: dryRun };
     try {
-      const result = await this.call<LoadResult>('PUT', `/yards/${id}/snapshot`, snapshot);
+      const result = await this.call<LoadResult>('PUT', `/yards/${id}/snapshot`, snapshot).finally(
+        () => earlier,
+      );
       const { unrecognised, repeated, ...counts } = result;
       this.yards.push({ name, ...counts });
       if (repeated > 0) {
@@ -55,7 +58,7 @@ class ImportRun {
         this.names.set(key, { make, model, count: count + (this.names.get(key)?.count ?? 0) });
       }
     } catch (error) {
-      this.hasStopped = !(error instanceof Declined);
+      this.hasStopped ||= !(error instanceof Declined);
       const rest = this.hasStopped ? '. The load stopped here; it is safe to run it again' : '';
       this.findings.refused.push({ name, reason: `${(error as Error).message}${rest}` });
     }
@@ -111,11 +114,16 @@ export async function importCommand(
       terminal.progress(`Read ${counted((rowsRead += count), 'row')}`),
     );
     let sent = 0;
+    // The next yard is prepared while the server loads the one before it.
+    let latest = Promise.resolve();
     for (const snapshot of file.snapshots()) {
       terminal.progress(`Loading yard ${++sent} of ${file.yardCount}`);
-      await run.send(snapshot);
+      const earlier = latest;
+      latest = run.send(snapshot, earlier);
+      await earlier;
       if (run.hasStopped) break;
     }
+    await latest;
   }).finally(() => file.close());
 
   if (options.json) {

@@ -4,7 +4,7 @@ export interface Row {
   cells: string[];
   /** Why the cells cannot be trusted to sit under their headers. */
   damage?: string;
-  /** The file stops on this row, with no line end. */
+  /** Set only for text files, whose cells can shift: whether the file stops here, with no line end. */
   unterminated?: boolean;
 }
 

@@ -27,7 +27,7 @@ function cellText(cell: CellObject | undefined): string {
 }
 
 function sheetRows(sheet: WorkSheet | undefined): Row[] {
-  const grid = (sheet?.['!data'] ?? []) as CellObject[][];
+  const grid = sheet?.['!data'] ?? [];
   const rows: Row[] = [];
   grid.forEach((cells, index) => {
     rows[index] = { line: index + 1, cells: Array.from(cells.slice(0, MAX_COLUMNS), cellText) };

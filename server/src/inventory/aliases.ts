@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type Kysely } from 'kysely';
 import { loadCatalogue, nameKey, type Alias, type Catalogue } from '../catalogue';
 import type { Database, InventoryStateTable, Tables, VehicleTable } from '../db/tables';
@@ -5,7 +6,7 @@ import { nameCar } from './car';
 import { changeInventory, touchYards, writeVehicles, type Change } from './change';
 import { Refusal } from './records';
 
-export type Spelling = Pick<Alias, 'listedMake' | 'listedModel'>;
+type Spelling = Pick<Alias, 'listedMake' | 'listedModel'>;
 
 export function readAliases(db: Kysely<Tables>): Promise<Alias[]> {
   return db
@@ -37,6 +38,7 @@ async function renameCars(change: Change): Promise<number> {
   let count = 0;
   // Yard by yard, to keep each statement short.
   for (const { id } of await trx.selectFrom('yards').select('id').execute()) {
+    await nextTurn();
     const { rows } = await sql<{ cars: string | null }>`
       select json_agg(car)::text as cars from (
         select seq, listed_make, listed_model, listed_trim, year, vin, make, model, "trim"

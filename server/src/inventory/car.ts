@@ -1,9 +1,10 @@
-import { createHash } from 'node:crypto';
-import { cleanVin, foldColor, type Catalogue } from '../catalogue';
+import { hash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { cleanVin, foldColor, type Catalogue, type ResolvedListing } from '../catalogue';
 import type { VehicleTable } from '../db/tables';
 import type { Listing } from './records';
 
-const DETAILS = [
+export const DETAILS = [
   'listed_trim',
   'color',
   'vin',
@@ -18,6 +19,13 @@ type ListedNames = Pick<
   VehicleTable,
   'listed_make' | 'listed_model' | 'listed_trim' | 'year' | 'vin'
 >;
+
+export const FINGERPRINT_LENGTH = 12;
+/** Of a VIN, the catalogue reads only these first characters, which name the maker and the model. */
+const VIN_MAKER_PART = 8;
+const REMEMBERED_NAMES = 100_000;
+const resolved = new WeakMap<Catalogue, LRUCache<string, ResolvedListing>>();
+
 type CatalogueNames = Pick<VehicleTable, 'make' | 'model' | 'trim'>;
 
 /** Everything that a listing says about a car, but its date. */
@@ -31,16 +39,23 @@ export interface ListedCar extends Description {
   fingerprint: string;
 }
 
+/** A million cars have few different names, and resolving one is most of a reload's work. */
+function resolve(car: ListedNames, catalogue: Catalogue): ResolvedListing {
+  const { listed_make: make, listed_model: model, year, vin } = car;
+  const known =
+    resolved.get(catalogue) ?? new LRUCache<string, ResolvedListing>({ max: REMEMBERED_NAMES });
+  resolved.set(catalogue, known);
+  const key = [make, model, year, vin?.slice(0, VIN_MAKER_PART)].join('\t');
+  let names = known.get(key);
+  if (!names) known.set(key, (names = catalogue.resolveListing({ make, model, year, vin })));
+  return names;
+}
+
 export function nameCar(
   car: ListedNames,
   catalogue: Catalogue,
 ): CatalogueNames & { recognised: boolean } {
-  const { make, model, trim, recognised } = catalogue.resolveListing({
-    make: car.listed_make,
-    model: car.listed_model,
-    year: car.year,
-    vin: car.vin,
-  });
+  const { make, model, trim, recognised } = resolve(car, catalogue);
   return { make, model, trim: car.listed_trim ?? trim, recognised };
 }
 
@@ -73,10 +88,10 @@ export function readListing(listing: Listing, catalogue: Catalogue, loadDay: str
     fingerprint: '',
   };
   Object.assign(car, nameCar(car, catalogue));
-  car.fingerprint = createHash('sha1')
-    .update(`${describe(car)}\t${car.added_on ?? ''}`)
-    .digest()
-    .toString('base64', 0, 9);
+  car.fingerprint = hash('sha1', `${describe(car)}\t${car.added_on ?? ''}`, 'base64').slice(
+    0,
+    FINGERPRINT_LENGTH,
+  );
   return car;
 }
 

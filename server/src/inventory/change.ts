@@ -1,5 +1,6 @@
 import { sql, type Transaction } from 'kysely';
 import type { Database, InventoryStateTable, Tables, VehicleTable } from '../db/tables';
+import { DETAILS } from './car';
 
 /** One transaction on the inventory, holding the lock that orders all of them. */
 export interface Change {
@@ -47,18 +48,11 @@ export async function touchYards({ trx, state, stamp }: Change, ids: string[]): 
 const CHANGEABLE_COLUMNS = [
   'listed_make',
   'listed_model',
-  'listed_trim',
   'make',
   'model',
   'year',
   'trim',
-  'color',
-  'vin',
-  'row_label',
-  'stock_number',
-  'engine',
-  'transmission',
-  'image_url',
+  ...DETAILS,
   'added_at',
   'added_source',
   'removed_at',

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isYardStale } from '@junkyard/contract';
 import type { Database } from '../db/tables';
 
@@ -44,6 +45,7 @@ export async function yardStatuses(db: Database, now: number): Promise<YardDirec
   const statuses: YardStatus[] = [];
   // Yard by yard, so that the embedded database never holds up searches for long.
   for (const yard of items) {
+    await nextTurn();
     const { cars } = await db
       .selectFrom('vehicles')
       .select(({ fn }) => fn.countAll().as('cars'))

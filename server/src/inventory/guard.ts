@@ -7,7 +7,7 @@ const FEWEST_TO_COMPARE = 5;
 const LEAST_SHARED = 0.1;
 const WEEK_MS = 7 * DAY_MS;
 
-export interface SnapshotFigures {
+interface SnapshotFigures {
   /** Listed cars before the load, and the cars that the snapshot lists or holds. */
   stock: number;
   size: number;

@@ -170,8 +170,13 @@ export function carsBehind<Stored extends Description>(
       ...(byStock.get(cell) ?? []),
       ...(byVin.get(cell) ?? []),
     ]);
-    const alike = (row.model === undefined ? cells : [idKey(row.model ?? '')])
-      .flatMap((cell) => (cell || row.model === undefined ? (byModel.get(cell) ?? []) : missing))
+    const models = row.model === undefined ? cells : [idKey(row.model ?? '')];
+    // With neither a model nor a row, it is a heading, and stands for no car.
+    const alike = (
+      row.model === null && row.row_label
+        ? missing
+        : models.flatMap((model) => byModel.get(model) ?? [])
+    )
       .filter((one) => idsAgree({ stock, vin }, one))
       .filter(({ car }) => !differ(rowKey(row) || null, rowKey(car) || null));
     for (const { car } of byId.length > 0 ? byId : alike) held.add(car);

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Catalogue } from '../catalogue';
 import type { Database, VehicleTable, YardTable } from '../db/tables';
 import { currentCatalogue } from './aliases';
-import { readListing, type ListedCar } from './car';
+import { FINGERPRINT_LENGTH, readListing, type ListedCar } from './car';
 import { changeInventory, touchYards, writeVehicles, type Change } from './change';
 import { doubtAbout } from './guard';
 import { groupBy, identify, withoutRepeats, type Identified } from './identity';
@@ -58,10 +58,11 @@ async function withoutUnchanged(
     .where('removed_at', 'is', null)
     .executeTakeFirstOrThrow();
   const stock = pairs?.split(' ') ?? [];
-  const length = cars[0]?.car.fingerprint.length ?? 12;
-  const stored = groupBy(stock, (pair) => pair.slice(0, length));
+  const stored = groupBy(stock, (pair) => pair.slice(0, FINGERPRINT_LENGTH));
   const listed = cars.filter(({ car }) => stored.get(car.fingerprint)?.pop() === undefined);
-  const missingSeqs = [...stored.values()].flat().map((pair) => Number(pair.slice(length)));
+  const missingSeqs = [...stored.values()]
+    .flat()
+    .map((pair) => Number(pair.slice(FINGERPRINT_LENGTH)));
   return { listed, stock: stock.length, missingSeqs };
 }
 

@@ -14,7 +14,7 @@ export type YardOutcome =
   | { name: string; outcome: 'added' | 'updated' | 'unchanged'; id: string }
   | { name: string; outcome: 'refused'; reason: string };
 
-export interface YardOptions {
+interface YardOptions {
   /** The yards are fictional. The first real yard replaces all of them. */
   sample?: boolean;
   force?: boolean;

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -7,6 +8,9 @@ import { readAliases, removeAlias, saveAlias } from '../inventory/aliases';
 import { isSample, listYards, yardStatuses } from '../inventory/directory';
 import {
   aliasSchema,
+  listingSchema,
+  MAX_CARS_PER_YARD,
+  type Listing,
   MAX_YARDS_PER_FILE,
   snapshotSchema,
   yardRecordSchema,
@@ -20,6 +24,26 @@ const yardsBody = z.object({
   force: z.boolean().optional(),
   ...dryRun,
 });
+
+const snapshotBody = snapshotSchema.extend({
+  listings: z.array(z.unknown()).max(MAX_CARS_PER_YARD),
+});
+const CHECKS_PER_TURN = 200;
+
+/** Checks a few at a time, since a whole yard at once would hold up searches. */
+async function checkListings(given: unknown[]): Promise<Listing[]> {
+  const listings: Listing[] = [];
+  for (const one of given) {
+    const { data, error } = listingSchema.safeParse(one);
+    if (error) {
+      const [issue] = error.issues;
+      const message = `listing ${listings.length + 1}, ${issue?.path.join()}: ${issue?.message}`;
+      throw Object.assign(new Error(message), { statusCode: 400 });
+    }
+    if (listings.push(data) % CHECKS_PER_TURN === 0) await nextTurn();
+  }
+  return listings;
+}
 
 /** The routes behind the command line. Whoever mounts them checks the operator's token. */
 export function operatorRoutes(
@@ -39,10 +63,10 @@ export function operatorRoutes(
 
   app.put(
     '/yards/:id/snapshot',
-    { bodyLimit, schema: { params: z.object({ id: z.uuid() }), body: snapshotSchema } },
+    { bodyLimit, schema: { params: z.object({ id: z.uuid() }), body: snapshotBody } },
     async ({ params, body }) => {
       if (await isSample(db)) throw new Refusal('it is a sample yard, and takes no real cars');
-      return loadSnapshot(db, params.id, body);
+      return loadSnapshot(db, params.id, { ...body, listings: await checkListings(body.listings) });
     },
   );
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { upsertYards } from '../../src/inventory';
 import { fileOf } from '../files/scratch';
+import { bearer, OPERATOR_TOKEN } from '../support/api';
 import { operatorDesk, useOperatorToken, YARDS } from './server';
 
 const HEADER = 'Yard,Stock#,Year,Make,Model,Date In\n';
@@ -126,6 +127,22 @@ it("shows each yard's cars and staleness", async () => {
     stale: false,
   });
 });
+
+it.each([{ image_url: 'http://example.com/a.jpg' }, { model: 'A\x1b[2J' }])(
+  'takes no %j from any caller',
+  async (detail) => {
+    const { api } = await operatorDesk();
+    const [{ id }] = (await api.get('/yards')).items;
+    const reply = await api.app.inject({
+      method: 'PUT',
+      url: `/operator/yards/${id}/snapshot`,
+      headers: bearer(OPERATOR_TOKEN),
+      payload: { listings: [{ year: 2002, ...detail }] },
+    });
+    expect(reply.statusCode).toBe(400);
+    expect(reply.json().error.message).toContain(Object.keys(detail)[0]);
+  },
+);
 
 it('prints no control character from a file or its name', async () => {
   const { junkyard } = await operatorDesk();

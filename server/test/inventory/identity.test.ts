@@ -164,6 +164,14 @@ it.each([
   expect((await yard.listed()).map(({ model }) => model)).toEqual(['Taurus', 'Civic']);
 });
 
+it('lets cars go when the skipped row is only a heading', async () => {
+  const yard = await emptyYard();
+  await yard.load(three);
+  expect(await yard.load([taurus], { unread: [{ cells: ['HONDA'], model: null }] })).toMatchObject({
+    removed: 2,
+  });
+});
+
 it('lets a car go when the skipped row is another car of its model', async () => {
   const yard = await emptyYard();
   await yard.load(numbered(2));
