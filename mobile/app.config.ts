@@ -1,4 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { readBuildProfile } from './buildProfile';
+
+// Stops a `store` build that is not fit for release.
+readBuildProfile();
 
 const NAVY = '#0D3150';
 

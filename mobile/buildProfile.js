@@ -1,5 +1,5 @@
 // @ts-check
-const { existsSync } = require('node:fs');
+const { statSync } = require('node:fs');
 const path = require('node:path');
 
 const BILLING_ENTRY = path.join(__dirname, 'services/billing/index.ts');
@@ -32,8 +32,8 @@ function readBuildProfile(settings = process.env) {
   const billingModule = path.resolve(__dirname, settings.JUNKYARD_BILLING ?? '');
   if (!settings.JUNKYARD_BILLING || isLocalBilling(billingModule)) {
     problems.push("JUNKYARD_BILLING must name the module with a real store's Billing.");
-  } else if (!existsSync(billingModule)) {
-    problems.push(`JUNKYARD_BILLING names ${billingModule}, which does not exist.`);
+  } else if (!statSync(billingModule, { throwIfNoEntry: false })?.isFile()) {
+    problems.push(`JUNKYARD_BILLING names ${billingModule}, which is not a file.`);
   }
   if (problems.length > 0) {
     throw new Error(
@@ -67,6 +67,8 @@ function withBuildProfile(config, profile = readBuildProfile()) {
   const resolveFirst = config.resolver?.resolveRequest;
   return {
     ...config,
+    // The address is compiled into the code, and Metro would reuse that of an earlier build.
+    cacheVersion: `${config.cacheVersion}${process.env.EXPO_PUBLIC_API_URL ?? ''}`,
     resolver: {
       ...config.resolver,
       resolveRequest: (context, name, platform) => {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAlertLifecycle } from '@/hooks/useAlertLifecycle';
+import { useLimitsLifecycle } from '@/hooks/useLimitsLifecycle';
 import { useMotionReduced } from '@/hooks/useMotionReduced';
 import { usePalette } from '@/hooks/usePalette';
 import { useQueryTriggers } from '@/hooks/useQueryTriggers';
@@ -12,6 +13,7 @@ export function AppNavigator(): ReactElement {
   useQueryTriggers();
   useYards();
   useAlertLifecycle();
+  useLimitsLifecycle();
   const screenOptions = {
     headerShown: false,
     animation: useMotionReduced() ? 'none' : 'default',
