@@ -1,2 +1,3 @@
+import './services/browserHistory';
 import './store/alertEntry';
 import 'expo-router/entry';

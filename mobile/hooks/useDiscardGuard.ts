@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { useState } from 'react';
+import { useBrowserLeaveGuard } from './useBrowserLeaveGuard';
 
 export interface DiscardQuestion {
   discard: () => void;
@@ -24,12 +24,7 @@ export function useDiscardGuard(unsaved: boolean): DiscardQuestion | null {
     });
   });
 
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !unsaved) return;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [unsaved]);
+  useBrowserLeaveGuard(unsaved);
 
   return question;
 }

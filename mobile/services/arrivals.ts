@@ -1,9 +1,10 @@
 import type { VehicleQuery } from '@junkyard/contract';
+import axios from 'axios';
 import type { AlertCursor, VehicleAlert } from '@/utils/alert';
 import { MOST_MATCHES_PER_CHECK, type Reading } from '@/utils/alertMatches';
 import { toVehicleFilter } from '@/utils/criteria';
 import { ApiFailure } from '@/utils/failure';
-import { currentTime } from './clock';
+import { apiAddress } from './config';
 import { getVehiclePage } from './repositories/vehicles';
 
 /** The drift is measured in whole seconds and over a network, so less than this is noise. */
@@ -15,11 +16,22 @@ interface Attempt {
   failure: Error | null;
 }
 
-function arrivalsAfter({ position, phone_time }: AlertCursor, datasetId: string): VehicleQuery {
+/** How far the server's clock is ahead of the phone's. The app's own clock lets hours pass. */
+async function serverDrift(signal: AbortSignal): Promise<number> {
+  const { headers } = await axios.get('/health', { baseURL: apiAddress(), signal }).catch(() => {
+    throw new ApiFailure('offline');
+  });
+  const drift = Date.parse(String(headers.date)) - Date.now();
+  return Math.abs(drift) > DRIFT_NOISE_MS ? drift : 0;
+}
+
+async function arrivalsAfter(
+  { position, phone_time }: AlertCursor,
+  datasetId: string,
+  signal: AbortSignal,
+): Promise<VehicleQuery> {
   if (position?.dataset_id === datasetId) return { after_seq: position.seq };
-  const correction = currentTime() - Date.now();
-  const drift = Math.abs(correction) > DRIFT_NOISE_MS ? correction : 0;
-  return { first_seen_since: new Date(phone_time + drift).toISOString() };
+  return { first_seen_since: new Date(phone_time + (await serverDrift(signal))).toISOString() };
 }
 
 /** Reads an alert's arrivals past its cursor. The pages read before a failure are kept. */
@@ -28,10 +40,11 @@ export async function readArrivals(
   datasetId: string,
   signal: AbortSignal,
 ): Promise<Attempt> {
-  const query = { ...toVehicleFilter(alert.criteria), ...arrivalsAfter(alert.cursor, datasetId) };
   const reading: Reading = { alert, vehicles: [], reach: -1, finished: false };
   let page: string | undefined;
   try {
+    const start = await arrivalsAfter(alert.cursor, datasetId, signal);
+    const query = { ...toVehicleFilter(alert.criteria), ...start };
     while (!reading.finished && reading.vehicles.length < MOST_MATCHES_PER_CHECK) {
       const { items, next_page, head_seq } = await getVehiclePage({ ...query, page }, signal);
       reading.vehicles.push(...items);

@@ -35,6 +35,8 @@ export function AlertCard({
   const title = alertTitle(alert);
   const on = alert.enabled && !locked;
   const scope = describeYardScope(criteria.yard_ids);
+  const summary = alert.name === '' ? scope : `${describeCriteria(criteria)} · ${scope}`;
+  const warning = yardsGone && 'Its yards are no longer listed. Tap to choose others.';
   const matched = describeMoment(alert.last_match_at, now);
   const lastMatch = matched === null ? 'No match yet' : `Last match ${matched}`;
   return (
@@ -42,6 +44,7 @@ export function AlertCard({
       <Panel style={styles.card}>
         <View style={styles.top}>
           <Tappable
+            aria-label={[title, locked && 'Premium', summary, warning].filter(Boolean).join(', ')}
             accessibilityHint="Edits the alert"
             style={styles.words}
             onPress={() => router.push({ pathname: '/alert/[id]', params: { id } })}
@@ -53,11 +56,11 @@ export function AlertCard({
               {locked && <Pill tone="caution" icon="lock-closed" label="Premium" />}
             </View>
             <AppText variant="note" color="inkMuted">
-              {alert.name === '' ? scope : `${describeCriteria(criteria)} · ${scope}`}
+              {summary}
             </AppText>
-            {yardsGone && (
+            {warning && (
               <AppText variant="label" color="cautionText">
-                Its yards are no longer listed. Tap to choose others.
+                {warning}
               </AppText>
             )}
           </Tappable>

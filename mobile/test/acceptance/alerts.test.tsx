@@ -1,0 +1,70 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  app,
+  CIVIC,
+  CIVIC_AT_A,
+  openApp,
+  pick,
+  press,
+  saveInEditor,
+  storedAlerts,
+  YARD_A,
+  YARD_B,
+} from '../alerts/support';
+import { returnToForeground } from '../support/app';
+import { notificationSystem } from '../support/fakes/notifications';
+import { withStandIn } from '../support/server';
+
+const server = withStandIn();
+// A check that is still running would write to the next test's phone.
+afterEach(() => act(app().checkAlerts));
+
+async function createCivicAlertAtYardA() {
+  await openApp('/alerts');
+  await press('New alert');
+  await pick('Make', 'Honda');
+  await pick('Model', 'Civic');
+  await pick('From year', '1996');
+  await pick('To year', '2000');
+  await pick('Yards', YARD_A);
+  await saveInEditor();
+  await screen.findByRole('switch', { name: /^Honda Civic 1996–2000/, checked: true });
+}
+
+/** Brings the app to the front, and waits for the check that this starts. */
+async function runCheck() {
+  const before = storedAlerts()[0].last_checked_at;
+  await returnToForeground();
+  await waitFor(() => {
+    expect(storedAlerts()[0].last_checked_at).not.toBe(before);
+    expect(app().useAlertStore.getState().outbox).toEqual([]);
+  });
+}
+
+describe('Acceptance checks', () => {
+  it('4. New alert opens the Paywall for a free user with 1 alert, and the editor after a purchase', async () => {
+    await createCivicAlertAtYardA();
+    await press('New alert');
+    await screen.findByRole('button', { name: /^Buy for/ });
+    expect(screen.queryByLabelText('Save alert')).toBeNull();
+    await press(/^Buy for/);
+    expect(await screen.findByRole('heading', { name: 'New alert' })).toBeOnTheScreen();
+  });
+
+  it("5. A matching vehicle at the alert's yard fires one notification, and no duplicate", async () => {
+    await createCivicAlertAtYardA();
+    await server.addVehicles(YARD_A, [CIVIC]);
+    await runCheck();
+    expect(notificationSystem.presented).toEqual([CIVIC_AT_A]);
+    await runCheck();
+    expect(notificationSystem.presented).toEqual([CIVIC_AT_A]);
+  });
+
+  it('6. A matching vehicle at another yard fires no notification', async () => {
+    await createCivicAlertAtYardA();
+    await server.addVehicles(YARD_B, [CIVIC]);
+    await runCheck();
+    expect(notificationSystem.permission).toBe('granted');
+    expect(notificationSystem.presented).toEqual([]);
+  });
+});

@@ -1,0 +1,88 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { ANY_VEHICLE } from '@/utils/criteria';
+import { killApp, launchApp } from '../support/app';
+import { dropTaskDefinitions } from '../support/fakes/backgroundTasks';
+import { dropNotificationHooks, notificationSystem } from '../support/fakes/notifications';
+
+export const YARD_A = 'River Bend Auto Salvage';
+export const YARD_B = 'Oak Hollow Pick-a-Part';
+export const CIVIC = { year: 1998, make: 'HONDA', model: 'CIVIC' };
+export const CIVIC_AT_A = `1998 Honda Civic at ${YARD_A}`;
+const CIVICS = { ...ANY_VEHICLE, make: 'Honda', model: 'Civic', year_from: 1996, year_to: 2000 };
+
+export function civics(count: number) {
+  return Array.from({ length: count }, () => CIVIC);
+}
+
+/** The running process's modules. */
+export function app() {
+  return {
+    ...require('@/store/alertStore'),
+    ...require('@/store/alertCheck'),
+    ...require('@/store/entitlementStore'),
+  };
+}
+
+export function storedAlerts() {
+  return app().useAlertStore.getState().alerts;
+}
+
+export function endProcess() {
+  killApp();
+  dropNotificationHooks();
+  dropTaskDefinitions();
+}
+
+/** A new process with no screen, as when the system wakes the app. */
+export function startHeadless() {
+  endProcess();
+  require('@/store/alertEntry');
+}
+
+export async function openApp(url: string) {
+  endProcess();
+  const launching = launchApp(url);
+  require('@/store/alertEntry');
+  await launching;
+}
+
+export function allowNotifications() {
+  notificationSystem.permission = 'granted';
+}
+
+/** Saves an alert for Honda Civic 1996–2000, with `change` made to those criteria. */
+export function watch(id: string, change = {}, name = '') {
+  return app().saveAlert(id, { name, criteria: { ...CIVICS, ...change } });
+}
+
+export async function downgrade() {
+  const { changeTestStore, subscribedTo } = require('@/services/billing/local/testStore');
+  await changeTestStore(() => subscribedTo(null));
+  await app().refreshEntitlement();
+}
+
+/** Loads a yard's whole list, as its operator does. */
+export function loadYard(server, yardId: string, listings: object[], as_of?: string) {
+  return axios.put(
+    `${server.url}/operator/yards/${yardId}/snapshot`,
+    { listings, as_of, force: true },
+    { headers: { Authorization: `Bearer ${server.operatorToken}` } },
+  );
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function pick(field: string, option: string) {
+  await press(new RegExp(`^${field}: `));
+  fireEvent.changeText(await screen.findByPlaceholderText('Type to find'), option);
+  await press(new RegExp(`^${option}(,|$)`), field === 'Yards' ? 'checkbox' : 'radio');
+  if (field === 'Yards') await press('Done');
+}
+
+export async function saveInEditor() {
+  await press('Save alert');
+  await waitFor(() => expect(screen.queryAllByLabelText('Save alert').length).toBe(0));
+}
