@@ -1,4 +1,4 @@
-import type { VehiclePage, VehicleQuery } from '@junkyard/contract';
+import type { Vehicle, VehiclePage, VehicleQuery } from '@junkyard/contract';
 import { toQueryParams } from '@junkyard/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
@@ -15,4 +15,13 @@ export function cacheFirstPage(searchId: string, query: VehicleQuery, page: Vehi
     pages: [page],
     pageParams: [undefined],
   });
+}
+
+/** A car as one of this search's lists has loaded it. */
+export function findListedVehicle(searchId: string | undefined, id: string): Vehicle | undefined {
+  return queryClient
+    .getQueriesData<VehiclePages>({ queryKey: ['vehicle-pages', searchId] })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((vehicle) => vehicle.id === id);
 }

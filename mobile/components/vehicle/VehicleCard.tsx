@@ -7,9 +7,9 @@ import { Panel } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { GAP, MIN_TARGET } from '@/constants/theme';
+import { useIsSaved } from '@/hooks/useIsSaved';
 import { usePalette } from '@/hooks/usePalette';
 import { useYardDistance } from '@/hooks/useYardDistance';
-import { useSavedStore } from '@/store/savedStore';
 import { addedLabel, staleWarning } from '@/utils/vehicle/addedDate';
 import { hasLeftYard, matchLabel, rowName } from '@/utils/vehicle/description';
 import { vehicleHref } from '@/utils/vehicle/link';
@@ -47,9 +47,7 @@ export const VehicleCard = memo(function VehicleCard({
 }: VehicleCardProps): ReactElement {
   const { hairline } = usePalette();
   const distance = useYardDistance(yard);
-  const saved = useSavedStore(
-    (state) => !action && state.saved.some((bookmark) => bookmark.vehicle_id === vehicle.id),
-  );
+  const saved = useIsSaved(vehicle.id) && !action;
   const age = vehicleAge(vehicle, now);
   const words = {
     title: vehicleTitle(vehicle),

@@ -1,7 +1,7 @@
 import type { AddedWithinDays, Yard } from '@junkyard/contract';
 import type { ResultFilters } from '@/utils/resultFilters';
-import { formatDistance, type DistanceUnit } from '@/utils/units';
-import { countOf } from '@/utils/wording';
+import { formatDistance, toKm, type DistanceUnit } from '@/utils/units';
+import { countOf, formatCount } from '@/utils/wording';
 
 export interface ActiveFilter {
   key: keyof ResultFilters;
@@ -22,7 +22,7 @@ export function activeFilters(
   unit: DistanceUnit,
 ): ActiveFilter[] {
   const { max_distance, yard_ids, make, model, color, added_within_days, hide_related } = filters;
-  const onlyYard = yard_ids.length === 1 ? yards[yard_ids[0]] : undefined;
+  const onlyYard = yard_ids.length === 1 ? yards[yard_ids[0] ?? ''] : undefined;
   const candidates: (ActiveFilter | false)[] = [
     max_distance !== null && {
       key: 'max_distance',
@@ -68,4 +68,20 @@ export function activeFilters(
     },
   ];
   return candidates.filter((filter) => filter !== false);
+}
+
+export function withCount(label: string, count: number | undefined): string {
+  return count === undefined ? label : `${label} · ${formatCount(count)}`;
+}
+
+const DISTANCE_STEPS = { mi: [10, 25, 50, 100, 250], km: [15, 40, 80, 150, 400] };
+
+/** The usual limits and the user's own. Of two that read the same, the later one given wins. */
+export function distanceChoices(
+  unit: DistanceUnit,
+  ownKm: readonly number[],
+): { value: number; label: string }[] {
+  const limits = [...DISTANCE_STEPS[unit].map((step) => toKm(step, unit)), ...ownKm];
+  const byLabel = new Map(limits.map((km) => [formatDistance(km, unit), km]));
+  return [...byLabel].map(([label, value]) => ({ label, value })).sort((a, b) => a.value - b.value);
 }

@@ -40,7 +40,7 @@ function wholeGenerations(
     year_to: year_to && Math.max(year_to, ...touched.map((each) => each.year_to)),
   };
   if (years.year_from === year_from && years.year_to === year_to) return null;
-  const names = touched.length === 1 ? touched[0].label : `${touched.length} generations`;
+  const names = touched.length === 1 ? touched[0]?.label : `${touched.length} generations`;
   return {
     label: touched.length === 1 ? 'The whole generation' : 'The whole generations',
     detail: `${describeYears(years)} · ${names}`,

@@ -1,0 +1,79 @@
+import { ADDED_WITHIN_DAYS } from '@junkyard/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LocationSheet } from '@/components/location/LocationSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { GAP } from '@/constants/theme';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import type { Results } from '@/hooks/useResults';
+import { describePlace } from '@/utils/placeWording';
+import { addedWithinLabel, withCount } from '@/utils/results/filterChips';
+import { arrivalsLine, totalsLine } from '@/utils/results/headline';
+import { YardNameChips } from './YardNameChips';
+
+interface ResultsHeaderProps {
+  results: Results;
+}
+
+export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
+  const { search, filters, active, change, place, pages, summary, lastSummary } = results;
+  const unit = useDistanceUnit();
+  const [locating, setLocating] = useState(false);
+  const total = summary?.total ?? pages.total;
+  const waiting = pages.failure ? 'Not loaded' : 'Searching…';
+  const related = filters.hide_related ? 0 : (lastSummary?.related_count ?? 0);
+  return (
+    <View style={styles.header}>
+      <View aria-live="polite" style={styles.inset}>
+        <AppText variant="cardTitle">
+          {total === undefined
+            ? waiting
+            : totalsLine(total, summary?.total_anywhere, filters.max_distance, unit)}
+        </AppText>
+        <AppText variant="label" color={summary?.new_count ? 'goodText' : 'inkMuted'}>
+          {summary?.total ? arrivalsLine(summary, search.seen_seq !== null) : '\u00a0'}
+        </AppText>
+      </View>
+      {(total !== 0 || filters.added_within_days !== null) && (
+        <ChipRow label="Added within" role="radiogroup" inset={GAP.lg}>
+          {[null, ...ADDED_WITHIN_DAYS].map((days) => (
+            <Chip
+              key={String(days)}
+              role="radio"
+              label={withCount(addedWithinLabel(days), lastSummary?.added_within[days ?? 'any'])}
+              selected={days === filters.added_within_days}
+              onPress={() => change({ added_within_days: days })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <ChipRow label="Active filters" wrap inset={GAP.lg}>
+        {search.kind === 'yard' && <YardNameChips results={results} />}
+        <Chip
+          icon="location-outline"
+          label={place ? describePlace(place) : 'Set your location'}
+          {...(place && { 'aria-label': `Change location: ${describePlace(place)}` })}
+          onPress={() => setLocating(true)}
+        />
+        {active.map(({ key, label, removal }) => (
+          <Chip key={key} removable label={label} onPress={() => change(removal)} />
+        ))}
+        {related > 0 && (
+          <Chip
+            icon="eye-off-outline"
+            label={withCount('Hide related', related)}
+            onPress={() => change({ hide_related: true })}
+          />
+        )}
+      </ChipRow>
+      {locating && <LocationSheet onClose={() => setLocating(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: GAP.md },
+  inset: { paddingHorizontal: GAP.lg, paddingBottom: GAP.xs },
+});

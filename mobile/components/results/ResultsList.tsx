@@ -1,0 +1,97 @@
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { FailureView } from '@/components/ui/FailureView';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { VehicleCard } from '@/components/vehicle/VehicleCard';
+import { GAP } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import type { Results } from '@/hooks/useResults';
+import { useYards } from '@/hooks/useYards';
+import { isHeading, isUnseen, withAgeHeadings, type ListRow } from '@/utils/results/listRows';
+import { AGE_HEADINGS } from '@/utils/vehicle/addedDate';
+import { CreateAlertButton, NoMatches } from './NoMatches';
+import { ResultsHeader } from './ResultsHeader';
+
+interface ResultsListProps {
+  results: Results;
+}
+
+const rowKey = (row: ListRow): string => (isHeading(row) ? row : row.id);
+
+function ListEnd({ results }: ResultsListProps): ReactElement {
+  const { total, hasMore, failure, retry } = results.pages;
+  if (failure) return <FailureView compact={Boolean(total)} failure={failure} onRetry={retry} />;
+  if (total === undefined) return <SkeletonCards />;
+  if (total === 0) return <NoMatches results={results} />;
+  return hasMore ? <SkeletonCards count={1} /> : <CreateAlertButton results={results} />;
+}
+
+/** A FlatList, since a list that recycles its rows gives keyboards a shuffled order. */
+export function ResultsList({ results }: ResultsListProps): ReactElement {
+  const { search, filters, pages, now } = results;
+  const { page } = usePalette();
+  const { byId, refresh: refreshYards } = useYards();
+  const list = useRef<FlatList<ListRow>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [pages.key]);
+
+  const rows = useMemo<ListRow[]>(
+    () => (filters.sort === 'newest' ? withAgeHeadings(pages.vehicles, now) : pages.vehicles),
+    [filters.sort, pages.vehicles, now],
+  );
+  // The list's own header is index 0.
+  const sticky = useMemo(() => rows.flatMap((row, at) => (isHeading(row) ? at + 1 : [])), [rows]);
+
+  const renderRow = useCallback<ListRenderItem<ListRow>>(
+    ({ item }) =>
+      isHeading(item) ? (
+        <View style={[styles.heading, { backgroundColor: page }]}>
+          <AppText variant="strong" color="inkSoft" heading={2}>
+            {AGE_HEADINGS[item]}
+          </AppText>
+        </View>
+      ) : (
+        <View style={styles.row}>
+          <VehicleCard
+            vehicle={item}
+            yard={byId[item.yard_id]}
+            now={now}
+            searchId={search.id}
+            unseen={isUnseen(item, search.seen_seq)}
+          />
+        </View>
+      ),
+    [byId, now, page, search.id, search.seen_seq],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      testID="results-list"
+      data={rows}
+      keyExtractor={rowKey}
+      renderItem={renderRow}
+      stickyHeaderIndices={sticky}
+      removeClippedSubviews={false}
+      initialNumToRender={16}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      onEndReached={pages.loadMore}
+      onEndReachedThreshold={3}
+      refreshing={pages.refreshing}
+      onRefresh={() => {
+        pages.refresh();
+        refreshYards();
+      }}
+      ListHeaderComponent={<ResultsHeader results={results} />}
+      ListFooterComponent={<ListEnd results={results} />}
+      ListFooterComponentStyle={styles.end}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: GAP.lg, paddingVertical: 6 },
+  row: { paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
+  end: { paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.xxl },
+});

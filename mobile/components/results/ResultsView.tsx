@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { useResults } from '@/hooks/useResults';
+import { useYards } from '@/hooks/useYards';
+import type { SearchRecord } from '@/store/searchStore';
+import { describeCriteria, describeYardScope } from '@/utils/criteria';
+import { FiltersSheet } from './FiltersSheet';
+import { ResultsList } from './ResultsList';
+
+interface ResultsViewProps {
+  search: SearchRecord;
+}
+
+/** Results and Yard Inventory. */
+export function ResultsView({ search }: ResultsViewProps): ReactElement {
+  const results = useResults(search);
+  const [filtering, setFiltering] = useState(false);
+  const { criteria, kind } = search;
+  const yard = useYards().byId[criteria.yard_ids[0] ?? ''];
+  const scope = kind === 'yard' ? 'Yard inventory' : describeYardScope(criteria.yard_ids);
+  const order = results.filters.sort === 'newest' ? 'newest first' : 'nearest first';
+  return (
+    <ScreenFrame
+      back
+      scroll={false}
+      title={kind === 'yard' && yard ? yard.name : describeCriteria(criteria)}
+      subtitle={`${scope} · ${order}`}
+      actions={
+        <ActionButton
+          variant="plain"
+          icon="options-outline"
+          label="Filters"
+          onPress={() => setFiltering(true)}
+        />
+      }
+    >
+      <ResultsList results={results} />
+      {filtering && <FiltersSheet results={results} onClose={() => setFiltering(false)} />}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,69 @@
+import { isAgeNew, vehicleAge, type Vehicle, type Yard } from '@junkyard/contract';
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
+import { Pill } from '@/components/ui/Pill';
+import { CORNER, GAP } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { useYardDistance } from '@/hooks/useYardDistance';
+import { addedLabel } from '@/utils/vehicle/addedDate';
+import { rowName } from '@/utils/vehicle/description';
+import { vehicleTitle } from '@/utils/wording';
+import { VehicleTile } from './VehicleTile';
+
+interface VehicleHeroProps {
+  vehicle: Vehicle;
+  yard: Yard | undefined;
+  listed: boolean;
+  now: number;
+}
+
+/** What the car is, and the row to walk to. */
+export function VehicleHero({ vehicle, yard, listed, now }: VehicleHeroProps): ReactElement {
+  const { brand, neutralTint } = usePalette();
+  const [photoFailed, setPhotoFailed] = useState(false);
+  const where = [yard?.name, useYardDistance(yard)].filter(Boolean).join(' · ');
+  const age = vehicleAge(vehicle, now);
+  const title = vehicleTitle(vehicle);
+  const color = listed ? 'onBrand' : 'inkSoft';
+  return (
+    <Panel>
+      {vehicle.image_url !== null && !photoFailed && (
+        <Image
+          accessible
+          accessibilityLabel={`Photo of the ${title}`}
+          source={{ uri: vehicle.image_url }}
+          onError={() => setPhotoFailed(true)}
+          style={[styles.photo, { backgroundColor: neutralTint }]}
+        />
+      )}
+      <View style={styles.top}>
+        <VehicleTile imageUrl={null} size={56} />
+        <View style={styles.names}>
+          <AppText variant="hero" heading={2}>
+            {title}
+          </AppText>
+          <View style={styles.age}>
+            <AppText color="inkMuted">{addedLabel(age)}</AppText>
+            {listed && isAgeNew(age) && <Pill tone="good" label="New" />}
+          </View>
+        </View>
+      </View>
+      <View accessible style={[styles.row, { backgroundColor: listed ? brand : neutralTint }]}>
+        <AppText variant="hero" color={color}>
+          {vehicle.row_label ? rowName(vehicle.row_label) : 'Row not given'}
+        </AppText>
+        <AppText color={color}>{where}</AppText>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: CORNER.control },
+  top: { flexDirection: 'row', alignItems: 'center', gap: GAP.md },
+  names: { flex: 1 },
+  age: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm },
+  row: { paddingHorizontal: GAP.lg, paddingVertical: GAP.md, borderRadius: CORNER.control },
+});

@@ -1,0 +1,82 @@
+import { isAgeWithin, lastAgeTick, vehicleAge, type VehicleSummary } from '@junkyard/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { summaryOptions } from '@/services/summaries';
+import { useLocationStore, type UserPlace } from '@/store/locationStore';
+import { setSearchFilters, type SearchRecord } from '@/store/searchStore';
+import { toVehicleQuery, type ResultFilters } from '@/utils/resultFilters';
+import { activeFilters, type ActiveFilter } from '@/utils/results/filterChips';
+import { useDistanceUnit } from './useDistanceUnit';
+import { useNow } from './useNow';
+import { useVehiclePages, type PagedVehicles } from './useVehiclePages';
+import { useYards } from './useYards';
+
+export interface Results {
+  search: SearchRecord;
+  now: number;
+  place: UserPlace | null;
+  filters: ResultFilters;
+  active: ActiveFilter[];
+  change: (change: Partial<ResultFilters>) => void;
+  pages: PagedVehicles;
+  summary: VehicleSummary | undefined;
+  /** Outlasts a change of filter, so that chips keep their width under the finger. */
+  lastSummary: VehicleSummary | undefined;
+}
+
+/** A radius or a first location that is set while a list is open becomes its distance limit. */
+function useRadiusAsFilter({ id, criteria, filters }: SearchRecord): void {
+  useEffect(() => {
+    if (criteria.yard_ids.length > 0 && filters.max_distance === null) return;
+    return useLocationStore.subscribe(({ place, radiusKm }, before) => {
+      if (place && (before.place === null || before.radiusKm !== radiusKm)) {
+        setSearchFilters(id, { ...filters, max_distance: radiusKm });
+      }
+    });
+  }, [id, criteria, filters]);
+}
+
+export function useResults(search: SearchRecord): Results {
+  const now = useNow();
+  const tick = lastAgeTick(now);
+  const { byId, refresh: refreshYards } = useYards();
+  const unit = useDistanceUnit();
+  const place = useLocationStore((state) => state.place);
+  const { id, criteria } = search;
+  const filters: ResultFilters = place
+    ? search.filters
+    : { ...search.filters, max_distance: null, sort: 'newest' };
+  useRadiusAsFilter(search);
+
+  // The date filter's instant holds still, or the list would reload under the reader. It moves
+  // when a car on the list has outgrown the filter, and when the clock is set back.
+  const [askedAt, setAskedAt] = useState(tick);
+  const pages = useVehiclePages(id, toVehicleQuery(criteria, filters, place, askedAt));
+  const days = filters.added_within_days;
+  const outgrown =
+    days !== null && pages.vehicles.some((car) => !isAgeWithin(vehicleAge(car, now), days));
+  if (tick !== askedAt && (days === null || outgrown || tick < askedAt)) setAskedAt(tick);
+
+  const { data, isPlaceholderData } = useQuery({
+    ...summaryOptions(id, toVehicleQuery(criteria, filters, place, tick), tick, search.seen_seq),
+    placeholderData: keepPreviousData,
+  });
+
+  const unknownYard = pages.vehicles.find((car) => !(car.yard_id in byId))?.yard_id;
+  useEffect(() => {
+    if (unknownYard !== undefined) refreshYards();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- once a yard, or a failure would loop
+  }, [unknownYard]);
+
+  return {
+    search,
+    now,
+    place,
+    filters,
+    active: activeFilters(filters, byId, unit),
+    change: (change) => setSearchFilters(id, { ...filters, ...change }),
+    pages,
+    summary: isPlaceholderData ? undefined : data,
+    lastSummary: data,
+  };
+}
