@@ -11,7 +11,11 @@ export default function AlertsTab(): ReactElement {
   const { create, remove } = useAlertActions();
   const newAlert = { label: 'New alert', icon: 'add', onPress: create } as const;
   return (
-    <ScreenFrame title="Alerts" scroll={empty} footer={!empty && <ActionButton {...newAlert} />}>
+    <ScreenFrame
+      title="Alerts"
+      scroll={empty}
+      actions={!empty && <ActionButton variant="plain" {...newAlert} />}
+    >
       {empty ? (
         <StatusView
           icon="notifications-outline"
