@@ -8,7 +8,7 @@ import {
   type YardCount,
 } from '@junkyard/contract';
 import { colorCode } from './columns';
-import type { InventoryView } from './inventoryView';
+import { perView, type InventoryView } from './inventoryView';
 import { select, type Selection } from './selection';
 import { countBy, countCars } from './tally';
 
@@ -19,13 +19,18 @@ function onlyNew(selection: Selection, now: number): Selection {
   return { ...selection, addedSince };
 }
 
+/** A yard's code depends on when this server first met it, so answers go by id. */
+const yardsInOrder = perView(({ stock }) =>
+  stock.yards.toSorted((first, second) => (first.record.id < second.record.id ? -1 : 1)),
+);
+
 /** The yards that have a match. */
 export function countByYard(view: InventoryView, query: CountQuery): YardCount[] {
   const { stock } = view;
   const selection = select(view, query);
   const counts = countBy(stock, selection, 'yard');
   const newCounts = countBy(stock, onlyNew(selection, nowOf(query)), 'yard');
-  return stock.yards
+  return yardsInOrder(view)
     .filter(({ code }) => counts[code] !== 0)
     .map(({ code, record }) => ({
       yard_id: record.id,

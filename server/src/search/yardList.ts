@@ -19,7 +19,10 @@ export function listYards({ stock, state }: InventoryView, updatedSince?: string
   return {
     items: yards
       .filter(({ updated_at }) => updated_at.getTime() > since)
-      .sort((first, second) => first.name.localeCompare(second.name, 'en'))
+      .sort(
+        (first, second) =>
+          first.name.localeCompare(second.name, 'en') || first.id.localeCompare(second.id),
+      )
       .map(publicYard),
     dataset_id: state.dataset_id,
     sample: state.sample,

@@ -41,7 +41,7 @@ onBothDatabases('search against a naive model', (freshDatabase) => {
           for (const { total } of pages) expect(total).toBe(expected.length);
 
           const { items } = await api.get('/vehicles/counts', { ...filter, now });
-          expect(items.sort(byYard)).toEqual(naive.counts({ ...filter, now }).sort(byYard));
+          expect(items).toEqual(naive.counts({ ...filter, now }).sort(byYard));
           const summary = await api.get('/vehicles/summary', { ...filter, now, seen_seq });
           expect(vehicleSummarySchema.parse(summary)).toEqual(
             naive.summary({ ...filter, now, seen_seq }),
