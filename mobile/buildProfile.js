@@ -1,4 +1,3 @@
-// @ts-check
 const { statSync } = require('node:fs');
 const path = require('node:path');
 

@@ -1,6 +1,5 @@
 const TRUSTED_DRIFT_MS = 36 * 3_600_000;
 
-let driftMs = 0;
 let correctionMs = 0;
 const listeners = new Set<() => void>();
 
@@ -9,15 +8,10 @@ export function currentTime(): number {
   return Date.now() + correctionMs;
 }
 
-/** How far the server's clock was ahead at its last reply, however little; 0 before any reply. */
-export function serverDriftMs(): number {
-  return driftMs;
-}
-
 export function noteServerTime(serverTime: number): void {
   if (Number.isNaN(serverTime)) return;
-  driftMs = serverTime - Date.now();
-  const next = Math.abs(driftMs) > TRUSTED_DRIFT_MS ? driftMs : 0;
+  const drift = serverTime - Date.now();
+  const next = Math.abs(drift) > TRUSTED_DRIFT_MS ? drift : 0;
   // The header counts in whole seconds, so a small change is only noise.
   if (Math.abs(next - correctionMs) < 60_000) return;
   correctionMs = next;
