@@ -32,9 +32,11 @@ export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
             ? waiting
             : totalsLine(total, summary?.total_anywhere, filters.max_distance, unit)}
         </AppText>
-        <AppText variant="label" color={summary?.new_count ? 'goodText' : 'inkMuted'}>
-          {summary?.total ? arrivalsLine(summary, search.seen_seq !== null) : '\u00a0'}
-        </AppText>
+        {total !== 0 && (
+          <AppText variant="label" color={summary?.new_count ? 'goodText' : 'inkMuted'}>
+            {summary ? arrivalsLine(summary, search.seen_seq !== null) : '\u00a0'}
+          </AppText>
+        )}
       </View>
       {(total !== 0 || filters.added_within_days !== null) && (
         <ChipRow label="Added within" role="radiogroup" inset={GAP.lg}>

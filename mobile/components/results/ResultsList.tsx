@@ -24,7 +24,13 @@ function ListEnd({ results }: ResultsListProps): ReactElement {
   if (failure) return <FailureView compact={Boolean(total)} failure={failure} onRetry={retry} />;
   if (total === undefined) return <SkeletonCards />;
   if (total === 0) return <NoMatches results={results} />;
-  return hasMore ? <SkeletonCards count={1} /> : <CreateAlertButton results={results} />;
+  if (!hasMore) return <CreateAlertButton results={results} />;
+  // Not a skeleton: in a browser, the list mounts no further rows while one pulses.
+  return (
+    <AppText color="inkMuted" style={styles.more}>
+      Loading more…
+    </AppText>
+  );
 }
 
 /** A FlatList, since a list that recycles its rows gives keyboards a shuffled order. */
@@ -93,5 +99,6 @@ export function ResultsList({ results }: ResultsListProps): ReactElement {
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: GAP.lg, paddingVertical: 6 },
   row: { paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
+  more: { textAlign: 'center' },
   end: { paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.xxl },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useResults } from '@/hooks/useResults';
 import { useYards } from '@/hooks/useYards';
@@ -27,12 +27,7 @@ export function ResultsView({ search }: ResultsViewProps): ReactElement {
       title={kind === 'yard' && yard ? yard.name : describeCriteria(criteria)}
       subtitle={`${scope} · ${order}`}
       actions={
-        <ActionButton
-          variant="plain"
-          icon="options-outline"
-          label="Filters"
-          onPress={() => setFiltering(true)}
-        />
+        <GlyphButton icon="options-outline" label="Filters" onPress={() => setFiltering(true)} />
       }
     >
       <ResultsList results={results} />

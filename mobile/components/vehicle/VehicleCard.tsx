@@ -49,19 +49,20 @@ export const VehicleCard = memo(function VehicleCard({
   const distance = useYardDistance(yard);
   const saved = useIsSaved(vehicle.id) && !action;
   const age = vehicleAge(vehicle, now);
+  // In the order shown, so that the spoken name holds the visible text.
   const words = {
     title: vehicleTitle(vehicle),
-    gone: listed ? null : 'No longer listed',
     fresh: listed && isAgeNew(age) ? 'New' : null,
-    match: matchLabel(vehicle),
-    unseen: unseen ? 'Since your last search' : null,
     looks: [vehicle.color, vehicle.trim, vehicle.engine].filter(Boolean).join(' · '),
     yard: yard?.name,
-    distance,
-    row: vehicle.row_label && rowName(vehicle.row_label),
+    gone: listed ? null : 'No longer listed',
+    match: matchLabel(vehicle),
+    unseen: unseen ? 'Since your last search' : null,
     added: addedLabel(age),
-    stale: listed && yard ? staleWarning(yard, now) : null,
+    row: vehicle.row_label && rowName(vehicle.row_label),
+    distance,
     saved: saved ? 'Saved' : null,
+    stale: listed && yard ? staleWarning(yard, now) : null,
   };
 
   return (

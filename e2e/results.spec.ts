@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { reopenSearch } from './support/storedSearch';
+
+const CIVICS = { make: 'Honda', model: 'Civic', year_from: 1996, year_to: 2000 };
+const cards = (page: Page) => page.getByTestId('vehicle-card').filter({ visible: true });
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
+
+test('heads cars by age, filters them, and opens one with its neighbours', async ({ page }) => {
+  await reopenSearch(page, CIVICS);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Today',
+    'Last 3 days',
+    'This week',
+    'This month',
+    'Date unknown',
+  ]);
+  await expect(page.getByText('4 new')).toBeVisible();
+  await expect(cards(page).nth(2)).toBeInViewport({ ratio: 0.5 });
+  await expect(cards(page).filter({ hasText: 'High Desert' })).toContainText('updated 5 days ago');
+  await expectAccessible(page);
+
+  await radio(page, '7 days · 6').click();
+  await expect(cards(page)).toHaveCount(6);
+  await button(page, /^Filters/).click();
+  await expect(radio(page, 'Nearest first')).toBeDisabled();
+  await radio(page, 'Red · 2').click();
+  await expectAccessible(page);
+  await button(page, 'Show 2 vehicles').click();
+  await cards(page).first().click();
+
+  await expect(page.getByRole('heading', { name: '1998 Honda Civic' })).toBeVisible();
+  await expect(page.getByText('1HGEJ8145WL012345')).toBeVisible();
+  await expect(button(page, /^2000 Honda Civic.*Row 14$/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a location set from Results gives both counts and the distance sort', async ({ page }) => {
+  await reopenSearch(page, CIVICS);
+  await button(page, 'Set your location').click();
+  await page.getByLabel('City or postcode').fill('sacramento, ca');
+  await page.getByRole('button', { name: 'Sacramento, CA', exact: true }).click();
+  await button(page, 'Done').click();
+  await expect(page.getByText('5 within 50 mi · 9 anywhere')).toBeVisible();
+  await button(page, 'Remove filter: Within 50 mi').click();
+  await button(page, /^Filters/).click();
+  await radio(page, 'Nearest first').click();
+  await button(page, 'Show 9 vehicles').click();
+  await expect(cards(page)).toContainText([/today/, /3 days/, /30 days/, /20 mi/, /20 mi/]);
+  await expect(cards(page).last()).toContainText('Island Auto');
+});
+
+test('a dead end leads to related cars, which say why they are shown', async ({ page }) => {
+  await reopenSearch(page, {
+    make: 'Chevrolet',
+    model: 'Silverado',
+    year_from: 2005,
+    year_to: 2005,
+  });
+  await expect(page.getByText('No vehicles match')).toBeVisible();
+  await expect(button(page, /^The whole generation, 2 vehicles/)).toBeVisible();
+  await expect(page.getByText(/Uses 1 search.*5\/5/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^Generation and related vehicles, 4 vehicles/).click();
+  await cards(page).filter({ hasText: '2005 GMC Sierra' }).click();
+  await expect(page.getByText(/built on the same platform/)).toBeVisible();
+  await page.goBack();
+  await button(page, 'Hide related · 2').click();
+  await expect(cards(page)).toHaveCount(2);
+});
+
+test('a later page that fails keeps the list, and Retry goes on', async ({ page, server }) => {
+  await reopenSearch(page);
+  await expect(page.getByText('143 vehicles')).toBeVisible();
+  await expect(cards(page).first()).toBeVisible();
+  await server.setSwitches({ failure: '500', path: '/vehicles' });
+  const scrollTo = (text: string) =>
+    expect(async () => {
+      await page.getByTestId('results-list').evaluate((list) => list.scrollBy(0, 3000));
+      await expect(page.getByText(text).first()).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50] });
+  await scrollTo("You're offline");
+  await expect(cards(page).last()).toBeInViewport();
+  await server.setSwitches({});
+  await button(page, 'Retry').click();
+  await scrollTo('Create alert for this');
+  await expect(cards(page).last()).toContainText('Date unknown');
+});
