@@ -1,0 +1,264 @@
+import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
+import { ANY_VEHICLE } from '@/utils/criteria';
+import { returnToForeground, setOnline } from '../support/app';
+import { phone, resetPhone } from '../support/fakes/phone';
+import { HONDAS, HOUR, never, startProcess, travelTo, withWorld } from './world';
+
+const world = withWorld();
+
+/** The rules, written a second time with none of the app's code. */
+class Model {
+  zone = 'America/Chicago';
+  phoneError = 0;
+  subscribed = false;
+  awaitingApproval = false;
+  receipt = false;
+  reachable = true;
+  confirmedAt: number | null = null;
+  /** Free searches that the user got, by day. */
+  got: Record<string, number> = {};
+
+  get now() {
+    return world.trueTime() + (Math.abs(this.phoneError) > 36 * HOUR ? 0 : this.phoneError);
+  }
+  get day() {
+    return new Intl.DateTimeFormat('en-CA', { timeZone: this.zone }).format(this.now);
+  }
+  get left() {
+    return 5 - (this.got[this.day] ?? 0);
+  }
+  get premium() {
+    return this.confirmedAt !== null && Math.abs(this.now - this.confirmedAt) < 72 * HOUR;
+  }
+  askStore() {
+    if (this.reachable) this.confirmedAt = this.subscribed && this.receipt ? this.now : null;
+  }
+}
+
+let model: Model;
+let app: Awaited<ReturnType<typeof startProcess>>;
+let undoDelete: (() => Promise<string>) | undefined;
+const seen = new Set<string>();
+
+const alertStore = () => require('@/store/alertStore');
+const heldAlerts = () => alertStore().useAlertStore.getState().alerts;
+
+/** The app refreshes its yards on launch and on foreground, and so learns the server's time. */
+async function meetServer() {
+  await require('@/store/yardStore').refreshYards();
+  await app.settle();
+  model.askStore();
+}
+
+async function foreground() {
+  await returnToForeground();
+  await meetServer();
+}
+
+async function restart() {
+  app = await startProcess();
+  await alertStore().loadAlerts();
+  undoDelete = undefined;
+  await meetServer();
+}
+
+async function searchAtOnce(taps: number) {
+  if (!model.premium) model.askStore();
+  const granted = model.premium ? taps : Math.min(taps, model.left);
+  const outcomes = await Promise.all(Array.from({ length: taps }, () => app.search()));
+  const expected = [...Array(granted).fill('found'), ...Array(taps - granted).fill('limit')];
+  expect(outcomes.sort()).toEqual(expected);
+  if (model.premium && model.left === 0) seen.add('a subscriber past the limit');
+  if (granted < taps) seen.add(granted > 0 ? 'a race for the last search' : 'a refusal');
+  if (!model.premium && granted > 0) model.got[model.day] = 5 - model.left + granted;
+  await app.settle();
+}
+
+async function searchInVain(signal?: AbortSignal) {
+  if (!model.premium) model.askStore();
+  expect(await app.search(HONDAS, signal)).not.toBe('found');
+}
+
+const ACTIONS = {
+  search: searchAtOnce,
+  async serverFails(failure) {
+    await world.setSwitches({ failure, path: '/vehicles' });
+    await searchInVain();
+    await world.setSwitches();
+  },
+  async tokenExpires() {
+    await world.setSwitches({ unauthorized: 1, path: '/vehicles' });
+    await searchAtOnce(1);
+    await world.setSwitches();
+  },
+  async offline() {
+    await setOnline(false);
+    expect(await app.search()).toBe('offline');
+    await setOnline(true);
+    model.askStore();
+  },
+  async leave() {
+    const leaving = new AbortController();
+    const search = searchInVain(leaving.signal);
+    leaving.abort();
+    await search;
+  },
+  async copyFails(copy) {
+    phone.secureFault = copy === 'secure';
+    if (copy === 'server') await world.setSwitches({ failure: '500', path: '/usage' });
+    const { reachable } = model;
+    // The local Billing keeps part of its own state in secure storage.
+    model.reachable &&= !phone.secureFault;
+    await searchAtOnce(1);
+    Object.assign(model, { reachable });
+    phone.secureFault = false;
+    await world.setSwitches();
+    await foreground();
+  },
+  async killBeforeWrite() {
+    app.storage.writeStored = never;
+    await app.search();
+    await restart();
+  },
+  restart,
+  async reinstall() {
+    const account = await app.readTestStore();
+    app.uninstall();
+    // On Android the account comes back with the backup.
+    await (await startProcess()).changeTestStore(() => account);
+    Object.assign(model, { receipt: false, confirmedAt: null });
+    await restart();
+  },
+  async buy(outcome) {
+    await app.changeTestStore(() => ({ outcome }));
+    const result = await app.buyPlan('monthly');
+    const succeeded = outcome === 'success' ? 'premium' : outcome;
+    expect(result).toBe(model.reachable ? succeeded : 'failed');
+    model.receipt ||= result === 'premium' || result === 'pending';
+    model.subscribed ||= result === 'premium';
+    model.awaitingApproval = (await app.readTestStore()).awaiting_approval !== null;
+    model.askStore();
+  },
+  async approveAndRestore() {
+    await app.setTestOutcome('success');
+    model.subscribed ||= model.awaitingApproval;
+    model.awaitingApproval = false;
+    await app.restorePurchases();
+    model.receipt ||= model.reachable;
+    model.askStore();
+  },
+  async lapse() {
+    await app.changeTestStore(() => app.subscribedTo(null));
+    Object.assign(model, { subscribed: false, awaitingApproval: false });
+    await foreground();
+  },
+  async storeReachable(reachable) {
+    await app.changeTestStore(() => ({ unreachable: !reachable }));
+    model.reachable = reachable;
+  },
+  wait: (hours) => world.pass(hours * HOUR),
+  async setDate(hours) {
+    model.phoneError = hours * HOUR;
+    world.setPhoneError(model.phoneError);
+    await foreground();
+  },
+  async travel(zone) {
+    model.zone = zone;
+    travelTo(zone);
+    await foreground();
+  },
+  async addAlerts(taps) {
+    const held = heldAlerts().length;
+    if (!model.premium && held + taps > 1) model.askStore();
+    const draft = { name: 'Hondas', criteria: { ...ANY_VEHICLE, make: 'Honda' } };
+    await Promise.all(
+      Array.from({ length: taps }, () => alertStore().saveAlert(randomUUID(), draft)),
+    );
+    expect(heldAlerts()).toHaveLength(model.premium ? held + taps : Math.max(held, 1));
+  },
+  async switchAlert(pick) {
+    const alert = heldAlerts().at(pick % heldAlerts().length);
+    if (alert) await alertStore().switchAlert(alert.id, pick % 3 > 0);
+  },
+  async deleteAlert(pick) {
+    const alert = heldAlerts().at(pick % heldAlerts().length);
+    if (alert) undoDelete = alertStore().deleteAlert(alert.id);
+  },
+  async undoDelete() {
+    await foreground();
+    const outcome = await undoDelete?.();
+    if (outcome && model.premium) expect(outcome).toBe('saved');
+    undoDelete = undefined;
+  },
+};
+
+function step(name: keyof typeof ACTIONS, weight: number, ...values: unknown[]) {
+  return {
+    weight,
+    arbitrary: fc.tuple(
+      fc.constant(name),
+      fc.constantFrom(...values, ...(values.length ? [] : [null])),
+    ),
+  };
+}
+
+// Clocks move in steps of five hours from half past, so no step ends on a boundary.
+const steps = fc.oneof(
+  step('search', 22, 1, 1, 2, 3),
+  step('serverFails', 3, '500', '400', 'malformed', 'cut'),
+  step('tokenExpires', 1),
+  step('offline', 1),
+  step('leave', 2),
+  step('copyFails', 2, 'secure', 'server'),
+  step('killBeforeWrite', 2),
+  step('restart', 2),
+  step('reinstall', 2),
+  step('buy', 4, 'success', 'success', 'cancelled', 'pending', 'failed'),
+  step('approveAndRestore', 2),
+  step('lapse', 4),
+  step('storeReachable', 3, true, true, false),
+  step('wait', 5, 5, 15, 25, 80),
+  step('setDate', 3, 0, 0, 25, -25, 250, -250),
+  step('travel', 2, 'America/Chicago', 'Pacific/Honolulu', 'Pacific/Auckland'),
+  step('addAlerts', 5, 1, 2),
+  step('switchAlert', 3, 0, 1, 2, 4, 5),
+  step('deleteAlert', 2, 0, 1, 2),
+  step('undoDelete', 2),
+);
+
+function expectAgreement() {
+  expect(app.isPremiumNow()).toBe(model.premium);
+  expect(app.left()).toBe(model.left);
+  if (model.premium) return;
+  expect(alertStore().runningAlerts().length).toBeLessThanOrEqual(1);
+  if (heldAlerts().length > 1) seen.add('a downgrade with several alerts');
+}
+
+test('random use finds no sixth free search, lost search, second free alert or blocked subscriber', async () => {
+  const property = fc.asyncProperty(
+    fc.array(steps, { maxLength: 90, size: 'max' }),
+    async (plan) => {
+      app?.kill();
+      resetPhone();
+      await world.server.reset();
+      await world.begin();
+      await world.pass(HOUR / 2);
+      model = new Model();
+      await restart();
+      for (const [name, value] of plan) {
+        await ACTIONS[name](value);
+        await app.settle();
+        expectAgreement();
+      }
+    },
+  );
+  const { MODEL_SEED = '1', MODEL_RUNS = '15' } = process.env;
+  await fc.assert(property, { seed: Number(MODEL_SEED), numRuns: Number(MODEL_RUNS) });
+  expect([...seen].sort()).toEqual([
+    'a downgrade with several alerts',
+    'a race for the last search',
+    'a refusal',
+    'a subscriber past the limit',
+  ]);
+}, 600_000);
