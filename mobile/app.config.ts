@@ -2,9 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 import { readBuildProfile } from './buildProfile';
 
 // Stops a `store` build that is not fit for release.
-readBuildProfile();
+const profile = readBuildProfile();
 
 const NAVY = '#0D3150';
+const APP_ID = process.env.JUNKYARD_APP_ID ?? 'org.example.junkyardpartssearch';
 
 const config: ExpoConfig = {
   name: 'Junkyard Parts Search',
@@ -14,9 +15,19 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'org.example.junkyardpartssearch', supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // So that bookmarks and alerts reach a new phone.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
-    package: 'org.example.junkyardpartssearch',
+    package: APP_ID,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
@@ -25,6 +36,20 @@ const config: ExpoConfig = {
     './plugins/withoutPushEntitlement',
     'expo-notifications',
     'expo-background-task',
+    '@rnmapbox/maps',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location is used to show how far away each salvage yard is.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withAndroidBackup',
+    ['./plugins/withPlainHttp', { allowed: profile.name === 'local' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
   ],
   experiments: { typedRoutes: true },

@@ -7,10 +7,6 @@ const UNTRANSPILED = [
   '@gorhom',
   '@rnmapbox',
   '@shopify/flash-list',
-  'd3-',
-  'internmap',
-  'supercluster',
-  'kdbush',
 ];
 
 function project(platform) {

@@ -73,3 +73,7 @@ export function changeCriteria(
   const sameCar = next.make === criteria.make && next.model === criteria.model;
   return sameCar ? next : { ...next, related: false };
 }
+
+export function isBlank(criteria: SearchCriteria): boolean {
+  return criteriaKey(criteria) === criteriaKey(ANY_VEHICLE);
+}

@@ -1,11 +1,54 @@
 import type { ReactElement } from 'react';
+import { SearchesLeftBadge } from '@/components/limits/SearchesLeftBadge';
+import { LocationBar } from '@/components/location/LocationBar';
+import { CriteriaFields } from '@/components/search/CriteriaFields';
+import { RecentSearches } from '@/components/search/RecentSearches';
+import { TypedSearchField } from '@/components/search/TypedSearchField';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { FailureView } from '@/components/ui/FailureView';
+import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { StatusView } from '@/components/ui/StatusView';
+import { useSearchForm } from '@/hooks/useSearchForm';
+import { fillSearchForm } from '@/store/searchFormStore';
+import { ANY_VEHICLE, isBlank, yearRangeError } from '@/utils/criteria';
 
 export default function SearchTab(): ReactElement {
+  const form = useSearchForm();
+  const submit = (): void => void form.submit();
   return (
-    <ScreenFrame title="Search">
-      <StatusView icon="construct-outline" title="Not built yet" />
+    <ScreenFrame
+      title="Find a donor car"
+      scrollRef={form.scrollRef}
+      actions={
+        !isBlank(form.criteria) && (
+          <ActionButton variant="plain" label="Clear" onPress={() => form.refill(ANY_VEHICLE)} />
+        )
+      }
+      footer={
+        <>
+          {form.failure ? <FailureView compact failure={form.failure} onRetry={submit} /> : null}
+          <SearchesLeftBadge />
+          <ActionButton
+            size="large"
+            icon="search"
+            label="Search"
+            busy={form.pending}
+            disabled={yearRangeError(form.criteria) !== null}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <LocationBar />
+      <Panel>
+        <TypedSearchField
+          typed={form.typed}
+          onPick={form.applySuggestion}
+          onEnter={() => void form.applyTyped()}
+        />
+        <CriteriaFields purpose="search" criteria={form.criteria} onChange={fillSearchForm} />
+      </Panel>
+      <RecentSearches onPick={form.refill} />
     </ScreenFrame>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { SavedList } from '@/components/saved/SavedList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { StatusView } from '@/components/ui/StatusView';
 
 export default function SavedTab(): ReactElement {
   return (
-    <ScreenFrame title="Saved">
-      <StatusView icon="construct-outline" title="Not built yet" />
+    <ScreenFrame title="Saved" scroll={false}>
+      <SavedList />
     </ScreenFrame>
   );
 }

@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
+import { BackgroundCheckStatus } from '@/components/alerts/BackgroundCheckStatus';
+import { SubscriptionSettings } from '@/components/paywall/SubscriptionSettings';
+import { AboutPanel } from '@/components/settings/AboutPanel';
+import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { StatusView } from '@/components/ui/StatusView';
 
 export default function SettingsTab(): ReactElement {
   return (
     <ScreenFrame title="Settings">
-      <StatusView icon="construct-outline" title="Not built yet" />
+      <DisplaySettings />
+      <SubscriptionSettings />
+      <BackgroundCheckStatus />
+      <AboutPanel />
     </ScreenFrame>
   );
 }

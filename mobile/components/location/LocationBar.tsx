@@ -24,7 +24,7 @@ export function LocationBar(): ReactElement {
   return (
     <>
       <Tappable
-        aria-label={place ? `Change location: ${title}, ${detail}` : title}
+        aria-label={place ? `Change location: ${title}, ${detail}` : `${title}, ${detail}`}
         onPress={() => setOpen(true)}
         style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.hairline }]}
       >

@@ -8,11 +8,19 @@ interface FailureViewProps {
   onRetry: () => void;
   /** A banner, for when there is still something else to show. */
   compact?: boolean;
+  /** What being offline means here, in place of the general advice. */
+  offlineDetail?: string;
 }
 
 /** "You're offline" or an error, with Retry. */
-export function FailureView({ failure, onRetry, compact }: FailureViewProps): ReactElement {
-  const { title, detail, offline } = describeFailure(failure);
+export function FailureView({
+  failure,
+  onRetry,
+  compact,
+  offlineDetail,
+}: FailureViewProps): ReactElement {
+  const { title, offline, detail: advice } = describeFailure(failure);
+  const detail = offline ? (offlineDetail ?? advice) : advice;
   const icon = offline ? 'cloud-offline-outline' : 'alert-circle-outline';
   const retry = { label: 'Retry', onPress: onRetry };
   if (compact) {

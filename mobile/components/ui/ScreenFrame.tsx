@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
@@ -16,6 +16,7 @@ interface ScreenFrameProps extends ScreenHeaderProps {
   onRetry?: () => void;
   /** False when the content is a list or a map, which scrolls and pads itself. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Lets the content use the whole width of a wide screen. */
   wide?: boolean;
   /** Stays in view below the content, above the keyboard and the home bar. */
@@ -29,6 +30,7 @@ export function ScreenFrame({
   failure,
   onRetry,
   scroll = true,
+  scrollRef,
   wide,
   footer,
   children,
@@ -53,6 +55,7 @@ export function ScreenFrame({
       <StorageNotice />
       {scroll || standIn ? (
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, column]}

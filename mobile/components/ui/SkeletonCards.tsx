@@ -17,7 +17,12 @@ export function SkeletonCards({ count = 4 }: SkeletonCardsProps): ReactElement {
   useEffect(() => {
     if (still) return;
     const fadeTo = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== 'web' });
+      Animated.timing(opacity, {
+        toValue,
+        duration: 700,
+        isInteraction: false,
+        useNativeDriver: Platform.OS !== 'web',
+      });
     const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
     pulse.start();
     return () => pulse.stop();

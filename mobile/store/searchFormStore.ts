@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { ANY_VEHICLE, searchCriteriaSchema, type SearchCriteria } from '@/utils/criteria';
+import { createStoredStore } from './persistence';
+
+export const useSearchFormStore = createStoredStore<{ criteria: SearchCriteria }>({
+  key: 'search-form',
+  schema: z.object({ criteria: searchCriteriaSchema }),
+  initial: { criteria: ANY_VEHICLE },
+});
+
+export function fillSearchForm(criteria: SearchCriteria): void {
+  void useSearchFormStore.update(() => ({ criteria }));
+}

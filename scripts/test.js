@@ -1,0 +1,17 @@
+import { findChromium } from './chromium.js';
+import { run } from './run.js';
+
+run('prettier --check .');
+run('eslint . --max-warnings 0');
+run('tsc -p .');
+run('tsc -p mobile');
+run('knip');
+run('npm run build');
+run('vitest run');
+run('jest', 'mobile');
+if (!findChromium()) run('playwright install chromium');
+run('playwright test');
+run(
+  'expo export --platform ios --platform android --no-bytecode --output-dir .cache/native',
+  'mobile',
+);
