@@ -97,7 +97,9 @@ function stretch(node: View | null, { x, y, scale }: Move): void {
   if (Platform.OS === 'web') {
     (node as unknown as HTMLElement).style.transform = `translate(${x}px, ${y}px) scale(${scale})`;
   } else {
-    node.setNativeProps({ style: { transform: [{ translateX: x }, { translateY: y }, { scale }] } });
+    node.setNativeProps({
+      style: { transform: [{ translateX: x }, { translateY: y }, { scale }] },
+    });
   }
 }
 
@@ -133,7 +135,8 @@ export function useOutlineCamera(
   }, [drawn]);
 
   useEffect(() => {
-    const follow = (): void => camera.glideTo(fitViewport(frame.getState().bounds, size, margins), animated);
+    const follow = (): void =>
+      camera.glideTo(fitViewport(frame.getState().bounds, size, margins), animated);
     follow();
     return frame.subscribe(follow);
   }, [camera, frame, size, margins, animated]);

@@ -37,6 +37,6 @@ export function writeStored<Value>(format: StoredFormat<Value>, data: Value): Pr
   return AsyncStorage.setItem(format.key, JSON.stringify({ version, data }));
 }
 
-export function removeStored(key: string): Promise<void> {
+function removeStored(key: string): Promise<void> {
   return AsyncStorage.removeItem(key);
 }

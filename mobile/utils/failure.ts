@@ -14,7 +14,7 @@ export class ApiFailure extends Error {
   }
 }
 
-export function failureKind(error: unknown): FailureKind | null {
+function failureKind(error: unknown): FailureKind | null {
   return error instanceof ApiFailure ? error.kind : null;
 }
 

@@ -1,5 +1,12 @@
 import { MAX_TYPED_LENGTH, type Place } from '@junkyard/contract';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FailureView } from '@/components/ui/FailureView';

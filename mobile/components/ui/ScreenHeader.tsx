@@ -19,7 +19,7 @@ export interface ScreenHeaderProps {
 }
 
 /** Back, or to Search when the screen was opened by a link. */
-export function leaveScreen(): void {
+function leaveScreen(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

@@ -18,14 +18,18 @@ const NAMES = [
   ['Ford', 'Taurus'],
 ];
 const between = (min, max) => fc.double({ min, max, noNaN: true });
-const thousandths = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((n) => n / 1000);
+const thousandths = (min, max) =>
+  fc.integer({ min: min * 1000, max: max * 1000 }).map((n) => n / 1000);
 const inCalifornia = fc.record({ lat: thousandths(36, 41), lng: thousandths(-123, -119) });
 const anyCar = fc
   .tuple(fc.constantFrom(...NAMES.slice(2)), fc.integer({ min: 1995, max: 2008 }))
   .map(([[make, model], year]) => ({ make, model, year }));
 
 test("the map's count is Results' total for any place, radius and criteria", async () => {
-  const scattered = fc.sample(fc.tuple(inCalifornia, fc.array(anyCar, { minLength: 3 })), { seed: 6, numRuns: 14 });
+  const scattered = fc.sample(fc.tuple(inCalifornia, fc.array(anyCar, { minLength: 3 })), {
+    seed: 6,
+    numRuns: 14,
+  });
   for (const [at, [point, cars]] of scattered.entries()) {
     const yard = { name: `Yard ${at}`, lat: point.lat + 0.000123, lng: point.lng };
     await server.addYard(yard);
@@ -58,7 +62,9 @@ test("the map's count is Results' total for any place, radius and criteria", asy
         const totals = [];
         for (const km of [anyKm, edgeKm, edgeKm - 1e-6]) {
           const filters = { ...startingFilters(criteria, place, km), max_distance: km };
-          const { total } = await getVehiclePage(toVehicleQuery(criteria, filters, place, Date.now()));
+          const { total } = await getVehiclePage(
+            toVehicleQuery(criteria, filters, place, Date.now()),
+          );
           expect(tallyRange(stock, km).matching).toBe(total);
           totals.push(total);
         }

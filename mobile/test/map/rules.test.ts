@@ -5,7 +5,13 @@ import { boundsAround, CONTINENT, framedRadius, ringAround } from '@/utils/map/g
 import { placeLabels } from '@/utils/map/townLabels';
 import { pathData, toTrace } from '@/utils/map/tracing';
 import { fitViewport, movedViewport, toScreen, toWorld, zoomMove } from '@/utils/map/viewport';
-import { describeTally, pinFace, shortCount, stockOfYards, tallyRange } from '@/utils/map/yardStock';
+import {
+  describeTally,
+  pinFace,
+  shortCount,
+  stockOfYards,
+  tallyRange,
+} from '@/utils/map/yardStock';
 import { radiusReaching, radiusScale } from '@/utils/radiusSteps';
 import { formatDistance } from '@/utils/units';
 
@@ -24,7 +30,10 @@ describe('the radius', () => {
     ['km', '8 km', '402 km'],
   ] as const)('in %s runs from %s to %s, finest at the short end', (unit, first, last) => {
     const { stopsKm } = radiusScale(50, unit);
-    expect([stopsKm[0], stopsKm.at(-1)].map((km) => formatDistance(km, unit))).toEqual([first, last]);
+    expect([stopsKm[0], stopsKm.at(-1)].map((km) => formatDistance(km, unit))).toEqual([
+      first,
+      last,
+    ]);
     const steps = stopsKm.slice(1).map((km, at) => Math.round((km - stopsKm[at]) * 100));
     expect(steps).toEqual([...steps].sort((a, b) => a - b));
     expect(steps[0] * 10).toBeLessThan(steps.at(-1));
@@ -72,7 +81,9 @@ test('pins keep apart, hold each yard once, and in range add up to the header', 
       const touches = (a, b) => a !== b && Math.hypot(a.x - b.x, a.y - b.y) < PIN_SPACING;
       expect(pins.filter((a) => pins.some((b) => touches(a, b)))).toEqual([]);
       const inside = pins.map((pin) => pinFace(pin.stock, km)).filter(({ inRange }) => inRange);
-      expect(inside.reduce((sum, { count }) => sum + count, 0)).toBe(tallyRange(stock, km).matching);
+      expect(inside.reduce((sum, { count }) => sum + count, 0)).toBe(
+        tallyRange(stock, km).matching,
+      );
     }),
     SEEDED,
   );
@@ -84,7 +95,10 @@ test('zooming keeps the spot under the finger still', () => {
   const finger = toScreen(view, spot);
   const zoomed = movedViewport(view, zoomMove(view, 3, finger));
   expect(zoomed.scale).toBe(view.scale * 3);
-  expect(toScreen(zoomed, spot)).toEqual({ x: expect.closeTo(finger.x), y: expect.closeTo(finger.y) });
+  expect(toScreen(zoomed, spot)).toEqual({
+    x: expect.closeTo(finger.x),
+    y: expect.closeTo(finger.y),
+  });
 });
 
 test('land that surrounds the view is kept, in a few points; land elsewhere is dropped', () => {
@@ -106,8 +120,14 @@ test('where town names would collide, the larger town is named', () => {
 });
 
 test('counts are worded for one and for many', () => {
-  expect(describeTally({ yards: 1, matching: 1 }, true)).toBe('1 yard · 1 matching vehicle in range');
-  expect(describeTally({ yards: 2, matching: 1200 }, false)).toBe('2 yards · 1,200 matching vehicles');
-  expect([999, 1000, 1249, 9999, 48_400, 999_999].map(shortCount).join(' ')).toBe('999 1k 1.2k 10k 48k 1M');
+  expect(describeTally({ yards: 1, matching: 1 }, true)).toBe(
+    '1 yard · 1 matching vehicle in range',
+  );
+  expect(describeTally({ yards: 2, matching: 1200 }, false)).toBe(
+    '2 yards · 1,200 matching vehicles',
+  );
+  expect([999, 1000, 1249, 9999, 48_400, 999_999].map(shortCount).join(' ')).toBe(
+    '999 1k 1.2k 10k 48k 1M',
+  );
   expect(formatDistance(0.6, 'mi')).toBe('0.4 mi');
 });

@@ -30,7 +30,7 @@ export interface Move extends Spot {
   scale: number;
 }
 
-export const NO_MOVE: Move = { x: 0, y: 0, scale: 1 };
+const NO_MOVE: Move = { x: 0, y: 0, scale: 1 };
 
 const MIN_SCALE = 900;
 const MAX_SCALE = 2 ** 23;

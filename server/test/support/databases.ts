@@ -26,7 +26,7 @@ export async function newPostgresUrl() {
   return `${clusterUrl}/${name}`;
 }
 
-export async function emptyTables(db: Database) {
+async function emptyTables(db: Database) {
   await sql`truncate yards, vehicles, aliases, search_usage, inventory_state`.execute(db);
   await sql`insert into inventory_state default values`.execute(db);
 }
