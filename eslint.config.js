@@ -54,7 +54,7 @@ export default defineConfig(
   },
   restrictImports(['server/**'], [NO_APP]),
   restrictImports(['contract/**'], [NO_APP, NO_SERVER]),
-  restrictImports(['mobile/**'], [NO_SERVER]),
+  { ...restrictImports(['mobile/**'], [NO_SERVER]), ignores: TESTS },
   ...layerRules,
   {
     files: ['mobile/**/*.{ts,tsx}', 'contract/src/**'],

@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { readBuildProfile } from './buildProfile';
 
 // Stops a `store` build that is not fit for release.
-const profile = readBuildProfile();
+const allowsPlainHttp = readBuildProfile().name === 'local';
 
 const NAVY = '#0D3150';
 const APP_ID = process.env.JUNKYARD_APP_ID ?? 'org.example.junkyardpartssearch';
@@ -19,7 +19,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     // So that bookmarks and alerts reach a new phone.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: false,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp },
+    },
   },
   android: {
     package: APP_ID,
@@ -49,7 +52,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withAndroidBackup',
-    ['./plugins/withPlainHttp', { allowed: profile.name === 'local' }],
+    ['./plugins/withPlainHttp', { allowed: allowsPlainHttp }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
   ],
   experiments: { typedRoutes: true },

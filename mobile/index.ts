@@ -1,3 +1,4 @@
+import './services/validation';
 import './services/browserHistory';
 import './store/alertEntry';
 import 'expo-router/entry';

@@ -1,0 +1,82 @@
+import { button, cards, pick, searchFor } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const TYPED = 'Type a car or paste a VIN';
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('"03 silverado" leads to a 2005 Sierra\'s row in one search', async ({ page }) => {
+  await page.getByLabel(TYPED).fill('03 silverado');
+  await page.getByLabel('Suggestions').getByRole('button').first().click();
+  await page.getByRole('radio', { name: /^1999–200\d/ }).click();
+  await page.getByRole('switch', { name: /GMC Sierra/ }).click();
+  await expect(page.getByText('Searches left today: 5/5')).toBeVisible();
+  await button(page, 'Search').click();
+
+  const sierra = cards(page).filter({ hasText: '2005 GMC Sierra' });
+  await expect(sierra).toContainText('Related: check fit');
+  await sierra.click();
+  await expect(page).toHaveURL(/\/vehicle\//);
+  await expect(page.getByText('Row 27').filter({ visible: true })).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByText('Searches left today: 4/5')).toBeVisible();
+});
+
+test('a new make clears the model, and a reload keeps the form', async ({ page }) => {
+  await pick(page, 'Make', 'Honda');
+  await pick(page, 'Model', 'Civic');
+  await pick(page, 'Make', 'Mazda');
+  await pick(page, 'Yards', 'Twin Gates Cars');
+  await page.reload();
+  for (const field of ['Make: Mazda', 'Model: Any model', 'Yards: Twin Gates Cars']) {
+    await expect(button(page, field)).toBeVisible();
+  }
+});
+
+test('reversed years and unknown names are refused in place, at no cost', async ({ page }) => {
+  await page.getByLabel(TYPED).fill('qqzzxx');
+  await button(page, 'Search').click();
+  await expect(page.getByRole('alert')).toContainText('No vehicle goes by that name');
+  await button(page, 'Clear text').click();
+
+  await pick(page, 'From year', '2001');
+  await pick(page, 'To year', '1999');
+  await expect(page.getByRole('alert')).toContainText('(2001) is after the last year (1999)');
+  await expect(button(page, 'Search')).toBeDisabled();
+  await expect(page.getByText('Searches left today: 5/5')).toBeVisible();
+});
+
+test('a recent search refills the form', async ({ page }) => {
+  await searchFor(page, '96-00 civic');
+  await button(page, 'Back').click();
+  await button(page, 'Clear').click();
+  await button(page, 'Honda Civic 1996–2000, All yards').click();
+  for (const field of ['Model: Civic', 'From year: 1996', 'To year: 2000']) {
+    await expect(button(page, field)).toBeVisible();
+  }
+});
+
+test('a car can be found and bookmarked by keyboard alone', async ({ page }) => {
+  const tabTo = async (name: RegExp) => {
+    for (let presses = 0; presses < 40; presses++) {
+      await page.keyboard.press('Tab');
+      if (name.test(await page.evaluate(() => document.activeElement?.ariaLabel ?? ''))) return;
+    }
+    throw new Error(`The Tab key never reached ${name}`);
+  };
+  await expect(button(page, 'Search')).toBeVisible();
+  await tabTo(/^Make:/);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('radio', { name: /^Mazda/ })).toBeAttached();
+  await tabTo(/^Mazda/);
+  await page.keyboard.press('Space');
+  await tabTo(/^Search$/);
+  await page.keyboard.press('Enter');
+  await expect(cards(page)).toHaveCount(2);
+  await tabTo(/^1992 Mazda/);
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Bookmark this car')).toBeVisible();
+  await tabTo(/^Bookmark this car/);
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Remove bookmark')).toBeVisible();
+});
