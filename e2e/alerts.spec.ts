@@ -1,4 +1,5 @@
-import { button, CIVIC, CIVIC_AT_A, runCheck, YARD_A } from './support/alerts';
+import { button } from './support/actions';
+import { CIVIC, CIVIC_AT_A, runCheck, YARD_A } from './support/alerts';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 
@@ -8,7 +9,7 @@ async function saveCivicAlert(page) {
   await page.goto(CIVIC_LINK);
   await button(page, 'Save alert').click();
   await page.getByRole('tab', { name: 'Alerts' }).click();
-  await expect(page.getByText('All yards')).toBeVisible();
+  await expect(button(page, /^Honda Civic 1996–2000, All yards/)).toBeVisible();
 }
 
 test('a swipe removes an alert, and Undo brings it back', async ({ page }) => {

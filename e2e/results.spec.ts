@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
+import { cards } from './support/actions';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { reopenSearch } from './support/storedSearch';
 
 const CIVICS = { make: 'Honda', model: 'Civic', year_from: 1996, year_to: 2000 };
-const cards = (page: Page) => page.getByTestId('vehicle-card').filter({ visible: true });
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
 

@@ -1,5 +1,5 @@
+import { button } from '../support/actions';
 import {
-  button,
   CIVIC,
   CIVIC_AT_A,
   createCivicAlertAtYardA,

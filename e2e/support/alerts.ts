@@ -1,20 +1,9 @@
 import { expect, type Page } from '@playwright/test';
+import { button, pick } from './actions';
 
 export const YARD_A = 'River Bend Auto Salvage';
 export const CIVIC = { year: 1998, make: 'HONDA', model: 'CIVIC' };
 export const CIVIC_AT_A = `1998 Honda Civic at ${YARD_A}`;
-
-export function button(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function pick(page: Page, field: string, option: string) {
-  await button(page, new RegExp(`^${field}: `)).click();
-  await page.getByPlaceholder('Type to find').fill(option);
-  const name = new RegExp(`^${option}(,|$)`);
-  await page.getByRole(field === 'Yards' ? 'checkbox' : 'radio', { name }).click();
-  if (field === 'Yards') await button(page, 'Done').click();
-}
 
 export async function createCivicAlertAtYardA(page: Page) {
   await page.goto('/alerts');

@@ -4,6 +4,7 @@ import { SwipeRow } from '@/components/ui/SwipeRow';
 import { VehicleCard } from '@/components/vehicle/VehicleCard';
 import { removeBookmarkWithUndo, type SavedVehicle } from '@/store/savedStore';
 import { vehicleTitle } from '@/utils/wording';
+import { DragGuard } from './DragGuard';
 
 interface SavedRowProps {
   bookmark: SavedVehicle;
@@ -16,23 +17,25 @@ export const SavedRow = memo(function SavedRow({ bookmark, now }: SavedRowProps)
   const { vehicle, yard } = bookmark.snapshot;
   const remove = (): void => removeBookmarkWithUndo(vehicle.id);
   return (
-    <SwipeRow onRemove={remove} testID="saved-row">
-      <VehicleCard
-        vehicle={vehicle}
-        yard={yard}
-        now={now}
-        listed={bookmark.listed}
-        accessibilityActions={REMOVE_ACTION}
-        onAccessibilityAction={remove}
-        action={
-          <GlyphButton
-            icon="trash-outline"
-            color="inkMuted"
-            label={`Remove ${vehicleTitle(vehicle)}`}
-            onPress={remove}
-          />
-        }
-      />
-    </SwipeRow>
+    <DragGuard>
+      <SwipeRow onRemove={remove} testID="saved-row">
+        <VehicleCard
+          vehicle={vehicle}
+          yard={yard}
+          now={now}
+          listed={bookmark.listed}
+          accessibilityActions={REMOVE_ACTION}
+          onAccessibilityAction={remove}
+          action={
+            <GlyphButton
+              icon="trash-outline"
+              color="inkMuted"
+              label={`Remove ${vehicleTitle(vehicle)}`}
+              onPress={remove}
+            />
+          }
+        />
+      </SwipeRow>
+    </DragGuard>
   );
 });
