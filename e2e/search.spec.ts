@@ -80,3 +80,19 @@ test('a car can be found and bookmarked by keyboard alone', async ({ page }) => 
   await page.keyboard.press('Enter');
   await expect(button(page, 'Remove bookmark')).toBeVisible();
 });
+
+test("a second tab keeps the first one's bookmarks", async ({ page, context }) => {
+  const other = await context.newPage();
+  await other.goto('/');
+  for (const [tab, car] of [
+    [page, 'miata'],
+    [other, 'tacoma'],
+  ] as const) {
+    await tab.bringToFront();
+    await searchFor(tab, car);
+    await cards(tab).first().click();
+    await button(tab, 'Bookmark this car').click();
+  }
+  await page.goto('/saved');
+  await expect(cards(page)).toHaveText([/Tacoma/, /Miata/]);
+});

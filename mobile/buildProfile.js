@@ -66,8 +66,12 @@ function withBuildProfile(config, profile = readBuildProfile()) {
   const resolveFirst = config.resolver?.resolveRequest;
   return {
     ...config,
-    // The address is compiled into the code, and Metro would reuse that of an earlier build.
-    cacheVersion: `${config.cacheVersion}${process.env.EXPO_PUBLIC_API_URL ?? ''}`,
+    // These are compiled into the code, and Metro would reuse those of an earlier build.
+    cacheVersion: [
+      config.cacheVersion,
+      process.env.EXPO_PUBLIC_API_URL,
+      process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+    ].join(''),
     resolver: {
       ...config.resolver,
       resolveRequest: (context, name, platform) => {

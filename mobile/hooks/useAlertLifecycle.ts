@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { scheduleBackgroundTask } from '@/services/backgroundTask';
@@ -7,11 +8,17 @@ import { checkAlerts } from '@/store/alertCheck';
 import { loadAlerts, useAlertStore } from '@/store/alertStore';
 import { vehicleHref } from '@/utils/vehicle/link';
 
-/** Checks alerts whenever the app comes to the front, and opens what a notification is about. */
+const CHECK_EVERY_MS = 15 * 60_000;
+
+/** Checks alerts while the app is in front, and opens what a notification is about. */
 export function useAlertLifecycle(): void {
   useEffect(() => {
-    void checkAlerts();
-    return onForeground(() => void checkAlerts());
+    const check = (): void => void checkAlerts();
+    check();
+    const timer = setInterval(check, CHECK_EVERY_MS);
+    const stopOnReconnect = onlineManager.subscribe((online) => online && check());
+    const stops = [onForeground(check), stopOnReconnect, () => clearInterval(timer)];
+    return () => stops.forEach((stop) => stop());
   }, []);
 
   const watching = useAlertStore(({ alerts }) => alerts.some((alert) => alert.enabled));

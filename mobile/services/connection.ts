@@ -4,7 +4,9 @@ import NetInfo from '@react-native-community/netinfo';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export async function isDeviceOffline(): Promise<boolean> {
-  return (await NetInfo.fetch()).isConnected === false;
+  if ((await NetInfo.fetch()).isConnected !== false) return false;
+  // That answer is cached, and iOS sends no changes to an app in the background.
+  return (await NetInfo.refresh()).isConnected === false;
 }
 
 /** Calls `listener` with the present state, then with each change. */

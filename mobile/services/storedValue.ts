@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 export interface StoredFormat<Value> {
@@ -39,4 +40,10 @@ export function writeStored<Value>(format: StoredFormat<Value>, data: Value): Pr
 
 function removeStored(key: string): Promise<void> {
   return AsyncStorage.removeItem(key);
+}
+
+/** Calls `listener` when another browser tab writes `key`. A phone runs only one copy of the app. */
+export function onStoredElsewhere(key: string, listener: () => void): void {
+  if (Platform.OS !== 'web') return;
+  window.addEventListener('storage', (event) => event.key === key && listener());
 }

@@ -1,5 +1,10 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { readStored, writeStored, type StoredFormat } from '@/services/storedValue';
+import {
+  onStoredElsewhere,
+  readStored,
+  writeStored,
+  type StoredFormat,
+} from '@/services/storedValue';
 import { singleFlight } from '@/utils/singleFlight';
 import { setStorageFault, type StorageFault } from './storageHealthStore';
 
@@ -84,6 +89,13 @@ export function createStoredStore<State extends object>(
     store.setState(change);
     return flush();
   };
+
+  // Otherwise this tab's next write would erase what the other one saved.
+  onStoredElsewhere(options.key, () => {
+    if (!options.label || store.getState() !== saved) return;
+    earlyChanges ??= [];
+    void whenLoaded();
+  });
 
   void whenLoaded();
   return Object.assign(store, { whenLoaded, update });

@@ -10,6 +10,12 @@ import { radiusScale, type RadiusScale } from '@/utils/radiusSteps';
 import { fromKm, speakDistance, type DistanceUnit } from '@/utils/units';
 
 const STOPS_A_PAGE = 5;
+// Only the older name makes iOS treat a view as adjustable.
+const SLIDER_ROLE =
+  Platform.OS === 'web'
+    ? ({ role: 'slider' } as const)
+    : ({ accessibilityRole: 'adjustable' } as const);
+
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Where a key, a screen reader's action or a button takes the radius. */
@@ -76,7 +82,7 @@ export function RadiusSlider(): ReactElement {
       {/* The library's slider would announce a stop's number, and has no keys on the web. */}
       <View
         accessible
-        role="slider"
+        {...SLIDER_ROLE}
         aria-label="Search radius"
         aria-valuemin={inUnit(stopsKm[0])}
         aria-valuemax={inUnit(stopsKm[stopsKm.length - 1])}

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -65,48 +65,55 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.fill}>
-        <BottomSheet
-          snapPoints={SNAP_POINTS}
-          topInset={insets.top}
-          enableDynamicSizing={false}
-          enablePanDownToClose
-          enableContentPanningGesture={false}
-          overrideReduceMotion={still ? ReduceMotion.Always : ReduceMotion.Never}
-          onClose={onClose}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backdropComponent={Backdrop}
-          handleComponent={Handle}
-          backgroundComponent={null}
-          style={[styles.sheet, { backgroundColor: palette.card }]}
-        >
-          <View style={[styles.body, { paddingBottom: insets.bottom }]}>
-            <View style={styles.header}>
-              <AppText variant="section" heading={2} style={styles.title}>
-                {title}
-              </AppText>
-              {action}
-              <ActionButton variant="plain" label="Done" onPress={onClose} />
+      {/* On iOS the lists inside make room for the keyboard by themselves. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={styles.fill}
+      >
+        <GestureHandlerRootView style={styles.fill}>
+          <BottomSheet
+            snapPoints={SNAP_POINTS}
+            topInset={insets.top}
+            enableDynamicSizing={false}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            overrideReduceMotion={still ? ReduceMotion.Always : ReduceMotion.Never}
+            onClose={onClose}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backdropComponent={Backdrop}
+            handleComponent={Handle}
+            backgroundComponent={null}
+            style={[styles.sheet, { backgroundColor: palette.card }]}
+          >
+            <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+              <View style={styles.header}>
+                <AppText variant="section" heading={2} style={styles.title}>
+                  {title}
+                </AppText>
+                {action}
+                <ActionButton variant="plain" label="Done" onPress={onClose} />
+              </View>
+              {scroll ? (
+                <ScrollView
+                  automaticallyAdjustKeyboardInsets
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
+              {footer && (
+                <View style={[styles.footer, { borderTopColor: palette.hairline }]}>{footer}</View>
+              )}
             </View>
-            {scroll ? (
-              <ScrollView
-                automaticallyAdjustKeyboardInsets
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-            {footer && (
-              <View style={[styles.footer, { borderTopColor: palette.hairline }]}>{footer}</View>
-            )}
-          </View>
-        </BottomSheet>
-      </GestureHandlerRootView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

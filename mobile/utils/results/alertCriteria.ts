@@ -10,7 +10,8 @@ export function alertCriteria(
   activeYards: readonly Yard[],
 ): SearchCriteria {
   const chosen = filters.yard_ids.length > 0 ? filters.yard_ids : submitted.yard_ids;
-  const criteria = { ...narrowedCriteria(submitted, filters), yard_ids: chosen };
+  const related = submitted.related && !filters.hide_related;
+  const criteria = { ...narrowedCriteria(submitted, filters), yard_ids: chosen, related };
   const maxKm = filters.max_distance;
   if (place === null || maxKm === null) return criteria;
   const inRange = activeYards

@@ -9,6 +9,7 @@ export const netInfoModule = {
   default: {
     configure() {},
     fetch: async () => connection(),
+    refresh: async () => connection(),
     addEventListener(listener: (state: { isConnected: boolean }) => void) {
       phoneListeners.connection.add(listener);
       listener(connection());
