@@ -1,4 +1,4 @@
-import { button } from './support/actions';
+import { button, swipeLeft } from './support/actions';
 import { CIVIC, CIVIC_AT_A, runCheck, YARD_A } from './support/alerts';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
@@ -14,11 +14,7 @@ async function saveCivicAlert(page) {
 
 test('a swipe removes an alert, and Undo brings it back', async ({ page }) => {
   await saveCivicAlert(page);
-  const { x, y, width, height } = await button(page, /^Honda Civic/).boundingBox();
-  await page.mouse.move(x + width - 10, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + 10, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page, button(page, /^Honda Civic/));
   await expect(page.getByText('No alerts yet')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(page.getByRole('switch')).toBeChecked();

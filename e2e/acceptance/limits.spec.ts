@@ -4,11 +4,8 @@ import { expectAccessible } from '../support/axe';
 import { expect, test } from '../support/fixtures';
 import { openMapAt } from '../support/map';
 
-const DAY_MS = 86_400_000;
-
-// The count returns at local midnight, so these run in the zone where it is now about noon.
-const hoursPastNoon = new Date().getUTCHours() - 12;
-test.use({ timezoneId: `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}` });
+// As long as the day on which the clocks go back.
+const DAY_MS = 25 * 3_600_000;
 
 const badge = (page: Page, left: number) => shown(page, `Searches left today: ${left}/5`);
 

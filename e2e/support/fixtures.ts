@@ -1,27 +1,38 @@
 import { test as base, expect } from '@playwright/test';
 import { startStandIn } from '../../server/test/support/standInProcess';
+import { steadyDay } from './seedDay';
 
 type StandIn = Awaited<ReturnType<typeof startStandIn>>;
+type Running = { day: string; standIn: StandIn };
 
 /**
  * `server` is the real server on seeded data, reset before each test, and `page` points at it.
  * `test.use({ sample: true })` swaps the seed for the sample data. Every test also fails on an
  * uncaught error in the page, and on a request to any other host.
  */
-export const test = base.extend<{ server: StandIn }, { sample: boolean; standIn: StandIn }>({
+export const test = base.extend<{ server: StandIn }, { sample: boolean; running: Running }>({
   sample: [false, { option: true, scope: 'worker' }],
-  standIn: [
+  running: [
     async ({ sample }, use) => {
-      const standIn = await startStandIn({ sample });
-      await use(standIn);
-      await standIn.stop();
+      const running = { day: await steadyDay(), standIn: await startStandIn({ sample }) };
+      await use(running);
+      await running.standIn.stop();
     },
-    { scope: 'worker', timeout: 180_000 },
+    { scope: 'worker', timeout: 270_000 },
   ],
-  server: async ({ standIn }, use) => {
-    await standIn.reset();
-    await use(standIn);
-  },
+  server: [
+    async ({ running, sample }, use) => {
+      // The seed's ages hold only on the day that it was loaded.
+      const day = await steadyDay();
+      if (day !== running.day) {
+        await running.standIn.stop();
+        Object.assign(running, { day, standIn: await startStandIn({ sample }) });
+      }
+      await running.standIn.reset();
+      await use(running.standIn);
+    },
+    { timeout: 270_000 },
+  ],
   baseURL: ({ server }, use) => use(server.url),
   page: async ({ page }, use) => {
     const faults: string[] = [];
