@@ -8,6 +8,7 @@ import { signingSecret } from '../db/secret';
 import type { Database } from '../db/tables';
 import { operatorRoutes } from '../operator/routes';
 import { followInventory } from '../search/inventoryView';
+import { findPage } from '../search/page';
 import type { ServerSettings } from '../settings';
 import { bearerToken, requireOperator, requireUser } from './access';
 import { answerError, HttpError } from './errors';
@@ -73,7 +74,10 @@ function keepWarm(api: FastifyInstance, { inventory }: RouteContext): void {
   // A failure is left for the next request to meet and report.
   const follow = (): Promise<unknown> => inventory().catch(() => undefined);
   api.addHook('onReady', async () => {
-    await inventory();
+    const view = await inventory();
+    // The catalogue and the generations are read on first use, which no user should wait for.
+    const [first] = view.stock.models;
+    if (first) findPage(view, { make: first.make, model: first.model, related: true });
     timer = setInterval(() => void follow(), FOLLOW_INTERVAL_MS).unref();
   });
   api.addHook('onClose', async () => {

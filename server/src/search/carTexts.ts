@@ -1,7 +1,13 @@
 import type { Vehicle } from '@junkyard/contract';
 import type { CarRow } from '../db/carRows';
+import type { ByteWriter } from './byteWriter';
 import { widened } from './columns';
 import { Dictionary } from './dictionary';
+
+export interface PageCar {
+  slot: number;
+  match?: Vehicle['match'];
+}
 
 const instant = (text: string): string => new Date(text).toISOString();
 
@@ -15,7 +21,12 @@ const SHARED_PARTS: ((car: CarRow) => Partial<Vehicle>)[] = [
     listed_as: `${listed_make} ${listed_model}`.trim(),
   }),
   ({ year, color }) => ({ year, color }),
-  ({ engine, transmission }) => ({ engine, transmission }),
+  // A photo's address is the car's own, but its absence is shared.
+  ({ engine, transmission, image_url }) => ({
+    engine,
+    transmission,
+    image_url: image_url === null ? null : undefined,
+  }),
   ({ added_at, added_source, removed_at }) => ({
     added_at: instant(added_at),
     added_known: added_source !== 'unknown',
@@ -26,14 +37,23 @@ const SHARED_PARTS: ((car: CarRow) => Partial<Vehicle>)[] = [
 ];
 const WIDTH = SHARED_PARTS.length;
 
-/** JSON text never holds a raw tab. */
-const SEPARATOR = '\t';
+const VIN_KEY = ',"vin":';
+const STOCK_KEY = ',"stock_number":';
 
-/** Each car's JSON, kept as ready-made pieces in about a fifth of its length. */
+/** Each car's JSON, kept as ready-made pieces in a fraction of its length. */
 export class CarTexts {
   private readonly shared = new Dictionary();
   private codes = new Uint32Array(0);
   private readonly own: string[] = [];
+  private readonly openings = {
+    first: this.shared.code('{"id":'),
+    later: this.shared.code(',{"id":'),
+  };
+  private readonly endings = {
+    plain: this.shared.code('}'),
+    family: this.shared.code(',"match":"family"}'),
+    related: this.shared.code(',"match":"related"}'),
+  };
 
   set(slot: number, car: CarRow): void {
     this.codes = widened(this.codes, (slot + 1) * WIDTH);
@@ -42,27 +62,36 @@ export class CarTexts {
         `,${JSON.stringify(part(car)).slice(1, -1)}`,
       );
     });
-    this.own[slot] = [car.id, car.seq, car.vin, car.stock_number, car.image_url]
-      .map((value) => JSON.stringify(value))
-      .join(SEPARATOR);
+    // Joining gives one flat string, which takes far less memory than a template's tree of parts.
+    this.own[slot] = [
+      `"${car.id}","seq":${car.seq}`,
+      VIN_KEY + JSON.stringify(car.vin),
+      STOCK_KEY + JSON.stringify(car.stock_number),
+      car.image_url === null ? '' : `,"image_url":${JSON.stringify(car.image_url)}`,
+    ].join('');
   }
 
-  json(slot: number, match?: Vehicle['match']): string {
-    const [id, seq, vin, stock, image] = this.ownValues(slot);
-    let text = `{"id":${id},"seq":${seq},"vin":${vin},"stock_number":${stock},"image_url":${image}`;
-    for (let at = slot * WIDTH; at < (slot + 1) * WIDTH; at++) {
-      text += this.shared.text(this.codes[at] as number);
+  /** Writes the cars as the items of a list, without its brackets. */
+  write(writer: ByteWriter, cars: readonly PageCar[]): void {
+    const { shared, codes, openings, endings } = this;
+    let opening = openings.first;
+    for (const { slot, match } of cars) {
+      shared.write(writer, opening);
+      writer.text(this.own[slot] as string);
+      for (let at = slot * WIDTH; at < (slot + 1) * WIDTH; at++) {
+        shared.write(writer, codes[at] as number);
+      }
+      shared.write(writer, match ? endings[match] : endings.plain);
+      opening = openings.later;
     }
-    return match ? `${text},"match":"${match}"}` : `${text}}`;
   }
 
   /** The car's VIN. Most cars that lack `part` are ruled out unparsed, and give null. */
   vinWith(slot: number, part: string): string | null {
-    if (!this.own[slot]?.includes(part)) return null;
-    return JSON.parse(this.ownValues(slot)[2] as string) as string | null;
-  }
-
-  private ownValues(slot: number): string[] {
-    return (this.own[slot] as string).split(SEPARATOR);
+    const own = this.own[slot];
+    if (!own?.includes(part)) return null;
+    // Quotes within a value are escaped, so a key cannot be found inside one.
+    const vin = own.slice(own.indexOf(VIN_KEY) + VIN_KEY.length, own.indexOf(STOCK_KEY));
+    return JSON.parse(vin) as string | null;
   }
 }

@@ -1,10 +1,10 @@
 import type { CarRow } from '../db/carRows';
 import { CarTexts } from './carTexts';
 import type { InventoryView } from './inventoryView';
-import { pageJson } from './page';
+import { pageJson } from './pageJson';
 
 /** A page of cars that were read by id, in the order asked. An inactive yard's count as removed. */
-export function lookupPage(view: InventoryView, ids: readonly string[], found: CarRow[]): string {
+export function lookupPage(view: InventoryView, ids: readonly string[], found: CarRow[]): Buffer {
   const byId = new Map(found.map((car) => [car.id, car]));
   const texts = new CarTexts();
   const cars = [...new Set(ids)]
@@ -13,7 +13,7 @@ export function lookupPage(view: InventoryView, ids: readonly string[], found: C
       const yard = view.stock.yardsById.get(car.yard_id)?.record;
       const closedAt = yard?.active === false ? yard.updated_at.toISOString() : null;
       texts.set(slot, { ...car, removed_at: car.removed_at ?? closedAt });
-      return texts.json(slot);
+      return { slot };
     });
-  return pageJson(cars, cars.length, view.state.head_seq);
+  return pageJson(texts, { cars, total: cars.length, headSeq: view.state.head_seq });
 }

@@ -1,11 +1,12 @@
 import { distanceKm, PAGE_SIZE, type VehicleQuery } from '@junkyard/contract';
 import { NO_DATE } from './columns';
-import { writeCursor, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
 import type { InventoryView } from './inventoryView';
+import { pageJson } from './pageJson';
 import { planFor, yardPlan, type Plan } from './plan';
 import { comparePlace, Ranking, type Ranked } from './ranking';
 import { carTest, select, type Selection } from './selection';
-import type { ModelYear, Stock } from './stock';
+import type { ModelYear, Stock, StockedYard } from './stock';
 import { countCars } from './tally';
 
 export interface PageQuery extends Omit<VehicleQuery, 'page' | 'ids'> {
@@ -30,10 +31,14 @@ function routeFor(stock: Stock, selection: Selection, { sort, near }: PageQuery)
   }
   if (sort !== 'distance' || !near) return { plan: narrowest, leadOf: () => 0, inShelfOrder: true };
   const km = new Float64Array(stock.yards.length);
-  for (const { code, record } of selection.yards ?? stock.yards) {
-    km[code] = distanceKm(near, record);
-  }
-  const plan = narrowest.cars > MOST_CARS_TO_RANK ? yardPlan(stock, selection) : narrowest;
+  const yards = selection.yards ?? stock.yards;
+  for (const { code, record } of yards) km[code] = distanceKm(near, record);
+  const nearestFirst = (): StockedYard[] =>
+    yards.toSorted((first, second) => (km[first.code] as number) - (km[second.code] as number));
+  const plan =
+    narrowest.cars > MOST_CARS_TO_RANK
+      ? yardPlan(stock, { ...selection, yards: nearestFirst() })
+      : narrowest;
   const leadOf = (slot: number): number => km[cars.yard[slot] as number] as number;
   return { plan, leadOf, inShelfOrder: plan.facet === 'yard' };
 }
@@ -73,6 +78,8 @@ function rankCars(view: InventoryView, selection: Selection, query: PageQuery): 
     const end = cursor && inShelfOrder ? shelf.countWhile(isUnsent) : shelf.size;
     for (let at = end - 1; at >= 0; at--) {
       const slot = shelf.slots[at] as number;
+      // Most cars are ruled out by their lead alone, which saves reading their other facts.
+      if (!inShelfOrder && leadOf(slot) > ranking.highestLead) continue;
       const isWanted = !passes || passes(slot);
       if (!isWanted && !inShelfOrder) continue;
       if (hasRoom(slot, added[slot] as number)) {
@@ -88,13 +95,7 @@ function rankCars(view: InventoryView, selection: Selection, query: PageQuery): 
   return ranking.cars;
 }
 
-/** A `VehiclePage` as JSON, from the JSON of its cars. */
-export function pageJson(cars: string[], total: number, headSeq: number, next?: Cursor): string {
-  const nextPage = next ? `"${writeCursor(next)}"` : null;
-  return `{"items":[${cars.join()}],"total":${total},"next_page":${nextPage},"head_seq":${headSeq}}`;
-}
-
-export function findPage(view: InventoryView, query: PageQuery): string {
+export function findPage(view: InventoryView, query: PageQuery): Buffer {
   const { stock, state } = view;
   const selection = select(view, { ...query, page: undefined });
   const { version, headSeq, total } = query.page ?? {
@@ -106,7 +107,15 @@ export function findPage(view: InventoryView, query: PageQuery): string {
   const last = ranked.length > PAGE_SIZE ? ranked[PAGE_SIZE - 1] : undefined;
   const cars = ranked.slice(0, PAGE_SIZE).map(({ slot }) => {
     const modelYear = stock.modelYears[stock.cars.modelYear[slot] as number] as ModelYear;
-    return stock.texts.json(slot, selection.modelYears?.get(modelYear));
+    return { slot, match: selection.modelYears?.get(modelYear) };
   });
-  return pageJson(cars, total, headSeq, last && { ...last, version, headSeq, total });
+  const next = last && {
+    lead: last.lead,
+    added: last.added,
+    seq: last.seq,
+    version,
+    headSeq,
+    total,
+  };
+  return pageJson(stock.texts, { cars, total, headSeq, next });
 }

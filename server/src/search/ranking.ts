@@ -12,6 +12,8 @@ export function comparePlace(lead: number, added: number, seq: number, other: Pl
 /** Keeps the first few of the cars that it is shown, in order. */
 export class Ranking {
   readonly cars: Ranked[] = [];
+  /** No car with a higher lead has room. */
+  highestLead = Infinity;
 
   constructor(private readonly size: number) {}
 
@@ -28,5 +30,6 @@ export class Ranking {
       cars[at] = cars[at - 1] as Ranked;
     }
     cars[at] = car;
+    this.highestLead = cars[this.size - 1]?.lead ?? Infinity;
   }
 }

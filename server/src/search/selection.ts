@@ -13,6 +13,9 @@ import type { ModelYear, Stock, StockedModel, StockedYard } from './stock';
 
 type Match = Vehicle['match'];
 
+/** Of latitude, which rules out most yards without trigonometry. */
+const LEAST_KM_PER_DEGREE = 110;
+
 export interface YearRange {
   from: number;
   to: number;
@@ -55,8 +58,11 @@ function selectYards(stock: Stock, query: VehicleQuery): StockedYard[] | undefin
   const { yard_ids, near, within_km } = query;
   const chosen = yard_ids && [...new Set(yard_ids)].flatMap((id) => stock.yardsById.get(id) ?? []);
   if (!near || within_km === undefined) return chosen;
-  return (chosen ?? stock.yards).filter(({ record }) =>
-    isInRange(distanceKm(near, record), within_km),
+  const mostDegrees = (within_km + 1) / LEAST_KM_PER_DEGREE;
+  return (chosen ?? stock.yards).filter(
+    ({ record }) =>
+      Math.abs(record.lat - near.lat) <= mostDegrees &&
+      isInRange(distanceKm(near, record), within_km),
   );
 }
 
@@ -85,6 +91,22 @@ function maskOf(members: Iterable<{ code: number }>, size: number): Uint8Array {
   const mask = new Uint8Array(size);
   for (const { code } of members) mask[code] = 1;
   return mask;
+}
+
+/** For a selection that asks only a car's yard, or only its model and year: 1 for each code wanted. */
+export function soleMask(
+  stock: Stock,
+  { modelYears, years, color, yards, arrivals }: Selection,
+): { codes: Uint32Array; mask: Uint8Array } | undefined {
+  if (years || color || arrivals || (yards && modelYears)) return undefined;
+  const { cars } = stock;
+  if (yards) return { codes: cars.yard, mask: maskOf(yards, stock.yards.length) };
+  return (
+    modelYears && {
+      codes: cars.modelYear,
+      mask: maskOf(modelYears.keys(), stock.modelYears.length),
+    }
+  );
 }
 
 /** Tests a car against all of a selection but its date. Undefined when every car would pass. */

@@ -1,6 +1,6 @@
 import { COLOR_NAMES } from '@junkyard/contract';
 import { planFor, type Facet } from './plan';
-import { carTest, type Selection } from './selection';
+import { carTest, soleMask, type Selection } from './selection';
 import type { Shelf } from './shelf';
 import type { Stock } from './stock';
 
@@ -10,14 +10,29 @@ function startOf(shelf: Shelf, { cars }: Stock, addedSince?: number): number {
   return shelf.countWhile((slot) => (cars.added[slot] as number) < addedSince);
 }
 
+/** A count within a radius reads many cars, and this loop has no call or branch to slow it. */
+function countMasked(
+  { slots, size }: Shelf,
+  start: number,
+  codes: Uint32Array,
+  mask: Uint8Array,
+): number {
+  let count = 0;
+  for (let at = start; at < size; at++)
+    count += mask[codes[slots[at] as number] as number] as number;
+  return count;
+}
+
 export function countCars(stock: Stock, selection: Selection): number {
   const { shelves, rest } = planFor(stock, selection);
-  const passes = carTest(stock, rest);
+  const sole = soleMask(stock, rest);
+  const passes = sole ? undefined : carTest(stock, rest);
   let count = 0;
   for (const shelf of shelves) {
     const { slots, size } = shelf;
     const start = startOf(shelf, stock, rest.addedSince);
-    if (!passes) count += size - start;
+    if (sole) count += countMasked(shelf, start, sole.codes, sole.mask);
+    else if (!passes) count += size - start;
     else for (let at = start; at < size; at++) if (passes(slots[at] as number)) count++;
   }
   return count;

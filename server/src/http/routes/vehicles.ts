@@ -44,7 +44,7 @@ const summaryQuery = countQuery.safeExtend({ seen_seq: wholeNumber.optional() })
 
 export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
   // The page is written from ready-made JSON, so this route's reply goes untyped.
-  app.get<{ Reply: string }>(
+  app.get<{ Reply: Buffer }>(
     '/vehicles',
     {
       schema: {
@@ -55,7 +55,7 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
     },
     async (request, reply) => {
       const { ids, ...query } = request.query as z.infer<typeof pageQuery>;
-      reply.type('application/json');
+      reply.type('application/json; charset=utf-8');
       if (!ids) return findPage(await inventory(), query);
       const found = await readCarsById(db, ids);
       return lookupPage(await inventory(), ids, found);
