@@ -4,7 +4,6 @@ import { SwipeRow } from '@/components/ui/SwipeRow';
 import { VehicleCard } from '@/components/vehicle/VehicleCard';
 import { removeBookmarkWithUndo, type SavedVehicle } from '@/store/savedStore';
 import { vehicleTitle } from '@/utils/wording';
-import { DragGuard } from './DragGuard';
 
 interface SavedRowProps {
   bookmark: SavedVehicle;
@@ -17,25 +16,23 @@ export const SavedRow = memo(function SavedRow({ bookmark, now }: SavedRowProps)
   const { vehicle, yard } = bookmark.snapshot;
   const remove = (): void => removeBookmarkWithUndo(vehicle.id);
   return (
-    <DragGuard>
-      <SwipeRow onRemove={remove} testID="saved-row">
-        <VehicleCard
-          vehicle={vehicle}
-          yard={yard}
-          now={now}
-          listed={bookmark.listed}
-          accessibilityActions={REMOVE_ACTION}
-          onAccessibilityAction={remove}
-          action={
-            <GlyphButton
-              icon="trash-outline"
-              color="inkMuted"
-              label={`Remove ${vehicleTitle(vehicle)}`}
-              onPress={remove}
-            />
-          }
-        />
-      </SwipeRow>
-    </DragGuard>
+    <SwipeRow onRemove={remove} testID="saved-row">
+      <VehicleCard
+        vehicle={vehicle}
+        yard={yard}
+        now={now}
+        listed={bookmark.listed}
+        accessibilityActions={REMOVE_ACTION}
+        onAccessibilityAction={remove}
+        action={
+          <GlyphButton
+            icon="trash-outline"
+            color="inkMuted"
+            label={`Remove ${vehicleTitle(vehicle)}`}
+            onPress={remove}
+          />
+        }
+      />
+    </SwipeRow>
   );
 });

@@ -4,6 +4,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { CORNER, GAP } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { AppText } from './AppText';
+import { DragGuard } from './DragGuard';
 import { Glyph } from './Glyph';
 
 interface SwipeRowProps {
@@ -17,22 +18,24 @@ interface SwipeRowProps {
 export function SwipeRow({ onRemove, testID, children }: SwipeRowProps): ReactElement {
   const palette = usePalette();
   return (
-    <Swipeable
-      testID={testID}
-      rightThreshold={88}
-      onSwipeableWillOpen={onRemove}
-      containerStyle={styles.row}
-      renderRightActions={() => (
-        <View aria-hidden style={[styles.behind, { backgroundColor: palette.dangerTint }]}>
-          <Glyph name="trash-outline" size={20} color="dangerText" />
-          <AppText variant="strong" color="dangerText">
-            Remove
-          </AppText>
-        </View>
-      )}
-    >
-      {children}
-    </Swipeable>
+    <DragGuard>
+      <Swipeable
+        testID={testID}
+        rightThreshold={88}
+        onSwipeableWillOpen={onRemove}
+        containerStyle={styles.row}
+        renderRightActions={() => (
+          <View aria-hidden style={[styles.behind, { backgroundColor: palette.dangerTint }]}>
+            <Glyph name="trash-outline" size={20} color="dangerText" />
+            <AppText variant="strong" color="dangerText">
+              Remove
+            </AppText>
+          </View>
+        )}
+      >
+        {children}
+      </Swipeable>
+    </DragGuard>
   );
 }
 

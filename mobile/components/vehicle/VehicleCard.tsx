@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: GAP.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   flags: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.xs },
   facts: {
     flexDirection: 'row',
