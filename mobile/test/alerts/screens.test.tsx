@@ -8,6 +8,7 @@ import { fireBackgroundTasks, taskScheduler } from '../support/fakes/backgroundT
 import { notificationSystem, tapNotification, trayTitles } from '../support/fakes/notifications';
 import { phone } from '../support/fakes/phone';
 import { withStandIn } from '../support/server';
+import { pick, press } from '../support/actions';
 import {
   allowNotifications,
   app,
@@ -17,8 +18,6 @@ import {
   downgrade,
   endProcess,
   openApp,
-  pick,
-  press,
   saveInEditor,
   startHeadless,
   storedAlerts,
@@ -33,8 +32,6 @@ const typeName = (name) => fireEvent.changeText(screen.getByLabelText('Name (opt
 const names = () => storedAlerts().map(({ name }) => name);
 
 beforeEach(startHeadless);
-// A check that is still running would write to the next test's phone.
-afterEach(() => act(app().checkAlerts));
 
 describe('the editor', () => {
   it('needs a make and years in order, and asks to notify only on a save', async () => {

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { ANY_VEHICLE } from '@/utils/criteria';
+import { press } from '../support/actions';
 import { killApp, launchApp } from '../support/app';
 import { dropTaskDefinitions } from '../support/fakes/backgroundTasks';
 import { dropNotificationHooks, notificationSystem } from '../support/fakes/notifications';
@@ -69,17 +70,6 @@ export function loadYard(server, yardId: string, listings: object[], as_of?: str
     { listings, as_of, force: true },
     { headers: { Authorization: `Bearer ${server.operatorToken}` } },
   );
-}
-
-export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export async function pick(field: string, option: string) {
-  await press(new RegExp(`^${field}: `));
-  fireEvent.changeText(await screen.findByPlaceholderText('Type to find'), option);
-  await press(new RegExp(`^${option}(,|$)`), field === 'Yards' ? 'checkbox' : 'radio');
-  if (field === 'Yards') await press('Done');
 }
 
 export async function saveInEditor() {

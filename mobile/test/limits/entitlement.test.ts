@@ -1,6 +1,6 @@
-import { returnToForeground } from '../support/app';
+import { never, returnToForeground } from '../support/app';
 import { phone } from '../support/fakes/phone';
-import { DAY, HOUR, never, nextTurn, startProcess, withWorld } from './world';
+import { DAY, HOUR, nextTurn, startProcess, withWorld } from './world';
 
 const world = withWorld();
 

@@ -1,9 +1,9 @@
 import axios from 'axios';
 import { AppState, Platform } from 'react-native';
 import { ANY_VEHICLE } from '@/utils/criteria';
-import { returnToForeground, setOnline } from '../support/app';
+import { never, returnToForeground, setOnline } from '../support/app';
 import { phone } from '../support/fakes/phone';
-import { DAY, HONDAS, HOUR, never, nextTurn, startProcess, travelTo, withWorld } from './world';
+import { DAY, HONDAS, HOUR, nextTurn, startProcess, travelTo, withWorld } from './world';
 
 const world = withWorld();
 const FIVE_THEN_LIMIT = ['found', 'found', 'found', 'found', 'found', 'limit'];

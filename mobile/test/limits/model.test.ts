@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { ANY_VEHICLE } from '@/utils/criteria';
-import { returnToForeground, setOnline } from '../support/app';
+import { never, returnToForeground, setOnline } from '../support/app';
 import { phone, resetPhone } from '../support/fakes/phone';
-import { HONDAS, HOUR, never, startProcess, travelTo, withWorld } from './world';
+import { HONDAS, HOUR, startProcess, travelTo, withWorld } from './world';
 
 const world = withWorld();
 

@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
 import { AppState } from 'react-native';
 import { ANY_VEHICLE } from '@/utils/criteria';
-import { killApp, uninstallApp } from '../support/app';
+import { killApp, never, uninstallApp } from '../support/app';
 import { withStandIn } from '../support/server';
 
 export const HOUR = 3_600_000;
@@ -19,7 +19,6 @@ export function travelTo(zone: string) {
 }
 
 export const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
-export const never = () => new Promise<never>(() => undefined);
 
 /** The stand-in, with a true time that the server shares and a phone clock that may be wrong. */
 export function withWorld() {

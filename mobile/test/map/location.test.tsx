@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, returnToForeground } from '../support/app';
 import { phone } from '../support/fakes/phone';
 import { withStandIn } from '../support/server';
-import { openMap, press, SACRAMENTO, storeLocation } from './openMap';
+import { press } from '../support/actions';
+import { openMap, SACRAMENTO, storeLocation } from './openMap';
 
 const GRANTED = { status: 'granted', canAskAgain: true };
 const at = (latitude, longitude) => async () => ({ coords: { latitude, longitude } });

@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, NativeModules, Platform } from 'react-native';
 import { phone } from '../support/fakes/phone';
 import { withStandIn } from '../support/server';
-import { layOut, openMap, press, SACRAMENTO, storeLocation } from './openMap';
+import { press } from '../support/actions';
+import { layOut, openMap, SACRAMENTO, storeLocation } from './openMap';
 
 const mockNative = { calls: [], cameraStops: [], leaves: [] };
 

@@ -21,6 +21,3 @@ export async function openMap(url = '/map') {
   await layOut('map-page', 700);
   await layOut('map-header', 70);
 }
-
-export const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));

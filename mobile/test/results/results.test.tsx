@@ -6,17 +6,17 @@ import { ANY_VEHICLE } from '@/utils/criteria';
 import { NO_FILTERS, toVehicleQuery } from '@/utils/resultFilters';
 import { addedLabel, AGE_HEADINGS, dateAtYard } from '@/utils/vehicle/addedDate';
 import { dialLink } from '@/utils/vehicle/description';
-import { launchApp, returnToForeground } from '../support/app';
+import { launchApp, returnToForeground, setOnline } from '../support/app';
 import { withStandIn } from '../support/server';
 
-withStandIn();
+const server = withStandIn();
 const CIVICS = { ...ANY_VEHICLE, make: 'Honda', model: 'Civic', year_from: 1996, year_to: 2000 };
 const RED_CIVIC = /^1998 Honda Civic, New, Red/;
 const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
 
-async function search(criteria) {
+async function search(criteria, kind = 'search') {
   await launchApp();
-  const id = await require('@/store/runSearch').runSearch({ kind: 'search', criteria });
+  const id = await require('@/store/runSearch').runSearch({ kind, criteria });
   act(() => router.push(`/results/${id}`));
 }
 
@@ -83,6 +83,47 @@ test('on return a day later, labels move on and a car leaves the date filter', a
   await returnToForeground();
   await screen.findByText('1 vehicle');
   expect(await screen.findByTestId('vehicle-card')).toHaveTextContent(/Added 1 day ago/);
+});
+
+test('a repeated search marks and counts what arrived in between', async () => {
+  await search(CIVICS);
+  await screen.findByText('4 new');
+  await server.addVehicles('Twin Gates Cars', [
+    { year: 1997, make: 'Honda', model: 'Civic', age: 5 },
+  ]);
+  await search(CIVICS);
+  await screen.findByText('4 new · 1 since your last search');
+  expect(screen.getByLabelText(/Since your last search/)).toHaveTextContent(/1997.*Twin Gates/);
+});
+
+test("a yard's inventory narrows by make and model", async () => {
+  const yardId = await server.addYard({ name: 'Corner Lot', lat: 40, lng: -100 });
+  const cars = ['Civic', 'Accord'].map((model) => ({ year: 2001, make: 'Honda', model }));
+  await server.addVehicles('Corner Lot', [...cars, { year: 2001, make: 'Ford', model: 'Focus' }]);
+  await search({ ...ANY_VEHICLE, yard_ids: [yardId] }, 'yard');
+  await screen.findByText('3 vehicles');
+  for (const name of ['Choose a make', 'Honda, 2 cars', 'Choose a model', 'Accord, 1 car']) {
+    await press(name);
+  }
+  await screen.findByText('1 vehicle');
+  expect(await screen.findByTestId('vehicle-card')).toHaveTextContent(/Accord/);
+});
+
+test('details open by link, say when the car has left, and last offline once saved', async () => {
+  const [id] = await server.addVehicles('Twin Gates Cars', [
+    { year: 1989, make: 'Honda', model: 'Civic', row_label: '77' },
+  ]);
+  await launchApp(`/vehicle/${id}`);
+  await screen.findByText(/first appeared on the list/);
+  await screen.findByText('9 Junction Way, Tracy, CA');
+  await press('Bookmark this car');
+  await server.removeVehicle(id);
+  await launchApp(`/vehicle/${id}`);
+  await screen.findByText('No longer listed');
+  await setOnline(false);
+  await launchApp(`/vehicle/${id}`);
+  await screen.findByText("You're offline");
+  expect(screen.getByText('Row 77')).toBeTruthy();
 });
 
 test.each([

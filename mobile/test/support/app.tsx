@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { join } from 'node:path';
@@ -7,17 +7,26 @@ import { phone, phoneListeners } from './fakes/phone';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
+export const never = () => new Promise<never>(() => undefined);
+
 /**
  * Ends the app's process. The phone keeps what was stored. Modules imported before this are the
  * old process's: `require` them again to reach the new one's.
  */
 export function killApp() {
-  cleanup();
+  // Not `cleanup()`: it leaves an async act() open, which holds back the next render.
+  if (!screen.isDetached) screen.unmount();
+  // Nothing that a dead process had begun reaches storage or the network.
+  require('@/services/storedValue').writeStored = never;
+  require('@/services/secureStorage').writeSecret = never;
+  require('@/services/http').callApi = never;
   require('@/services/queryClient').queryClient.clear();
   phoneListeners.appState.clear();
   phoneListeners.connection.clear();
   jest.resetModules();
 }
+
+afterEach(killApp);
 
 /** A cold start of the whole app, at `url`. */
 export async function launchApp(url = '/') {

@@ -26,6 +26,11 @@ jest.mock('axios', () => {
   return axios;
 });
 
+// The source that Metro takes: Babel finds no worklets in the compiled gestures.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

@@ -1,11 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pick, press } from '../support/actions';
 import {
   app,
   CIVIC,
   CIVIC_AT_A,
   openApp,
-  pick,
-  press,
   saveInEditor,
   storedAlerts,
   YARD_A,
@@ -14,10 +13,6 @@ import {
 import { returnToForeground } from '../support/app';
 import { notificationSystem } from '../support/fakes/notifications';
 import { withStandIn } from '../support/server';
-
-const server = withStandIn();
-// A check that is still running would write to the next test's phone.
-afterEach(() => act(app().checkAlerts));
 
 async function createCivicAlertAtYardA() {
   await openApp('/alerts');
@@ -41,8 +36,10 @@ async function runCheck() {
   });
 }
 
-describe('Acceptance checks', () => {
-  it('4. New alert opens the Paywall for a free user with 1 alert, and the editor after a purchase', async () => {
+export function alertChecks() {
+  const server = withStandIn();
+
+  test('4. New alert opens the Paywall for a free user with 1 alert, and the editor after a purchase', async () => {
     await createCivicAlertAtYardA();
     await press('New alert');
     await screen.findByRole('button', { name: /^Buy for/ });
@@ -51,7 +48,7 @@ describe('Acceptance checks', () => {
     expect(await screen.findByRole('heading', { name: 'New alert' })).toBeOnTheScreen();
   });
 
-  it("5. A matching vehicle at the alert's yard fires one notification, and no duplicate", async () => {
+  test("5. A matching vehicle at the alert's yard fires one notification, and no duplicate", async () => {
     await createCivicAlertAtYardA();
     await server.addVehicles(YARD_A, [CIVIC]);
     await runCheck();
@@ -60,11 +57,11 @@ describe('Acceptance checks', () => {
     expect(notificationSystem.presented).toEqual([CIVIC_AT_A]);
   });
 
-  it('6. A matching vehicle at another yard fires no notification', async () => {
+  test('6. A matching vehicle at another yard fires no notification', async () => {
     await createCivicAlertAtYardA();
     await server.addVehicles(YARD_B, [CIVIC]);
     await runCheck();
     expect(notificationSystem.permission).toBe('granted');
     expect(notificationSystem.presented).toEqual([]);
   });
-});
+}
