@@ -31,7 +31,13 @@ afterEach(killApp);
 /** A cold start of the whole app, at `url`. */
 export async function launchApp(url = '/') {
   killApp();
-  require('@/services/queryClient').queryClient.setQueryDefaults([], { gcTime: Infinity });
+  // A pending collection would keep Jest running for five minutes.
+  const { queryClient } = require('@/services/queryClient');
+  queryClient.setQueryDefaults([], { gcTime: Infinity });
+  queryClient.setDefaultOptions({
+    ...queryClient.getDefaultOptions(),
+    mutations: { gcTime: Infinity },
+  });
   render(<ExpoRoot context={getMockContext(join(__dirname, '../../app'))} location={url} />);
   await screen.findAllByRole('heading');
 }
