@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withBuildProfile } = require('./buildProfile');
+const { withoutUnusedCode } = require('./unusedCode');
 
-module.exports = withBuildProfile(getDefaultConfig(__dirname));
+module.exports = withBuildProfile(withoutUnusedCode(getDefaultConfig(__dirname)));

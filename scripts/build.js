@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { compressAssets, deferSharedCode, splitEntry } from './packWeb.js';
 import { ROOT, run } from './run.js';
 
 async function buildServer() {
@@ -24,13 +24,9 @@ async function buildServer() {
 function buildWeb() {
   run('expo export --platform web', 'mobile');
   const folder = join(ROOT, 'mobile/dist');
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
-    if (!/\.(js|css|ttf)$/.test(name)) continue;
-    const bytes = readFileSync(join(folder, name));
-    writeFileSync(join(folder, `${name}.br`), brotliCompressSync(bytes, { params }));
-    writeFileSync(join(folder, `${name}.gz`), gzipSync(bytes));
-  }
+  deferSharedCode(folder);
+  splitEntry(folder);
+  compressAssets(folder);
 }
 
 if (!existsSync(join(ROOT, 'server/data/generated/places.json'))) run('npm run build:places');

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { z } from 'zod';
 
 const TRUSTED_FOR_MS = 72 * 3_600_000;

@@ -1,7 +1,8 @@
-const numbers = new Intl.NumberFormat('en-US');
+/** Made on first use, since it takes long enough to delay a launch. */
+let numbers: Intl.NumberFormat | undefined;
 
 export function formatCount(count: number): string {
-  return numbers.format(count);
+  return (numbers ??= new Intl.NumberFormat('en-US')).format(count);
 }
 
 /** "1 yard", "1,200 yards". */

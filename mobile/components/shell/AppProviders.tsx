@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '@/components/ui/gestures';
 import { PALETTES } from '@/constants/theme';
 import { useChosenScheme } from '@/hooks/useChosenScheme';
 import { SchemeContext } from '@/hooks/usePalette';
@@ -18,14 +18,14 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement {
   const { page } = PALETTES[scheme];
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: page }]}>
+    <GestureRoot style={[styles.root, { backgroundColor: page }]}>
       <QueryClientProvider client={queryClient}>
         <SchemeContext value={scheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           {children}
         </SchemeContext>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,17 +1,11 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
-import { useMotionReduced } from '@/hooks/useMotionReduced';
 import { usePalette } from '@/hooks/usePalette';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { SheetPanel } from './gestures';
 
 interface SheetProps {
   title: string;
@@ -22,24 +16,6 @@ interface SheetProps {
   /** False when the content is a list, which scrolls by itself. */
   scroll?: boolean;
   children: ReactNode;
-}
-
-const SNAP_POINTS = ['92%'];
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
-    </View>
-  );
-}
-
-function Handle(): ReactElement {
-  return (
-    <View style={styles.handle}>
-      <View style={[styles.grip, { backgroundColor: usePalette().controlEdge }]} />
-    </View>
-  );
 }
 
 /**
@@ -56,7 +32,6 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const still = useMotionReduced();
   return (
     <Modal
       transparent
@@ -71,48 +46,31 @@ export function Sheet({
         enabled={Platform.OS === 'android'}
         style={styles.fill}
       >
-        <GestureHandlerRootView style={styles.fill}>
-          <BottomSheet
-            snapPoints={SNAP_POINTS}
-            topInset={insets.top}
-            enableDynamicSizing={false}
-            enablePanDownToClose
-            enableContentPanningGesture={false}
-            overrideReduceMotion={still ? ReduceMotion.Always : ReduceMotion.Never}
-            onClose={onClose}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backdropComponent={Backdrop}
-            handleComponent={Handle}
-            backgroundComponent={null}
-            style={[styles.sheet, { backgroundColor: palette.card }]}
-          >
-            <View style={[styles.body, { paddingBottom: insets.bottom }]}>
-              <View style={styles.header}>
-                <AppText variant="section" heading={2} style={styles.title}>
-                  {title}
-                </AppText>
-                {action}
-                <ActionButton variant="plain" label="Done" onPress={onClose} />
-              </View>
-              {scroll ? (
-                <ScrollView
-                  automaticallyAdjustKeyboardInsets
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
-              {footer && (
-                <View style={[styles.footer, { borderTopColor: palette.hairline }]}>{footer}</View>
-              )}
+        <SheetPanel onClose={onClose} style={[styles.sheet, { backgroundColor: palette.card }]}>
+          <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+            <View style={styles.header}>
+              <AppText variant="section" heading={2} style={styles.title}>
+                {title}
+              </AppText>
+              {action}
+              <ActionButton variant="plain" label="Done" onPress={onClose} />
             </View>
-          </BottomSheet>
-        </GestureHandlerRootView>
+            {scroll ? (
+              <ScrollView
+                automaticallyAdjustKeyboardInsets
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && (
+              <View style={[styles.footer, { borderTopColor: palette.hairline }]}>{footer}</View>
+            )}
+          </View>
+        </SheetPanel>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -121,8 +79,6 @@ export function Sheet({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
-  handle: { alignItems: 'center', paddingTop: GAP.md, paddingBottom: GAP.sm },
-  grip: { width: 36, height: 4, borderRadius: CORNER.pill },
   body: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: {
     flexDirection: 'row',

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { CORNER, GAP } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { AppText } from './AppText';
 import { DragGuard } from './DragGuard';
+import { Swipeable } from './gestures';
 import { Glyph } from './Glyph';
 
 interface SwipeRowProps {

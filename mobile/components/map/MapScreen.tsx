@@ -1,0 +1,1 @@
+export { YardMap as MapScreen } from './YardMap';

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { useCodeChunk } from '@/hooks/useCodeChunk';
+import { codeChunk } from '@/services/codeChunk';
+
+const mapCode = codeChunk(() => import('./YardMap'));
+
+/** A browser downloads the map's code when the tab is first opened. */
+export function MapScreen(): ReactElement {
+  const { code, failure } = useCodeChunk(mapCode);
+  if (code) return <code.YardMap />;
+  return <ScreenFrame title="Map" loading failure={failure} onRetry={mapCode.load} />;
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { FailureView } from '@/components/ui/FailureView';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { useCountedSearch } from '@/hooks/useCountedSearch';
+import { useLocationLifecycle } from '@/hooks/useLocationLifecycle';
+import { useMapFocus } from '@/hooks/useMapFocus';
+import { useYardStock } from '@/hooks/useYardStock';
+import { useLocationStore } from '@/store/locationStore';
+import { MapButton } from './MapButton';
+import { MapLayout } from './MapLayout';
+import { RangeHeader } from './RangeHeader';
+import { useMapEngine } from './useMapEngine';
+import { YardPanel } from './YardPanel';
+
+export function YardMap(): ReactElement {
+  useLocationLifecycle();
+  const place = useLocationStore((state) => state.place);
+  const search = useCountedSearch();
+  const { stock, recounting, failure, retry } = useYardStock(search.criteria, place);
+  const { frame, selectedIds, pressPin, openYard, showRange } = useMapFocus(stock);
+  const { Canvas, onFailure, ...engine } = useMapEngine();
+
+  if (!stock) return <ScreenFrame title="Map" loading failure={failure} onRetry={retry} />;
+  return (
+    <ScreenFrame title="Map" scroll={false} wide>
+      {failure && <FailureView compact failure={failure} onRetry={retry} />}
+      <MapLayout
+        subject={selectedIds}
+        header={
+          <RangeHeader
+            stock={stock}
+            hasRange={place !== null}
+            recounting={recounting}
+            search={search}
+            engine={engine}
+          />
+        }
+        map={(margins) =>
+          Canvas && (
+            <>
+              <Canvas
+                stock={stock}
+                origin={place}
+                frame={frame}
+                margins={margins}
+                selectedIds={selectedIds}
+                onPress={pressPin}
+                onFailure={onFailure}
+              />
+              <MapButton
+                icon="scan"
+                label={place ? 'Fit the radius' : 'Show the continent'}
+                slot={0}
+                margins={margins}
+                onPress={showRange}
+              />
+            </>
+          )
+        }
+        panel={
+          <YardPanel
+            stock={stock}
+            place={place}
+            selectedIds={selectedIds}
+            pressPin={pressPin}
+            openYard={openYard}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, GAP } from '@/constants/theme';
+import { useMotionReduced } from '@/hooks/useMotionReduced';
+import { usePalette } from '@/hooks/usePalette';
+import { PANEL_HEIGHT, type SheetPanelProps } from './StillPanel';
+
+const SNAP_POINTS = [PANEL_HEIGHT];
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    </View>
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: usePalette().controlEdge }]} />
+    </View>
+  );
+}
+
+/** A sheet's panel, which slides up and can be dragged away. */
+export function DraggablePanel(props: SheetPanelProps): ReactElement {
+  const still = useMotionReduced();
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <BottomSheet
+        {...props}
+        snapPoints={SNAP_POINTS}
+        topInset={useSafeAreaInsets().top}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        overrideReduceMotion={still ? ReduceMotion.Always : ReduceMotion.Never}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backdropComponent={Backdrop}
+        handleComponent={Handle}
+        backgroundComponent={null}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  handle: { alignItems: 'center', paddingTop: GAP.md, paddingBottom: GAP.sm },
+  grip: { width: 36, height: 4, borderRadius: CORNER.pill },
+});

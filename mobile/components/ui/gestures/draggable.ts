@@ -1,0 +1,2 @@
+export { default as Swipeable } from 'react-native-gesture-handler/ReanimatedSwipeable';
+export { DraggablePanel as SheetPanel } from './DraggablePanel';
