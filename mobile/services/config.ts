@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const DEVELOPMENT_PORT = 8080;
+const DEVELOPMENT_PORT = String(process.env.EXPO_PUBLIC_DEV_API_PORT ?? 8080);
 
 /**
  * `EXPO_PUBLIC_API_URL` when set. Otherwise the packaged web app uses its own origin, and in
