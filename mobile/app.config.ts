@@ -37,7 +37,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     './plugins/withoutPushEntitlement',
-    'expo-notifications',
+    // Android draws only an icon's outline, and the app's own is a solid square.
+    ['expo-notifications', { icon: './assets/notification.png', color: NAVY }],
     'expo-background-task',
     '@rnmapbox/maps',
     [

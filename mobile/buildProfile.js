@@ -19,6 +19,11 @@ function isLocalBilling(file) {
  * @returns {BuildProfile}
  */
 function readBuildProfile(settings = process.env) {
+  if (settings.EXPO_PUBLIC_MAPBOX_TOKEN?.startsWith('sk.')) {
+    throw new Error(
+      'EXPO_PUBLIC_MAPBOX_TOKEN is a secret token, and anyone can read it from the app. Use a public one (pk.).',
+    );
+  }
   const name = settings.JUNKYARD_PROFILE || 'local';
   if (name === 'local') return { name };
   if (name !== 'store') throw new Error(`JUNKYARD_PROFILE is "${name}". Use "local" or "store".`);

@@ -2,21 +2,22 @@ const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
-// The keystore's keys never leave the phone, so a restored copy of this file could not be read.
-const EXCLUDE = '<exclude domain="sharedpref" path="SecureStore.xml"/>';
+// AsyncStorage is a database. The rest stays out: a copy of secure storage could not be read, and
+// cached map tiles could pass 25 MB, above which Android backs up nothing at all.
+const DATABASES = '<include domain="database" path="."/>';
 
 const RULES = {
   'android:fullBackupContent': [
     'backup_rules',
-    `<full-backup-content>${EXCLUDE}</full-backup-content>`,
+    `<full-backup-content>${DATABASES}</full-backup-content>`,
   ],
   'android:dataExtractionRules': [
     'extraction_rules',
-    `<data-extraction-rules><cloud-backup>${EXCLUDE}</cloud-backup><device-transfer>${EXCLUDE}</device-transfer></data-extraction-rules>`,
+    `<data-extraction-rules><cloud-backup>${DATABASES}</cloud-backup><device-transfer>${DATABASES}</device-transfer></data-extraction-rules>`,
   ],
 };
 
-/** Backs up all but secure storage. The rules of expo-secure-store would leave bookmarks out. */
+/** Backs up what the app stores. The rules of expo-secure-store would leave bookmarks out. */
 module.exports = (config) => {
   const withFiles = withDangerousMod(config, [
     'android',
