@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { scheduleBackgroundTask } from '@/services/backgroundTask';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifier';
-import { checkAlerts } from '@/store/alertCheck';
+import { checkAlerts, markSent } from '@/store/alertCheck';
 import { loadAlerts, useAlertStore } from '@/store/alertStore';
 import { vehicleHref } from '@/utils/vehicle/link';
 
@@ -33,13 +33,15 @@ export function useAlertLifecycle(): void {
   const router = useRouter();
   useEffect(
     () =>
-      notifier.onTap(({ id, vehicleId }) =>
+      notifier.onTap(({ id, vehicleId }) => {
+        // A kill may have come between sending it and recording that.
+        void markSent(id);
         router.push(
           vehicleId === null
             ? { pathname: '/matches/[id]', params: { id } }
             : vehicleHref(vehicleId),
-        ),
-      ),
+        );
+      }),
     [router],
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { lastCriteria, useSearchStore } from '@/store/searchStore';
-import { ANY_VEHICLE, criteriaKey, type SearchCriteria } from '@/utils/criteria';
+import { ANY_VEHICLE, isBlank, type SearchCriteria } from '@/utils/criteria';
 
 export interface CountedSearch {
   criteria: SearchCriteria;
@@ -13,7 +13,7 @@ export interface CountedSearch {
 export function useCountedSearch(): CountedSearch {
   const last = useSearchStore(lastCriteria);
   const [setAside, setSetAside] = useState<SearchCriteria | null>(null);
-  if (last === null || criteriaKey(last) === criteriaKey(ANY_VEHICLE)) {
+  if (last === null || isBlank(last)) {
     return { criteria: ANY_VEHICLE, isAll: true };
   }
   const isAll = last === setAside;

@@ -1,7 +1,7 @@
 import { isAgeWithin, lastAgeTick, vehicleAge, type VehicleSummary } from '@junkyard/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { summaryOptions } from '@/services/summaries';
+import { refreshSummaries, summaryOptions } from '@/services/summaries';
 import { useLocationStore, type UserPlace } from '@/store/locationStore';
 import { setSearchFilters, type SearchRecord } from '@/store/searchStore';
 import { toVehicleQuery, type ResultFilters } from '@/utils/resultFilters';
@@ -22,6 +22,8 @@ export interface Results {
   summary: VehicleSummary | undefined;
   /** Outlasts a change of filter, so that chips keep their width under the finger. */
   lastSummary: VehicleSummary | undefined;
+  /** The cars have come, but not their counts or their yards. `pages.retry` asks again. */
+  incomplete: Error | null;
 }
 
 /** A radius or a first location that is set while a list is open becomes its distance limit. */
@@ -39,7 +41,7 @@ function useRadiusAsFilter({ id, criteria, filters }: SearchRecord): void {
 export function useResults(search: SearchRecord): Results {
   const now = useNow();
   const tick = lastAgeTick(now);
-  const { byId, refresh: refreshYards } = useYards();
+  const { byId, failure: yardsFailure, refresh: refreshYards } = useYards();
   const unit = useDistanceUnit();
   const place = useLocationStore((state) => state.place);
   const { id, criteria } = search;
@@ -57,7 +59,7 @@ export function useResults(search: SearchRecord): Results {
     days !== null && pages.vehicles.some((car) => !isAgeWithin(vehicleAge(car, now), days));
   if (tick !== askedAt && (days === null || outgrown || tick < askedAt)) setAskedAt(tick);
 
-  const { data, isPlaceholderData } = useQuery({
+  const { data, error, isPlaceholderData } = useQuery({
     ...summaryOptions(id, toVehicleQuery(criteria, filters, place, tick), tick, search.seen_seq),
     placeholderData: keepPreviousData,
   });
@@ -68,6 +70,13 @@ export function useResults(search: SearchRecord): Results {
     // eslint-disable-next-line react-hooks/exhaustive-deps -- once a yard, or a failure would loop
   }, [unknownYard]);
 
+  const missing = error ?? (unknownYard === undefined ? null : yardsFailure);
+  const retry = (): void => {
+    if (pages.failure) pages.retry();
+    if (unknownYard !== undefined) refreshYards();
+    refreshSummaries(id);
+  };
+
   return {
     search,
     now,
@@ -75,8 +84,9 @@ export function useResults(search: SearchRecord): Results {
     filters,
     active: activeFilters(filters, byId, unit),
     change: (change) => setSearchFilters(id, { ...filters, ...change }),
-    pages,
+    pages: { ...pages, retry },
     summary: isPlaceholderData ? undefined : data,
     lastSummary: data,
+    incomplete: pages.total === undefined || pages.failure ? null : missing,
   };
 }

@@ -62,7 +62,7 @@ export function useSearchForm(): SearchForm {
     applySuggestion,
     applyTyped,
     submit,
-    pending,
+    pending: pending || typed.reading,
     failure,
   };
 }

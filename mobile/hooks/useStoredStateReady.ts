@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { onForeground } from '@/services/foreground';
+import '@/store/allStored';
 import { syncStoredState } from '@/store/persistence';
 
 /** True once storage has answered. Reads and writes that failed are tried again on foreground. */

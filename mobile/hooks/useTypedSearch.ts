@@ -1,6 +1,6 @@
 import type { Suggestion } from '@junkyard/contract';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { queryClient } from '@/services/queryClient';
 import { getSuggestions } from '@/services/repositories/catalogue';
 import { useDebounced } from './useDebounced';
@@ -14,8 +14,10 @@ export interface TypedSearch {
   suggestions: Suggestion[] | undefined;
   failure: Error | null;
   retry: () => void;
-  /** The best reading of the text as it stands now, once the server has answered. */
+  /** The best reading of the text as it stands now; none if it changes before the server answers. */
   best: () => Promise<Suggestion | undefined>;
+  /** Whether `best` is waiting. */
+  reading: boolean;
 }
 
 function suggestionsFor(text: string) {
@@ -32,13 +34,23 @@ export function useTypedSearch(): TypedSearch {
     enabled: active,
     placeholderData: active ? keepPreviousData : undefined,
   });
+  const latest = useRef(text);
+  const [readings, setReadings] = useState(0);
+  const best = async (): Promise<Suggestion | undefined> => {
+    setReadings((count) => count + 1);
+    // A failure shows under the field, which reads the same query.
+    const found = await queryClient.fetchQuery(suggestionsFor(typed)).catch(() => []);
+    setReadings((count) => count - 1);
+    return latest.current.trim() === typed ? found[0] : undefined;
+  };
+
   return {
     text,
-    setText,
+    setText: (next) => setText((latest.current = next)),
     suggestions: active ? data : undefined,
     failure: active ? error : null,
     retry: () => void refetch(),
-    // A failure shows under the field, which reads the same query.
-    best: async () => (await queryClient.fetchQuery(suggestionsFor(typed)).catch(() => []))[0],
+    best,
+    reading: readings > 0,
   };
 }

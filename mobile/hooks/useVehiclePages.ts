@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queryClient } from '@/services/queryClient';
 import { getVehiclePage } from '@/services/repositories/vehicles';
+import { refreshSummaries } from '@/services/summaries';
 import { showToast } from '@/services/toast';
 import { cacheFirstPage, vehiclePagesKey } from '@/services/vehiclePages';
 import { describeFailure } from '@/utils/failure';
@@ -39,7 +40,7 @@ export function useVehiclePages(searchId: string, query: VehicleQuery): PagedVeh
       const page = await getVehiclePage(asked);
       await queryClient.cancelQueries({ queryKey: vehiclePagesKey(searchId, asked), exact: true });
       cacheFirstPage(searchId, asked, page);
-      void queryClient.invalidateQueries({ queryKey: ['summary', searchId] });
+      refreshSummaries(searchId);
     },
     onError: (failure) => showToast(describeFailure(failure).title),
   });

@@ -14,6 +14,20 @@ interface YardsView {
   refresh: () => void;
 }
 
+// Hermes makes a new collator for each `localeCompare`, and every screen asks for this list.
+const collator = new Intl.Collator('en');
+const sortedLists = new WeakMap<object, Yard[]>();
+
+function activeByName(byId: Record<string, Yard>): Yard[] {
+  const sorted =
+    sortedLists.get(byId) ??
+    Object.values(byId)
+      .filter((yard) => yard.active)
+      .sort((a, b) => collator.compare(a.name, b.name));
+  sortedLists.set(byId, sorted);
+  return sorted;
+}
+
 /** The stored yards, brought up to date in the background. */
 export function useYards(): YardsView {
   const byId = useYardStore((state) => state.yards);
@@ -24,9 +38,14 @@ export function useYards(): YardsView {
     refetchOnWindowFocus: true,
     refetchOnReconnect: true,
   });
-  return useMemo(() => {
-    const active = Object.values(byId).filter((yard) => yard.active);
-    active.sort((a, b) => a.name.localeCompare(b.name));
-    return { byId, active, known, failure: error, refresh: () => void refetch() };
-  }, [byId, known, error, refetch]);
+  return useMemo(
+    () => ({
+      byId,
+      active: activeByName(byId),
+      known,
+      failure: error,
+      refresh: () => void refetch(),
+    }),
+    [byId, known, error, refetch],
+  );
 }

@@ -1,5 +1,9 @@
 const TRUSTED_DRIFT_MS = 36 * 3_600_000;
+/** The drift is measured in whole seconds and over a network, so less than this is noise. */
+const NOISE_MS = 60_000;
 
+/** How far the server's clock was ahead of the phone's at the last reply. */
+let driftMs = 0;
 let correctionMs = 0;
 const listeners = new Set<() => void>();
 
@@ -8,12 +12,16 @@ export function currentTime(): number {
   return Date.now() + correctionMs;
 }
 
+/** What the server's clock read when the phone's own read `phoneTime`. */
+export function toServerTime(phoneTime: number): number {
+  return Math.abs(driftMs) > NOISE_MS ? phoneTime + driftMs : phoneTime;
+}
+
 export function noteServerTime(serverTime: number): void {
   if (Number.isNaN(serverTime)) return;
-  const drift = serverTime - Date.now();
-  const next = Math.abs(drift) > TRUSTED_DRIFT_MS ? drift : 0;
-  // The header counts in whole seconds, so a small change is only noise.
-  if (Math.abs(next - correctionMs) < 60_000) return;
+  driftMs = serverTime - Date.now();
+  const next = Math.abs(driftMs) > TRUSTED_DRIFT_MS ? driftMs : 0;
+  if (Math.abs(next - correctionMs) < NOISE_MS) return;
   correctionMs = next;
   listeners.forEach((listener) => listener());
 }

@@ -19,13 +19,15 @@ export type PositionOutcome = DevicePosition | { failure: PositionFailure };
 const FIX_OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: RECENT_MS };
 
 /** The library has no timeout of its own, and a fix may never come. */
-async function awaitFix(): Promise<Location.LocationObject | null> {
+async function awaitFix(mayPrompt: boolean): Promise<Location.LocationObject | null> {
+  // Android offers its "Location Accuracy" setting in a dialog unless it is told not to.
+  const options = { ...FIX_OPTIONS, mayShowUserSettingsDialog: mayPrompt };
   let timer: ReturnType<typeof setTimeout> | undefined;
   const tooLate = new Promise<null>((resolve) => {
     timer = setTimeout(() => resolve(null), FIX_WAIT_MS);
   });
   const fix = Location.getLastKnownPositionAsync({ maxAge: RECENT_MS }).then(
-    (recent) => recent ?? Location.getCurrentPositionAsync(FIX_OPTIONS),
+    (recent) => recent ?? Location.getCurrentPositionAsync(options),
   );
   try {
     return await Promise.race([fix, tooLate]);
@@ -34,17 +36,17 @@ async function awaitFix(): Promise<Location.LocationObject | null> {
   }
 }
 
-async function positionWith(
-  getPermission: () => Promise<Location.LocationPermissionResponse>,
-): Promise<PositionOutcome> {
+async function findPosition(mayPrompt: boolean): Promise<PositionOutcome> {
   // First, because iOS reports a denial when services are off.
   if (!(await Location.hasServicesEnabledAsync())) return { failure: 'servicesOff' };
-  const permission = await getPermission();
+  const permission = await (mayPrompt
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
   if (permission.status !== Location.PermissionStatus.GRANTED) {
     // A browser never asks twice, whatever `canAskAgain` says.
     return { failure: permission.canAskAgain && Platform.OS !== 'web' ? 'denied' : 'blocked' };
   }
-  const fix = await awaitFix();
+  const fix = await awaitFix(mayPrompt);
   if (!fix) return { failure: 'noFix' };
   return {
     point: roundPoint({ lat: fix.coords.latitude, lng: fix.coords.longitude }),
@@ -57,10 +59,10 @@ const noFix = (): PositionOutcome => ({ failure: 'noFix' });
 
 /** Asks for permission if need be. Never throws. */
 export function askForPosition(): Promise<PositionOutcome> {
-  return positionWith(Location.requestForegroundPermissionsAsync).catch(noFix);
+  return findPosition(true).catch(noFix);
 }
 
-/** The same, with no permission prompt: for keeping up with a phone that has moved. */
+/** The same, with no prompt: for keeping up with a phone that has moved. */
 export function peekAtPosition(): Promise<PositionOutcome> {
-  return positionWith(Location.getForegroundPermissionsAsync).catch(noFix);
+  return findPosition(false).catch(noFix);
 }

@@ -12,6 +12,9 @@ export interface StoredFormat<Value> {
 export type StoredRead<Value> =
   { status: 'found'; value: Value } | { status: 'missing' | 'damaged' };
 
+/** Android would write a larger entry, and then never read any of it again. */
+const ANDROID_ENTRY_BYTES = 2_000_000;
+
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
 
 function decode<Value>({ schema, upgrades = [] }: StoredFormat<Value>, text: string): Value {
@@ -28,18 +31,18 @@ export async function readStored<Value>(format: StoredFormat<Value>): Promise<St
     return { status: 'found', value: decode(format, text) };
   } catch {
     await AsyncStorage.setItem(`${format.key}.damaged.${Date.now()}`, text);
-    await removeStored(format.key);
+    await AsyncStorage.removeItem(format.key);
     return { status: 'damaged' };
   }
 }
 
-export function writeStored<Value>(format: StoredFormat<Value>, data: Value): Promise<void> {
+export async function writeStored<Value>(format: StoredFormat<Value>, data: Value): Promise<void> {
   const version = (format.upgrades?.length ?? 0) + 1;
-  return AsyncStorage.setItem(format.key, JSON.stringify({ version, data }));
-}
-
-function removeStored(key: string): Promise<void> {
-  return AsyncStorage.removeItem(key);
+  const text = JSON.stringify({ version, data });
+  if (Platform.OS === 'android' && new TextEncoder().encode(text).length > ANDROID_ENTRY_BYTES) {
+    throw new Error(`The entry "${format.key}" is too large to store`);
+  }
+  await AsyncStorage.setItem(format.key, text);
 }
 
 /** Calls `listener` when another browser tab writes `key`. A phone runs only one copy of the app. */

@@ -1,5 +1,6 @@
 import { toQueryParams, type VehicleQuery, type VehicleSummary } from '@junkyard/contract';
 import type { UseQueryOptions } from '@tanstack/react-query';
+import { queryClient } from './queryClient';
 import { getVehicleSummary } from './repositories/vehicles';
 
 /** The counts of a list, with ages measured from `now` as its labels are. */
@@ -21,4 +22,8 @@ export function summaryOptions(
     staleTime: Infinity,
     refetchOnReconnect: true,
   };
+}
+
+export function refreshSummaries(searchId: string): void {
+  void queryClient.invalidateQueries({ queryKey: ['summary', searchId] });
 }

@@ -1,5 +1,9 @@
-import type { Vehicle, VehiclePage, VehicleQuery } from '@junkyard/contract';
-import { toQueryParams } from '@junkyard/contract';
+import {
+  toQueryParams,
+  type Vehicle,
+  type VehiclePage,
+  type VehicleQuery,
+} from '@junkyard/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 

@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import { readArrivals } from '@/services/arrivals';
 import { currentTime } from '@/services/clock';
 import { notifier } from '@/services/notifier';
@@ -29,6 +30,12 @@ async function collectMatches(signal: AbortSignal): Promise<void> {
   if (failure) throw failure;
 }
 
+export function markSent(noticeId: string): Promise<boolean> {
+  return useAlertStore.update(({ outbox }) => ({
+    outbox: outbox.filter(({ id }) => id !== noticeId),
+  }));
+}
+
 /** A notice leaves the outbox only after it is sent, and is sent only once it is on disk. */
 async function drainOutbox(): Promise<void> {
   const { outbox } = useAlertStore.getState();
@@ -38,9 +45,7 @@ async function drainOutbox(): Promise<void> {
   const allowed = (await notifier.getPermission()) === 'granted';
   for (const { id, title, body, vehicle_id } of outbox) {
     if (allowed) await notifier.notify(title, body, vehicle_id, id);
-    await useAlertStore.update((state) => ({
-      outbox: state.outbox.filter((notice) => notice.id !== id),
-    }));
+    await markSent(id);
   }
 }
 
@@ -56,6 +61,9 @@ async function runCheck(): Promise<void> {
   }
 }
 
+/** How the last check ended, whoever started it. A new check clears it. */
+export const useLastCheck = create(() => ({ failed: false }));
+
 let latest = Promise.resolve(true);
 let waiting: Promise<boolean> | null = null;
 
@@ -64,12 +72,11 @@ let waiting: Promise<boolean> | null = null;
  * during a check share the next one, since this one may have read before their car came in.
  */
 export function checkAlerts(): Promise<boolean> {
-  waiting ??= latest = latest.then(() => {
+  waiting ??= latest = latest.then(async () => {
     waiting = null;
-    return runCheck().then(
-      () => true,
-      () => false,
-    );
+    useLastCheck.setState({ failed: false });
+    await runCheck().catch(() => useLastCheck.setState({ failed: true }));
+    return !useLastCheck.getState().failed;
   });
   return waiting;
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { currentTime } from '@/services/clock';
 import { isDeviceOffline } from '@/services/connection';
+import { whenInForeground } from '@/services/foreground';
 import { getVehiclePage } from '@/services/repositories/vehicles';
 import { cacheFirstPage } from '@/services/vehiclePages';
-import { whenInForeground } from '@/services/whenInForeground';
 import { ApiFailure } from '@/utils/failure';
 import { chargedDay } from '@/utils/quota';
 import { startingFilters, toVehicleQuery } from '@/utils/resultFilters';

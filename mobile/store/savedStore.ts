@@ -2,10 +2,14 @@ import { vehicleSchema, yardSchema, type Vehicle } from '@junkyard/contract';
 import { z } from 'zod';
 import { currentTime } from '@/services/clock';
 import { getVehiclesById } from '@/services/repositories/vehicles';
-import { offerUndo } from '@/services/toast';
+import { offerUndo, showToast } from '@/services/toast';
+import { hasLeftYard } from '@/utils/vehicle/description';
 import { countOf } from '@/utils/wording';
 import { createStoredStore } from './persistence';
 import { refreshYards, useYardStore } from './yardStore';
+
+/** At about 1 kB each, these stay well inside one storage entry on Android. */
+const MOST_BOOKMARKS = 1000;
 
 const savedVehicleSchema = z.object({
   vehicle_id: z.string(),
@@ -38,7 +42,11 @@ function placeBookmark(bookmark: SavedVehicle): void {
 }
 
 export function addBookmark(vehicle: Vehicle): void {
-  const latest = useSavedStore.getState().saved[0]?.saved_at ?? 0;
+  const { saved } = useSavedStore.getState();
+  if (saved.length >= MOST_BOOKMARKS) {
+    return showToast(`Saved holds up to ${countOf(MOST_BOOKMARKS, 'car')}. Remove one first.`);
+  }
+  const latest = saved[0]?.saved_at ?? 0;
   placeBookmark({
     vehicle_id: vehicle.id,
     snapshot: {
@@ -78,8 +86,7 @@ export async function refreshBookmarks(): Promise<void> {
       if (vehicle === undefined) return bookmark;
       if (vehicle === null) return { ...bookmark, listed: false };
       const yard = yards[vehicle.yard_id] ?? bookmark.snapshot.yard;
-      const listed = vehicle.removed_at === null && yard?.active !== false;
-      return { ...bookmark, snapshot: { vehicle, yard }, listed };
+      return { ...bookmark, snapshot: { vehicle, yard }, listed: !hasLeftYard(vehicle, yard) };
     }),
   }));
 }

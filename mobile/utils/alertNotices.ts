@@ -7,7 +7,7 @@ const MOST_SINGLE_NOTICES = 3;
 const MOST_NAMES_IN_BODY = 3;
 
 export const noticeSchema = z.object({
-  /** The same for the same cars, so that sending it again replaces it. */
+  /** The same for the same cars, so that the notifier can tell a repeat. */
   id: z.string(),
   title: z.string(),
   body: z.string(),

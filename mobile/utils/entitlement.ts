@@ -36,5 +36,5 @@ export function grantsPremium({ premium, checked_at }: CachedEntitlement, now: n
 
 export function describePremium({ expires_at }: Entitlement): string {
   if (expires_at === null) return 'Premium active';
-  return `Premium active until ${format(Date.parse(expires_at), 'MMMM d, yyyy')}`;
+  return `Premium active until ${format(Date.parse(expires_at), 'd MMMM yyyy')}`;
 }

@@ -8,7 +8,7 @@ import { useOffline } from '@/hooks/useOffline';
 import { usePaywall } from '@/hooks/usePaywall';
 import { usePremium } from '@/hooks/usePremium';
 import { useYards } from '@/hooks/useYards';
-import { checkAlerts } from '@/store/alertCheck';
+import { checkAlerts, useLastCheck } from '@/store/alertCheck';
 import { useAlertStore } from '@/store/alertStore';
 import type { VehicleAlert } from '@/utils/alert';
 import { isAlertLocked } from '@/utils/alertLimit';
@@ -26,6 +26,7 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
   const now = useNow();
   const yards = useYards();
   const openPaywall = usePaywall();
+  const { failed } = useLastCheck();
   const check = useMutation({ mutationFn: checkAlerts, networkMode: 'always' });
 
   const isLocked = ({ id }: VehicleAlert): boolean => isAlertLocked(state, id, premium);
@@ -35,7 +36,7 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
   const notices = (
     <View style={styles.notices}>
       <NotificationsOffNotice />
-      {(offline || check.data === false) && (
+      {(offline || failed) && (
         <Notice
           tone="caution"
           icon="cloud-offline-outline"

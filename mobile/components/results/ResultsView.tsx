@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { FailureView } from '@/components/ui/FailureView';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useResults } from '@/hooks/useResults';
@@ -30,6 +31,9 @@ export function ResultsView({ search }: ResultsViewProps): ReactElement {
         <GlyphButton icon="options-outline" label="Filters" onPress={() => setFiltering(true)} />
       }
     >
+      {results.incomplete && (
+        <FailureView compact failure={results.incomplete} onRetry={results.pages.retry} />
+      )}
       <ResultsList results={results} />
       {filtering && <FiltersSheet results={results} onClose={() => setFiltering(false)} />}
     </ScreenFrame>

@@ -17,9 +17,13 @@ async function permissionFrom(
   ask: () => Promise<Notifications.NotificationPermissionsStatus>,
 ): Promise<NotifyPermission> {
   const channel = await ensureChannel();
-  const { granted, canAskAgain } = await ask();
+  const { granted, canAskAgain, status } = await ask();
   if (!granted) return canAskAgain ? 'askable' : 'blocked';
-  return channel?.importance === Notifications.AndroidImportance.NONE ? 'blocked' : 'granted';
+  // On Android the permission can be held while the app or its channel is switched off.
+  const switchedOff =
+    status !== Notifications.PermissionStatus.GRANTED ||
+    channel?.importance === Notifications.AndroidImportance.NONE;
+  return switchedOff ? 'blocked' : 'granted';
 }
 
 export const notifier: Notifier = {
@@ -41,6 +45,9 @@ export const notifier: Notifier = {
   requestPermission: () => permissionFrom(Notifications.requestPermissionsAsync),
 
   async notify(title, body, vehicleId, id) {
+    // Sent again, it would replace itself, but also sound again.
+    const onShow = await Notifications.getPresentedNotificationsAsync();
+    if (onShow.some(({ request }) => request.identifier === id)) return;
     await ensureChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,

@@ -11,7 +11,7 @@ export interface Notifier {
   prepare(): void;
   getPermission(): Promise<NotifyPermission>;
   requestPermission(): Promise<NotifyPermission>;
-  /** A second notification with the same `id` replaces the first. */
+  /** On a phone it does nothing while a notification with this `id` is on show. */
   notify(title: string, body: string, vehicleId: string | null, id: string): Promise<void>;
   /** Calls `listener` once for each tap, the one that started the app included. */
   onTap(listener: (tap: NotificationTap) => void): () => void;

@@ -14,9 +14,20 @@ import {
 } from '@junkyard/contract';
 import { callApi } from '@/services/http';
 
-export function getVehiclePage(query: VehicleQuery, signal?: AbortSignal): Promise<VehiclePage> {
+/** A phone would load any address, a local file's included, so the server's word is not enough. */
+function withSafePhoto(vehicle: Vehicle): Vehicle {
+  return vehicle.image_url?.startsWith('https://') === false
+    ? { ...vehicle, image_url: null }
+    : vehicle;
+}
+
+export async function getVehiclePage(
+  query: VehicleQuery,
+  signal?: AbortSignal,
+): Promise<VehiclePage> {
   const params = toQueryParams(query);
-  return callApi({ path: '/vehicles', params, schema: vehiclePageSchema, signal });
+  const page = await callApi({ path: '/vehicles', params, schema: vehiclePageSchema, signal });
+  return { ...page, items: page.items.map(withSafePhoto) };
 }
 
 /** Those of `ids` that the server knows, removed cars included. */

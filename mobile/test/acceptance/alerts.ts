@@ -1,17 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pick, press } from '../support/actions';
-import {
-  app,
-  CIVIC,
-  CIVIC_AT_A,
-  openApp,
-  saveInEditor,
-  storedAlerts,
-  YARD_A,
-  YARD_B,
-} from '../alerts/support';
+import { app, openApp, saveInEditor, storedAlerts } from '../alerts/support';
 import { returnToForeground } from '../support/app';
 import { notificationSystem } from '../support/fakes/notifications';
+import { CIVIC, CIVIC_AT_A, YARD_A, YARD_B } from '../support/seed';
 import { withStandIn } from '../support/server';
 
 async function createCivicAlertAtYardA() {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { YARD_A } from '../alerts/support';
 import { press } from '../support/actions';
 import { launchApp, setOnline } from '../support/app';
+import { YARD_A } from '../support/seed';
 import { withStandIn } from '../support/server';
 
 const card = (year: number) => screen.getByLabelText(new RegExp(`^${year} Honda Civic`));

@@ -1,26 +1,18 @@
 import { waitFor } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
-import { fireBackgroundTasks, taskScheduler } from '../support/fakes/backgroundTasks';
+import { shiftPhoneClock } from '../support/clock';
 import { notificationSystem, trayTitles } from '../support/fakes/notifications';
 import { phone } from '../support/fakes/phone';
 import { withStandIn } from '../support/server';
+import { CIVIC, CIVIC_AT_A, civics, YARD_A, YARD_B } from '../support/seed';
 import {
   allowNotifications,
   app,
-  CIVIC,
-  CIVIC_AT_A,
-  civics,
   downgrade,
-  endProcess,
   loadYard,
   startHeadless,
   storedAlerts,
   watch,
-  YARD_A,
-  YARD_B,
 } from './support';
-
-jest.mock('expo-router/entry', () => ({}));
 
 const HOUR_MS = 3_600_000;
 const NEW_YARD = { name: 'Cedar Flats', lat: 39, lng: -121 };
@@ -42,11 +34,6 @@ async function expectOnly(titles: string[]) {
   expect(notificationSystem.presented).toEqual(titles);
 }
 
-function shiftPhoneClock(ms: number) {
-  const realNow = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + ms);
-}
-
 /** Starts a check, and returns while the server holds back its answer. */
 async function checkInFlight() {
   await server.setSwitches({ path: '/vehicles', delayMs: 600 });
@@ -61,10 +48,6 @@ async function checkInFlight() {
 beforeEach(() => {
   startHeadless();
   allowNotifications();
-});
-afterEach(() => {
-  Date.now.mockRestore?.();
-  AppState.currentState = 'active';
 });
 
 describe('a check', () => {
@@ -201,9 +184,10 @@ describe('none is missed and none is repeated when', () => {
     for (const [storage, tray] of [...moments]) {
       Object.assign(phone, { storage });
       Object.assign(notificationSystem, { tray });
+      notificationSystem.presented = trayTitles();
       startHeadless();
       await check();
-      expect(trayTitles()).toEqual(titles);
+      expect(notificationSystem.presented).toEqual(titles);
     }
   });
 
@@ -269,6 +253,17 @@ describe('none is missed and none is repeated when', () => {
     await expectOnly([CIVIC_AT_A]);
   });
 
+  it('the server is restored from a backup, and its order goes back', async () => {
+    await watch('civic');
+    await app().useAlertStore.update(({ alerts: [alert] }) => {
+      const { position } = alert.cursor;
+      const cursor = { ...alert.cursor, position: { ...position, seq: position.seq + 500 } };
+      return { alerts: [{ ...alert, cursor }] };
+    });
+    await server.addVehicles(YARD_A, [CIVIC]);
+    await expectOnly([CIVIC_AT_A]);
+  });
+
   it.each(['500', '400', 'malformed', 'cut'])('the server fails with %s', async (failure) => {
     await watch('civic');
     await server.addVehicles(YARD_A, [CIVIC]);
@@ -305,176 +300,5 @@ describe('none is missed and none is repeated when', () => {
     phone.storageFault = null;
     startHeadless();
     await expectOnly([CIVIC_AT_A]);
-  });
-});
-
-describe('the background task', () => {
-  async function closeAppAndLockPhone() {
-    await require('@/services/backgroundTask').scheduleBackgroundTask(true);
-    endProcess();
-    phone.locked = true;
-    AppState.currentState = 'background';
-  }
-
-  function wakeApp() {
-    endProcess();
-    require('../../index');
-    return fireBackgroundTasks();
-  }
-
-  it('runs from the entry file and stored state, with no screen, on a locked phone', async () => {
-    await app().buyPlan('yearly');
-    await watch('accord', { model: 'Accord' });
-    await watch('civic');
-    await closeAppAndLockPhone();
-    await server.addVehicles(YARD_A, [CIVIC]);
-
-    expect(await wakeApp()).toEqual(['Success']);
-    expect(await wakeApp()).toEqual(['Success']);
-    expect(notificationSystem.presented).toEqual([CIVIC_AT_A]);
-    expect(JSON.parse(phone.storage.get('alerts')).data.last_background_run_at).not.toBeNull();
-    expect([...taskScheduler.registered.values()]).toEqual([{ minimumInterval: 15 }]);
-    const signIns = (await server.requests()).filter(({ path }) => path === '/auth/anonymous');
-    expect(signIns).toHaveLength(1);
-  });
-
-  it('learns of a downgrade before it checks', async () => {
-    await app().buyPlan('yearly');
-    await watch('accord', { model: 'Accord' });
-    await watch('civic');
-    const { changeTestStore, subscribedTo } = require('@/services/billing/local/testStore');
-    await changeTestStore(() => subscribedTo(null));
-    await closeAppAndLockPhone();
-    await server.addVehicles(YARD_A, [CIVIC, { ...CIVIC, model: 'ACCORD' }]);
-    await wakeApp();
-    expect(trayTitles()).toEqual([`1998 Honda Accord at ${YARD_A}`]);
-  });
-
-  it.each([{ online: false }, { storageFault: 'read' }])(
-    'fails, and records no run, with %j',
-    async (fault) => {
-      await watch('civic');
-      await closeAppAndLockPhone();
-      const stored = phone.storage.get('alerts');
-      Object.assign(phone, fault);
-      expect(await wakeApp()).toEqual(['Failed']);
-      expect(phone.storage.get('alerts')).toBe(stored);
-    },
-  );
-
-  it('gives up after 25 seconds', async () => {
-    const { defineBackgroundTask, scheduleBackgroundTask } = require('@/services/backgroundTask');
-    defineBackgroundTask(() => new Promise(() => {}));
-    await scheduleBackgroundTask(true);
-    jest.useFakeTimers();
-    const outcomes = fireBackgroundTasks();
-    jest.advanceTimersByTime(25_000);
-    jest.useRealTimers();
-    expect(await outcomes).toEqual(['Failed']);
-  });
-});
-
-describe('the notifiers', () => {
-  it('count a muted channel as off on Android, the only system with channels', async () => {
-    notificationSystem.channels.set('arrivals', { importance: 2 });
-    expect(await require('@/services/notifier').notifier.getPermission()).toBe(
-      Platform.OS === 'android' ? 'blocked' : 'granted',
-    );
-  });
-
-  it('include one that records what a check fires', async () => {
-    const { createRecordingNotifier } = require('@/services/notifier/recording');
-    const recorder = createRecordingNotifier((_shown, tap) => tap());
-    Object.assign(require('@/services/notifier').notifier, recorder);
-    const tapped = jest.fn();
-    recorder.onTap(tapped);
-    await watch('civic');
-    const [id] = await server.addVehicles(YARD_A, [CIVIC]);
-    await check();
-    await check();
-    expect(recorder.fired).toEqual([
-      { id, vehicleId: id, title: CIVIC_AT_A, body: 'Alert: Honda Civic 1996–2000' },
-    ]);
-    expect(tapped.mock.calls).toEqual([[{ id, vehicleId: id }]]);
-  });
-});
-
-describe('the limit', () => {
-  const ids = () => storedAlerts().map(({ id }) => id);
-  const runningIds = () =>
-    app()
-      .runningAlerts()
-      .map(({ id }) => id);
-
-  async function downgradeWithThree() {
-    await app().buyPlan('monthly');
-    for (const id of ['a', 'b', 'c']) await watch(id);
-    await app().switchAlert('a', false);
-    await downgrade();
-  }
-
-  it('lets one of two racing saves through, and counts an alert that is off', async () => {
-    expect(await Promise.all([watch('a'), watch('b'), watch('a')])).toEqual([
-      'saved',
-      'limit',
-      'saved',
-    ]);
-    await app().switchAlert('a', false);
-    expect(await watch('b')).toBe('limit');
-    expect(ids()).toEqual(['a']);
-  });
-
-  it('waits for the stored alerts, and refuses while they cannot be read', async () => {
-    await watch('a');
-    startHeadless();
-    expect(await watch('b')).toBe('limit');
-    phone.storageFault = 'read';
-    startHeadless();
-    expect(await watch('b')).toBe('unreadable');
-    phone.storageFault = null;
-    expect(await watch('b')).toBe('limit');
-    expect(ids()).toEqual(['a']);
-  });
-
-  it('asks the store before it refuses a subscriber', async () => {
-    await watch('a');
-    await app().buyPlan('monthly');
-    await app().refreshEntitlement();
-    await app().useEntitlementStore.update(() => ({ premium: false }));
-    expect(await watch('b')).toBe('saved');
-  });
-
-  it('refuses an undo once another alert has taken the place', async () => {
-    await watch('a');
-    const undo = app().deleteAlert('a');
-    await watch('b');
-    expect(await undo()).toBe('limit');
-    expect(ids()).toEqual(['b']);
-  });
-
-  it('runs any one alert after a downgrade, and all as they were after an upgrade', async () => {
-    await downgradeWithThree();
-    expect(runningIds()).toEqual(['b']);
-    await app().switchAlert('c', true);
-    startHeadless();
-    await app().loadAlerts();
-    expect(runningIds()).toEqual(['c']);
-    await app().buyPlan('monthly');
-    expect(runningIds()).toEqual(['b', 'c']);
-  });
-
-  it('starts no other alert when the free one is switched off', async () => {
-    await downgradeWithThree();
-    await app().switchAlert('b', false);
-    expect(runningIds()).toEqual([]);
-  });
-
-  it('lets a former subscriber edit and undo, but not add', async () => {
-    await downgradeWithThree();
-    expect(await watch('c', { model: 'Accord' })).toBe('saved');
-    const undo = app().deleteAlert('b');
-    expect(await watch('d')).toBe('limit');
-    expect(await undo()).toBe('saved');
-    expect([ids(), runningIds()]).toEqual([['a', 'b', 'c'], ['b']]);
   });
 });

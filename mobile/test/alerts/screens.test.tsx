@@ -3,18 +3,16 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
-import { returnToForeground, setOnline } from '../support/app';
+import { never, returnToForeground, setOnline } from '../support/app';
 import { fireBackgroundTasks, taskScheduler } from '../support/fakes/backgroundTasks';
 import { notificationSystem, tapNotification, trayTitles } from '../support/fakes/notifications';
 import { phone } from '../support/fakes/phone';
 import { withStandIn } from '../support/server';
 import { pick, press } from '../support/actions';
+import { CIVIC, CIVIC_AT_A, civics, YARD_A } from '../support/seed';
 import {
   allowNotifications,
   app,
-  CIVIC,
-  CIVIC_AT_A,
-  civics,
   downgrade,
   endProcess,
   openApp,
@@ -22,7 +20,6 @@ import {
   startHeadless,
   storedAlerts,
   watch,
-  YARD_A,
 } from './support';
 
 const server = withStandIn();
@@ -185,6 +182,20 @@ describe('a tap on a notification', () => {
     if (state === 'closed') await openApp('/');
     await waitFor(() => expect(store.getRouteInfo().pathname).toBe(`/vehicle/${id}`));
     expectOneScreenOpened();
+  });
+
+  it('is not followed by the same one, when the app was killed as it sent it', async () => {
+    const shown = new Promise<void>((resolve) => {
+      notificationSystem.afterPresent = () => (resolve(), never());
+    });
+    void notifyOf([CIVIC]);
+    await shown;
+    endProcess();
+    notificationSystem.afterPresent = async () => undefined;
+    tapNotification(CIVIC_AT_A);
+    await openApp('/');
+    expect(await app().checkAlerts()).toBe(true);
+    expect(notificationSystem.presented).toEqual([CIVIC_AT_A]);
   });
 
   it("opens a group's matches from a cold start, for no search", async () => {

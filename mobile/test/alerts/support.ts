@@ -1,20 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { ANY_VEHICLE } from '@/utils/criteria';
 import { press } from '../support/actions';
 import { killApp, launchApp } from '../support/app';
 import { dropTaskDefinitions } from '../support/fakes/backgroundTasks';
 import { dropNotificationHooks, notificationSystem } from '../support/fakes/notifications';
-
-export const YARD_A = 'River Bend Auto Salvage';
-export const YARD_B = 'Oak Hollow Pick-a-Part';
-export const CIVIC = { year: 1998, make: 'HONDA', model: 'CIVIC' };
-export const CIVIC_AT_A = `1998 Honda Civic at ${YARD_A}`;
-const CIVICS = { ...ANY_VEHICLE, make: 'Honda', model: 'Civic', year_from: 1996, year_to: 2000 };
-
-export function civics(count: number) {
-  return Array.from({ length: count }, () => CIVIC);
-}
+import { CIVICS } from '../support/seed';
 
 /** The running process's modules. */
 export function app() {

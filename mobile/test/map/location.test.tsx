@@ -1,45 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchApp, returnToForeground } from '../support/app';
+import { launchApp, never, returnToForeground } from '../support/app';
+import { fixAt, gps } from '../support/fakes/location';
 import { phone } from '../support/fakes/phone';
 import { withStandIn } from '../support/server';
 import { press } from '../support/actions';
 import { openMap, SACRAMENTO, storeLocation } from './openMap';
 
-const GRANTED = { status: 'granted', canAskAgain: true };
-const at = (latitude, longitude) => async () => ({ coords: { latitude, longitude } });
-const mockGps = {
-  on: true,
-  permission: GRANTED,
-  prompts: 0,
-  fix: at(0, 0),
-  recent: async () => null,
-};
-
-jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
-  PermissionStatus: { GRANTED: 'granted' },
-  hasServicesEnabledAsync: async () => mockGps.on,
-  getForegroundPermissionsAsync: async () => mockGps.permission,
-  requestForegroundPermissionsAsync: async () => (mockGps.prompts++, mockGps.permission),
-  getLastKnownPositionAsync: () => mockGps.recent(),
-  getCurrentPositionAsync: () => mockGps.fix(),
-}));
-
 const server = withStandIn();
-const never = () => new Promise(() => undefined);
 const type = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('City or postcode'), text);
-
-beforeEach(() => {
-  const fix = at(38.56123456, -121.47123456);
-  Object.assign(mockGps, {
-    on: true,
-    permission: GRANTED,
-    prompts: 0,
-    fix,
-    recent: async () => null,
-  });
-});
 
 test('a position is rounded, named for its town and stored', async () => {
   await openMap();
@@ -53,18 +22,23 @@ test('a position is rounded, named for its town and stored', async () => {
 });
 
 test('a stored position follows the phone, with no prompt', async () => {
+  gps.usesNetwork = false;
   storeLocation({ lat: 38.561, lng: -121.471, label: 'Sacramento, CA', mode: 'device' });
   await openMap();
   expect(screen.getByText('Near Sacramento, CA')).toBeVisible();
-  mockGps.fix = at(39.53, -119.81);
+  gps.fix = fixAt(39.53, -119.81);
   await returnToForeground();
   expect(await screen.findByText('Near Reno, NV')).toBeVisible();
-  expect(mockGps.prompts).toBe(0);
+  expect(gps.prompts).toBe(0);
 });
 
 test('an approximate, last known position counts, and says that it is approximate', async () => {
-  const permission = { ...GRANTED, ios: { accuracy: 'reduced' }, android: { accuracy: 'coarse' } };
-  Object.assign(mockGps, { permission, fix: never, recent: at(38.56, -121.47) });
+  const permission = {
+    ...gps.permission,
+    ios: { accuracy: 'reduced' },
+    android: { accuracy: 'coarse' },
+  };
+  Object.assign(gps, { permission, fix: never, recent: fixAt(38.56, -121.47) });
   await openMap();
   await press('Use my location');
   await press('Change location: Near Sacramento, CA');
@@ -76,8 +50,8 @@ test.each([
   ['Location is blocked for this app', { permission: { status: 'denied', canAskAgain: false } }, 1],
   ['Location services are off', { on: false }, 0],
   ['Your position could not be found', { fix: () => Promise.reject(new Error('No signal')) }, 0],
-])('"%s" falls to manual entry', async (message, gps, settingsButtons) => {
-  Object.assign(mockGps, gps);
+])('"%s" falls to manual entry', async (message, state, settingsButtons) => {
+  Object.assign(gps, state);
   await openMap();
   await press('Use my location');
   expect(await screen.findByText(message)).toBeVisible();
@@ -89,7 +63,7 @@ test.each([
 });
 
 test('a fix that never comes is given up after ten seconds', async () => {
-  mockGps.fix = never;
+  gps.fix = never;
   jest.useFakeTimers();
   const settled = jest.fn();
   void require('@/services/devicePosition').askForPosition().then(settled);
@@ -104,12 +78,12 @@ test('a fix that never comes is given up after ten seconds', async () => {
 test('a place chosen while a fix is awaited wins over it', async () => {
   await launchApp('/settings');
   let arrive;
-  mockGps.fix = () => new Promise((resolve) => (arrive = resolve));
+  gps.fix = () => new Promise((resolve) => (arrive = resolve));
   const { setPlace, useLocationStore } = require('@/store/locationStore');
   const locating = require('@/store/locating').locateDevice();
   await waitFor(() => expect(arrive).toBeDefined());
   await act(async () => setPlace(SACRAMENTO));
-  arrive(await at(45, -93)());
+  arrive(await fixAt(45, -93)());
   await locating;
   expect(useLocationStore.getState().place).toEqual(SACRAMENTO);
 });

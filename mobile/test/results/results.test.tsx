@@ -1,30 +1,21 @@
 import { ageBand, DAY_MS, isAgeNew, lastAgeTick, vehicleAge } from '@junkyard/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import fc from 'fast-check';
+import { Image } from 'react-native';
 import { ANY_VEHICLE } from '@/utils/criteria';
 import { NO_FILTERS, toVehicleQuery } from '@/utils/resultFilters';
 import { addedLabel, AGE_HEADINGS, dateAtYard } from '@/utils/vehicle/addedDate';
 import { dialLink } from '@/utils/vehicle/description';
+import { SACRAMENTO, storeLocation } from '../map/openMap';
 import { launchApp, returnToForeground, setOnline } from '../support/app';
+import { shiftPhoneClock } from '../support/clock';
+import { openResults } from '../support/search';
+import { CIVICS } from '../support/seed';
 import { withStandIn } from '../support/server';
 
 const server = withStandIn();
-const CIVICS = { ...ANY_VEHICLE, make: 'Honda', model: 'Civic', year_from: 1996, year_to: 2000 };
 const RED_CIVIC = /^1998 Honda Civic, New, Red/;
 const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
-
-async function search(criteria, kind = 'search') {
-  await launchApp();
-  const id = await require('@/store/runSearch').runSearch({ kind, criteria });
-  act(() => router.push(`/results/${id}`));
-}
-
-function shiftPhoneClock(ms) {
-  const realNow = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + ms);
-}
-afterEach(() => jest.isMockFunction(Date.now) && Date.now.mockRestore());
 
 test('label, badge, heading and the server agree at any instant', async () => {
   await launchApp();
@@ -63,14 +54,14 @@ test('label, badge, heading and the server agree at any instant', async () => {
 
 test.each([-7, 7])('ages stay right on a phone whose clock is %i days off', async (days) => {
   shiftPhoneClock(days * DAY_MS);
-  await search(CIVICS);
+  await openResults(CIVICS);
   expect(await screen.findByLabelText(RED_CIVIC)).toHaveTextContent(/Added today/);
   await press('1 day · 2');
   await screen.findByText('2 vehicles');
 });
 
 test('on return a day later, labels move on and a car leaves the date filter', async () => {
-  await search(CIVICS);
+  await openResults(CIVICS);
   await press('1 day · 2');
   await screen.findByText('2 vehicles');
   await screen.findByLabelText(RED_CIVIC);
@@ -85,13 +76,23 @@ test('on return a day later, labels move on and a car leaves the date filter', a
   expect(await screen.findByTestId('vehicle-card')).toHaveTextContent(/Added 1 day ago/);
 });
 
+test('results that a link reopens keep their filters', async () => {
+  storeLocation(SACRAMENTO, 25);
+  const id = await openResults(CIVICS);
+  await press('Remove filter: Within 25 mi');
+  await screen.findByText('9 vehicles');
+  await launchApp(`/results/${id}`);
+  await screen.findByLabelText('Change location: Sacramento, CA');
+  expect(screen.queryByLabelText(/^Remove filter/)).toBeNull();
+});
+
 test('a repeated search marks and counts what arrived in between', async () => {
-  await search(CIVICS);
+  await openResults(CIVICS);
   await screen.findByText('4 new');
   await server.addVehicles('Twin Gates Cars', [
     { year: 1997, make: 'Honda', model: 'Civic', age: 5 },
   ]);
-  await search(CIVICS);
+  await openResults(CIVICS);
   await screen.findByText('4 new · 1 since your last search');
   expect(screen.getByLabelText(/Since your last search/)).toHaveTextContent(/1997.*Twin Gates/);
 });
@@ -100,7 +101,7 @@ test("a yard's inventory narrows by make and model", async () => {
   const yardId = await server.addYard({ name: 'Corner Lot', lat: 40, lng: -100 });
   const cars = ['Civic', 'Accord'].map((model) => ({ year: 2001, make: 'Honda', model }));
   await server.addVehicles('Corner Lot', [...cars, { year: 2001, make: 'Ford', model: 'Focus' }]);
-  await search({ ...ANY_VEHICLE, yard_ids: [yardId] }, 'yard');
+  await openResults({ ...ANY_VEHICLE, yard_ids: [yardId] }, 'yard');
   await screen.findByText('3 vehicles');
   for (const name of ['Choose a make', 'Honda, 2 cars', 'Choose a model', 'Accord, 1 car']) {
     await press(name);
@@ -126,10 +127,29 @@ test('details open by link, say when the car has left, and last offline once sav
   expect(screen.getByText('Row 77')).toBeTruthy();
 });
 
+test("a yard's words stay text, and only an https photo is fetched", async () => {
+  const yard = { name: '<img src=x> & "Sons"', lat: 40, lng: -100 };
+  const car = { year: 2001, make: 'Honda', model: 'Civic', row_label: '<b>7</b>' };
+  const photos = ['https://yard.example/1.jpg', 'http://yard.example/2.jpg', 'file:///3.jpg'];
+  const yardId = await server.addYard(yard);
+  await server.addVehicles(
+    yard.name,
+    photos.map((image_url) => ({ ...car, image_url })),
+  );
+  await openResults({ ...ANY_VEHICLE, yard_ids: [yardId] });
+  expect(await screen.findAllByText(yard.name)).toHaveLength(3);
+  expect(screen.getAllByText('Row <b>7</b>')).toHaveLength(3);
+  expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)).toEqual([
+    photos[0],
+  ]);
+});
+
 test.each([
   ['2024-01-31T10:00:00Z', 'Pacific/Honolulu', '31 January 2024'],
   ['2024-01-31T05:00:00Z', 'America/New_York', '31 January 2024'],
   ['2024-01-31T05:00:00Z', 'Pacific/Honolulu', '30 January 2024'],
+  // An older phone does not know a zone that was named after it was made.
+  ['2024-01-31T07:00:00Z', 'America/New_Town', '31 January 2024'],
 ])('%s in %s is %s', (instant, timezone, date) => {
   expect(dateAtYard(instant, { timezone })).toBe(date);
 });

@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import releasedPhone from '../fixtures/phone-1.json';
 import { openTab, press } from '../support/actions';
 import { launchApp } from '../support/app';
@@ -23,6 +25,13 @@ test('a phone store of format 1 opens whole', async () => {
   await openTab('Alerts');
   expect(await screen.findByText('Mazda')).toBeVisible();
   expect(setAside()).toEqual([]);
+});
+
+test('every store is read before the first screen, whichever screen that is', async () => {
+  const read = jest.spyOn(AsyncStorage, 'getItem');
+  await launchApp('/no/such/place');
+  expect(read.mock.calls.flat()).toEqual(expect.arrayContaining(Object.keys(releasedPhone)));
+  read.mockRestore();
 });
 
 test.each([
@@ -56,6 +65,48 @@ test('a change made while storage is unreadable is added to what was stored', as
   await waitFor(() =>
     expect(JSON.parse(phone.storage.get('settings')).data).toEqual({ theme: 'dark', unit: 'km' }),
   );
+});
+
+describe('a very long list of bookmarks', () => {
+  const [{ snapshot }] = JSON.parse(releasedPhone.saved).data.saved;
+  const car = (index: number, more = {}) => ({
+    ...snapshot.vehicle,
+    id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
+    ...more,
+  });
+
+  async function keptAfterRestart(cars: unknown[]) {
+    await launchApp('/settings');
+    await act(async () => cars.forEach((each) => require('@/store/savedStore').addBookmark(each)));
+    await require('@/store/persistence').syncStoredState();
+    const refusals = screen.queryAllByText(/holds up to 1,000 cars|could not be saved/);
+    await launchApp('/settings');
+    const { saved } = require('@/store/savedStore').useSavedStore.getState();
+    return { kept: saved.length, told: refusals.length > 0 };
+  }
+
+  test('stops at its limit, and says so', async () => {
+    const cars = Array.from({ length: 1000 }, (_, index) => car(index));
+    expect(await keptAfterRestart(cars)).toEqual({ kept: 1000, told: true });
+  });
+
+  test('is never written larger than the phone can read back', async () => {
+    expect(await keptAfterRestart([car(1, { trim: 'é'.repeat(1_100_000) })])).toEqual(
+      Platform.OS === 'android' ? { kept: 1, told: true } : { kept: 2, told: false },
+    );
+  });
+});
+
+test('a screen that can never be drawn is left behind by the recovery screen', async () => {
+  await launchApp('/saved');
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(require('@/utils/vehicle/addedDate'), 'dateAtYard').mockImplementation(() => {
+    throw new Error('A fault in drawing');
+  });
+  await press(new RegExp(`^${SAVED_CAR}`));
+  await press('Start again');
+  expect(await screen.findByRole('tab', { name: 'Search' })).toBeVisible();
+  quiet.mockRestore();
 });
 
 test('a render error gets a recovery screen, which leads back to the app', async () => {

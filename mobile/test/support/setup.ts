@@ -2,6 +2,7 @@ import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { resetBackgroundTasks } from './fakes/backgroundTasks';
+import { resetGps } from './fakes/location';
 import { resetNotifications } from './fakes/notifications';
 import { phoneListeners, resetPhone } from './fakes/phone';
 
@@ -14,6 +15,7 @@ jest.mock('@react-native-community/netinfo', () => require('./fakes/system').net
 jest.mock('expo-crypto', () => require('./fakes/system').cryptoModule);
 jest.mock('expo-application', () => require('./fakes/system').applicationModule);
 jest.mock('expo-localization', () => require('./fakes/system').localizationModule);
+jest.mock('expo-location', () => require('./fakes/location').locationModule);
 jest.mock('expo-notifications', () => require('./fakes/notifications').notificationsModule);
 jest.mock('expo-task-manager', () => require('./fakes/backgroundTasks').taskManagerModule);
 jest.mock('expo-background-task', () => require('./fakes/backgroundTasks').backgroundTaskModule);
@@ -78,6 +80,7 @@ console.error = (message, ...details) => {
 beforeEach(() => {
   jest.clearAllMocks();
   resetPhone();
+  resetGps();
   resetNotifications();
   resetBackgroundTasks();
 });

@@ -33,14 +33,19 @@ export function addedLabel(age: number | null): string {
   return age === null ? AGE_HEADINGS.unknown : `Added ${daysAgo(age)}`;
 }
 
-/** "31 January 2024", on the yard's calendar wherever the phone is. */
-export function dateAtYard(instant: string, yard: Pick<Yard, 'timezone'>): string {
-  return new Intl.DateTimeFormat('en-GB', {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-    timeZone: yard.timezone,
-  }).format(Date.parse(instant));
+function dateInZone(time: number, timeZone: string): string {
+  const parts = { day: 'numeric', month: 'long', year: 'numeric' } as const;
+  return new Intl.DateTimeFormat('en-GB', { ...parts, timeZone }).format(time);
+}
+
+/** "31 January 2024" for the start of that day, on the yard's calendar wherever the phone is. */
+export function dateAtYard(dayStart: string, yard: Pick<Yard, 'timezone'>): string {
+  try {
+    return dateInZone(Date.parse(dayStart), yard.timezone);
+  } catch {
+    // A phone throws on a zone newer than itself. The yard's noon has the same date in UTC.
+    return dateInZone(Date.parse(dayStart) + DAY_MS / 2, 'UTC');
+  }
 }
 
 type Freshness = Pick<Yard, 'inventory_updated_at'>;

@@ -10,6 +10,8 @@ function newSystem() {
     /** What the user will answer to the prompt. */
     answer: 'granted' as 'granted' | 'denied',
     prompts: 0,
+    /** Android can have the app's notifications switched off with the permission still held. */
+    switchedOff: false,
     channels: new Map<string, { importance: number }>(),
     /** What is in the notification centre, by identifier. */
     tray: new Map<string, { identifier: string; content: { title: string; body: string } }>(),
@@ -56,13 +58,15 @@ export function tapNotification(title: string) {
 }
 
 async function getPermissionsAsync() {
-  const status = notificationSystem.permission;
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+  const { permission, switchedOff } = notificationSystem;
+  const status = switchedOff ? 'denied' : permission;
+  const held = Platform.OS === 'android' ? permission : status;
+  return { status, granted: held === 'granted', canAskAgain: held !== 'denied' };
 }
 
 async function isShown(request) {
-  const { permission, channels } = notificationSystem;
-  if (permission !== 'granted') return false;
+  const { permission, switchedOff, channels } = notificationSystem;
+  if (permission !== 'granted' || switchedOff) return false;
   if (Platform.OS === 'android') {
     const channel = channels.get(request.trigger?.channelId);
     if (!channel) throw new Error('Android needs a trigger that names an existing channel');
@@ -79,6 +83,7 @@ function refusePush() {
 export const notificationsModule = {
   __esModule: true,
   AndroidImportance,
+  PermissionStatus: { GRANTED: 'granted' },
   getPermissionsAsync,
   getExpoPushTokenAsync: refusePush,
   getDevicePushTokenAsync: refusePush,
@@ -114,6 +119,9 @@ export const notificationsModule = {
     await notificationSystem.afterPresent();
     return request.identifier;
   },
+
+  getPresentedNotificationsAsync: async () =>
+    [...notificationSystem.tray.values()].map((request) => ({ request })),
 
   addNotificationResponseReceivedListener(listener) {
     listeners.add(listener);

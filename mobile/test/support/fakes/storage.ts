@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
 import { phone } from './phone';
 
-const ANDROID_ENTRY_LIMIT = 2_000_000;
+const ANDROID_ENTRY_LIMIT = 2 * 1024 * 1024;
 const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 
 export const asyncStorageModule = {
@@ -8,18 +9,19 @@ export const asyncStorageModule = {
   default: {
     async getItem(key: string) {
       if (phone.storageFault === 'read') throw new Error('Storage cannot be read');
-      return phone.storage.get(key) ?? null;
+      const value = phone.storage.get(key) ?? null;
+      // Android writes a row of any size, and only then fails to read it.
+      if (Platform.OS === 'android' && Buffer.byteLength(value ?? '') > ANDROID_ENTRY_LIMIT) {
+        throw new Error('Row too big to fit into CursorWindow');
+      }
+      return value;
     },
     async setItem(key: string, value: string) {
       if (phone.storageFault === 'full') throw new Error('Database or disk is full');
-      if (value.length > ANDROID_ENTRY_LIMIT) throw new Error('Row too big');
       phone.storage.set(key, value);
     },
     async removeItem(key: string) {
       phone.storage.delete(key);
-    },
-    async getAllKeys() {
-      return [...phone.storage.keys()];
     },
   },
 };
