@@ -1,10 +1,11 @@
+import { searchFor } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { reopenSearch } from './support/storedSearch';
 
 test.use({ sample: true });
 
 test('a heading sticks, and a chip counts the list that it leads to', async ({ page }) => {
-  await reopenSearch(page, { make: 'Honda' });
+  await page.goto('/');
+  await searchFor(page, 'honda');
   const heading = page.getByRole('heading', { level: 2 }).first();
   await expect(heading).toHaveText(/Today|Last 3 days/);
   const week = page.getByRole('radio', { name: /^7 days · / });

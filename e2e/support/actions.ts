@@ -3,13 +3,23 @@ import { expect, type Locator, type Page } from '@playwright/test';
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
+export const radio = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true });
+
+export const heading = (page: Page, name: string | RegExp) =>
+  page.getByRole('heading', { name, exact: true });
+
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+
+export const typedField = (page: Page) => page.getByLabel('Type a car or paste a VIN');
+
 /** The cards of the screen in front. Screens behind it keep theirs, hidden. */
 export const cards = (page: Page) => page.getByTestId('vehicle-card').filter({ visible: true });
 
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export const openTab = (page: Page, name: string) => tab(page, name).click();
 
 /** Opens the picker with this label, and takes the option with exactly this name. */
 export async function pick(page: Page, label: string, option: string) {
@@ -22,9 +32,32 @@ export async function pick(page: Page, label: string, option: string) {
 
 /** Runs a search such as "96-00 civic" from the Search tab, and waits for its results. */
 export async function searchFor(page: Page, text: string) {
-  await page.getByLabel('Type a car or paste a VIN').fill(text);
+  await typedField(page).fill(text);
   await button(page, 'Search').click();
   await expect(page).toHaveURL(/\/results\//);
+}
+
+/** From the Search tab, with the day's five searches unused. */
+export async function spendAllSearches(page: Page) {
+  for (const left of [4, 3, 2, 1, 0]) {
+    await button(page, 'Search').click();
+    await expect(cards(page).first()).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(shown(page, `Searches left today: ${left}/5`)).toBeVisible();
+  }
+}
+
+/** From the foremost screen or sheet that offers to set a first location. */
+export async function setLocation(page: Page, place: string) {
+  await button(page, /^Set your location/)
+    .last()
+    .click();
+  await page.getByLabel('City or postcode').fill(place.toLowerCase());
+  await button(page, place).click();
+  await page
+    .getByRole('dialog', { name: 'Location' })
+    .getByRole('button', { name: 'Done' })
+    .click();
 }
 
 /** Waits for the icon font too, the last file that the app needs from the server. */

@@ -4,6 +4,7 @@ import { button, pick } from './actions';
 export const YARD_A = 'River Bend Auto Salvage';
 export const CIVIC = { year: 1998, make: 'HONDA', model: 'CIVIC' };
 export const CIVIC_AT_A = `1998 Honda Civic at ${YARD_A}`;
+export const CIVIC_LINK = '/alert/new?make=Honda&model=Civic&year_from=1996&year_to=2000';
 
 export async function createCivicAlertAtYardA(page: Page) {
   await page.goto('/alerts');

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 const light = {
   brand: '#0D3150',
@@ -89,6 +89,18 @@ export const MAX_CONTENT_WIDTH = 720;
 /** Phones scale text by themselves. A browser does so only for sizes in rem. */
 function scalable(px: number): number {
   return Platform.OS === 'web' ? (`${px / 16}rem` as unknown as number) : px;
+}
+
+/** A width that grows with the user's text size, for words that should wrap before they split. */
+export function textWidth(px: number): number {
+  return Platform.OS === 'web' ? scalable(px) : px * PixelRatio.getFontScale();
+}
+
+/** What `maxFontSizeMultiplier` does on a phone. A browser ignores that prop. */
+export function cappedInBrowser({ fontSize, lineHeight }: TextStyle, scale: number): TextStyle {
+  const cap = (rem: unknown): number =>
+    `min(${String(rem)}, ${parseFloat(String(rem)) * 16 * scale}px)` as unknown as number;
+  return Platform.OS === 'web' ? { fontSize: cap(fontSize), lineHeight: cap(lineHeight) } : {};
 }
 
 function font(size: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle {

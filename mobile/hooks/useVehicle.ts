@@ -22,7 +22,7 @@ export function useVehicle(id: string, searchId: string | undefined): VehicleVie
   const yards = useYards();
   const inList = useMemo(() => findListedVehicle(searchId, id), [searchId, id]);
   const bookmark = useSavedStore(({ saved }) => saved.find((each) => each.vehicle_id === id));
-  const { data, error, refetch } = useQuery({
+  const { data, error, isFetchedAfterMount, refetch } = useQuery({
     queryKey: ['vehicle', id],
     queryFn: async ({ signal }) => {
       if (!vehicleSchema.shape.id.safeParse(id).success) return null;
@@ -34,9 +34,11 @@ export function useVehicle(id: string, searchId: string | undefined): VehicleVie
   });
   const known = data ?? inList ?? bookmark?.snapshot.vehicle;
   const yard = known && (yards.byId[known.yard_id] ?? bookmark?.snapshot.yard ?? undefined);
-  const markedGone = !data && !inList && bookmark?.listed === false;
+  // A cached record or list may be older than the bookmark's last check.
+  const isConfirmed = isFetchedAfterMount && error === null;
+  const markedGone = !isConfirmed && bookmark?.listed === false;
   return {
-    vehicle: known && { ...known, match: inList?.match },
+    vehicle: known,
     yard,
     listed: known !== undefined && data !== null && !markedGone && !hasLeftYard(known, yard),
     missing: data === null,

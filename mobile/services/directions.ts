@@ -3,19 +3,25 @@ import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { showToast } from './toast';
 
+const WEB_DIRECTIONS = 'https://www.openstreetmap.org/directions';
+
 type Destination = Pick<Yard, 'name' | 'lat' | 'lng'>;
 
-/** A link for the device's own maps app. It names the yard, and never where the user is. */
-function directionsLink({ name, lat, lng }: Destination): string {
+/** A link for the device's own maps app; null in a browser whose system has none. */
+function mapsAppLink({ name, lat, lng }: Destination): string | null {
   const browser = Platform.OS === 'web' ? navigator.userAgent : '';
   const point = `${lat},${lng}`;
   if (Platform.OS === 'ios' || /iPhone|iPad|Macintosh/.test(browser)) {
     return `maps://?daddr=${point}&dirflg=d`;
   }
+  if (Platform.OS === 'web' && !browser.includes('Android')) return null;
   // Brackets enclose the label, so it can have none of its own.
   return `geo:${point}?q=${point}(${encodeURIComponent(name.replace(/[()]/g, ''))})`;
 }
 
+/** The link names the yard, and never where the user is. */
 export function openDirections(yard: Destination): void {
-  openURL(directionsLink(yard)).catch(() => showToast('No maps app was found on this device'));
+  const link = mapsAppLink(yard);
+  if (link) openURL(link).catch(() => showToast('No maps app was found on this device'));
+  else window.open(`${WEB_DIRECTIONS}?route=%3B${yard.lat},${yard.lng}`, '_blank', 'noreferrer');
 }

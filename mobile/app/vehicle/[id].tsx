@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { vehicleSchema } from '@junkyard/contract';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BookmarkButton } from '@/components/saved/BookmarkButton';
 import { FailureView } from '@/components/ui/FailureView';
@@ -20,7 +21,7 @@ import { shareText } from '@/utils/vehicle/description';
 const TITLE = 'Vehicle details';
 
 export default function VehicleRoute(): ReactElement {
-  const params = useLocalSearchParams<{ id: string; search?: string }>();
+  const params = useLocalSearchParams<{ id: string; search?: string; match?: string }>();
   const search = useOpenSearch(params.search);
   const { vehicle, yard, listed, missing, failure, retry } = useVehicle(params.id, search?.id);
   const now = useNow();
@@ -30,12 +31,14 @@ export default function VehicleRoute(): ReactElement {
         <StatusView
           icon="help-circle-outline"
           title="Vehicle not found"
-          detail="No yard lists a car at this link. Go back and search for another."
+          detail="No yard lists a car at this link."
+          action={{ label: 'Find a car', icon: 'search', onPress: () => router.dismissTo('/') }}
         />
       </ScreenFrame>
     );
   }
   const criteria = search && narrowedCriteria(search.criteria, search.filters);
+  const match = vehicleSchema.shape.match.safeParse(params.match).data;
   const isWholeYard = search?.kind === 'yard' && search.filters.make === null;
   const share = (): void => void shareMessage(shareText(vehicle, yard, listed));
   const actions = (
@@ -46,9 +49,22 @@ export default function VehicleRoute(): ReactElement {
   );
   return (
     <ScreenFrame back title={TITLE} actions={actions}>
-      {failure && <FailureView compact failure={failure} onRetry={retry} />}
+      {failure && (
+        <FailureView
+          compact
+          failure={failure}
+          offlineDetail="This car is as last seen."
+          onRetry={retry}
+        />
+      )}
       <VehicleHero vehicle={vehicle} yard={yard} listed={listed} now={now} />
-      <VehicleNotices vehicle={vehicle} yard={yard} listed={listed} criteria={criteria} now={now} />
+      <VehicleNotices
+        vehicle={{ ...vehicle, match }}
+        yard={yard}
+        listed={listed}
+        criteria={criteria}
+        now={now}
+      />
       <VehicleFacts vehicle={vehicle} yard={yard} />
       {yard && <YardFacts yard={yard} now={now} />}
       {search && !isWholeYard && !failure && (

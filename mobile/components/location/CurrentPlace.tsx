@@ -1,21 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UnitChoice } from '@/components/settings/UnitChoice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Panel } from '@/components/ui/Panel';
-import { GAP } from '@/constants/theme';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import { GAP, textWidth } from '@/constants/theme';
 import { setPlace, type UserPlace } from '@/store/locationStore';
-import { changeSettings } from '@/store/settingsStore';
 import { describePlace } from '@/utils/placeWording';
 import { RadiusSlider } from './RadiusSlider';
 import { RadiusValue } from './RadiusValue';
-
-const UNITS = [
-  { value: 'mi', label: 'Miles' },
-  { value: 'km', label: 'Kilometres' },
-] as const;
 
 /** The place that distances are measured from, with its radius. */
 export function CurrentPlace({ place }: { place: UserPlace }): ReactElement {
@@ -49,18 +42,13 @@ export function CurrentPlace({ place }: { place: UserPlace }): ReactElement {
         </View>
         <RadiusSlider />
       </View>
-      <ChoiceGroup
-        label="Distance unit"
-        choices={UNITS}
-        value={useDistanceUnit()}
-        onChange={(unit) => changeSettings({ unit })}
-      />
+      <UnitChoice />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm },
   radius: { gap: GAP.xs },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(110) },
 });

@@ -31,7 +31,6 @@ export function LocationSheet({
   };
   return (
     <Sheet title="Location" onClose={onClose}>
-      {locator.failure && <PositionNotice failure={locator.failure} />}
       <PlaceFinder
         autoFocus={closeWhenSet === true || locator.failure !== null}
         onPick={(picked) => {
@@ -39,6 +38,7 @@ export function LocationSheet({
           finish();
         }}
       >
+        {locator.failure && <PositionNotice failure={locator.failure} />}
         <ActionButton
           variant={place ? 'outlined' : 'filled'}
           icon="navigate"

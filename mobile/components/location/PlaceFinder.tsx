@@ -64,7 +64,7 @@ export function PlaceFinder({ autoFocus, onPick, children }: PlaceFinderProps): 
           setText(typed);
         }}
         onSubmitEditing={() => setSubmitted(true)}
-        {...{ ref: field }}
+        ref={field}
         autoCorrect={false}
         autoCapitalize="words"
         enterKeyHint="search"

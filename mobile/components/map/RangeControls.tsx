@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Tappable } from '@/components/ui/Tappable';
-import { GAP, MIN_TARGET } from '@/constants/theme';
+import { GAP, MIN_TARGET, textWidth } from '@/constants/theme';
 import { useLocateDevice } from '@/hooks/useLocateDevice';
 import { usePalette } from '@/hooks/usePalette';
 import type { UserPlace } from '@/store/locationStore';
@@ -47,7 +47,7 @@ export function RangeControls({ place }: { place: UserPlace | null }): ReactElem
               onPress={() => setTyping(true)}
               style={styles.place}
             >
-              <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
+              <AppText variant="cardTitle" style={styles.name}>
                 {describePlace(place)}
               </AppText>
               <Glyph name="chevron-down" size={16} />
@@ -86,10 +86,16 @@ export function RangeControls({ place }: { place: UserPlace | null }): ReactElem
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: GAP.lg, paddingBottom: GAP.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm },
   spinner: { width: MIN_TARGET, height: MIN_TARGET },
-  place: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.xs },
+  place: {
+    flexGrow: 1,
+    flexBasis: textWidth(100),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.xs,
+  },
   name: { flexShrink: 1 },
-  choices: { flexWrap: 'wrap', marginTop: GAP.sm },
+  choices: { rowGap: GAP.sm, marginTop: GAP.sm },
   choice: { flexGrow: 1, paddingHorizontal: GAP.sm },
 });

@@ -24,9 +24,11 @@ export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
   const total = summary?.total ?? pages.total;
   const waiting = pages.failure ? 'Not loaded' : 'Searching…';
   const related = filters.hide_related ? 0 : (lastSummary?.related_count ?? 0);
+  // The date filter shows in its own row.
+  const removable = active.filter(({ key }) => key !== 'added_within_days');
   return (
     <View style={styles.header}>
-      <View aria-live="polite" style={styles.inset}>
+      <View aria-live="polite" style={styles.totals}>
         <AppText variant="cardTitle">
           {total === undefined
             ? waiting
@@ -51,17 +53,12 @@ export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
           ))}
         </ChipRow>
       )}
-      <ChipRow label="Active filters" wrap inset={GAP.lg}>
-        {search.kind === 'yard' && <YardNameChips results={results} />}
-        <Chip
-          icon="location-outline"
-          label={place ? describePlace(place) : 'Set your location'}
-          {...(place && { 'aria-label': `Change location: ${describePlace(place)}` })}
-          onPress={() => setLocating(true)}
-        />
-        {active.map(({ key, label, removal }) => (
+      {/* Filters lead, so that none hides cars from beyond the edge of the screen. */}
+      <ChipRow label="Active filters" inset={GAP.lg} leadKey={removable.length}>
+        {removable.map(({ key, label, removal }) => (
           <Chip key={key} removable label={label} onPress={() => change(removal)} />
         ))}
+        {search.kind === 'yard' && <YardNameChips results={results} />}
         {related > 0 && (
           <Chip
             icon="eye-off-outline"
@@ -69,6 +66,12 @@ export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
             onPress={() => change({ hide_related: true })}
           />
         )}
+        <Chip
+          icon="location-outline"
+          label={place ? describePlace(place) : 'Set your location'}
+          {...(place && { 'aria-label': `Change location: ${describePlace(place)}` })}
+          onPress={() => setLocating(true)}
+        />
       </ChipRow>
       {locating && <LocationSheet onClose={() => setLocating(false)} />}
     </View>
@@ -76,6 +79,13 @@ export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: GAP.md },
-  inset: { paddingHorizontal: GAP.lg, paddingBottom: GAP.xs },
+  header: { paddingTop: GAP.sm },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: GAP.md,
+    paddingHorizontal: GAP.lg,
+  },
 });

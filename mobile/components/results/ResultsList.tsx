@@ -90,6 +90,7 @@ export function ResultsList({ results }: ResultsListProps): ReactElement {
         refreshYards();
       }}
       ListHeaderComponent={<ResultsHeader results={results} />}
+      ListHeaderComponentStyle={filters.sort === 'distance' && styles.aboveCards}
       ListFooterComponent={<ListEnd results={results} />}
       ListFooterComponentStyle={styles.end}
     />
@@ -98,6 +99,7 @@ export function ResultsList({ results }: ResultsListProps): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: GAP.lg, paddingVertical: 6 },
+  aboveCards: { paddingBottom: GAP.xs },
   row: { paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
   more: { textAlign: 'center' },
   end: { paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.xxl },

@@ -25,8 +25,10 @@ export function ResultsView({ search }: ResultsViewProps): ReactElement {
     <ScreenFrame
       back
       scroll={false}
-      title={kind === 'yard' && yard ? yard.name : describeCriteria(criteria)}
-      subtitle={`${scope} · ${order}`}
+      title={
+        kind === 'yard' && yard ? yard.name : describeCriteria({ ...criteria, related: false })
+      }
+      subtitle={[criteria.related && 'With related', scope, order].filter(Boolean).join(' · ')}
       actions={
         <GlyphButton icon="options-outline" label="Filters" onPress={() => setFiltering(true)} />
       }

@@ -15,6 +15,9 @@ interface NamePickerProps {
   error?: string | null;
 }
 
+const ONLY_IN_STOCK =
+  'This list holds only what is in a yard now. An alert can watch for the rest.';
+
 export function NamePicker({
   kind,
   make = null,
@@ -47,6 +50,7 @@ export function NamePicker({
         <OptionSheet
           title={label}
           options={names && nameOptions(names, anyLabel, value, outOfStock)}
+          emptyDetail={outOfStock ? undefined : ONLY_IN_STOCK}
           isSelected={(name) => name === value}
           onPick={onChange}
           onClose={() => setOpen(false)}

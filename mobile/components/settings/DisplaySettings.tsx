@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Panel } from '@/components/ui/Panel';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { changeSettings, useSettingsStore } from '@/store/settingsStore';
-
-const UNITS = [
-  { value: 'mi', label: 'Miles' },
-  { value: 'km', label: 'Kilometres' },
-] as const;
+import { UnitChoice } from './UnitChoice';
 
 const THEMES = [
   { value: 'system', label: 'System' },
@@ -18,12 +13,7 @@ const THEMES = [
 export function DisplaySettings(): ReactElement {
   return (
     <Panel title="Display">
-      <ChoiceGroup
-        label="Distance unit"
-        choices={UNITS}
-        value={useDistanceUnit()}
-        onChange={(unit) => changeSettings({ unit })}
-      />
+      <UnitChoice />
       <ChoiceGroup
         label="Theme"
         choices={THEMES}

@@ -10,6 +10,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
     <AppProviders>
       <ScrollView role="main" contentContainerStyle={styles.centred}>
         <StatusView
+          heading={1}
           icon="construct-outline"
           title="This screen broke down"
           detail="Your saved cars and alerts are safe."

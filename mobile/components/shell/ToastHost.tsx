@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -7,6 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP, MIN_TARGET } from '@/constants/theme';
 import { useMotionReduced } from '@/hooks/useMotionReduced';
 import { usePalette } from '@/hooks/usePalette';
+import { catchFocus } from '@/services/pageFocus';
 import type { ToastAction } from '@/services/toast';
 
 type MessageProps = ToastConfigParams<{ action?: ToastAction }>;
@@ -15,6 +16,11 @@ const ABOVE_TAB_BAR = 76;
 
 function Message({ isVisible, text1, props: { action }, hide }: MessageProps): ReactElement {
   const palette = usePalette();
+  const button = useRef<View>(null);
+  // A removed row takes the focus with it, and Tab could not reach Undo in time.
+  useEffect(() => {
+    if (action) catchFocus(button.current);
+  }, [action, isVisible]);
   return (
     <View role="status" style={styles.region}>
       {isVisible && (
@@ -24,6 +30,7 @@ function Message({ isVisible, text1, props: { action }, hide }: MessageProps): R
           </AppText>
           {action && (
             <Tappable
+              ref={button}
               style={styles.action}
               onPress={() => {
                 hide();

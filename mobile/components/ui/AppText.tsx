@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { TYPE_SCALE, type Palette } from '@/constants/theme';
+import { cappedInBrowser, TYPE_SCALE, type Palette } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 
 interface AppTextProps extends TextProps {
@@ -8,6 +8,7 @@ interface AppTextProps extends TextProps {
   color?: keyof Palette;
   /** Makes it a heading of this level. A screen's title is level 1. */
   heading?: 1 | 2 | 3;
+  ref?: Ref<Text>;
 }
 
 export function AppText({
@@ -18,11 +19,18 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const palette = usePalette();
+  const type = TYPE_SCALE[variant];
+  const maxScale = props.maxFontSizeMultiplier;
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      style={[TYPE_SCALE[variant], { color: palette[color] }, style]}
+      style={[
+        type,
+        maxScale ? cappedInBrowser(type, maxScale) : null,
+        { color: palette[color] },
+        style,
+      ]}
     />
   );
 }

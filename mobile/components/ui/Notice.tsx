@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, TONES, type Tone } from '@/constants/theme';
+import { CORNER, GAP, textWidth, TONES, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
-    flexBasis: 190,
+    flexShrink: 1,
+    flexBasis: textWidth(140),
     gap: GAP.sm,
     paddingVertical: GAP.sm,
   },

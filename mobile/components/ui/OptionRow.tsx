@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '@/constants/theme';
+import { GAP, textWidth } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
@@ -36,21 +36,23 @@ export function OptionRow({
       style={[styles.row, { borderTopColor: usePalette().hairline }, style]}
     >
       {icon && <Glyph name={icon} />}
-      <View style={styles.words}>
-        <AppText variant="option" style={selected && styles.chosen}>
-          {label}
-        </AppText>
-        {detail ? (
-          <AppText variant="small" color="inkMuted">
-            {detail}
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <AppText variant="option" style={selected && styles.chosen}>
+            {label}
           </AppText>
-        ) : null}
+          {detail ? (
+            <AppText variant="small" color="inkMuted">
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
+        {note !== undefined && (
+          <AppText variant="note" color="inkMuted">
+            {note}
+          </AppText>
+        )}
       </View>
-      {note !== undefined && (
-        <AppText variant="note" color="inkMuted">
-          {note}
-        </AppText>
-      )}
       {mark && <Glyph name={mark} size={22} color={selected ? 'brandText' : 'controlEdge'} />}
     </Tappable>
   );
@@ -65,6 +67,13 @@ const styles = StyleSheet.create({
     paddingVertical: GAP.sm,
     borderTopWidth: 1,
   },
-  words: { flex: 1 },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: GAP.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(80) },
   chosen: { fontWeight: '700' },
 });

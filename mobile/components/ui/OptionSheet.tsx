@@ -19,6 +19,8 @@ interface OptionSheetProps<Value> {
   onClose: () => void;
   multiple?: boolean;
   numeric?: boolean;
+  /** What to do when the typed text finds nothing. */
+  emptyDetail?: string;
   failure?: unknown;
   onRetry?: () => void;
   /** Between the search box and the list. */
@@ -34,6 +36,7 @@ export function OptionSheet<Value>({
   onClose,
   multiple = false,
   numeric = false,
+  emptyDetail = 'Check what you typed.',
   failure,
   onRetry,
   children,
@@ -48,7 +51,7 @@ export function OptionSheet<Value>({
   };
 
   const placeholder = options ? (
-    <StatusView icon="search-outline" title="Nothing found" detail="Try fewer letters." />
+    <StatusView icon="search-outline" title="Nothing found" detail={emptyDetail} />
   ) : failure && onRetry ? (
     <FailureView failure={failure} onRetry={onRetry} />
   ) : (

@@ -17,8 +17,6 @@ interface ScreenFrameProps extends ScreenHeaderProps {
   /** False when the content is a list or a map, which scrolls and pads itself. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Lets the content use the whole width of a wide screen. */
-  wide?: boolean;
   /** Stays in view below the content, above the keyboard and the home bar. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -31,7 +29,6 @@ export function ScreenFrame({
   onRetry,
   scroll = true,
   scrollRef,
-  wide,
   footer,
   children,
   ...header
@@ -39,7 +36,7 @@ export function ScreenFrame({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const bottomInset = header.back ? insets.bottom : 0;
-  const column = !wide && styles.column;
+  const column = !header.wide && styles.column;
   const failed = failure && onRetry ? <FailureView failure={failure} onRetry={onRetry} /> : null;
   const standIn = failed ?? (loading ? <SkeletonCards /> : null);
   return (
@@ -56,6 +53,7 @@ export function ScreenFrame({
       {scroll || standIn ? (
         <ScrollView
           ref={scrollRef}
+          style={styles.fill}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, column]}
@@ -66,14 +64,16 @@ export function ScreenFrame({
         <View style={[styles.fill, column]}>{children}</View>
       )}
       {footer ? (
-        <View
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
           style={[
             styles.footer,
             { backgroundColor: palette.card, borderTopColor: palette.hairline },
           ]}
         >
           <View style={[styles.footerContent, styles.column]}>{footer}</View>
-        </View>
+        </ScrollView>
       ) : null}
       <View
         style={{ height: bottomInset, backgroundColor: footer ? palette.card : palette.page }}
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { gap: GAP.md, padding: GAP.lg },
-  footer: { borderTopWidth: 1 },
+  // With large text it scrolls too, and leaves room for the content.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '45%', borderTopWidth: 1 },
   footerContent: { gap: GAP.sm, paddingHorizontal: GAP.lg, paddingVertical: GAP.md },
 });

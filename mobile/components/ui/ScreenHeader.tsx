@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
+import { enterScreen } from '@/services/pageFocus';
 import { useYardStore } from '@/store/yardStore';
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
@@ -12,10 +13,11 @@ import { Pill } from './Pill';
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** Shows Back. A function replaces what it does. */
-  back?: boolean | (() => void);
+  back?: boolean;
   /** Controls at the right. */
   actions?: ReactNode;
+  /** Lets the screen use the whole width of a wide window. */
+  wide?: boolean;
 }
 
 /** Back, or to Search when the screen was opened by a link. */
@@ -25,12 +27,20 @@ function leaveScreen(): void {
 }
 
 // Beyond this, a fixed header would crowd out the screen below it.
-const MAX_TEXT_SCALE = 1.5;
+const MAX_TEXT_SCALE = 1.3;
 
-export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  subtitle,
+  back,
+  actions,
+  wide,
+}: ScreenHeaderProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sample = useYardStore((state) => state.sample);
+  const heading = useRef<Text>(null);
+  useFocusEffect(useCallback(() => enterScreen(heading.current, title), [title]));
   return (
     <View
       style={[
@@ -42,31 +52,21 @@ export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderPro
         },
       ]}
     >
-      <View style={[styles.row, back ? styles.afterBack : null]}>
+      <View style={[styles.row, back && styles.afterBack, !wide && styles.column]}>
         {back ? (
-          <GlyphButton
-            icon="arrow-back"
-            color="ink"
-            label="Back"
-            onPress={back === true ? leaveScreen : back}
-          />
+          <GlyphButton icon="arrow-back" color="ink" label="Back" onPress={leaveScreen} />
         ) : null}
         <View style={styles.titles}>
           <AppText
             variant={back ? 'section' : 'title'}
             heading={1}
-            numberOfLines={2}
+            ref={heading}
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText
-              variant="small"
-              color="inkMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            >
+            <AppText variant="small" color="inkMuted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {subtitle}
             </AppText>
           )}
@@ -90,11 +90,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: GAP.xs,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     minHeight: 56,
     paddingLeft: GAP.lg,
     paddingRight: GAP.sm,
   },
+  column: { maxWidth: MAX_CONTENT_WIDTH },
   afterBack: { paddingLeft: GAP.xs },
   titles: { flex: 1, paddingVertical: GAP.xs },
   sample: { flexDirection: 'row', justifyContent: 'center' },

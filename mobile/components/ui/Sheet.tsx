@@ -78,8 +78,14 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sheet: { borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
-  body: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    marginHorizontal: 'auto',
+    borderTopLeftRadius: CORNER.sheet,
+    borderTopRightRadius: CORNER.sheet,
+  },
+  body: { flex: 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,7 +11,10 @@ interface StatusViewProps {
   title: string;
   detail?: string;
   action?: { label: string; icon?: GlyphName; busy?: boolean; onPress: () => void };
+  /** In place of `action`, a button of the caller's own. */
   children?: ReactNode;
+  /** 1 when no screen title stands above it. */
+  heading?: 1 | 2;
 }
 
 /** An empty, offline or error state: what happened, and what to do next. */
@@ -21,13 +24,14 @@ export function StatusView({
   detail,
   action,
   children,
+  heading = 2,
 }: StatusViewProps): ReactElement {
   return (
     <View aria-live="polite" style={styles.view}>
       <View style={[styles.disc, { backgroundColor: usePalette().brandTint }]}>
         <Glyph name={icon} size={36} color="brandText" />
       </View>
-      <AppText variant="section" heading={2} style={styles.centred}>
+      <AppText variant="section" heading={heading} style={styles.centred}>
         {title}
       </AppText>
       {detail !== undefined && (
@@ -35,8 +39,7 @@ export function StatusView({
           {detail}
         </AppText>
       )}
-      {action && <ActionButton {...action} style={styles.action} />}
-      {children}
+      <View style={styles.action}>{action ? <ActionButton {...action} /> : children}</View>
     </View>
   );
 }
@@ -57,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.pill,
   },
   centred: { textAlign: 'center', maxWidth: '100%' },
-  action: { marginTop: GAP.sm },
+  action: { maxWidth: '100%', marginTop: GAP.sm },
 });

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { syncStoredState } from '@/store/persistence';
 import { setStorageFault, useStorageFaults, type StorageFault } from '@/store/storageHealthStore';
 import { Notice } from './Notice';
@@ -19,11 +21,23 @@ export function StorageNotice(): ReactElement | null {
       ? { label: 'Dismiss', onPress: () => setStorageFault(label, undefined) }
       : { label: 'Retry', onPress: () => void syncStoredState() };
   return (
-    <Notice
-      tone="danger"
-      icon="warning-outline"
-      text={EXPLANATIONS[fault](label)}
-      action={action}
-    />
+    <View style={styles.inset}>
+      <Notice
+        tone="danger"
+        icon="warning-outline"
+        text={EXPLANATIONS[fault](label)}
+        action={action}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  inset: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: GAP.lg,
+    paddingTop: GAP.sm,
+  },
+});

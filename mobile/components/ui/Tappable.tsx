@@ -1,15 +1,17 @@
-import type { KeyboardEvent, ReactElement } from 'react';
+import type { KeyboardEvent, ReactElement, Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { MIN_TARGET } from '@/constants/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -44,7 +46,8 @@ export function Tappable({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET, minWidth: MIN_TARGET },
+  // The focus ring lies inside the edge, where no list or card can crop it.
+  target: { minHeight: MIN_TARGET, minWidth: MIN_TARGET, outlineOffset: -2 },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.5 },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { GAP, MIN_TARGET, TYPE_SCALE } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -7,6 +7,7 @@ import { Glyph, type GlyphName } from './Glyph';
 import { GlyphButton } from './GlyphButton';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   onChangeText: (text: string) => void;

@@ -46,7 +46,7 @@ export function OtherMatches({ search, vehicle, now }: OtherMatchesProps): React
               .filter(Boolean)
               .join(' · ')}
             note={other.row_label ? rowName(other.row_label) : undefined}
-            onPress={() => router.push(vehicleHref(other.id, search.id))}
+            onPress={() => router.push(vehicleHref(other.id, search.id, other.match))}
           />
         ))}
       </View>

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
-import { GAP, MIN_TARGET } from '@/constants/theme';
+import { GAP, MIN_TARGET, textWidth } from '@/constants/theme';
 import { useIsSaved } from '@/hooks/useIsSaved';
 import { usePalette } from '@/hooks/usePalette';
 import { useYardDistance } from '@/hooks/useYardDistance';
@@ -71,7 +71,7 @@ export const VehicleCard = memo(function VehicleCard({
         {...accessibility}
         testID="vehicle-card"
         aria-label={Object.values(words).filter(Boolean).join(', ')}
-        onPress={() => router.push(vehicleHref(vehicle.id, searchId))}
+        onPress={() => router.push(vehicleHref(vehicle.id, searchId, vehicle.match))}
         style={styles.card}
       >
         <View style={[styles.top, action ? styles.besideAction : null]}>
@@ -104,7 +104,7 @@ export const VehicleCard = memo(function VehicleCard({
         )}
         <View style={[styles.facts, { borderTopColor: hairline }]}>
           <IconFact icon="time-outline" text={words.added} />
-          {words.row ? <IconFact icon="flag-outline" text={words.row} /> : null}
+          {words.row ? <IconFact strong icon="flag" color="brandText" text={words.row} /> : null}
           {distance && <IconFact icon="navigate-outline" text={distance} />}
           {words.saved && <IconFact icon="bookmark" color="brandText" text={words.saved} />}
           {words.stale && (
@@ -120,10 +120,10 @@ export const VehicleCard = memo(function VehicleCard({
 const styles = StyleSheet.create({
   panel: { padding: 0 },
   card: { gap: GAP.sm, padding: GAP.md },
-  top: { flexDirection: 'row', gap: GAP.md },
+  top: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.md },
   besideAction: { paddingRight: MIN_TARGET - GAP.sm },
   action: { position: 'absolute', top: GAP.xs, right: GAP.xs },
-  names: { flex: 1, justifyContent: 'center' },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(100), justifyContent: 'center' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

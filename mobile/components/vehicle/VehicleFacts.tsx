@@ -12,20 +12,20 @@ interface VehicleFactsProps {
   yard: Yard | undefined;
 }
 
+/** What the title above does not already say. */
 export function VehicleFacts({ vehicle, yard }: VehicleFactsProps): ReactElement {
+  const isRenamed =
+    vehicle.listed_as?.toLowerCase() !== `${vehicle.make} ${vehicle.model}`.toLowerCase();
   const facts = {
     'Date added': vehicle.added_known ? yard && dateAtYard(vehicle.added_at, yard) : 'Unknown',
     'Date source': DATE_SOURCES[vehicle.added_source],
     VIN: vehicle.vin,
-    Year: String(vehicle.year),
-    Make: vehicle.make,
-    Model: vehicle.model,
     Trim: vehicle.trim,
     Colour: vehicle.color,
     Engine: vehicle.engine,
     Transmission: vehicle.transmission,
     'Stock number': vehicle.stock_number,
-    'Listed as': vehicle.listed_as,
+    'Listed as': isRenamed ? vehicle.listed_as : null,
   };
   return (
     <Panel title="Vehicle">

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
-import { CORNER, GAP } from '@/constants/theme';
+import { CORNER, GAP, textWidth } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useYardDistance } from '@/hooks/useYardDistance';
 import { addedLabel } from '@/utils/vehicle/addedDate';
@@ -62,8 +62,8 @@ export function VehicleHero({ vehicle, yard, listed, now }: VehicleHeroProps): R
 
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: CORNER.control },
-  top: { flexDirection: 'row', alignItems: 'center', gap: GAP.md },
-  names: { flex: 1 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP.md },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(130) },
   age: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm },
   row: { paddingHorizontal: GAP.lg, paddingVertical: GAP.md, borderRadius: CORNER.control },
 });

@@ -17,9 +17,7 @@ export function VehicleTile({ imageUrl, size }: VehicleTileProps): ReactElement 
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }]}>
       <Glyph name="car-outline" size={size / 2} color="brandText" />
       {imageUrl !== null && imageUrl !== failedUrl && (
-        // Keyed, or a recycled row would show the last car's photo until its own had loaded.
         <Image
-          key={imageUrl}
           source={{ uri: imageUrl }}
           resizeMethod="resize"
           onError={() => setFailedUrl(imageUrl)}

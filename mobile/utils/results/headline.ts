@@ -9,7 +9,7 @@ export function totalsLine(
   maxKm: number | null,
   unit: DistanceUnit,
 ): string {
-  if (maxKm === null) return countOf(total, 'vehicle');
+  if (maxKm === null || totalAnywhere === 0) return countOf(total, 'vehicle');
   const inRange = `${formatCount(total)} within ${formatDistance(maxKm, unit)}`;
   return totalAnywhere === undefined
     ? inRange

@@ -17,7 +17,12 @@ const SNAP_POINTS = [PANEL_HEIGHT];
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+      <BottomSheetBackdrop
+        {...props}
+        accessibilityRole={null}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+      />
     </View>
   );
 }

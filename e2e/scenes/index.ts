@@ -1,0 +1,12 @@
+import { ALERT_TOURS } from './alerts';
+import { PREMIUM_TOURS } from './premium';
+import { RESULT_TOURS } from './results';
+import { SEARCH_TOURS } from './search';
+
+/** Every screen, sheet, dialog and state of the app. Give each new one a scene. */
+export const TOURS = {
+  ...SEARCH_TOURS,
+  ...RESULT_TOURS,
+  ...ALERT_TOURS,
+  ...PREMIUM_TOURS,
+};

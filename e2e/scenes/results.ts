@@ -1,0 +1,91 @@
+import {
+  button,
+  heading,
+  cards,
+  openTab,
+  radio,
+  searchFor,
+  setLocation,
+  shown,
+} from '../support/actions';
+import { CIVIC, YARD_A } from '../support/alerts';
+import { holdAnswers, skeleton, type Tours } from './stage';
+
+export const RESULT_TOURS: Tours = {
+  async results({ page, server, scene }) {
+    await page.goto('/');
+    await searchFor(page, '96-00 civic');
+    await scene('results, no location', shown(page, '4 new'));
+    await button(page, 'Filters').click();
+    await scene('filters, no location', shown(page, /need a location/));
+    await setLocation(page, 'Sacramento, CA');
+    await radio(page, /^Red/).click();
+    await radio(page, 'Nearest first').click();
+    await scene('filters', button(page, 'Show 2 vehicles'));
+    await button(page, 'Show 2 vehicles').click();
+    await scene('results, filtered', button(page, 'Remove filter: Red'));
+    const fail = await holdAnswers(page, '/vehicles');
+    await radio(page, /^1 day/).click();
+    await scene('results, loading', skeleton(page));
+    await fail();
+    await scene('results, offline', heading(page, "You're offline"));
+    await server.setSwitches({ failure: 'malformed', path: '/vehicles' });
+    await button(page, 'Retry').click();
+    await scene('results, error', heading(page, 'Something went wrong'));
+    await server.setSwitches({});
+    await server.addVehicles(YARD_A, [CIVIC]);
+    await button(page, 'Back').click();
+    await button(page, 'Search').click();
+    await scene('results, repeated', shown(page, /1 since your last search/));
+  },
+
+  async 'a dead end and related cars'({ page, scene }) {
+    await page.goto('/');
+    await setLocation(page, 'Reno, NV');
+    await searchFor(page, '05 silverado');
+    await scene('results, none', heading(page, 'Start a wider search'));
+    await button(page, /^Generation and related/).click();
+    await scene('results, none in range', button(page, /^Show any distance/));
+    await button(page, /^Show any distance/).click();
+    await scene('results, related', button(page, /^Hide related/));
+    await cards(page).filter({ hasText: '2003 GMC Sierra' }).click();
+    await scene('detail, related', heading(page, 'Other matches at this yard'));
+  },
+
+  async 'a car and its bookmark'({ page, server, scene }) {
+    await page.goto('/saved');
+    await scene('saved, empty', button(page, 'Find a car'));
+    await button(page, 'Find a car').click();
+    await searchFor(page, '96-00 civic');
+    await cards(page).filter({ hasText: 'High Desert' }).click();
+    await button(page, 'Bookmark this car').click();
+    await scene('detail, stale list', shown(page, 'The car may be gone'));
+    await button(page, 'Back').click();
+    await cards(page).first().click();
+    await button(page, 'Bookmark this car').click();
+    await scene('detail', button(page, 'Copy VIN'));
+    await server.removeVehicle(/vehicle\/([\w-]+)/.exec(page.url())[1]);
+    await button(page, 'Back').click();
+    await button(page, 'Back').click();
+    await openTab(page, 'Saved');
+    await scene('saved', shown(page, 'No longer listed'));
+    await page.context().setOffline(true);
+    await cards(page).first().click();
+    await scene('detail, gone and offline', shown(page, 'This car is as last seen'));
+    await button(page, 'Back').click();
+    await button(page, 'Remove 1998 Honda Civic').click();
+    await scene('saved, offline with undo', button(page, 'Undo'));
+  },
+
+  async 'links that lead to nothing'({ page, scene }) {
+    const fail = await holdAnswers(page, '/vehicles');
+    await page.goto('/vehicle/00000000-0000-4000-8000-000000000000');
+    await scene('detail, loading', skeleton(page));
+    await fail();
+    await scene('detail, offline', heading(page, "You're offline"));
+    await button(page, 'Retry').click();
+    await scene('detail, not found', heading(page, 'Vehicle not found'));
+    await page.goto('/results/unknown');
+    await scene('results, expired', heading(page, 'This search has expired'));
+  },
+};

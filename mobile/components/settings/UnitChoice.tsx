@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import { changeSettings } from '@/store/settingsStore';
+
+const UNITS = [
+  { value: 'mi', label: 'Miles' },
+  { value: 'km', label: 'Kilometres' },
+] as const;
+
+export function UnitChoice(): ReactElement {
+  return (
+    <ChoiceGroup
+      label="Distance unit"
+      choices={UNITS}
+      value={useDistanceUnit()}
+      onChange={(unit) => changeSettings({ unit })}
+    />
+  );
+}
