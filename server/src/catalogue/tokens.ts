@@ -26,7 +26,7 @@ function capitals(text: string): string {
 
 /** A name without its case, accents, spacing and punctuation. */
 export function nameKey(text: string): string {
-  return capitals(text).replace(/[^\p{L}\p{N}]/gu, '');
+  return /^[A-Z\d]*$/.test(text) ? text : capitals(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 export function isPlaceholder(text: string): boolean {

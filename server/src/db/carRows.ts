@@ -1,58 +1,91 @@
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { Tables, VehicleTable } from './tables';
 
-const COLUMNS = [
-  'seq',
-  'id',
-  'yard_id',
-  'listed_make',
-  'listed_model',
-  'make',
-  'model',
-  'year',
-  'trim',
-  'color',
-  'vin',
-  'row_label',
-  'stock_number',
-  'engine',
-  'transmission',
-  'image_url',
-  'added_at',
-  'added_source',
-  'first_seen_at',
-  'is_arrival',
-  'removed_at',
-  'earlier_dates',
-] as const;
+export type EarlierDate = NonNullable<VehicleTable['earlier_dates']>[number];
 
-/** The date that a car had before inventory version `until`; null when it was unknown. */
-export interface EarlierDate {
-  until: number;
-  added_ms: number | null;
+interface Format<Value> {
+  select: (column: string) => string;
+  read: (text: string) => Value;
 }
 
-/** A car as it comes through JSON, which both drivers read far faster than rows. */
-export interface CarRow extends Pick<
-  VehicleTable,
-  Exclude<(typeof COLUMNS)[number], 'added_at' | 'first_seen_at' | 'removed_at' | 'earlier_dates'>
-> {
-  added_at: string;
-  first_seen_at: string;
-  removed_at: string | null;
-  earlier_dates: EarlierDate[] | null;
+const plain = <Value>(read: (text: string) => Value): Format<Value> => ({
+  select: (column) => `"${column}"`,
+  read,
+});
+const orNull = <Value>({ select, read }: Format<Value>): Format<Value | null> => ({
+  select,
+  read: (text) => (text === '' ? null : read(text)),
+});
+const words = plain(String);
+const detail = orNull(words);
+const epochMs: Format<number> = {
+  select: (column) => `date_part('epoch', ${column})`,
+  read: (text) => Math.round(Number(text) * 1000),
+};
+
+const FORMATS = {
+  seq: plain(Number),
+  id: words,
+  yard_id: words,
+  listed_make: words,
+  listed_model: words,
+  make: words,
+  model: words,
+  year: plain(Number),
+  trim: detail,
+  color: detail,
+  vin: detail,
+  row_label: detail,
+  stock_number: detail,
+  engine: detail,
+  transmission: detail,
+  image_url: detail,
+  added_at: epochMs,
+  added_source: plain((text) => text as VehicleTable['added_source']),
+  first_seen_at: epochMs,
+  is_arrival: plain((text) => text === 't'),
+  removed_at: orNull(epochMs),
+  earlier_dates: orNull(plain((text) => JSON.parse(text) as EarlierDate[])),
+} satisfies Partial<Record<keyof VehicleTable, Format<unknown>>>;
+
+/** A car as searches need it. Its instants are in milliseconds. */
+export type CarRow = {
+  [Column in keyof typeof FORMATS]: ReturnType<(typeof FORMATS)[Column]['read']>;
+};
+
+const COLUMNS = Object.entries<Format<unknown>>(FORMATS);
+const BLANK_CAR = Object.fromEntries(COLUMNS.map(([column]) => [column, null]));
+
+// Both databases write one delimited text three times as fast as rows or JSON. It is safe because
+// no stored text holds a control character.
+const SEPARATOR = '\x1f';
+const CARS_AS_TEXT = sql.raw(
+  `string_agg(concat(${COLUMNS.map(([column, { select }]) => `${select(column)}, '${SEPARATOR}'`).join()}), '')`,
+);
+
+function* carsIn(text: string): Generator<CarRow> {
+  for (let start = 0; start < text.length;) {
+    const car = { ...BLANK_CAR };
+    for (const [column, { read }] of COLUMNS) {
+      const end = text.indexOf(SEPARATOR, start);
+      car[column] = read(text.slice(start, end));
+      start = end + 1;
+    }
+    yield car as CarRow;
+  }
 }
 
-const COLUMN_LIST = sql.raw(COLUMNS.map((column) => `"${column}"`).join(', '));
-
-async function readCars(db: Kysely<Tables>, condition: RawBuilder<unknown>): Promise<CarRow[]> {
-  const { rows } = await sql<{ cars: CarRow[] | null }>`
-    select json_agg(car) as cars
-    from (select ${COLUMN_LIST} from vehicles where ${condition}) car`.execute(db);
-  return rows[0]?.cars ?? [];
+/** Each car is made as it is asked for, so it can be collected young. Go through them once. */
+async function readCars(
+  db: Kysely<Tables>,
+  condition: RawBuilder<unknown>,
+): Promise<Iterable<CarRow>> {
+  const { rows } = await sql<{ cars: string | null }>`
+    select ${CARS_AS_TEXT} as cars from vehicles where ${condition}`.execute(db);
+  return carsIn(rows[0]?.cars ?? '');
 }
 
-export function readListedCars(db: Kysely<Tables>, yardId: string): Promise<CarRow[]> {
+export function readListedCars(db: Kysely<Tables>, yardId: string): Promise<Iterable<CarRow>> {
   return readCars(db, sql`yard_id = ${yardId} and removed_at is null`);
 }
 
@@ -60,10 +93,13 @@ export function readChangedCars(
   db: Kysely<Tables>,
   yardId: string,
   afterVersion: number,
-): Promise<CarRow[]> {
+): Promise<Iterable<CarRow>> {
   return readCars(db, sql`yard_id = ${yardId} and version > ${afterVersion}`);
 }
 
-export function readCarsById(db: Kysely<Tables>, ids: readonly string[]): Promise<CarRow[]> {
+export function readCarsById(
+  db: Kysely<Tables>,
+  ids: readonly string[],
+): Promise<Iterable<CarRow>> {
   return readCars(db, sql`id = any(${ids}::uuid[])`);
 }

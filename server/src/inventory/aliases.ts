@@ -53,7 +53,7 @@ async function renameCars(change: Change): Promise<number> {
     const cars = await trx
       .selectFrom('vehicles')
       .selectAll()
-      .where(sql<boolean>`seq = any(${seqs}::integer[])`)
+      .where(sql<boolean>`seq = any(${seqs}::bigint[])`)
       .execute();
     await writeVehicles(
       change,

@@ -36,6 +36,17 @@ export async function changeInventory<Result>(
   });
 }
 
+/** More than any load can use, so the numbers never run ahead of the clock. */
+const SEQS_PER_MS = 100;
+
+/**
+ * Numbers a new car. The numbers keep up with the clock, so a database restored from an old backup
+ * gives none that an alert has already passed.
+ */
+export function nextSeq({ state, stamp }: Change): number {
+  return (state.head_seq = Math.max(state.head_seq + 1, stamp.getTime() * SEQS_PER_MS));
+}
+
 export async function touchYards({ trx, state, stamp }: Change, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await trx

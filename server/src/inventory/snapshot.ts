@@ -5,7 +5,7 @@ import type { Catalogue } from '../catalogue';
 import type { Database, VehicleTable, YardTable } from '../db/tables';
 import { currentCatalogue } from './aliases';
 import { FINGERPRINT_LENGTH, readListing, type ListedCar } from './car';
-import { changeInventory, touchYards, writeVehicles, type Change } from './change';
+import { changeInventory, nextSeq, touchYards, writeVehicles, type Change } from './change';
 import { doubtAbout } from './guard';
 import { groupBy, identify, withoutRepeats, type Identified } from './identity';
 import { dayIn, dayStarts, loadTime } from './loadTime';
@@ -77,13 +77,13 @@ async function readCandidates(
   const stockNumbers = listed.flatMap(({ car }) => car.stock_number ?? []);
   const vins = listed.flatMap(({ vin }) => vin ?? []);
   const { rows } = await sql<VehicleTable>`
-    select * from vehicles where seq = any(${missingSeqs}::integer[])
+    select * from vehicles where seq = any(${missingSeqs}::bigint[])
     union all
     select * from vehicles
-    where yard_id = ${yard.id} and removed_at is not null and ${listed.length > 0} and (
-      removed_in_load = ${yard.load_count}
-      or stock_number = any(${stockNumbers}::text[])
-      or vin = any(${vins}::text[]))
+    where removed_at is not null and ${listed.length > 0} and (
+      (yard_id = ${yard.id} and removed_in_load = ${yard.load_count})
+      or (yard_id = ${yard.id} and stock_number = any(${stockNumbers}::text[]))
+      or (yard_id = ${yard.id} and vin = any(${vins}::text[])))
     order by removed_in_load desc nulls first, seq`.execute(trx);
   return rows;
 }
@@ -106,8 +106,7 @@ export function rowsToWrite(
       removed_in_load: yard.load_count + 1,
     })),
     ...plan.arriving.map((car): VehicleTable => ({
-      ...car,
-      seq: ++change.state.head_seq,
+      seq: nextSeq(change),
       id: randomUUID(),
       yard_id: yard.id,
       added_at: startOf(car.added_on ?? loadDay),
@@ -118,6 +117,8 @@ export function rowsToWrite(
       removed_in_load: null,
       earlier_dates: null,
       version: change.state.version,
+      // Last, since V8 is ten times slower at adding fields after a spread.
+      ...car,
     })),
   ];
 }

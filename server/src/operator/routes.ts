@@ -28,13 +28,14 @@ const yardsBody = z.object({
 const snapshotBody = snapshotSchema.extend({
   listings: z.array(z.unknown()).max(MAX_CARS_PER_YARD),
 });
-const CHECKS_PER_TURN = 200;
+const compiledListing = z.compile(listingSchema);
+const CHECKS_PER_TURN = 500;
 
 /** Checks a few at a time, since a whole yard at once would hold up searches. */
 async function checkListings(given: unknown[]): Promise<Listing[]> {
   const listings: Listing[] = [];
   for (const one of given) {
-    const { data, error } = listingSchema.safeParse(one);
+    const { data, error } = compiledListing.safeParse(one);
     if (error) {
       const [issue] = error.issues;
       const message = `listing ${listings.length + 1}, ${issue?.path.join()}: ${issue?.message}`;

@@ -1,97 +1,131 @@
 import type { Vehicle } from '@junkyard/contract';
 import type { CarRow } from '../db/carRows';
-import type { ByteWriter } from './byteWriter';
-import { widened } from './columns';
-import { Dictionary } from './dictionary';
+import { ByteWriter, WORD } from './byteWriter';
+import { Pieces } from './pieces';
+import { Records } from './records';
 
 export interface PageCar {
   slot: number;
   match?: Vehicle['match'];
 }
 
-const instant = (text: string): string => new Date(text).toISOString();
+/** A group of fields whose values many cars have in common. */
+interface SharedPart {
+  /** Differs between any two cars whose fields differ. */
+  key: (car: CarRow) => string;
+  fields: (car: CarRow) => Partial<Vehicle>;
+}
 
-/** Groups of fields whose values many cars have in common. */
-const SHARED_PARTS: ((car: CarRow) => Partial<Vehicle>)[] = [
-  ({ yard_id, row_label }) => ({ yard_id, row_label }),
-  ({ make, model, trim, listed_make, listed_model }) => ({
-    make,
-    model,
-    trim,
-    listed_as: `${listed_make} ${listed_model}`.trim(),
-  }),
-  ({ year, color }) => ({ year, color }),
-  // A photo's address is the car's own, but its absence is shared.
-  ({ engine, transmission, image_url }) => ({
-    engine,
-    transmission,
-    image_url: image_url === null ? null : undefined,
-  }),
-  ({ added_at, added_source, removed_at }) => ({
-    added_at: instant(added_at),
-    added_known: added_source !== 'unknown',
-    added_source,
-    removed_at: removed_at && instant(removed_at),
-  }),
-  ({ first_seen_at, is_arrival }) => ({ first_seen_at: instant(first_seen_at), is_arrival }),
+const instant = (epochMs: number): string => new Date(epochMs).toISOString();
+/** No stored text holds a tab. A joined key does not keep alive the text its parts were cut from. */
+const keyOf = (...values: unknown[]): string => values.join('\t');
+
+const SHARED_PARTS: SharedPart[] = [
+  {
+    key: (car) => keyOf(car.yard_id, car.first_seen_at, car.is_arrival),
+    fields: ({ yard_id, first_seen_at, is_arrival }) => ({
+      yard_id,
+      first_seen_at: instant(first_seen_at),
+      is_arrival,
+    }),
+  },
+  {
+    key: (car) => keyOf(car.make, car.model, car.trim, car.listed_make, car.listed_model),
+    fields: ({ make, model, trim, listed_make, listed_model }) => ({
+      make,
+      model,
+      trim,
+      listed_as: `${listed_make} ${listed_model}`.trim(),
+    }),
+  },
+  {
+    key: (car) => keyOf(car.year, car.color),
+    fields: ({ year, color }) => ({ year, color }),
+  },
+  {
+    // A photo's address is the car's own, but its absence is shared.
+    key: (car) => keyOf(car.row_label, car.image_url === null),
+    fields: ({ row_label, image_url }) => ({
+      row_label,
+      image_url: image_url === null ? null : undefined,
+    }),
+  },
+  {
+    key: (car) => keyOf(car.engine, car.transmission),
+    fields: ({ engine, transmission }) => ({ engine, transmission }),
+  },
+  {
+    key: (car) => keyOf(car.added_at, car.added_source, car.removed_at),
+    fields: ({ added_at, added_source, removed_at }) => ({
+      added_at: instant(added_at),
+      added_known: added_source !== 'unknown',
+      added_source,
+      removed_at: removed_at === null ? null : instant(removed_at),
+    }),
+  },
 ];
-const WIDTH = SHARED_PARTS.length;
+const CODES_LENGTH = SHARED_PARTS.length * WORD;
 
-const VIN_KEY = ',"vin":';
-const STOCK_KEY = ',"stock_number":';
+function ownText({ id, seq, vin, stock_number, image_url }: CarRow): string {
+  const photo = image_url === null ? '' : `,"image_url":${JSON.stringify(image_url)}`;
+  return `${id}","seq":${seq},"vin":${JSON.stringify(vin)},"stock_number":${JSON.stringify(stock_number)}${photo}`;
+}
 
-/** Each car's JSON, kept as ready-made pieces in a fraction of its length. */
+const draft = new ByteWriter();
+
+/** Each car's JSON in a fraction of its length: the codes of its shared pieces, then its own text. */
 export class CarTexts {
-  private readonly shared = new Dictionary();
-  private codes = new Uint32Array(0);
-  private readonly own: string[] = [];
+  private readonly records = new Records();
+  private readonly pieces = new Pieces();
+  private readonly parts = SHARED_PARTS.map((part) => ({
+    ...part,
+    codes: new Map<string, number>(),
+  }));
   private readonly openings = {
-    first: this.shared.code('{"id":'),
-    later: this.shared.code(',{"id":'),
+    first: this.pieces.add('{"id":"'),
+    later: this.pieces.add(',{"id":"'),
   };
   private readonly endings = {
-    plain: this.shared.code('}'),
-    family: this.shared.code(',"match":"family"}'),
-    related: this.shared.code(',"match":"related"}'),
+    plain: this.pieces.add('}'),
+    family: this.pieces.add(',"match":"family"}'),
+    related: this.pieces.add(',"match":"related"}'),
   };
 
+  /** The slot must be new or deleted. */
   set(slot: number, car: CarRow): void {
-    this.codes = widened(this.codes, (slot + 1) * WIDTH);
-    SHARED_PARTS.forEach((part, index) => {
-      this.codes[slot * WIDTH + index] = this.shared.code(
-        `,${JSON.stringify(part(car)).slice(1, -1)}`,
-      );
-    });
-    // Joining gives one flat string, which takes far less memory than a template's tree of parts.
-    this.own[slot] = [
-      `"${car.id}","seq":${car.seq}`,
-      VIN_KEY + JSON.stringify(car.vin),
-      STOCK_KEY + JSON.stringify(car.stock_number),
-      car.image_url === null ? '' : `,"image_url":${JSON.stringify(car.image_url)}`,
-    ].join('');
+    draft.clear();
+    for (const { key, fields, codes } of this.parts) {
+      const values = key(car);
+      let code = codes.get(values);
+      if (code === undefined) {
+        code = this.pieces.add(`,${JSON.stringify(fields(car)).slice(1, -1)}`);
+        codes.set(values, code);
+      }
+      draft.word(code);
+    }
+    draft.text(ownText(car));
+    this.records.set(slot, draft);
+  }
+
+  delete(slot: number): void {
+    this.records.delete(slot);
   }
 
   /** Writes the cars as the items of a list, without its brackets. */
   write(writer: ByteWriter, cars: readonly PageCar[]): void {
-    const { shared, codes, openings, endings } = this;
+    const { records, pieces, openings, endings } = this;
+    records.fetch(cars);
     let opening = openings.first;
     for (const { slot, match } of cars) {
-      shared.write(writer, opening);
-      writer.text(this.own[slot] as string);
-      for (let at = slot * WIDTH; at < (slot + 1) * WIDTH; at++) {
-        shared.write(writer, codes[at] as number);
+      const block = records.blockOf(slot);
+      const start = records.startOf(slot);
+      pieces.write(writer, opening);
+      writer.copy(block, start + CODES_LENGTH, records.endOf(slot));
+      for (let at = start; at < start + CODES_LENGTH; at += WORD) {
+        pieces.write(writer, block.getUint32(at, true));
       }
-      shared.write(writer, match ? endings[match] : endings.plain);
+      pieces.write(writer, match ? endings[match] : endings.plain);
       opening = openings.later;
     }
-  }
-
-  /** The car's VIN. Most cars that lack `part` are ruled out unparsed, and give null. */
-  vinWith(slot: number, part: string): string | null {
-    const own = this.own[slot];
-    if (!own?.includes(part)) return null;
-    // Quotes within a value are escaped, so a key cannot be found inside one.
-    const vin = own.slice(own.indexOf(VIN_KEY) + VIN_KEY.length, own.indexOf(STOCK_KEY));
-    return JSON.parse(vin) as string | null;
   }
 }

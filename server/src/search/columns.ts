@@ -6,7 +6,7 @@ type Column = Uint8Array | Uint16Array | Uint32Array | Float64Array;
 export function widened<Kind extends Column>(column: Kind, length: number): Kind {
   if (length <= column.length) return column;
   const Same = column.constructor as new (length: number) => Kind;
-  const wider = new Same(Math.ceil(length * 1.5));
+  const wider = new Same(Math.ceil(length * 1.25) + 8);
   wider.set(column);
   return wider;
 }
@@ -19,16 +19,21 @@ export function colorCode(color: string | null): number {
   return (COLOR_NAMES as readonly (string | null)[]).indexOf(color) + 1;
 }
 
+/** A VIN's pattern as a number. No pattern is NaN, which equals nothing. */
+export function vinPatternCode(pattern: string | null): number {
+  return parseInt(pattern ?? '', 36);
+}
+
 /** What searches filter and sort by: one array per fact, indexed by the car's slot. */
 export class CarColumns {
-  seq = new Uint32Array(0);
+  seq = new Float64Array(0);
   added = new Float64Array(0);
   /** When an arrival was first seen; `NO_DATE` for the stock of a first load. */
   arrived = new Float64Array(0);
   yard = new Uint32Array(0);
   modelYear = new Uint32Array(0);
-  year = new Uint16Array(0);
   color = new Uint8Array(0);
+  vinPattern = new Float64Array(0);
 
   private slots = 0;
   private readonly freeSlots: number[] = [];
@@ -41,8 +46,8 @@ export class CarColumns {
     this.arrived = widened(this.arrived, this.slots);
     this.yard = widened(this.yard, this.slots);
     this.modelYear = widened(this.modelYear, this.slots);
-    this.year = widened(this.year, this.slots);
     this.color = widened(this.color, this.slots);
+    this.vinPattern = widened(this.vinPattern, this.slots);
     return slot;
   }
 

@@ -18,7 +18,7 @@ export function countStock(view: InventoryView, yard_ids?: string[]): StockCount
   return view.stock.models
     .map(({ make, model, years }) => {
       let count = 0;
-      for (const { code, shelf } of years.values()) count += atYards?.[code] ?? shelf.size;
+      for (const { code, shelf } of years) count += atYards?.[code] ?? shelf.size;
       return { make, model, count };
     })
     .filter(({ count }) => count > 0)

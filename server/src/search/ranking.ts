@@ -4,12 +4,12 @@ export interface Ranked extends Place {
   slot: number;
 }
 
-/** Negative when the place given by its three parts comes before `other`. */
-export function comparePlace(lead: number, added: number, seq: number, other: Place): number {
-  return lead - other.lead || other.added - added || other.seq - seq;
+/** Negative when the first place comes before the second. */
+export function comparePlaces(first: Place, second: Place): number {
+  return first.lead - second.lead || second.added - first.added || second.seq - first.seq;
 }
 
-/** Keeps the first few of the cars that it is shown, in order. */
+/** Keeps the first few of the cars that it is offered, in order. */
 export class Ranking {
   readonly cars: Ranked[] = [];
   /** No car with a higher lead has room. */
@@ -17,19 +17,23 @@ export class Ranking {
 
   constructor(private readonly size: number) {}
 
-  hasRoomFor(lead: number, added: number, seq: number): boolean {
-    const last = this.cars[this.size - 1];
-    return last === undefined || comparePlace(lead, added, seq, last) < 0;
+  get isFull(): boolean {
+    return this.cars.length === this.size;
   }
 
-  /** The car must have passed `hasRoomFor`. */
-  add(car: Ranked): void {
-    const { cars } = this;
-    let at = Math.min(cars.length, this.size - 1);
-    for (; at > 0 && comparePlace(car.lead, car.added, car.seq, cars[at - 1] as Ranked) < 0; at--) {
-      cars[at] = cars[at - 1] as Ranked;
+  offer(car: Ranked): void {
+    const { cars, size } = this;
+    let low = 0;
+    let high = cars.length;
+    // Cars mostly come in order, so the last place is tried first.
+    for (let probe = high - 1; low < high; probe = (low + high) >>> 1) {
+      if (comparePlaces(car, cars[probe] as Ranked) < 0) high = probe;
+      else low = probe + 1;
     }
-    cars[at] = car;
-    this.highestLead = cars[this.size - 1]?.lead ?? Infinity;
+    if (low === size) return;
+    for (let at = Math.min(cars.length, size - 1); at > low; at--)
+      cars[at] = cars[at - 1] as Ranked;
+    cars[low] = car;
+    this.highestLead = cars[size - 1]?.lead ?? Infinity;
   }
 }

@@ -1,13 +1,27 @@
 import { widened, type CarColumns } from './columns';
+import { tagOf } from './tags';
+
+const CARS_PER_PEAK = 32;
 
 /** The slots of one group of cars, oldest first, so that arrivals go on at the cheap end. */
 export class Shelf {
   slots = new Uint32Array(0);
+  tags = new Uint32Array(0);
   size = 0;
   /** Slots from here on are not yet in order. */
   private settled = 0;
 
-  constructor(private readonly cars: CarColumns) {}
+  // Worked out when asked for, and forgotten when the shelf changes.
+  private dateGap?: { before: number; after: number; place: number };
+  private seqPeaks?: number[];
+
+  constructor(
+    private readonly cars: CarColumns,
+    /** The yard, model and year, or colour that its cars share. */
+    readonly code: number,
+    /** The code that its tags hold. */
+    private readonly tagged: 'yard' | 'modelYear',
+  ) {}
 
   /** The shelf must be settled before it is read again. */
   add(slot: number): void {
@@ -18,38 +32,82 @@ export class Shelf {
   /** Merges the added cars into place, from the newest end. */
   settle(): void {
     if (this.settled === this.size) return;
-    const { compareAge } = this.cars;
+    const { compareAge, color, [this.tagged]: codes } = this.cars;
     const added = Array.from(this.slots.subarray(this.settled, this.size)).sort(compareAge);
+    this.tags = widened(this.tags, this.size);
     let end = this.settled;
     for (let slot = added.pop(); slot !== undefined; slot = added.pop()) {
       const place = this.countWhile((other) => compareAge(other, slot) < 0, end);
-      this.slots.copyWithin(place + added.length + 1, place, end);
+      if (place < end) this.move(place, end, added.length + 1);
       this.slots[place + added.length] = slot;
+      this.tags[place + added.length] = tagOf(codes[slot] as number, color[slot] as number);
       end = place;
     }
-    this.settled = this.size;
+    this.markSettled();
   }
 
   remove(slot: number): void {
     this.settle();
-    const place = this.countWhile((other) => this.cars.compareAge(other, slot) < 0);
-    this.slots.copyWithin(place, place + 1, this.size);
-    this.settled = --this.size;
+    this.move(this.slots.indexOf(slot) + 1, this.size--, -1);
+    this.markSettled();
   }
 
-  /** How many of the oldest cars pass a test that no car passes once an older one has failed. */
+  /**
+   * How many of the oldest cars pass a test that no car passes once an older one has failed. The
+   * answer is mostly near the newest end, so the search strides back from there.
+   */
   countWhile(passes: (slot: number) => boolean, end = this.size): number {
     let low = 0;
     let high = end;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (passes(this.slots[middle] as number)) low = middle + 1;
-      else high = middle;
+    for (let stride = 1; low < high; stride *= 2) {
+      const probe = Math.max(high - stride, (low + high) >>> 1);
+      if (passes(this.slots[probe] as number)) low = probe + 1;
+      else high = probe;
     }
     return low;
   }
 
+  /** Where the cars added at or after `instant` begin. */
+  startOfDate(instant: number): number {
+    const known = this.dateGap;
+    if (known && known.before < instant && instant <= known.after) return known.place;
+    const { added } = this.cars;
+    const place = this.countWhile((slot) => (added[slot] as number) < instant);
+    this.dateGap = {
+      before: place > 0 ? (added[this.slots[place - 1] as number] as number) : -Infinity,
+      after: place < this.size ? (added[this.slots[place] as number] as number) : Infinity,
+      place,
+    };
+    return place;
+  }
+
+  /** No car before this place has a `seq` above the one given. */
+  startOfSeq(afterSeq: number): number {
+    const run = (this.seqPeaks ??= this.findSeqPeaks()).findIndex((peak) => peak > afterSeq);
+    return run < 0 ? this.size : run * CARS_PER_PEAK;
+  }
+
   listed(): Uint32Array {
     return this.slots.subarray(0, this.size);
+  }
+
+  /** The highest `seq` in each run of cars. */
+  private findSeqPeaks(): number[] {
+    const peaks: number[] = [];
+    this.listed().forEach((slot, place) => {
+      const run = Math.floor(place / CARS_PER_PEAK);
+      peaks[run] = Math.max(peaks[run] ?? 0, this.cars.seq[slot] as number);
+    });
+    return peaks;
+  }
+
+  private move(start: number, end: number, by: number): void {
+    this.slots.copyWithin(start + by, start, end);
+    this.tags.copyWithin(start + by, start, end);
+  }
+
+  private markSettled(): void {
+    this.settled = this.size;
+    this.dateGap = this.seqPeaks = undefined;
   }
 }

@@ -1,7 +1,8 @@
 import type { CarRow, EarlierDate } from '../db/carRows';
 import type { YardTable } from '../db/tables';
+import { vinPattern } from '../suggest';
 import { CarTexts } from './carTexts';
-import { CarColumns, colorCode, NO_DATE } from './columns';
+import { CarColumns, colorCode, NO_DATE, vinPatternCode } from './columns';
 import { Shelf } from './shelf';
 
 export interface StockedYard {
@@ -14,13 +15,19 @@ export interface StockedYard {
 export interface StockedModel {
   make: string;
   model: string;
-  years: Map<number, ModelYear>;
+  years: ModelYear[];
 }
 
 export interface ModelYear {
   code: number;
-  of: StockedModel;
+  year: number;
   shelf: Shelf;
+}
+
+export interface StockedYear {
+  modelYears: ModelYear[];
+  /** By colour code. */
+  shelves: Map<number, Shelf>;
 }
 
 /**
@@ -36,8 +43,7 @@ export class Stock {
   readonly models: StockedModel[] = [];
   /** Indexed by code. */
   readonly modelYears: ModelYear[] = [];
-  /** For each year, its shelves by colour code. */
-  readonly years = new Map<number, Map<number, Shelf>>();
+  readonly years = new Map<number, StockedYear>();
   /** The few cars whose date was ever corrected, by slot. */
   readonly earlierDates = new Map<number, EarlierDate[]>();
 
@@ -45,15 +51,17 @@ export class Stock {
   private readonly unsettled = new Set<Shelf>();
 
   /** Takes a yard's record and those of its cars that changed. `settle` must follow. */
-  update(record: YardTable, changed: readonly CarRow[]): void {
+  update(record: YardTable, changed: Iterable<CarRow>): void {
     const yard = this.yardFor(record);
-    const changedSeqs = new Set(changed.map(({ seq }) => seq));
-    const outdated = yard.shelf
-      .listed()
-      .filter((slot) => !record.active || changedSeqs.has(this.cars.seq[slot] as number));
-    for (const slot of outdated) this.remove(slot);
-    if (!record.active) return;
-    for (const car of changed) if (car.removed_at === null) this.add(car, yard);
+    const earlier = yard.shelf.listed().slice();
+    if (!record.active) return earlier.forEach((slot) => this.remove(slot));
+    const changedSeqs = new Set<number>();
+    for (const car of changed) {
+      changedSeqs.add(car.seq);
+      if (car.removed_at === null) this.add(car, yard);
+    }
+    for (const slot of earlier)
+      if (changedSeqs.has(this.cars.seq[slot] as number)) this.remove(slot);
   }
 
   settle(): void {
@@ -65,12 +73,12 @@ export class Stock {
     const { cars } = this;
     const slot = cars.takeSlot();
     cars.seq[slot] = car.seq;
-    cars.added[slot] = car.added_source === 'unknown' ? NO_DATE : Date.parse(car.added_at);
-    cars.arrived[slot] = car.is_arrival ? Date.parse(car.first_seen_at) : NO_DATE;
+    cars.added[slot] = car.added_source === 'unknown' ? NO_DATE : car.added_at;
+    cars.arrived[slot] = car.is_arrival ? car.first_seen_at : NO_DATE;
     cars.yard[slot] = yard.code;
     cars.modelYear[slot] = this.modelYearFor(car).code;
-    cars.year[slot] = car.year;
     cars.color[slot] = colorCode(car.color);
+    cars.vinPattern[slot] = vinPatternCode(vinPattern(car.vin));
     this.texts.set(slot, car);
     if (car.earlier_dates) this.earlierDates.set(slot, car.earlier_dates);
     for (const shelf of this.shelvesOf(slot)) {
@@ -81,17 +89,19 @@ export class Stock {
 
   private remove(slot: number): void {
     for (const shelf of this.shelvesOf(slot)) shelf.remove(slot);
+    this.texts.delete(slot);
     this.earlierDates.delete(slot);
     this.cars.freeSlot(slot);
   }
 
   private shelvesOf(slot: number): Shelf[] {
     const { cars } = this;
-    const colors = entryOf(this.years, cars.year[slot] as number, () => new Map<number, Shelf>());
+    const { year, shelf } = this.modelYears[cars.modelYear[slot] as number] as ModelYear;
+    const color = cars.color[slot] as number;
     return [
       (this.yards[cars.yard[slot] as number] as StockedYard).shelf,
-      (this.modelYears[cars.modelYear[slot] as number] as ModelYear).shelf,
-      entryOf(colors, cars.color[slot] as number, () => new Shelf(cars)),
+      shelf,
+      entryOf(this.yearFor(year).shelves, color, () => new Shelf(cars, color, 'yard')),
     ];
   }
 
@@ -99,24 +109,31 @@ export class Stock {
     const yard = entryOf(this.yardsById, record.id, () => ({
       code: this.yards.length,
       record,
-      shelf: new Shelf(this.cars),
+      shelf: new Shelf(this.cars, this.yards.length, 'modelYear'),
     }));
     yard.record = record;
     return (this.yards[yard.code] = yard);
   }
 
   private modelYearFor({ make, model, year }: CarRow): ModelYear {
-    const of = entryOf(this.modelsByName, `${make}\t${model}`, () => {
-      const stored: StockedModel = { make, model, years: new Map() };
+    const { years } = entryOf(this.modelsByName, [make, model].join('\t'), () => {
+      // A copy, since the names were cut from a long text that they would keep alive.
+      const stored: StockedModel = { ...structuredClone({ make, model }), years: [] };
       this.models.push(stored);
       return stored;
     });
-    const modelYear = entryOf(of.years, year, () => ({
-      code: this.modelYears.length,
-      of,
-      shelf: new Shelf(this.cars),
-    }));
-    return (this.modelYears[modelYear.code] = modelYear);
+    const known = years.find((modelYear) => modelYear.year === year);
+    if (known) return known;
+    const code = this.modelYears.length;
+    const added = { code, year, shelf: new Shelf(this.cars, code, 'yard') };
+    years.push(added);
+    this.modelYears.push(added);
+    this.yearFor(year).modelYears.push(added);
+    return added;
+  }
+
+  private yearFor(year: number): StockedYear {
+    return entryOf(this.years, year, () => ({ modelYears: [], shelves: new Map() }));
   }
 }
 

@@ -60,8 +60,11 @@ export async function randomWorld(db: Database, seed: number) {
     cars: Array.from({ length: 60 }, newCar),
     gone: [] as Listing[],
   }));
-  const load = ({ id, cars }: (typeof yards)[number]) =>
-    loadSnapshot(db, id, { listings: cars, as_of: new Date(now).toISOString(), force: true });
+  let given: { seq: number }[] = [];
+  const load = async ({ id, cars }: (typeof yards)[number]) => {
+    await loadSnapshot(db, id, { listings: cars, as_of: new Date(now).toISOString(), force: true });
+    given = await db.selectFrom('vehicles').select('seq').orderBy('seq').execute();
+  };
   for (const yard of yards) await load(yard);
 
   /** Cars leave, come back, arrive, and have their date or, if allowed, their colour corrected. */
@@ -110,12 +113,14 @@ export async function randomWorld(db: Database, seed: number) {
       within_km: edge && distanceKm(from, edge),
     }));
 
+  const seq = fc.nat(400).map((index) => given[Math.min(index, given.length - 1)].seq);
+
   const order = fc.oneof(
     fc.record({ sort: maybe(fc.constantFrom('newest' as const, 'distance' as const), 6) }),
     fc.constant({ sort: 'distance' as const }),
-    fc.record({ after_seq: fc.integer({ min: 0, max: 400 }) }),
+    fc.record({ after_seq: seq }),
     fc.record({ first_seen_since: instant }),
   );
 
-  return { reload, setActive, filter, order, instant, yardIds: yards.map(({ id }) => id) };
+  return { reload, setActive, filter, order, instant, seq, yardIds: yards.map(({ id }) => id) };
 }

@@ -32,7 +32,7 @@ onBothDatabases('search against a naive model', (freshDatabase) => {
       const property = fc.asyncProperty(
         world.filter,
         world.order,
-        fc.record({ now: world.instant, seen_seq: fc.integer({ min: 0, max: 400 }) }),
+        fc.record({ now: world.instant, seen_seq: world.seq }),
         async (filter, order, { now, seen_seq }) => {
           const expected = naive.find({ ...filter, ...order });
           const pages = await api.pages({ ...filter, ...order });

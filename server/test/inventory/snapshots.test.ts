@@ -134,8 +134,24 @@ onBothDatabases('a load', (freshDatabase) => {
       .orderBy('version')
       .orderBy('seq')
       .execute();
-    expect(cars.map(({ seq }) => seq)).toEqual(
-      Array.from({ length: 1200 }, (_, index) => index + 1),
-    );
+    const seqs = cars.map(({ seq }) => seq);
+    expect(seqs).toHaveLength(1200);
+    expect(seqs).toEqual(seqs.toSorted((first, second) => first - second));
+  });
+
+  it('gives no seq again after a restore from an older backup', async () => {
+    const db = await freshDatabase();
+    const yard = await newYard(db);
+    await yard.load(numbered(3));
+    const backup = await db.selectFrom('inventory_state').selectAll().executeTakeFirstOrThrow();
+    await yard.load(numbered(50));
+    const alertCursor = (await yard.all()).at(-1).seq;
+
+    await db.deleteFrom('vehicles').where('version', '>', backup.version).execute();
+    await db.updateTable('inventory_state').set(backup).execute();
+    await yard.load([...numbered(3), car({ stock_number: 'NEW' })]);
+
+    const arrivals = (await yard.all()).filter(({ seq }) => seq > alertCursor);
+    expect(arrivals).toMatchObject([{ stock_number: 'NEW' }]);
   });
 });

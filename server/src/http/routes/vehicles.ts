@@ -13,6 +13,8 @@ import { findPage } from '../../search/page';
 import { idList, instant, vehicleFilter, wholeNumber } from '../parameters';
 import type { Routes } from '../routeContext';
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 const cursor = z.string().transform((text, context) => {
   const read = readCursor(text);
   if (!read) context.addIssue("must be an earlier answer's next_page");
@@ -43,7 +45,7 @@ const countQuery = vehicleFilter.safeExtend({
 const summaryQuery = countQuery.safeExtend({ seen_seq: wholeNumber.optional() });
 
 export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
-  // The page is written from ready-made JSON, so this route's reply goes untyped.
+  // Two of these replies are written from ready-made JSON, and so go untyped.
   app.get<{ Reply: Buffer }>(
     '/vehicles',
     {
@@ -55,14 +57,14 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
     },
     async (request, reply) => {
       const { ids, ...query } = request.query as z.infer<typeof pageQuery>;
-      reply.type('application/json; charset=utf-8');
+      reply.type(JSON_TYPE);
       if (!ids) return findPage(await inventory(), query);
       const found = await readCarsById(db, ids);
       return lookupPage(await inventory(), ids, found);
     },
   );
 
-  app.get(
+  app.get<{ Reply: Buffer }>(
     '/vehicles/counts',
     {
       schema: {
@@ -71,7 +73,10 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
         response: { 200: yardCountListSchema },
       },
     },
-    async ({ query }) => ({ items: countByYard(await inventory(), query) }),
+    async ({ query }, reply) => {
+      reply.type(JSON_TYPE);
+      return countByYard(await inventory(), query as z.infer<typeof countQuery>);
+    },
   );
 
   app.get(
