@@ -11,7 +11,7 @@ const APP_PORT = process.env.JUNKYARD_APP_PORT ?? '8081';
 const serverArguments = process.argv.slice(2);
 const { values } = parseArgs({ options: { port: { type: 'string' } }, strict: false });
 
-run('npm run build:places');
+run('npm run build:data');
 
 const server = spawn(
   process.execPath,

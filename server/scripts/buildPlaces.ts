@@ -1,5 +1,3 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
 import { distanceKm, roundPoint } from '@junkyard/contract';
 import { nearestTownRow } from '../src/geocode/byPoint';
 import { GAZETTEER_FILE, type Gazetteer } from '../src/geocode/gazetteer';
@@ -12,6 +10,7 @@ import {
   type Postcode,
   type Town,
 } from './placeSources';
+import { writeWhole } from './writeWhole';
 
 const CREDIT = 'Derived from GeoNames (geonames.org), CC BY 4.0';
 const KNOWN_BY_INITIALS_FROM = 250_000;
@@ -84,9 +83,5 @@ const zipCodes = readZipCodes();
 const towns = listTowns(zipCodes);
 const postcodes = [...zipCodes, ...listCanadianPostcodes(towns)];
 
-// Written aside and moved into place, so that a running server never reads half a file.
-const draft = `${GAZETTEER_FILE}.${process.pid}`;
-mkdirSync(dirname(GAZETTEER_FILE), { recursive: true });
-writeFileSync(draft, JSON.stringify(toGazetteer(towns, postcodes)));
-renameSync(draft, GAZETTEER_FILE);
+writeWhole(GAZETTEER_FILE, JSON.stringify(toGazetteer(towns, postcodes)));
 console.log(`Indexed ${towns.length} towns and ${postcodes.length} postcodes.`);

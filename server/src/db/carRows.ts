@@ -54,7 +54,7 @@ export type CarRow = {
 };
 
 const COLUMNS = Object.entries<Format<unknown>>(FORMATS);
-const BLANK_CAR = Object.fromEntries(COLUMNS.map(([column]) => [column, null]));
+const BLANK_CAR: Record<string, unknown> = Object.fromEntries(COLUMNS.map(([column]) => [column, null]));
 
 // Both databases write one delimited text three times as fast as rows or JSON. It is safe because
 // no stored text holds a control character.

@@ -25,7 +25,7 @@ export interface Gazetteer {
 
 export function readGazetteer(file: string): Gazetteer {
   if (!existsSync(file)) {
-    throw new Error(`The place index ${file} is missing. Make it with "npm run build:places".`);
+    throw new Error(`The place index ${file} is missing. Make it with "npm run build:data".`);
   }
   return JSON.parse(readFileSync(file, 'utf8')) as Gazetteer;
 }

@@ -149,10 +149,10 @@ export function rankCars(
     ranking,
     km,
     isUnsent,
-    placeOf: (slot, date = added[slot]) => ({
+    placeOf: (slot, date) => ({
       slot,
       lead: km ? (km[yard[slot] as number] as number) : arrivals ? (seq[slot] as number) : 0,
-      added: date,
+      added: date ?? (added[slot] as number),
       seq: seq[slot] as number,
     }),
     offer: (car) => {

@@ -104,5 +104,5 @@ describe('positions', () => {
 });
 
 it('says how to make a missing index', () => {
-  expect(() => readGazetteer('no-such-places.json')).toThrow(/missing.*npm run build:places/);
+  expect(() => readGazetteer('no-such-places.json')).toThrow(/missing.*npm run build:data/);
 });
