@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useBrowserLeaveGuard } from './useBrowserLeaveGuard';
+import { useCloseWhenCovered } from './useCloseWhenCovered';
 
 export interface DiscardQuestion {
   discard: () => void;
@@ -12,9 +13,10 @@ export interface DiscardQuestion {
 export function useDiscardGuard(unsaved: boolean): DiscardQuestion | null {
   const navigation = useNavigation();
   const [question, setQuestion] = useState<DiscardQuestion | null>(null);
+  const keep = (): void => setQuestion(null);
+  useCloseWhenCovered(keep);
 
   usePreventRemove(unsaved, ({ data: { action } }) => {
-    const keep = (): void => setQuestion(null);
     setQuestion({
       keep,
       discard() {

@@ -2,7 +2,13 @@ import type { Suggestion } from '@junkyard/contract';
 import { useRef, type RefObject } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { fillSearchForm, useSearchFormStore } from '@/store/searchFormStore';
-import { changeCriteria, yearRangeError, type SearchCriteria } from '@/utils/criteria';
+import { useYardStore } from '@/store/yardStore';
+import {
+  changeCriteria,
+  withOpenYards,
+  yearRangeError,
+  type SearchCriteria,
+} from '@/utils/criteria';
 import { useStartSearch } from './useStartSearch';
 import { useTypedSearch, type TypedSearch } from './useTypedSearch';
 
@@ -21,7 +27,8 @@ interface SearchForm {
 }
 
 export function useSearchForm(): SearchForm {
-  const criteria = useSearchFormStore((form) => form.criteria);
+  const yards = useYardStore((state) => state.yards);
+  const stored = useSearchFormStore((form) => form.criteria);
   const typed = useTypedSearch();
   const { start, pending, failure } = useStartSearch();
   const scrollRef = useRef<ScrollView>(null);
@@ -50,12 +57,12 @@ export function useSearchForm(): SearchForm {
   // Text left in the field is what the user means; the old fields would waste a search.
   const submit = async (): Promise<void> => {
     if (!(await applyTyped())) return;
-    const submitted = useSearchFormStore.getState().criteria;
+    const submitted = withOpenYards(useSearchFormStore.getState().criteria, yards);
     if (yearRangeError(submitted) === null) start({ kind: 'search', criteria: submitted });
   };
 
   return {
-    criteria,
+    criteria: withOpenYards(stored, yards),
     typed,
     scrollRef,
     refill,

@@ -1,4 +1,4 @@
-import type { VehicleFilter } from '@junkyard/contract';
+import type { VehicleFilter, Yard } from '@junkyard/contract';
 import { z } from 'zod';
 import { countOf } from './wording';
 
@@ -76,4 +76,14 @@ export function changeCriteria(
 
 export function isBlank(criteria: SearchCriteria): boolean {
   return criteriaKey(criteria) === criteriaKey(ANY_VEHICLE);
+}
+
+/** Drops the yards that have closed, which no picker shows. With no yards known it drops none. */
+export function withOpenYards(
+  criteria: SearchCriteria,
+  yards: Record<string, Yard>,
+): SearchCriteria {
+  const open = criteria.yard_ids.filter((id) => yards[id]?.active);
+  const unchanged = open.length === criteria.yard_ids.length || Object.keys(yards).length === 0;
+  return unchanged ? criteria : { ...criteria, yard_ids: open };
 }

@@ -50,6 +50,7 @@ export function MapLayout({ header, map, panel, subject }: MapLayoutProps): Reac
   return (
     <ScrollView
       testID="map-page"
+      keyboardShouldPersistTaps="handled"
       scrollEnabled={pageHeight > height}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >

@@ -74,6 +74,7 @@ export function ResultsList({ results }: ResultsListProps): ReactElement {
     <FlatList
       ref={list}
       testID="results-list"
+      keyboardShouldPersistTaps="handled"
       data={rows}
       keyExtractor={rowKey}
       renderItem={renderRow}

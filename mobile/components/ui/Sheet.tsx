@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
+import { useCloseWhenCovered } from '@/hooks/useCloseWhenCovered';
 import { usePalette } from '@/hooks/usePalette';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -30,6 +31,7 @@ export function Sheet({
   scroll = true,
   children,
 }: SheetProps): ReactElement {
+  useCloseWhenCovered(onClose);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (

@@ -55,3 +55,15 @@ test('Search shows that it waits for typed text, and drops it if the text is cha
   expect(screen.getByDisplayValue('98 civic')).toBeOnTheScreen();
   expect(await requestsTo('/vehicles')).toEqual([]);
 });
+
+test('a chosen yard that has closed leaves the form, so no search is spent on it', async () => {
+  const yard = { name: 'Cedar Flats', lat: 39, lng: -121 };
+  await server.addYard(yard);
+  await launchApp();
+  await pick('Yards', yard.name);
+  await server.addYard({ ...yard, active: false });
+  await launchApp();
+  await field('Yards: All yards');
+  await press('Search');
+  expect(await screen.findByText('143 vehicles')).toBeOnTheScreen();
+});

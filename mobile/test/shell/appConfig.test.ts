@@ -1,11 +1,30 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { readBuildProfile } from '../../buildProfile';
+import { dependencies } from '../../package.json';
+import withAndroidBackup from '../../plugins/withAndroidBackup';
 
-const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-const output = execFileSync(process.execPath, command, { cwd: join(__dirname, '../..'), env });
-const { ios, android } = JSON.parse(output.toString())._internal.modResults;
-const { manifest } = android.manifest;
+const MOBILE = join(__dirname, '../..');
+
+function nativeConfig(settings = {}) {
+  const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
+  const output = execFileSync(process.execPath, command, { cwd: MOBILE, env });
+  const { ios, android } = JSON.parse(output.toString())._internal.modResults;
+  const { manifest } = android.manifest;
+  return { ios, manifest, application: manifest.application[0] };
+}
+
+/** What a library's own manifest adds when the app is compiled. */
+function permissionsOf(library: string) {
+  const file = join(MOBILE, '../node_modules', library, 'android/src/main/AndroidManifest.xml');
+  const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
+  return [...text.matchAll(/<uses-permission\s+android:name="([^"]+)"/g)].map(([, name]) => name);
+}
+
+const { ios, manifest, application } = nativeConfig();
 
 it('lets iOS run the background task, and claims no push entitlement', () => {
   expect(ios.entitlements).not.toHaveProperty('aps-environment');
@@ -15,18 +34,58 @@ it('lets iOS run the background task, and claims no push entitlement', () => {
 it('asks only for the permissions that the app uses', () => {
   const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   expect(reasons).toEqual(['NSLocationWhenInUseUsageDescription']);
-  const asked = manifest['uses-permission']
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-  expect(asked.sort()).toEqual([
+  const asked = new Set(Object.keys(dependencies).flatMap(permissionsOf));
+  for (const { $ } of manifest['uses-permission']) {
+    asked[$['tools:node'] === 'remove' ? 'delete' : 'add']($['android:name']);
+  }
+  expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
     'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
   ]);
 });
 
-it('backs up bookmarks and alerts', () => {
+it('gives Android an icon for notifications', () => {
+  expect(application['meta-data'].map(({ $ }) => $['android:name'])).toContain(
+    'expo.modules.notifications.default_notification_icon',
+  );
+});
+
+it('backs up bookmarks and alerts, and on Android nothing else', async () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
-  expect(manifest.application[0].$['android:dataExtractionRules']).toBe('@xml/extraction_rules');
+  const platformProjectRoot = mkdtempSync(join(tmpdir(), 'junkyard-android-'));
+  await withAndroidBackup({}).mods.android.dangerous({ modRequest: { platformProjectRoot } });
+  const rules = ['android:fullBackupContent', 'android:dataExtractionRules'].flatMap((name) => {
+    const file = join(
+      platformProjectRoot,
+      'app/src/main/res',
+      `${application.$[name].slice(1)}.xml`,
+    );
+    return readFileSync(file, 'utf8').match(/<(in|ex)clude [^>]*>/g);
+  });
+  rmSync(platformProjectRoot, { recursive: true });
+  expect(rules).toEqual(Array(3).fill('<include domain="database" path="."/>'));
+});
+
+it('allows plain http in a trial build, and in no store build', () => {
+  const plainHttp = (config) => [
+    config.ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads,
+    config.application.$['android:usesCleartextTraffic'],
+  ];
+  const store = nativeConfig({
+    JUNKYARD_PROFILE: 'store',
+    JUNKYARD_BILLING: '../e2e/billing/closedStore.ts',
+    EXPO_PUBLIC_API_URL: 'https://api.junkyard.example',
+  });
+  expect(plainHttp({ ios, application })).toEqual([true, 'true']);
+  expect(plainHttp(store)).toEqual([false, 'false']);
+});
+
+it('refuses to compile a secret Mapbox token into the app', () => {
+  expect(() => readBuildProfile({ EXPO_PUBLIC_MAPBOX_TOKEN: 'sk.abc' })).toThrow('secret token');
 });

@@ -1,15 +1,25 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { phone, phoneListeners } from './phone';
 
-// With its probe off, NetInfo always says that the internet is unreachable.
-const connection = () => ({ isConnected: phone.online, isInternetReachable: false });
+let probing = true;
+
+function connection() {
+  if (probing) throw new Error("NetInfo's probe of a third party is still on");
+  // With its probe off, NetInfo always says that the internet is unreachable.
+  return { isConnected: phone.online, isInternetReachable: false };
+}
 
 export const netInfoModule = {
   __esModule: true,
   default: {
-    configure() {},
+    configure({ reachabilityShouldRun = () => true }) {
+      probing = reachabilityShouldRun();
+    },
     fetch: async () => connection(),
-    refresh: async () => connection(),
+    async refresh() {
+      phoneListeners.connection.forEach((listener) => listener(connection()));
+      return connection();
+    },
     addEventListener(listener: (state: { isConnected: boolean }) => void) {
       phoneListeners.connection.add(listener);
       listener(connection());
