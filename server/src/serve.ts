@@ -8,13 +8,13 @@ import { forgetOldUsage } from './db/usage';
 import { buildApp } from './http/app';
 import { ensureOperatorToken } from './operatorToken';
 import { WEB_FOLDER } from './paths';
+import { STOP_SIGNALS } from './processes';
 import { fillWithSample } from './sample';
 import { readServerSettings } from './settings';
 
 const UPKEEP_INTERVAL_MS = 60_000;
 /** After a stop is asked for, requests have this long to finish. */
 const STOP_GRACE_MS = 10_000;
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 export interface ServeOptions {
   port: number;

@@ -1,9 +1,13 @@
+import { giveWayToSearches } from '../processes';
 import { runCommandLine } from './program';
+
+const args = process.argv.slice(2);
+if (args[0] === 'import') giveWayToSearches();
 
 // A reader such as `head` may close the pipe. A load must still run to its end.
 process.stdout.on('error', () => undefined);
 
-process.exitCode = await runCommandLine(process.argv.slice(2), {
+process.exitCode = await runCommandLine(args, {
   out: (text) => process.stdout.write(text),
   err: (text) => process.stderr.write(text),
   isInteractive: process.stderr.isTTY,

@@ -54,16 +54,19 @@ export type CarRow = {
 };
 
 const COLUMNS = Object.entries<Format<unknown>>(FORMATS);
-const BLANK_CAR: Record<string, unknown> = Object.fromEntries(COLUMNS.map(([column]) => [column, null]));
+const BLANK_CAR: Record<string, unknown> = Object.fromEntries(
+  COLUMNS.map(([column]) => [column, null]),
+);
 
 // Both databases write one delimited text three times as fast as rows or JSON. It is safe because
 // no stored text holds a control character.
 const SEPARATOR = '\x1f';
-const CARS_AS_TEXT = sql.raw(
+export const CARS_AS_TEXT = sql.raw(
   `string_agg(concat(${COLUMNS.map(([column, { select }]) => `${select(column)}, '${SEPARATOR}'`).join()}), '')`,
 );
 
-function* carsIn(text: string): Generator<CarRow> {
+/** Each car is made as it is asked for, so it can be collected young. Go through them once. */
+export function* carsIn(text: string): Generator<CarRow> {
   for (let start = 0; start < text.length;) {
     const car = { ...BLANK_CAR };
     for (const [column, { read }] of COLUMNS) {
@@ -75,7 +78,6 @@ function* carsIn(text: string): Generator<CarRow> {
   }
 }
 
-/** Each car is made as it is asked for, so it can be collected young. Go through them once. */
 async function readCars(
   db: Kysely<Tables>,
   condition: RawBuilder<unknown>,

@@ -31,9 +31,16 @@ function postgresPool(url: string): PostgresPool {
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
+const databaseOn = (pool: PostgresPool): Database =>
+  new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+
+/** For a database that a server has already opened and migrated. */
+export const connectToPostgres = (url: string): Database => databaseOn(postgresPool(url));
+
 export async function openDatabase({ url, folder }: DatabaseLocation): Promise<Database> {
-  const pool = url ? postgresPool(url) : await (await import('./embedded')).embeddedPool(folder);
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = url
+    ? connectToPostgres(url)
+    : databaseOn(await (await import('./embedded')).embeddedPool(folder));
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error instanceof Error) {

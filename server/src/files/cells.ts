@@ -31,7 +31,7 @@ export function valueOf(cell: string | undefined): string | undefined {
 /** A number or code used as a label, without the number formatting of a spreadsheet. */
 export function labelOf(cell: string | undefined): string | undefined {
   const value = valueOf(cell);
-  if (value === undefined || !/^'?\d/.test(value)) return value;
+  if (value === undefined || !/^(?:'\d|\d+\D)/.test(value)) return value;
   if (/^\d{1,3}(?:[,. ]\d{3})+$/.test(value)) return value.replace(/\D/g, '');
   // An exponent can be undone only while every digit is still there.
   const [, decimals, power] = /^\d\.(\d+)E\+(\d+)$/i.exec(value) ?? [];

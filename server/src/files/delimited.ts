@@ -59,10 +59,10 @@ function rowAt(
     span += 1;
     parsed = split(lines.slice(start, start + span).join('\n'));
   }
+  if (span === 1 && !parsed.quoteError) return { cells: parsed.cells, span };
   // Two stray quotes can pair up across lines, and would hide the rows between them.
   const separators = first.split(separator).length - 1;
   const hidesRows =
-    span > 1 &&
     separators > 1 &&
     parsed.cells.some(
       (cell) =>

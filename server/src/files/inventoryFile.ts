@@ -13,7 +13,7 @@ import type { Choices } from './columns';
 import { DateEvidence } from './dateEvidence';
 import { orderShownBy, parseDay, writesMonthFirst, type DateOrder } from './dates';
 import type { Findings } from './findings';
-import { FileProblem, RowProblem, type Row } from './sheet';
+import { FileProblem, RowProblem } from './sheet';
 import { Spool } from './spool';
 import { describeColumns, openTables, severalSheets, type ReadOptions, type Table } from './table';
 import { VAGUE_DATE_HEADER, vehicleLayout, type VehicleField } from './vehicleLayout';
@@ -48,7 +48,7 @@ const MOST_DAILY_ARRIVALS = 100;
  * What it refuses, skips or doubts goes to `findings`.
  */
 export class InventoryFile {
-  private readonly spool = new Spool<Pile, Row>();
+  private readonly spool = new Spool<Pile>();
   private readonly piles: Pile[] = [];
   private readonly dates = new DateEvidence();
   private readonly byYard = new Map<YardEntry, Pile[]>();

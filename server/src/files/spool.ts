@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { closeSync, openSync, readSync, unlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Row } from './sheet';
 
 const MOST_CHARACTERS_HELD = 4_000_000;
 
@@ -11,23 +12,38 @@ interface Pile {
   pieces: number[];
 }
 
-/** Sorts items into piles, on disk once they are many, so that a file of any size fits in memory. */
-export class Spool<Key, Item> {
+// A clean cell holds no tab or line end, so rows need no escaping, which makes JSON slow.
+const toLine = ({ line, damage, unterminated, cells }: Row): string =>
+  [line, damage, unterminated, cells.join('\t')].join('\t');
+
+function fromLine(text: string): Row {
+  const fields = text.split('\t');
+  const [line, damage, unterminated] = fields;
+  return {
+    line: Number(line),
+    cells: fields.slice(3),
+    damage: damage || undefined,
+    unterminated: unterminated ? unterminated === 'true' : undefined,
+  };
+}
+
+/** Sorts rows into piles, on disk once they are many, so that a file of any size fits in memory. */
+export class Spool<Key> {
   private readonly piles = new Map<Key, Pile>();
   private charactersHeld = 0;
   private file: number | undefined;
   private fileSize = 0;
 
-  add(key: Key, item: Item): void {
+  add(key: Key, row: Row): void {
     const pile = this.piles.get(key) ?? { held: [], pieces: [] };
     this.piles.set(key, pile);
-    const text = JSON.stringify(item);
+    const text = toLine(row);
     pile.held.push(text);
     this.charactersHeld += text.length;
     if (this.charactersHeld > MOST_CHARACTERS_HELD) this.spill();
   }
 
-  read(key: Key): Item[] {
+  read(key: Key): Row[] {
     const { held = [], pieces = [] } = this.piles.get(key) ?? {};
     const texts: string[] = [];
     for (let index = 0; this.file !== undefined && index < pieces.length; index += 2) {
@@ -35,7 +51,10 @@ export class Spool<Key, Item> {
       readSync(this.file, bytes, { position: pieces[index] });
       texts.push(bytes.toString());
     }
-    return JSON.parse(`[${texts.concat(held).join()}]`) as Item[];
+    return texts
+      .flatMap((text) => text.split('\n'))
+      .concat(held)
+      .map(fromLine);
   }
 
   close(): void {
@@ -52,7 +71,7 @@ export class Spool<Key, Item> {
     }
     for (const pile of this.piles.values()) {
       if (pile.held.length === 0) continue;
-      const bytes = Buffer.from(pile.held.join());
+      const bytes = Buffer.from(pile.held.join('\n'));
       writeFileSync(this.file, bytes);
       pile.pieces.push(this.fileSize, bytes.length);
       pile.held = [];

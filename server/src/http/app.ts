@@ -87,7 +87,7 @@ function keepWarm(api: FastifyInstance, { inventory }: RouteContext): void {
 }
 
 async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> {
-  const { db, operatorToken, now = Date.now } = options;
+  const { db, databaseUrl, operatorToken, now = Date.now } = options;
   const context: RouteContext = { db, inventory: followInventory(db), now };
   keepWarm(api, context);
   api.addHook('onRequest', (_request, reply, done) => {
@@ -107,7 +107,7 @@ async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> 
   });
   await api.register(async (operator) => {
     operator.addHook('onRequest', requireOperator(operatorToken));
-    await operator.register(operatorRoutes, { prefix: '/operator', db });
+    await operator.register(operatorRoutes, { prefix: '/operator', db, databaseUrl });
   });
 }
 

@@ -1,20 +1,13 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Database } from '../db/tables';
-import { loadSnapshot, Refusal, upsertYards } from '../inventory';
+import { upsertYards } from '../inventory';
 import { readAliases, removeAlias, saveAlias } from '../inventory/aliases';
-import { isSample, listYards, yardStatuses } from '../inventory/directory';
-import {
-  aliasSchema,
-  listingSchema,
-  MAX_CARS_PER_YARD,
-  type Listing,
-  MAX_YARDS_PER_FILE,
-  snapshotSchema,
-  yardRecordSchema,
-} from '../inventory/records';
+import { listYards, yardStatuses } from '../inventory/directory';
+import { aliasSchema, MAX_YARDS_PER_FILE, yardRecordSchema } from '../inventory/records';
+import { LoaderProcess } from './loaderProcess';
+import { receiveInto } from './receiveSnapshot';
 
 const bodyLimit = 64 * 1024 * 1024;
 const dryRun = { dry_run: z.boolean().optional() };
@@ -25,31 +18,39 @@ const yardsBody = z.object({
   ...dryRun,
 });
 
-const snapshotBody = snapshotSchema.extend({
-  listings: z.array(z.unknown()).max(MAX_CARS_PER_YARD),
-});
-const compiledListing = z.compile(listingSchema);
-const CHECKS_PER_TURN = 500;
+interface OperatorContext {
+  db: Database;
+  /** Set for PostgreSQL, which a second process can open too. */
+  databaseUrl?: string;
+}
 
-/** Checks a few at a time, since a whole yard at once would hold up searches. */
-async function checkListings(given: unknown[]): Promise<Listing[]> {
-  const listings: Listing[] = [];
-  for (const one of given) {
-    const { data, error } = compiledListing.safeParse(one);
-    if (error) {
-      const [issue] = error.issues;
-      const message = `listing ${listings.length + 1}, ${issue?.path.join()}: ${issue?.message}`;
-      throw Object.assign(new Error(message), { statusCode: 400 });
-    }
-    if (listings.push(data) % CHECKS_PER_TURN === 0) await nextTurn();
-  }
-  return listings;
+function snapshotRoute(
+  server: FastifyInstance,
+  { db, databaseUrl }: OperatorContext,
+  done: () => void,
+): void {
+  const loader = databaseUrl === undefined ? undefined : new LoaderProcess(databaseUrl);
+  const receive = loader?.receive ?? receiveInto(db);
+  server.addHook('onClose', () => loader?.stop());
+  // The receiver parses the body, which is a good part of the work.
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, body, parsed) =>
+    parsed(null, body),
+  );
+  server
+    .withTypeProvider<ZodTypeProvider>()
+    .put(
+      '/yards/:id/snapshot',
+      { bodyLimit, schema: { params: z.object({ id: z.uuid() }), body: z.string() } },
+      ({ params, body }) => receive(params.id, body),
+    );
+  done();
 }
 
 /** The routes behind the command line. Whoever mounts them checks the operator's token. */
 export function operatorRoutes(
   server: FastifyInstance,
-  { db }: { db: Database },
+  { db, databaseUrl }: OperatorContext,
   done: () => void,
 ): void {
   const app = server.withTypeProvider<ZodTypeProvider>();
@@ -62,14 +63,7 @@ export function operatorRoutes(
     items: await upsertYards(db, body.items, { force: body.force, dry_run: body.dry_run }),
   }));
 
-  app.put(
-    '/yards/:id/snapshot',
-    { bodyLimit, schema: { params: z.object({ id: z.uuid() }), body: snapshotBody } },
-    async ({ params, body }) => {
-      if (await isSample(db)) throw new Refusal('it is a sample yard, and takes no real cars');
-      return loadSnapshot(db, params.id, { ...body, listings: await checkListings(body.listings) });
-    },
-  );
+  app.register(snapshotRoute, { db, databaseUrl });
 
   app.get('/aliases', async () => ({ items: await readAliases(db) }));
 

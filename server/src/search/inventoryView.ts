@@ -2,7 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Kysely } from 'kysely';
 import type { Catalogue } from '../catalogue';
 import { readChangedCars, readListedCars } from '../db/carRows';
-import type { Database, InventoryStateTable, Tables } from '../db/tables';
+import { readChanges, readState } from '../db/changes';
+import type { Database, InventoryStateTable, Tables, YardTable } from '../db/tables';
 import { currentCatalogue } from '../inventory';
 import { Stock } from './stock';
 
@@ -27,25 +28,42 @@ export function perView<Value>(
   };
 }
 
-const readState = (db: Kysely<Tables>): Promise<InventoryStateTable> =>
-  db
-    .selectFrom('inventory_state')
-    .select(['dataset_id', 'sample', 'version', 'head_seq', 'alias_version'])
-    .executeTakeFirstOrThrow();
+const continues = ({ state: earlier }: InventoryView, state: InventoryStateTable): boolean =>
+  earlier.dataset_id === state.dataset_id && earlier.version <= state.version;
+
+/** An inactive yard's cars are not held, so it needs all of them when it comes back. */
+const lacksCars = ({ yardsById }: Stock, { id }: YardTable): boolean =>
+  yardsById.get(id)?.record.active === false;
+
+/** The usual case, a yard or two loaded, in one trip to the database. Undefined for any other. */
+async function catchUpAtOnce(
+  db: Database,
+  last: InventoryView,
+): Promise<InventoryView | undefined> {
+  const { stock, catalogue } = last;
+  const { state, yards } = await readChanges(db, last.state.version);
+  const isUsual =
+    continues(last, state) &&
+    state.alias_version === last.state.alias_version &&
+    yards.every(({ record, changedCars }) => changedCars && !lacksCars(stock, record));
+  if (!isUsual) return undefined;
+  for (const { record, changedCars = [] } of yards) stock.update(record, changedCars);
+  stock.settle();
+  return { state, stock, catalogue };
+}
 
 /** Applies what changed since `last`. If it fails part way, doing it again is harmless. */
-async function catchUp(trx: Kysely<Tables>, last?: InventoryView): Promise<InventoryView> {
+async function catchUpByYard(trx: Kysely<Tables>, last?: InventoryView): Promise<InventoryView> {
   const state = await readState(trx);
-  const continues =
-    last?.state.dataset_id === state.dataset_id && last.state.version <= state.version;
-  const stock = continues ? last.stock : new Stock();
-  const since = continues ? last.state.version : -1;
+  const base = last && continues(last, state) ? last : undefined;
+  const stock = base?.stock ?? new Stock();
+  const since = base?.state.version ?? -1;
   const yards = await trx.selectFrom('yards').selectAll().where('version', '>', since).execute();
   for (const yard of yards) {
     if (!yard.active) stock.update(yard, []);
-    else if (stock.yardsById.get(yard.id)?.record.active) {
-      stock.update(yard, await readChangedCars(trx, yard.id, since));
-    } else stock.update(yard, await readListedCars(trx, yard.id));
+    else if (!base || lacksCars(stock, yard))
+      stock.update(yard, await readListedCars(trx, yard.id));
+    else stock.update(yard, await readChangedCars(trx, yard.id, since));
   }
   stock.settle();
   return { state, stock, catalogue: await currentCatalogue(trx, state) };
@@ -68,10 +86,12 @@ export function followInventory(db: Database): () => Promise<InventoryView> {
     waiting = undefined;
     const { dataset_id, version } = await readState(db);
     if (view?.state.dataset_id === dataset_id && view.state.version === version) return view;
-    view = await db
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .execute((trx) => catchUp(trx, view));
+    view =
+      (view && (await catchUpAtOnce(db, view))) ??
+      (await db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((trx) => catchUpByYard(trx, view)));
     return view;
   }
 

@@ -1,0 +1,36 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { z } from 'zod';
+import type { Database } from '../db/tables';
+import { HttpError } from '../http/errors';
+import { isSample } from '../inventory/directory';
+import { Refusal, snapshotSchema, type Snapshot } from '../inventory/records';
+import { loadSnapshot, type LoadResult } from '../inventory/snapshot';
+
+/** Loads a yard from a request's body, a `Snapshot` in JSON. */
+export type SnapshotReceiver = (yardId: string, body: string) => Promise<LoadResult>;
+
+const compiledSnapshot = z.compile(snapshotSchema);
+
+function readSnapshot(body: string): Snapshot {
+  let given: unknown;
+  try {
+    given = JSON.parse(body);
+  } catch {
+    throw new HttpError(400, 'body: is not valid JSON');
+  }
+  const { data, error } = compiledSnapshot.safeParse(given);
+  if (data) return data;
+  const { path: [field = 'body', index, ...rest] = [], message } = error.issues[0] ?? {};
+  const isListing = field === 'listings' && typeof index === 'number';
+  const place = isListing ? `listing ${index + 1}, ${rest.join()}` : String(field);
+  throw new HttpError(400, `${place}: ${message}`);
+}
+
+export function receiveInto(db: Database): SnapshotReceiver {
+  return async (yardId, body) => {
+    const snapshot = readSnapshot(body);
+    await nextTurn();
+    if (await isSample(db)) throw new Refusal('it is a sample yard, and takes no real cars');
+    return loadSnapshot(db, yardId, snapshot);
+  };
+}
