@@ -71,20 +71,14 @@ test("a yard's inventory narrows to a make and a model at no further cost", asyn
   await expect(shown(page, 'Uses 1 search · Searches left today: 4/5')).toBeVisible();
 });
 
-test('in a browser with no maps app, Directions opens a web map in a new tab', async ({
-  page,
-  server,
-}) => {
+test('in a browser with no maps app, Directions copies the position', async ({ page, server }) => {
   const [id] = await server.addVehicles(YARD_A, [CIVIC]);
   await page.addInitScript(() => {
     Object.defineProperty(navigator, 'userAgent', { value: 'Mozilla/5.0 (Windows NT 10.0)' });
-    Object.assign(window, { open: (...opened: string[]) => Object.assign(window, { opened }) });
   });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.goto(`/vehicle/${id}`);
   await button(page, 'Directions').click();
-  expect(await page.evaluate('opened')).toEqual([
-    'https://www.openstreetmap.org/directions?route=%3B38.654,-121.494',
-    '_blank',
-    'noreferrer',
-  ]);
+  await expect(page.getByText("The yard's position copied")).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('38.654, -121.494');
 });

@@ -1,5 +1,5 @@
 import type { VehicleQuery } from '@junkyard/contract';
-import type { VehicleAlert } from '@/utils/alert';
+import type { AlertCursor, VehicleAlert } from '@/utils/alert';
 import { MOST_MATCHES_PER_CHECK, type Reading } from '@/utils/alertMatches';
 import { toVehicleFilter } from '@/utils/criteria';
 import { ApiFailure } from '@/utils/failure';
@@ -12,14 +12,19 @@ interface Attempt {
   failure: Error | null;
 }
 
-/** The pages read before a failure are kept. */
-async function readFrom(
-  start: VehicleQuery,
+function arrivalsAfter({ position, phone_time }: AlertCursor, datasetId: string): VehicleQuery {
+  if (position?.dataset_id === datasetId) return { after_seq: position.seq };
+  return { first_seen_since: new Date(toServerTime(phone_time)).toISOString() };
+}
+
+/** Reads an alert's arrivals past its cursor. The pages read before a failure are kept. */
+export async function readArrivals(
   alert: VehicleAlert,
+  datasetId: string,
   signal: AbortSignal,
 ): Promise<Attempt> {
   const reading: Reading = { alert, vehicles: [], reach: -1, finished: false };
-  const query = { ...toVehicleFilter(alert.criteria), ...start };
+  const query = { ...toVehicleFilter(alert.criteria), ...arrivalsAfter(alert.cursor, datasetId) };
   let page: string | undefined;
   try {
     while (!reading.finished && reading.vehicles.length < MOST_MATCHES_PER_CHECK) {
@@ -35,21 +40,4 @@ async function readFrom(
     const refused = error.status === 400 && page === undefined;
     return { reading: refused ? null : reading, failure: error };
   }
-}
-
-/** Reads an alert's arrivals past its cursor: by its position where that holds, else by its time. */
-export async function readArrivals(
-  alert: VehicleAlert,
-  datasetId: string,
-  signal: AbortSignal,
-): Promise<Attempt> {
-  const { position, phone_time } = alert.cursor;
-  if (position?.dataset_id === datasetId) {
-    const attempt = await readFrom({ after_seq: position.seq }, alert, signal);
-    // A server that was restored from a backup gives out the same positions again.
-    const woundBack = attempt.reading?.finished && attempt.reading.reach < position.seq;
-    if (!woundBack) return attempt;
-  }
-  const first_seen_since = new Date(toServerTime(phone_time)).toISOString();
-  return readFrom({ first_seen_since }, alert, signal);
 }

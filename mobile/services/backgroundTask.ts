@@ -14,9 +14,7 @@ export type BackgroundSupport = 'available' | 'restricted' | 'unsupported';
 /** Call it at entry: the system unregisters a task that fires while it is undefined. */
 export function defineBackgroundTask(run: () => Promise<boolean>): void {
   TaskManager.defineTask(TASK_NAME, async () => {
-    let succeeded = false;
-    const running = run().then((result) => (succeeded = result));
-    await waitAtMost(DEADLINE_MS, running);
+    const succeeded = await waitAtMost(DEADLINE_MS, run());
     return BackgroundTask.BackgroundTaskResult[succeeded ? 'Success' : 'Failed'];
   });
 }

@@ -1,6 +1,7 @@
 import { roundPoint, type Point } from '@junkyard/contract';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { waitAtMost } from '@/utils/waitAtMost';
 
 const FIX_WAIT_MS = 10_000;
 const RECENT_MS = 5 * 60_000;
@@ -19,21 +20,13 @@ export type PositionOutcome = DevicePosition | { failure: PositionFailure };
 const FIX_OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: RECENT_MS };
 
 /** The library has no timeout of its own, and a fix may never come. */
-async function awaitFix(mayPrompt: boolean): Promise<Location.LocationObject | null> {
+function awaitFix(mayPrompt: boolean): Promise<Location.LocationObject | null> {
   // Android offers its "Location Accuracy" setting in a dialog unless it is told not to.
   const options = { ...FIX_OPTIONS, mayShowUserSettingsDialog: mayPrompt };
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const tooLate = new Promise<null>((resolve) => {
-    timer = setTimeout(() => resolve(null), FIX_WAIT_MS);
-  });
   const fix = Location.getLastKnownPositionAsync({ maxAge: RECENT_MS }).then(
     (recent) => recent ?? Location.getCurrentPositionAsync(options),
   );
-  try {
-    return await Promise.race([fix, tooLate]);
-  } finally {
-    clearTimeout(timer);
-  }
+  return waitAtMost(FIX_WAIT_MS, fix);
 }
 
 async function findPosition(mayPrompt: boolean): Promise<PositionOutcome> {

@@ -1,9 +1,8 @@
 import type { Yard } from '@junkyard/contract';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { copyText } from './sharing';
 import { showToast } from './toast';
-
-const WEB_DIRECTIONS = 'https://www.openstreetmap.org/directions';
 
 type Destination = Pick<Yard, 'name' | 'lat' | 'lng'>;
 
@@ -19,9 +18,9 @@ function mapsAppLink({ name, lat, lng }: Destination): string | null {
   return `geo:${point}?q=${point}(${encodeURIComponent(name.replace(/[()]/g, ''))})`;
 }
 
-/** The link names the yard, and never where the user is. */
+/** It names the yard, and never where the user is. With no maps app, it copies the position. */
 export function openDirections(yard: Destination): void {
   const link = mapsAppLink(yard);
   if (link) openURL(link).catch(() => showToast('No maps app was found on this device'));
-  else window.open(`${WEB_DIRECTIONS}?route=%3B${yard.lat},${yard.lng}`, '_blank', 'noreferrer');
+  else void copyText(`${yard.lat}, ${yard.lng}`, "The yard's position");
 }

@@ -55,9 +55,7 @@ async function headPosition(): Promise<AlertCursor['position']> {
 }
 
 async function moveToHead(cursor: AlertCursor): Promise<void> {
-  let position: AlertCursor['position'] = null;
-  const asking = headPosition().then((head) => (position = head));
-  await waitAtMost(POSITION_WAIT_MS, asking);
+  const position = await waitAtMost(POSITION_WAIT_MS, headPosition());
   if (position === null) return;
   await useAlertStore.update(({ alerts }) => ({
     alerts: alerts.map((alert) =>

@@ -7,6 +7,7 @@ import {
 import type { Href } from 'expo-router';
 import { z } from 'zod';
 import { toVehicleFilter, type SearchCriteria } from './criteria';
+import { lastSearchYear } from './formOptions';
 
 /** The Alert Editor, filled in with `criteria`. */
 export function newAlertHref(criteria: SearchCriteria): Href {
@@ -22,12 +23,11 @@ const yardIdsParam = z
 
 /** Anyone can write a link, so a value that the form could not hold leaves its field empty. */
 export function criteriaFromLink(params: Record<string, unknown>, now: number): SearchCriteria {
-  const lastYear = new Date(now).getFullYear() + 1;
   const yearParam = z.coerce
     .number()
     .int()
     .min(FIRST_SEARCH_YEAR)
-    .max(lastYear)
+    .max(lastSearchYear(now))
     .nullable()
     .catch(null);
   const make = nameParam.parse(params.make);

@@ -25,9 +25,13 @@ export function nameOptions(
   return anyLabel === null ? listed : [{ value: null, label: anyLabel }, ...listed];
 }
 
+export function lastSearchYear(now: number): number {
+  return new Date(now).getFullYear() + 1;
+}
+
 /** "Any year", then next year down to 1950. */
 export function yearOptions(now: number): PickerOption<number | null>[] {
-  const lastYear = new Date(now).getFullYear() + 1;
+  const lastYear = lastSearchYear(now);
   const years = Array.from({ length: lastYear - FIRST_SEARCH_YEAR + 1 }, (_, i) => lastYear - i);
   return [
     { value: null, label: 'Any year' },

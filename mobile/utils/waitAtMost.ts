@@ -1,11 +1,11 @@
-/** Resolves when `work` has settled either way, or after `limitMs`. The work itself goes on. */
-export function waitAtMost(limitMs: number, work: Promise<unknown>): Promise<void> {
+/** The result of `work`, or null if it fails or takes over `limitMs`. The work itself goes on. */
+export function waitAtMost<Result>(limitMs: number, work: Promise<Result>): Promise<Result | null> {
   return new Promise((resolve) => {
-    const finish = (): void => {
+    const finish = (result: Result | null): void => {
       clearTimeout(timer);
-      resolve();
+      resolve(result);
     };
-    const timer = setTimeout(finish, limitMs);
-    work.then(finish, finish);
+    const timer = setTimeout(() => finish(null), limitMs);
+    work.then(finish, () => finish(null));
   });
 }

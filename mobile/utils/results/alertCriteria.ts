@@ -1,5 +1,6 @@
-import { distanceKm, isInRange, MAX_YARD_IDS, type Point, type Yard } from '@junkyard/contract';
+import { isInRange, MAX_YARD_IDS, type Point, type Yard } from '@junkyard/contract';
 import type { SearchCriteria } from '@/utils/criteria';
+import { withDistances } from '@/utils/formOptions';
 import { narrowedCriteria, type ResultFilters } from '@/utils/resultFilters';
 
 /** An alert for the list on show. Alerts have no radius, so the yards in range stand for it. */
@@ -14,11 +15,10 @@ export function alertCriteria(
   const criteria = { ...narrowedCriteria(submitted, filters), yard_ids: chosen, related };
   const maxKm = filters.max_distance;
   if (place === null || maxKm === null) return criteria;
-  const inRange = activeYards
-    .filter((yard) => chosen.length === 0 || chosen.includes(yard.id))
-    .map((yard) => ({ id: yard.id, km: distanceKm(place, yard) }))
-    .filter(({ km }) => isInRange(km, maxKm))
-    .sort((a, b) => a.km - b.km)
+  const inRange = withDistances(activeYards, place)
+    .filter(({ km }) => km !== null && isInRange(km, maxKm))
+    .map(({ yard }) => yard.id)
+    .filter((id) => chosen.length === 0 || chosen.includes(id))
     .slice(0, MAX_YARD_IDS);
-  return inRange.length === 0 ? criteria : { ...criteria, yard_ids: inRange.map(({ id }) => id) };
+  return inRange.length === 0 ? criteria : { ...criteria, yard_ids: inRange };
 }
