@@ -1,11 +1,11 @@
-import { button, swipeLeft } from './support/actions';
+import { button, heading, openTab, searchFor, swipeLeft } from './support/actions';
 import { CIVIC, CIVIC_AT_A, CIVIC_LINK, runCheck, YARD_A } from './support/alerts';
 import { expect, test } from './support/fixtures';
 
 async function saveCivicAlert(page) {
   await page.goto(CIVIC_LINK);
   await button(page, 'Save alert').click();
-  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await openTab(page, 'Alerts');
   await expect(button(page, /^Honda Civic 1996–2000, All yards/)).toBeVisible();
 }
 
@@ -43,4 +43,14 @@ test('a notification opens its car', async ({ page, server }) => {
   await expect(page.getByText(CIVIC_AT_A)).toBeVisible();
   await button(page, 'View').click();
   await expect(page).toHaveURL(new RegExp(`/vehicle/${id}`));
+});
+
+test('results that an alert already covers lead to that alert', async ({ page }) => {
+  await page.goto('/');
+  await searchFor(page, '90-97 miata');
+  await button(page, 'Create alert for this').click();
+  await button(page, 'Save alert').click();
+  await button(page, 'Edit your alert for this').click();
+  await expect(heading(page, 'Edit alert')).toBeVisible();
+  await expect(button(page, 'Model: MX-5 Miata')).toBeVisible();
 });

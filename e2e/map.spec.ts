@@ -4,10 +4,11 @@ import { header, openMapAt, pin, settled, slider } from './support/map';
 
 test('with nothing in range, one tap widens to the nearest match', async ({ page }) => {
   await page.emulateMedia({ colorScheme: 'dark', reducedMotion: 'reduce' });
-  await page.setViewportSize({ width: 320, height: 640 });
+  await page.setViewportSize({ width: 320, height: 568 });
   await openMapAt(page, 'Modesto, CA', 25);
   await expect(header(page)).toContainText('0 yards · 0 matching vehicles in range');
   await expect(page.getByText('The nearest match is 28 mi away.')).toBeVisible();
+  await expect(button(page, 'Widen to 30 mi')).toBeInViewport({ ratio: 1 });
   await button(page, 'Widen to 30 mi').click();
   await expect(header(page)).toContainText('2 yards · 6 matching vehicles in range');
 

@@ -1,4 +1,5 @@
 import { ALERT_TOURS } from './alerts';
+import { MAP_TOURS } from './map';
 import { PREMIUM_TOURS } from './premium';
 import { RESULT_TOURS } from './results';
 import { SEARCH_TOURS } from './search';
@@ -7,6 +8,7 @@ import { SEARCH_TOURS } from './search';
 export const TOURS = {
   ...SEARCH_TOURS,
   ...RESULT_TOURS,
+  ...MAP_TOURS,
   ...ALERT_TOURS,
   ...PREMIUM_TOURS,
 };

@@ -32,6 +32,11 @@ export const RESULT_TOURS: Tours = {
     await server.setSwitches({ failure: 'malformed', path: '/vehicles' });
     await button(page, 'Retry').click();
     await scene('results, error', heading(page, 'Something went wrong'));
+    await server.setSwitches({ failure: '500', path: '/vehicles/summary' });
+    await button(page, 'Retry').click();
+    await radio(page, /^30 days/).click();
+    await cards(page).first().waitFor();
+    await scene('results, counts failed', button(page, 'Retry'));
     await server.setSwitches({});
     await server.addVehicles(YARD_A, [CIVIC]);
     await button(page, 'Back').click();
@@ -85,6 +90,8 @@ export const RESULT_TOURS: Tours = {
     await scene('detail, offline', heading(page, "You're offline"));
     await button(page, 'Retry').click();
     await scene('detail, not found', heading(page, 'Vehicle not found'));
+    await page.goto('/matches/unknown');
+    await scene('matches, not found', button(page, 'Go to Alerts'));
     await page.goto('/results/unknown');
     await scene('results, expired', heading(page, 'This search has expired'));
   },

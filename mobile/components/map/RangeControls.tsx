@@ -58,7 +58,7 @@ export function RangeControls({ place }: { place: UserPlace | null }): ReactElem
         </>
       ) : (
         <>
-          <AppText color="inkSoft">Set your location to see distances and choose a radius.</AppText>
+          <AppText color="inkSoft">Set your location to choose a radius.</AppText>
           <View style={[styles.row, styles.choices]}>
             <ActionButton
               icon="navigate"

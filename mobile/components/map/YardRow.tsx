@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
@@ -24,9 +24,11 @@ export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowPro
   const where = km === null ? yard.address : formatDistance(km, unit);
   const detail = [where, !inRange && 'out of range'].filter(Boolean).join(' · ');
   const news = fresh > 0 ? `${formatCount(fresh)} new` : null;
+  const name = `${yard.name}, ${[detail, news].filter(Boolean).join(' · ')}, ${matchesOf(matching)}`;
   return (
     <Tappable
-      aria-label={`${yard.name}, ${[detail, news].filter(Boolean).join(' · ')}, ${matchesOf(matching)}`}
+      // A browser names it by its content, which matches however much of the row is in view.
+      aria-label={Platform.OS === 'web' ? undefined : name}
       onPress={() => onOpen(entry)}
       style={[styles.row, { borderTopColor: palette.hairline }]}
     >
@@ -46,6 +48,8 @@ export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowPro
         </AppText>
       </View>
       <View
+        role="img"
+        aria-label={matchesOf(matching)}
         style={[
           styles.count,
           inRange

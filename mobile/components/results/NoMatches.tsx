@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchCostNote } from '@/components/limits/SearchCostNote';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { FailureView } from '@/components/ui/FailureView';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/Panel';
@@ -12,32 +10,11 @@ import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import type { Results } from '@/hooks/useResults';
 import { useStartSearch } from '@/hooks/useStartSearch';
 import { useWaysOut } from '@/hooks/useWaysOut';
-import { useYards } from '@/hooks/useYards';
-import { newAlertHref } from '@/utils/alertLink';
-import { alertCriteria } from '@/utils/results/alertCriteria';
 import { formatDistance } from '@/utils/units';
 import { countOf } from '@/utils/wording';
+import { AlertButton } from './AlertButton';
 
-interface ResultsProps {
-  results: Results;
-}
-
-export function CreateAlertButton({ results }: ResultsProps): ReactElement {
-  const { search, filters, place } = results;
-  const { active } = useYards();
-  return (
-    <ActionButton
-      variant={results.pages.total === 0 ? 'filled' : 'outlined'}
-      icon="notifications-outline"
-      label="Create alert for this"
-      onPress={() =>
-        router.push(newAlertHref(alertCriteria(search.criteria, filters, place, active)))
-      }
-    />
-  );
-}
-
-export function NoMatches({ results }: ResultsProps): ReactElement {
+export function NoMatches({ results }: { results: Results }): ReactElement {
   const { free, paid } = useWaysOut(results);
   const { start, retry, pending, failure } = useStartSearch();
   const unit = useDistanceUnit();
@@ -50,7 +27,7 @@ export function NoMatches({ results }: ResultsProps): ReactElement {
   return (
     <View style={styles.stack}>
       <StatusView icon="car-outline" title="No vehicles match" detail={detail}>
-        <CreateAlertButton results={results} />
+        <AlertButton results={results} />
       </StatusView>
       {free.length > 0 && (
         <Panel title="Drop a filter, free">

@@ -10,7 +10,8 @@ import type { Results } from '@/hooks/useResults';
 import { useYards } from '@/hooks/useYards';
 import { isHeading, isUnseen, withAgeHeadings, type ListRow } from '@/utils/results/listRows';
 import { AGE_HEADINGS } from '@/utils/vehicle/addedDate';
-import { CreateAlertButton, NoMatches } from './NoMatches';
+import { AlertButton } from './AlertButton';
+import { NoMatches } from './NoMatches';
 import { ResultsHeader } from './ResultsHeader';
 
 interface ResultsListProps {
@@ -24,7 +25,7 @@ function ListEnd({ results }: ResultsListProps): ReactElement {
   if (failure) return <FailureView compact={Boolean(total)} failure={failure} onRetry={retry} />;
   if (total === undefined) return <SkeletonCards />;
   if (total === 0) return <NoMatches results={results} />;
-  if (!hasMore) return <CreateAlertButton results={results} />;
+  if (!hasMore) return <AlertButton results={results} />;
   // Not a skeleton: in a browser, the list mounts no further rows while one pulses.
   return (
     <AppText color="inkMuted" style={styles.more}>

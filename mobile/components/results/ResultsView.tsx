@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { BannerSlot } from '@/components/ui/BannerSlot';
 import { FailureView } from '@/components/ui/FailureView';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -34,7 +35,9 @@ export function ResultsView({ search }: ResultsViewProps): ReactElement {
       }
     >
       {results.incomplete && (
-        <FailureView compact failure={results.incomplete} onRetry={results.pages.retry} />
+        <BannerSlot>
+          <FailureView compact failure={results.incomplete} onRetry={results.pages.retry} />
+        </BannerSlot>
       )}
       <ResultsList results={results} />
       {filtering && <FiltersSheet results={results} onClose={() => setFiltering(false)} />}

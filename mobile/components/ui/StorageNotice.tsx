@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { syncStoredState } from '@/store/persistence';
 import { setStorageFault, useStorageFaults, type StorageFault } from '@/store/storageHealthStore';
+import { BannerSlot } from './BannerSlot';
 import { Notice } from './Notice';
 
 const EXPLANATIONS: Record<StorageFault, (label: string) => string> = {
@@ -21,23 +20,13 @@ export function StorageNotice(): ReactElement | null {
       ? { label: 'Dismiss', onPress: () => setStorageFault(label, undefined) }
       : { label: 'Retry', onPress: () => void syncStoredState() };
   return (
-    <View style={styles.inset}>
+    <BannerSlot>
       <Notice
         tone="danger"
         icon="warning-outline"
         text={EXPLANATIONS[fault](label)}
         action={action}
       />
-    </View>
+    </BannerSlot>
   );
 }
-
-const styles = StyleSheet.create({
-  inset: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: GAP.lg,
-    paddingTop: GAP.sm,
-  },
-});

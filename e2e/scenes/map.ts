@@ -1,0 +1,31 @@
+import { button, heading, radio, shown } from '../support/actions';
+import { openMapAt } from '../support/map';
+import { holdAnswers, skeleton, type Tours } from './stage';
+
+export const MAP_TOURS: Tours = {
+  async 'the map with no location'({ page, scene }) {
+    const fail = await holdAnswers(page, '/vehicles/counts');
+    await page.goto('/map');
+    await scene('map, loading', skeleton(page));
+    await fail();
+    await scene('map, offline', heading(page, "You're offline"));
+    await button(page, 'Retry').click();
+    await scene('map, no location', button(page, /^Pin: /).first());
+  },
+
+  async 'the map and a yard'({ page, scene }) {
+    await openMapAt(page, 'Modesto, CA', 25);
+    await scene('map, none in range', button(page, 'Widen to 30 mi'));
+    await page.getByRole('slider').press('End');
+    await scene('map', shown(page, /^5 yards/));
+    await button(page, /^Twin Gates Trucks/).click();
+    await scene('map, yard card', button(page, 'View inventory').first());
+    await button(page, 'View inventory').first().click();
+    await scene('inventory', button(page, 'Choose a make'));
+    await button(page, 'Choose a make').click();
+    await radio(page, /, 1 car$/)
+      .first()
+      .click();
+    await scene('inventory, one make', button(page, 'Choose a model'));
+  },
+};
