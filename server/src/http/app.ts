@@ -8,10 +8,10 @@ import { signingSecret } from '../db/secret';
 import type { Database } from '../db/tables';
 import { operatorRoutes } from '../operator/routes';
 import { followInventory } from '../search/inventoryView';
-import { findPage } from '../search/page';
 import type { ServerSettings } from '../settings';
 import { bearerToken, requireOperator, requireUser } from './access';
 import { answerError, HttpError } from './errors';
+import { keepWarm } from './keepWarm';
 import type { RouteContext } from './routeContext';
 import { nameRoutes } from './routes/names';
 import { openRoutes } from './routes/open';
@@ -24,7 +24,6 @@ import { serveWebApp } from './webApp';
 const MAX_BODY_BYTES = 4096;
 /** For a request to arrive in full, an operator's largest included. */
 const REQUEST_TIMEOUT_MS = 120_000;
-const FOLLOW_INTERVAL_MS = 1000;
 const REMEMBERED_TOKENS = 20_000;
 
 export interface AppOptions extends ServerSettings {
@@ -65,24 +64,6 @@ async function limitRate(
     errorResponseBuilder: (_request, { after }) =>
       new HttpError(429, `Too many requests. Try again in ${after}.`),
     ...key,
-  });
-}
-
-/** Reads the inventory before the first search, and follows loads while nobody is searching. */
-function keepWarm(api: FastifyInstance, { inventory }: RouteContext): void {
-  let timer: NodeJS.Timeout | undefined;
-  // A failure is left for the next request to meet and report.
-  const follow = (): Promise<unknown> => inventory().catch(() => undefined);
-  api.addHook('onReady', async () => {
-    const view = await inventory();
-    // The catalogue and the generations are read on first use, which no user should wait for.
-    const [first] = view.stock.models;
-    if (first) findPage(view, { make: first.make, model: first.model, related: true });
-    timer = setInterval(() => void follow(), FOLLOW_INTERVAL_MS).unref();
-  });
-  api.addHook('onClose', async () => {
-    clearInterval(timer);
-    await follow();
   });
 }
 
