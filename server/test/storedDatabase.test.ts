@@ -4,16 +4,22 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../src/db/open';
+import { loadSnapshot } from '../src/inventory';
+import { car } from './inventory/yardUnderTest';
 import { openApi } from './support/api';
 
-// A dump of what release 1.0 stored after two daily loads. It is never regenerated.
-const DUMP = readFileSync(new URL('fixtures/database-1.sql', import.meta.url), 'utf8');
+// Each dump holds what its format stored after a few daily loads, and is never regenerated.
+const FIRST_ARRIVAL = { stock_number: 'BP104', seq: 7 };
 
-test('a database of format 1 opens whole', async () => {
+test.each([
+  { format: 1, arrivals: [FIRST_ARRIVAL] },
+  { format: 2, arrivals: [FIRST_ARRIVAL, { stock_number: 'IR209', seq: 179923463454500 }] },
+])('a database of format $format opens whole, and takes loads', async ({ format, arrivals }) => {
+  const dump = readFileSync(new URL(`fixtures/database-${format}.sql`, import.meta.url), 'utf8');
   const folder = mkdtempSync(join(tmpdir(), 'junkyard-stored-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const stored = await PGlite.create(join(folder, 'database'));
-  await stored.exec(DUMP);
+  await stored.exec(dump);
   await stored.close();
 
   const db = await openDatabase({ folder });
@@ -22,9 +28,13 @@ test('a database of format 1 opens whole', async () => {
 
   const civics = await api.page({ make: 'Honda', model: 'Civic' });
   expect(civics.items.map((car) => car.stock_number)).toEqual(['BP104', 'BP102', 'BP103', 'IR201']);
-  expect(civics.items.every((car) => DUMP.includes(car.id))).toBe(true);
-  expect((await api.page({ after_seq: 0 })).items).toMatchObject([
-    { stock_number: 'BP104', seq: 7 },
-  ]);
+  expect(civics.items.every((car) => dump.includes(car.id))).toBe(true);
+  expect((await api.page({ after_seq: 0 })).items).toMatchObject(arrivals);
   expect((await api.get('/yards')).items).toHaveLength(2);
+
+  const listings = [car({ stock_number: 'BP110' })];
+  await loadSnapshot(db, civics.items[0].yard_id, { listings, force: true });
+  expect((await api.page({ after_seq: civics.head_seq })).items).toMatchObject([
+    { stock_number: 'BP110' },
+  ]);
 });
