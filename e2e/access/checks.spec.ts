@@ -14,6 +14,10 @@ test('the layout check finds each kind of fault', async ({ page }) => {
     ['<p style="width:20px">Spilled</p>', '"Spilled" spills out of its box'],
     ['<p style="width:30px;overflow-wrap:break-word">Broken</p>', '"Broken" is split'],
     [
+      '<div id="a" style="height:9px;overflow:hidden"><hr size="30"></div><script>a.scrollTop=5</script>',
+      '"" is out of place',
+    ],
+    [
       '<div style="height:30px;overflow-y:auto"><p>a<br>b<br>c</p></div>',
       '"abc" scrolls in only 30 px',
     ],

@@ -1,9 +1,19 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { suspendDeadlines } from '../scenes/stage';
-import { button, cards, heading, radio, shown, tab, typedField } from '../support/actions';
+import {
+  button,
+  cards,
+  heading,
+  openFully,
+  radio,
+  shown,
+  tab,
+  typedField,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { header, slider } from '../support/map';
 import { keyIn, keyPress, moveFocus, tabTo } from './keys';
+import { layoutFaults } from './layout';
 
 // No test here uses the pointer, and each stop of the Tab key is checked for a visible focus.
 
@@ -14,12 +24,13 @@ async function choose(page: Page, label: string, option: string) {
 }
 
 /** Goes round the open sheet both ways, closes it, and finds the focus back on its opener. */
-async function expectFocusHeld(page: Page, opener: ReturnType<typeof button>, stops: number) {
+async function expectFocusHeld(page: Page, opener: Locator, stops: number) {
   await keyPress(opener);
   await expect(page.getByRole('dialog')).toBeVisible();
   for (const key of ['Tab', 'Shift+Tab']) {
     for (let presses = 0; presses <= stops; presses++) await moveFocus(page, key);
   }
+  expect(await layoutFaults(page)).toEqual([]);
   await page.keyboard.press('Escape');
   await expect(opener).toBeFocused();
 }
@@ -28,7 +39,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.describe.configure({ mode: 'parallel' });
 test.beforeEach(async ({ page }) => {
   await suspendDeadlines(page);
-  await page.goto('/');
+  await openFully(page, '/');
 });
 
 test('keys search with the pickers, bookmark a car, remove it and undo', async ({ page }) => {

@@ -62,9 +62,9 @@ function findLayoutFaults() {
       }
     }
     if (isOnMap(element)) continue;
-    const scrolls =
-      /auto|scroll/.test(getComputedStyle(element).overflowY) &&
-      element.scrollHeight > element.clientHeight + SLACK;
+    const isScroller = /auto|scroll/.test(getComputedStyle(element).overflowY);
+    if (!isScroller && element.scrollTop > 0) faults.add(`${nameOf(element)} is out of place`);
+    const scrolls = isScroller && element.scrollHeight > element.clientHeight + SLACK;
     // The map's drawer can be raised, so one row of it is enough.
     const inDrawer = element.parentElement.closest('[data-testid=map-page]') !== null;
     if (scrolls && box.height < (inDrawer ? MIN_TARGET : innerHeight * MIN_SCROLL_SHARE)) {

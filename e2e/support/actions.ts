@@ -60,9 +60,11 @@ export async function setLocation(page: Page, place: string) {
     .click();
 }
 
-/** Waits for the icon font too, the last file that the app needs from the server. */
+/** Waits for the last files that the app needs from the server: its icons and gesture code. */
 export async function openFully(page: Page, path: string) {
+  const gestureCode = page.waitForResponse(/\/draggable-/);
   await page.goto(path);
+  await (await gestureCode).finished();
   await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === 'loaded'));
 }
 

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,11 @@ import { usePalette } from '@/hooks/usePalette';
 import { PANEL_HEIGHT, type SheetPanelProps } from './StillPanel';
 
 const SNAP_POINTS = [PANEL_HEIGHT];
+
+// A browser scrolls any hidden overflow to reach the focus, which starts below the screen.
+// There `detached` takes away the library's own, and a clip, which cannot scroll, stands in for it.
+const IS_BROWSER = Platform.OS === 'web';
+const CLIP = { overflow: 'clip' } as unknown as ViewStyle;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -39,9 +44,10 @@ function Handle(): ReactElement {
 export function DraggablePanel(props: SheetPanelProps): ReactElement {
   const still = useMotionReduced();
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={[styles.fill, IS_BROWSER && CLIP]}>
       <BottomSheet
         {...props}
+        detached={IS_BROWSER}
         snapPoints={SNAP_POINTS}
         topInset={useSafeAreaInsets().top}
         enableDynamicSizing={false}
