@@ -10,6 +10,7 @@ import { colorCode } from './columns';
 import { countsJson } from './countsJson';
 import type { InventoryView } from './inventoryView';
 import { planFor } from './plan';
+import { remembered } from './remembered';
 import { select, type Selection } from './selection';
 import { countBy, countCars } from './tally';
 
@@ -20,11 +21,19 @@ function onlyNew(selection: Selection, now: number): Selection {
   return { ...selection, addedSince };
 }
 
+/** A whole make or many years is a long count, and many users ask for the same few. */
+const countsAtYards = remembered((view, filter: CountQuery) =>
+  countBy(view.stock, select(view, filter), 'yard'),
+);
+
 /** The yards that have a match, as a list of `YardCount` in JSON. */
 export function countByYard(view: InventoryView, query: CountQuery): Buffer {
   const { stock } = view;
   const selection = select(view, query);
-  const counts = countBy(stock, selection, 'yard');
+  // Only counts of every yard are remembered, so no user's position is.
+  const counts = selection.yards
+    ? countBy(stock, selection, 'yard')
+    : countsAtYards(view, { ...query, now: undefined, near: undefined });
   const newCounts = countBy(stock, onlyNew(selection, nowOf(query)), 'yard');
   return countsJson(view, counts, newCounts);
 }

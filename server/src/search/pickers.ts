@@ -1,7 +1,7 @@
 import type { NameCount } from '@junkyard/contract';
-import { LRUCache } from 'lru-cache';
 import type { StockCount } from '../catalogue';
-import { perView, type InventoryView } from './inventoryView';
+import type { InventoryView } from './inventoryView';
+import { remembered } from './remembered';
 import { select } from './selection';
 import { countBy } from './tally';
 
@@ -9,8 +9,6 @@ interface PickerQuery {
   all?: boolean;
   yard_ids?: string[];
 }
-
-const REMEMBERED_LISTS = 500;
 
 /** How many cars each stored model has, in a fixed order, leaving out those with none. */
 export function countStock(view: InventoryView, yard_ids?: string[]): StockCount[] {
@@ -25,27 +23,11 @@ export function countStock(view: InventoryView, yard_ids?: string[]): StockCount
     .sort((a, b) => (`${a.make}\t${a.model}` < `${b.make}\t${b.model}` ? -1 : 1));
 }
 
-const listsOf = perView(() => new LRUCache<string, NameCount[]>({ max: REMEMBERED_LISTS }));
+export const listMakes = remembered((view, { yard_ids, all }: PickerQuery): NameCount[] =>
+  view.catalogue.countMakes(countStock(view, yard_ids), all),
+);
 
-function remembered(view: InventoryView, query: object, list: () => NameCount[]): NameCount[] {
-  const key = JSON.stringify(query);
-  const names = listsOf(view).get(key) ?? list();
-  listsOf(view).set(key, names);
-  return names;
-}
-
-export function listMakes(view: InventoryView, query: PickerQuery): NameCount[] {
-  return remembered(view, query, () =>
-    view.catalogue.countMakes(countStock(view, query.yard_ids), query.all),
-  );
-}
-
-export function listModels(
-  view: InventoryView,
-  query: PickerQuery & { make: string },
-): NameCount[] {
-  const { make, yard_ids, all } = query;
-  return remembered(view, query, () =>
+export const listModels = remembered(
+  (view, { make, yard_ids, all }: PickerQuery & { make: string }): NameCount[] =>
     view.catalogue.countModels(make, countStock(view, yard_ids), all),
-  );
-}
+);
