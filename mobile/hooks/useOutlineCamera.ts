@@ -1,4 +1,11 @@
-import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { Platform, type View } from 'react-native';
 import {
   fitViewport,
@@ -121,13 +128,16 @@ export function useOutlineCamera(
   const picture = useRef<View>(null);
   const [drawn, setDrawn] = useState(() => fitViewport(frame.getState().bounds, size, margins));
   const onScreen = useRef<Views>({ drawn, shown: drawn });
-  const [camera] = useState(() =>
-    createCamera(drawn, (views) => {
+  const [camera] = useState(() => {
+    let ordered = drawn;
+    return createCamera(drawn, (views) => {
       onScreen.current.shown = views.shown;
       stretch(picture.current, moveBetween(onScreen.current.drawn, views.shown));
-      setDrawn(views.drawn);
-    }),
-  );
+      // In slices between frames. Until it is ready, the old picture is stretched.
+      if (views.drawn !== ordered) startTransition(() => setDrawn(views.drawn));
+      ordered = views.drawn;
+    });
+  });
 
   useLayoutEffect(() => {
     onScreen.current.drawn = drawn;

@@ -19,7 +19,7 @@ import { useLiveRadius } from '@/store/liveRadius';
 import { PIN_SPACING } from '@/utils/map/clusters';
 import { ringAround } from '@/utils/map/geography';
 import { pinFeatures } from '@/utils/map/pinFeatures';
-import { isWithin } from '@/utils/map/yardStock';
+import { reachWithin } from '@/utils/map/yardStock';
 import type { CanvasProps } from './canvas';
 import { CLUSTER_SUMS, pinStyles } from './mapboxStyles';
 
@@ -113,10 +113,7 @@ const Pins = memo(function Pins({
 }: Pick<CanvasProps, 'stock' | 'selectedIds' | 'onPress'>) {
   const styles = pinStyles(usePalette());
   const source = useRef<ShapeSource>(null);
-  // The farthest yard in range stands for the radius, so pins are sent again only when one flips.
-  const reachKm = useLiveRadius(
-    ({ km }) => stock.filter((yard) => isWithin(yard, km)).pop()?.km ?? -1,
-  );
+  const reachKm = useLiveRadius(({ km }) => reachWithin(stock, km));
 
   const pressPin = async (pin: Feature): Promise<void> => {
     const size: unknown = pin.properties?.point_count;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { GAP } from '@/constants/theme';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { useLiveRadius } from '@/store/liveRadius';
+import { useTrailingRadius } from '@/hooks/useTrailingRadius';
 import { setRadius, useLocationStore } from '@/store/locationStore';
 import { nearestMatchBeyond, type YardStock } from '@/utils/map/yardStock';
 import { radiusReaching } from '@/utils/radiusSteps';
@@ -17,7 +17,7 @@ interface NearestMatchProps {
 /** With no match in range: how far the nearest one is, and one tap to reach it. */
 export function NearestMatch({ stock, onOpen }: NearestMatchProps): ReactElement | null {
   const unit = useDistanceUnit();
-  const nearest = useLiveRadius(({ km }) => nearestMatchBeyond(stock, km));
+  const nearest = useTrailingRadius((km) => nearestMatchBeyond(stock, km));
   const radiusKm = useLocationStore((state) => state.radiusKm);
 
   if (stock.length > 0 && stock.every(({ matching }) => matching === 0)) {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { RadiusText } from '@/components/location/RadiusText';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
@@ -19,8 +20,10 @@ interface TallyProps {
 }
 
 function Tally({ stock, hasRange, recounting }: TallyProps): ReactElement {
-  const tally = useLiveRadius(({ km }) => describeTally(tallyRange(stock, km), hasRange));
-  const announce = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(tally));
+  const describe = (km: number): string => describeTally(tallyRange(stock, km), hasRange);
+  const announce = useEffectEvent(() =>
+    AccessibilityInfo.announceForAccessibility(describe(useLiveRadius.getState().km)),
+  );
   // A phone hears it once, when the slider rests. A browser has only the live region.
   useEffect(
     () => useLocationStore.subscribe((now, before) => now.place === before.place && announce()),
@@ -32,7 +35,7 @@ function Tally({ stock, hasRange, recounting }: TallyProps): ReactElement {
       {...(Platform.OS === 'web' && { role: 'status' })}
       style={styles.tally}
     >
-      {recounting ? 'Counting…' : tally}
+      {recounting ? 'Counting…' : <RadiusText describe={describe} />}
     </AppText>
   );
 }

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { StatusView } from '@/components/ui/StatusView';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import type { YardStock } from '@/utils/map/yardStock';
+import { LongList } from './LongList';
 import { NearestMatch } from './NearestMatch';
 import { YardRow } from './YardRow';
 
@@ -18,14 +18,12 @@ const NO_YARDS = (
 export const YardList = memo(function YardList({ stock, onOpen }: YardListProps) {
   const unit = useDistanceUnit();
   return (
-    <FlashList
+    <LongList
       data={stock}
       keyExtractor={({ yard }) => yard.id}
       renderItem={({ item }) => <YardRow entry={item} unit={unit} onOpen={onOpen} />}
       ListHeaderComponent={<NearestMatch stock={stock} onOpen={onOpen} />}
       ListEmptyComponent={NO_YARDS}
-      maintainVisibleContentPosition={{ disabled: true }}
-      nestedScrollEnabled
     />
   );
 });

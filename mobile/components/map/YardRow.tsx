@@ -5,7 +5,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { useLiveRadius } from '@/store/liveRadius';
+import { useTrailingRadius } from '@/hooks/useTrailingRadius';
 import { isWithin, matchesOf, shortCount, type YardStock } from '@/utils/map/yardStock';
 import { formatDistance, type DistanceUnit } from '@/utils/units';
 import { formatCount } from '@/utils/wording';
@@ -19,7 +19,7 @@ interface YardRowProps {
 /** A yard in the list. Its count wears the same look as its pin. */
 export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowProps) {
   const palette = usePalette();
-  const inRange = useLiveRadius(({ km }) => isWithin(entry, km));
+  const inRange = useTrailingRadius((km) => isWithin(entry, km));
   const { yard, km, matching, fresh } = entry;
   const where = km === null ? yard.address : formatDistance(km, unit);
   const detail = [where, !inRange && 'out of range'].filter(Boolean).join(' · ');

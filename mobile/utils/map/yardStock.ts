@@ -42,6 +42,14 @@ export function isWithin({ km }: Pick<YardStock, 'km'>, radiusKm: number): boole
   return km === null || isInRange(km, radiusKm);
 }
 
+/** How far the farthest yard in range is. As a radius, it changes only when a pin does. */
+export function reachWithin(stock: readonly YardStock[], radiusKm: number): number {
+  return stock.reduce(
+    (reach, entry) => (isWithin(entry, radiusKm) ? Math.max(reach, entry.km ?? 0) : reach),
+    -1,
+  );
+}
+
 export function tallyRange(stock: readonly YardStock[], radiusKm: number): RangeTally {
   const tally = { yards: 0, matching: 0 };
   for (const entry of stock) {

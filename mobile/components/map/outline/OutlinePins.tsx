@@ -1,47 +1,25 @@
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CanvasProps } from '@/components/map/canvas';
 import { MIN_TARGET } from '@/constants/theme';
-import { useLiveRadius } from '@/store/liveRadius';
+import { useTrailingRadius } from '@/hooks/useTrailingRadius';
 import type { Cluster } from '@/utils/map/clusters';
 import type { Spot } from '@/utils/map/viewport';
-import { pinFace } from '@/utils/map/yardStock';
+import { pinFace, reachWithin } from '@/utils/map/yardStock';
 import { countOf } from '@/utils/wording';
 import { OutlinePin, type OutlinePinProps } from './OutlinePin';
-
-/** The live radius, one frame late, so that the pins never share a frame with the slider. */
-function useTrailingRadius(): number {
-  const [km, setKm] = useState(useLiveRadius.getState().km);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const follow = (): void => {
-      clearTimeout(timer);
-      timer = setTimeout(() => setKm(useLiveRadius.getState().km));
-    };
-    follow();
-    const stop = useLiveRadius.subscribe(follow);
-    return () => {
-      stop();
-      clearTimeout(timer);
-    };
-  }, []);
-  return km;
-}
 
 interface OutlinePinsProps extends Pick<CanvasProps, 'selectedIds' | 'onPress'> {
   pins: readonly Cluster[];
 }
 
 export function OutlinePins({ pins, selectedIds, onPress }: OutlinePinsProps): ReactElement[] {
-  const radiusKm = useTrailingRadius();
+  const reachKm = useTrailingRadius((km) =>
+    reachWithin(
+      pins.flatMap(({ stock }) => stock),
+      km,
+    ),
+  );
   // One handler for good, so that a pin that has only moved is not rendered again.
   const latest = useRef(pins);
   useLayoutEffect(() => void (latest.current = pins));
@@ -64,7 +42,7 @@ export function OutlinePins({ pins, selectedIds, onPress }: OutlinePinsProps): R
         name={isCluster ? countOf(stock.length, 'yard') : name}
         isCluster={isCluster}
         selected={selectedIds.includes(id)}
-        {...pinFace(stock, radiusKm)}
+        {...pinFace(stock, reachKm)}
       />
     );
   });

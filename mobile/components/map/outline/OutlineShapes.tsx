@@ -5,10 +5,10 @@ import Svg, { Path } from 'react-native-svg';
 import { DRAWN_BEYOND } from '@/hooks/useOutlineCamera';
 import { usePalette } from '@/hooks/usePalette';
 import { traceOutlines } from '@/services/map/outlines';
-import { useLiveRadius } from '@/store/liveRadius';
 import { ringAround } from '@/utils/map/geography';
 import { pathData, toTrace, type Trace } from '@/utils/map/tracing';
 import type { Viewport } from '@/utils/map/viewport';
+import { RadiusPath } from './RadiusPath';
 
 const OUTLINES = traceOutlines();
 
@@ -59,26 +59,18 @@ interface RangeCircleProps {
   origin: Point;
 }
 
-function Ring({ view, origin }: RangeCircleProps): ReactElement {
-  const { brandText } = usePalette();
-  const radiusKm = useLiveRadius(({ km }) => km);
-  return (
-    <Path
-      testID="radius-circle"
-      d={pathData([toTrace(ringAround(origin, radiusKm))], view, DRAWN_BEYOND)}
-      fill={brandText}
-      fillOpacity={0.06}
-      stroke={brandText}
-      strokeWidth={2}
-    />
-  );
-}
-
 /** On a layer of its own, so that the slider never redraws the ground. */
-export function RangeCircle(props: RangeCircleProps): ReactElement {
+export function RangeCircle({ view, origin }: RangeCircleProps): ReactElement {
+  const { brandText } = usePalette();
   return (
-    <Layer view={props.view}>
-      <Ring {...props} />
+    <Layer view={view}>
+      <RadiusPath
+        trace={(km) => pathData([toTrace(ringAround(origin, km))], view, DRAWN_BEYOND)}
+        fill={brandText}
+        fillOpacity={0.06}
+        stroke={brandText}
+        strokeWidth={2}
+      />
     </Layer>
   );
 }
