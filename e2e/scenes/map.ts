@@ -13,6 +13,15 @@ export const MAP_TOURS: Tours = {
     await scene('map, no location', button(page, /^Pin: /).first());
   },
 
+  async 'a server with no yards'({ page, scene }) {
+    await page.route('**/yards*', async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), items: [] } });
+    });
+    await page.goto('/map');
+    await scene('map, no yards', heading(page, 'No yards yet'));
+  },
+
   async 'the map and a yard'({ page, scene }) {
     await openMapAt(page, 'Modesto, CA', 25);
     await scene('map, none in range', button(page, 'Widen to 30 mi'));

@@ -44,6 +44,25 @@ export const RESULT_TOURS: Tours = {
     await scene('results, repeated', shown(page, /1 since your last search/));
   },
 
+  async 'a long list and a photo'({ page, server, scene }) {
+    const photo = 'https://127.0.0.1/car.svg';
+    await page.route(photo, (route) => route.fulfill({ path: 'mobile/assets/mark.svg' }));
+    await server.addVehicles(YARD_A, [{ ...CIVIC, image_url: photo }]);
+    await page.goto('/');
+    await button(page, 'Search').click();
+    await cards(page).first().click();
+    await scene('detail, photo', page.getByRole('img', { name: /^Photo of the 1998/ }).last());
+    await button(page, 'Back').click();
+    const fail = await holdAnswers(page, '/vehicles');
+    const asked = page.waitForRequest(/[?&]page=/);
+    let hasAsked = false;
+    void asked.then(() => (hasAsked = true));
+    while (!hasAsked) await shown(page, 'Loading more…').scrollIntoViewIfNeeded();
+    await scene('results, loading more', shown(page, 'Loading more…'));
+    await fail();
+    await scene('results, later page failed', button(page, 'Retry'));
+  },
+
   async 'a dead end and related cars'({ page, scene }) {
     await page.goto('/');
     await setLocation(page, 'Reno, NV');

@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StatusView } from '@/components/ui/StatusView';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import { useYards } from '@/hooks/useYards';
 import type { YardStock } from '@/utils/map/yardStock';
 import { LongList } from './LongList';
 import { NearestMatch } from './NearestMatch';
@@ -11,9 +12,16 @@ interface YardListProps {
   onOpen: (entry: YardStock) => void;
 }
 
-const NO_YARDS = (
-  <StatusView icon="map-outline" title="No yards yet" detail="They show here as they join." />
-);
+function NoYards(): ReactElement {
+  return (
+    <StatusView
+      icon="map-outline"
+      title="No yards yet"
+      detail="They show here as they join."
+      action={{ label: 'Check again', icon: 'refresh', onPress: useYards().refresh }}
+    />
+  );
+}
 
 export const YardList = memo(function YardList({ stock, onOpen }: YardListProps) {
   const unit = useDistanceUnit();
@@ -23,7 +31,7 @@ export const YardList = memo(function YardList({ stock, onOpen }: YardListProps)
       keyExtractor={({ yard }) => yard.id}
       renderItem={({ item }) => <YardRow entry={item} unit={unit} onOpen={onOpen} />}
       ListHeaderComponent={<NearestMatch stock={stock} onOpen={onOpen} />}
-      ListEmptyComponent={NO_YARDS}
+      ListEmptyComponent={<NoYards />}
     />
   );
 });
