@@ -62,15 +62,16 @@ test('a later page that fails keeps the list, and Retry goes on', async ({ page,
   await expect(page.getByText('143 vehicles')).toBeVisible();
   await expect(cards(page).first()).toBeVisible();
   await server.setSwitches({ failure: '500', path: '/vehicles' });
-  const scrollTo = (text: string) =>
+  // The list's end can show before its last rows are mounted, and they push it down again.
+  const scrollTo = (text: string, lastCard = '') =>
     expect(async () => {
       await page.getByTestId('results-list').evaluate((list) => list.scrollBy(0, 3000));
       await expect(page.getByText(text).first()).toBeInViewport({ timeout: 200 });
+      await expect(cards(page).last()).toBeInViewport({ timeout: 200 });
+      await expect(cards(page).last()).toContainText(lastCard, { timeout: 200 });
     }).toPass({ intervals: [50] });
   await scrollTo("You're offline");
-  await expect(cards(page).last()).toBeInViewport();
   await server.setSwitches({});
   await button(page, 'Retry').click();
-  await scrollTo('Create alert for this');
-  await expect(cards(page).last()).toContainText('Date unknown');
+  await scrollTo('Create alert for this', 'Date unknown');
 });
