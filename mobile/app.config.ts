@@ -10,7 +10,7 @@ const APP_ID = process.env.JUNKYARD_APP_ID ?? 'org.example.junkyardpartssearch';
 const config: ExpoConfig = {
   name: 'Junkyard Parts Search',
   slug: 'junkyard-parts-search',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'junkyard',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
