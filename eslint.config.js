@@ -11,6 +11,10 @@ const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'utils', 
 
 const NO_SERVER = { regex: '^@junkyard/server|/server/', message: 'Share it through contract/.' };
 const NO_APP = { regex: '^@junkyard/mobile|/mobile/', message: 'Share it through contract/.' };
+const NO_WHOLE_ZOD = {
+  regex: '^zod',
+  message: 'Import @junkyard/contract/zod, a sixth of the size.',
+};
 
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -21,6 +25,7 @@ const layerRules = APP_LAYERS.map((layer, index) =>
     [`mobile/${layer}/**`],
     [
       NO_SERVER,
+      NO_WHOLE_ZOD,
       { regex: '^\\.\\./', message: 'Use the @/ alias, so that the layer shows.' },
       { regex: '^@expo/vector-icons$', message: 'It bundles every icon font. Use Glyph.' },
       ...APP_LAYERS.slice(0, index).map((above) => ({
@@ -53,7 +58,10 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports(['server/**'], [NO_APP]),
-  restrictImports(['contract/**'], [NO_APP, NO_SERVER]),
+  {
+    ...restrictImports(['contract/**'], [NO_APP, NO_SERVER, NO_WHOLE_ZOD]),
+    ignores: ['**/zod.ts'],
+  },
   { ...restrictImports(['mobile/**'], [NO_SERVER]), ignores: TESTS },
   ...layerRules,
   {

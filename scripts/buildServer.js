@@ -22,6 +22,6 @@ export async function buildServer(folder) {
     platform: 'node',
     target: 'node20',
     packages: 'external',
-    alias: { '@junkyard/contract': './contract/src/index.ts' },
+    alias: { '@junkyard/contract': './contract/src' },
   });
 }

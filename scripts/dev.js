@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { buildZod } from './buildZod.js';
 import { ROOT, run, TOOL_SETTINGS } from './run.js';
 
 const EXPO = createRequire(join(ROOT, 'mobile/package.json')).resolve('expo/bin/cli');
@@ -12,6 +13,7 @@ const serverArguments = process.argv.slice(2);
 const { values } = parseArgs({ options: { port: { type: 'string' } }, strict: false });
 
 run('npm run build:data');
+await buildZod();
 
 const server = spawn(
   process.execPath,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { countSchema } from './common';
 
 export const sessionSchema = z.object({ user_id: z.uuid(), token: z.string().min(1) });

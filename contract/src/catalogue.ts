@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { countSchema, listOf } from './common';
 
 export const nameCountSchema = z.object({ name: z.string(), count: countSchema });

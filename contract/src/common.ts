@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 
 export const instantSchema = z.iso.datetime();
 export const countSchema = z.int().nonnegative();

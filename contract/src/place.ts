@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { latitudeSchema, listOf, longitudeSchema } from './common';
 
 export const placeSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { COLOR_NAMES } from './colors';
 import { countSchema, instantSchema, listOf } from './common';
 

@@ -1,5 +1,5 @@
 import { useMemo, type KeyboardEvent, type WheelEvent } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import type { ComposedGesture, Gesture, GestureType } from 'react-native-gesture-handler';
 import type { Move } from '@/utils/map/viewport';
 import type { OutlineCamera } from './useOutlineCamera';
 
@@ -16,8 +16,11 @@ const KEY_ZOOMS: Record<string, number> = { '+': ZOOM_STEP, '=': ZOOM_STEP, '-':
 const WHEEL_PIXELS_A_DOUBLING = 300;
 const CLICK_AFTER_DRAG_MS = 150;
 
+/** Is handed the library, which a browser downloads apart from the map's code. */
+export type GestureRecipe = (gestures: typeof Gesture) => ComposedGesture | GestureType;
+
 interface MapGestures {
-  gesture: ComposedGesture;
+  recipe: GestureRecipe;
   /** A browser clicks whatever is under the mouse at the end of a drag. */
   wasJustDragged: () => boolean;
   web: {
@@ -34,26 +37,29 @@ export function useMapGestures(camera: OutlineCamera, animated: boolean): MapGes
       draggedAt = performance.now();
       camera.rest();
     };
-    const drag = Gesture.Pan()
-      .runOnJS(true)
-      .averageTouches(true)
-      .minDistance(4)
-      .onChange(({ changeX, changeY }) => camera.nudge({ x: changeX, y: changeY, scale: 1 }))
-      .onEnd(rest);
-    const pinch = Gesture.Pinch()
-      .runOnJS(true)
-      .onChange(({ scaleChange, focalX, focalY }) =>
-        camera.pinch(scaleChange, { x: focalX, y: focalY }),
-      )
-      .onEnd(rest);
-    const doubleTap = Gesture.Tap()
-      .runOnJS(true)
-      .numberOfTaps(2)
-      .maxDistance(20)
-      .onStart(({ x, y }) => camera.zoom(ZOOM_STEP, animated, { x, y }));
+    const recipe: GestureRecipe = (Gesture) => {
+      const drag = Gesture.Pan()
+        .runOnJS(true)
+        .averageTouches(true)
+        .minDistance(4)
+        .onChange(({ changeX, changeY }) => camera.nudge({ x: changeX, y: changeY, scale: 1 }))
+        .onEnd(rest);
+      const pinch = Gesture.Pinch()
+        .runOnJS(true)
+        .onChange(({ scaleChange, focalX, focalY }) =>
+          camera.pinch(scaleChange, { x: focalX, y: focalY }),
+        )
+        .onEnd(rest);
+      const doubleTap = Gesture.Tap()
+        .runOnJS(true)
+        .numberOfTaps(2)
+        .maxDistance(20)
+        .onStart(({ x, y }) => camera.zoom(ZOOM_STEP, animated, { x, y }));
+      return Gesture.Simultaneous(drag, pinch, doubleTap);
+    };
 
     return {
-      gesture: Gesture.Simultaneous(drag, pinch, doubleTap),
+      recipe,
       wasJustDragged: () => performance.now() - draggedAt < CLICK_AFTER_DRAG_MS,
       web: {
         onKeyDown: (event) => {

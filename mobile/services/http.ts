@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from '@junkyard/contract/zod';
 import { ApiFailure } from '@/utils/failure';
 import { isDeviceOffline } from './connection';
 import { replaceToken, sessionToken } from './session';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 
 export interface StoredFormat<Value> {
   key: string;

@@ -1,6 +1,6 @@
 import { errorReplySchema } from '@junkyard/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import type { z } from 'zod';
+import type * as z from '@junkyard/contract/zod';
 import { ApiFailure } from '@/utils/failure';
 import { noteServerTime } from './clock';
 import { apiAddress } from './config';

@@ -1,5 +1,5 @@
 import { KM_PER_MILE, placeSchema, roundPoint } from '@junkyard/contract';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { createStoredStore } from './persistence';
 
 const userPlaceSchema = placeSchema.extend({

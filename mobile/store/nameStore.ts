@@ -1,5 +1,5 @@
 import { nameCountSchema, type NameCount } from '@junkyard/contract';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { getNames } from '@/services/repositories/catalogue';
 import { createStoredStore } from './persistence';
 

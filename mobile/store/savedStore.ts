@@ -1,5 +1,5 @@
 import { vehicleSchema, yardSchema, type Vehicle } from '@junkyard/contract';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { currentTime } from '@/services/clock';
 import { getVehiclesById } from '@/services/repositories/vehicles';
 import { offerUndo, showToast } from '@/services/toast';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { ANY_VEHICLE, searchCriteriaSchema, type SearchCriteria } from '@/utils/criteria';
 import { createStoredStore } from './persistence';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { criteriaKey, searchCriteriaSchema, type SearchCriteria } from '@/utils/criteria';
 import { dailyCountsSchema, withOneMore } from '@/utils/quota';
 import { resultFiltersSchema, type ResultFilters } from '@/utils/resultFilters';

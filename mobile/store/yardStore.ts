@@ -1,5 +1,5 @@
 import { yardSchema, type YardList } from '@junkyard/contract';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { getYards } from '@/services/repositories/yards';
 import { singleFlight } from '@/utils/singleFlight';
 import { createStoredStore } from './persistence';

@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { criteriaKey, describeCriteria, searchCriteriaSchema, yearRangeError } from './criteria';
 
 export const MAX_ALERT_NAME_LENGTH = 60;

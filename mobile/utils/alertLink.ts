@@ -5,7 +5,7 @@ import {
   toQueryParams,
 } from '@junkyard/contract';
 import type { Href } from 'expo-router';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { toVehicleFilter, type SearchCriteria } from './criteria';
 import { lastSearchYear } from './formOptions';
 

@@ -1,5 +1,5 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { countOf, vehicleTitle } from './wording';
 
 /** More matches than this in one check become one notification. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { alertSchema } from './alert';
 import { matchListSchema, noticeSchema } from './alertNotices';
 

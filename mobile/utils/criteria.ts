@@ -1,5 +1,5 @@
 import type { VehicleFilter, Yard } from '@junkyard/contract';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { countOf } from './wording';
 
 /** What is being looked for. Search, the map's counts and alerts all use this one type. */

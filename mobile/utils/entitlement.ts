@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 
 const TRUSTED_FOR_MS = 72 * 3_600_000;
 

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { FREE_SEARCHES_PER_DAY } from '@/constants/limits';
 
 const KEPT_DAYS = 7;

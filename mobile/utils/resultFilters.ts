@@ -5,7 +5,7 @@ import {
   type Point,
   type VehicleQuery,
 } from '@junkyard/contract';
-import { z } from 'zod';
+import * as z from '@junkyard/contract/zod';
 import { toVehicleFilter, type SearchCriteria } from './criteria';
 
 /** The free narrowing of a submitted search. It never reaches outside the criteria. */

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureArea } from '@/components/ui/gestures';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP, MIN_TARGET } from '@/constants/theme';
+import type { GestureRecipe } from '@/hooks/useMapGestures';
 import { useMotionReduced } from '@/hooks/useMotionReduced';
 import { usePalette } from '@/hooks/usePalette';
 import { clamp } from '@/utils/map/viewport';
@@ -43,21 +44,24 @@ export function MapDrawer({ low, high, subject, children }: MapDrawerProps): Rea
     return () => settling.stop();
   }, [rise, raised, stop, duration]);
 
-  const drag = useMemo(() => {
-    const riseAfter = (movedDown: number): number =>
-      clamp(Number(raised) - movedDown / (high - low), 0, 1);
-    return Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetY([-6, 6])
-      .onBegin(() => (wasDragged.current = false))
-      .onStart(() => (wasDragged.current = true))
-      .onUpdate(({ translationY }) => rise.setValue(riseAfter(translationY)))
-      .onEnd(({ translationY, velocityY }) => {
-        setStop({ raised: riseAfter(translationY + velocityY * FLING_SECONDS) > 0.5, subject });
-        // After the click that a browser sends at the end of a drag.
-        setTimeout(() => (wasDragged.current = false));
-      });
-  }, [rise, raised, low, high, subject]);
+  const drag = useCallback<GestureRecipe>(
+    (Gesture) => {
+      const riseAfter = (movedDown: number): number =>
+        clamp(Number(raised) - movedDown / (high - low), 0, 1);
+      return Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetY([-6, 6])
+        .onBegin(() => (wasDragged.current = false))
+        .onStart(() => (wasDragged.current = true))
+        .onUpdate(({ translationY }) => rise.setValue(riseAfter(translationY)))
+        .onEnd(({ translationY, velocityY }) => {
+          setStop({ raised: riseAfter(translationY + velocityY * FLING_SECONDS) > 0.5, subject });
+          // After the click that a browser sends at the end of a drag.
+          setTimeout(() => (wasDragged.current = false));
+        });
+    },
+    [rise, raised, low, high, subject],
+  );
 
   const height = rise.interpolate({
     inputRange: [0, 1],
@@ -71,7 +75,7 @@ export function MapDrawer({ low, high, subject, children }: MapDrawerProps): Rea
       >
         {children}
       </View>
-      <GestureDetector gesture={drag}>
+      <GestureArea recipe={drag}>
         <View collapsable={false} style={styles.handle}>
           <Tappable
             aria-label={raised ? 'Show more map' : 'Show more of the list'}
@@ -82,7 +86,7 @@ export function MapDrawer({ low, high, subject, children }: MapDrawerProps): Rea
             <View style={[styles.grip, { backgroundColor: palette.controlEdge }]} />
           </Tappable>
         </View>
-      </GestureDetector>
+      </GestureArea>
     </Animated.View>
   );
 }

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import type { CanvasProps } from '@/components/map/canvas';
 import { MapButton } from '@/components/map/MapButton';
+import { GestureArea } from '@/components/ui/gestures';
 import { useMapGestures, ZOOM_STEP } from '@/hooks/useMapGestures';
 import { useMotionReduced } from '@/hooks/useMotionReduced';
 import { useOutlineCamera } from '@/hooks/useOutlineCamera';
@@ -33,7 +33,7 @@ function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
   const { stock, origin, frame, margins, selectedIds, onPress, size } = props;
   const animated = !useMotionReduced();
   const { camera, drawn, picture } = useOutlineCamera(frame, size, margins, animated);
-  const { gesture, wasJustDragged, web } = useMapGestures(camera, animated);
+  const { recipe, wasJustDragged, web } = useMapGestures(camera, animated);
 
   const press = useCallback(
     (pressed: readonly YardStock[]) => wasJustDragged() || onPress(pressed),
@@ -69,7 +69,7 @@ function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
 
   return (
     <>
-      <GestureDetector gesture={gesture}>
+      <GestureArea recipe={recipe}>
         <View role="group" collapsable={false} {...surface} style={styles.window}>
           <View ref={picture} collapsable={false} style={[styles.picture, OWN_LAYER]}>
             <OutlineScene
@@ -82,7 +82,7 @@ function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
             />
           </View>
         </View>
-      </GestureDetector>
+      </GestureArea>
       {zoomButtons}
     </>
   );

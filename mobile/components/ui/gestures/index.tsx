@@ -1,2 +1,2 @@
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
-export { SheetPanel, Swipeable } from './draggable';
+export { GestureArea, SheetPanel, Swipeable } from './draggable';

@@ -6,12 +6,14 @@ import type { SwipeableProps } from 'react-native-gesture-handler/ReanimatedSwip
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { useCodeChunk } from '@/hooks/useCodeChunk';
 import { codeChunk } from '@/services/codeChunk';
+import type { GestureAreaProps } from './GestureArea';
 import { StillPanel, type SheetPanelProps } from './StillPanel';
 
 /** Leaves the connection to the first screen's icons and requests. */
 const FETCH_AFTER_MS = 400;
-const ROW_WAIT_MS = 3000;
+const LONGEST_WAIT_MS = 3000;
 
+type GestureCode = typeof import('./draggable');
 const gestureCode = codeChunk(() => import('./draggable'));
 
 export function GestureRoot(props: ViewProps): ReactElement {
@@ -29,15 +31,26 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
   return <Panel {...props} />;
 }
 
-/** A row is mounted afresh when the code comes, so it waits a little for it. */
-export function Swipeable(props: SwipeableProps): ReactNode {
+/** A view is mounted afresh when the code comes, so it waits a little for it. */
+function useAwaitedCode(): { code: GestureCode | null; isWaiting: boolean } {
   const { code, failure } = useCodeChunk(gestureCode);
   const [hasWaited, setHasWaited] = useState(false);
   useEffect(() => {
     if (code) return;
-    const timer = setTimeout(() => setHasWaited(true), ROW_WAIT_MS);
+    const timer = setTimeout(() => setHasWaited(true), LONGEST_WAIT_MS);
     return () => clearTimeout(timer);
   }, [code]);
+  return { code, isWaiting: !failure && !hasWaited };
+}
+
+export function Swipeable(props: SwipeableProps): ReactNode {
+  const { code, isWaiting } = useAwaitedCode();
   if (code) return <code.Swipeable {...props} />;
-  return failure || hasWaited ? props.children : <SkeletonCards count={1} />;
+  return isWaiting ? <SkeletonCards count={1} /> : props.children;
+}
+
+export function GestureArea(props: GestureAreaProps): ReactNode {
+  const { code, isWaiting } = useAwaitedCode();
+  if (code) return <code.GestureArea {...props} />;
+  return isWaiting ? null : props.children;
 }
