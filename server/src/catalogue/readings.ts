@@ -113,7 +113,12 @@ function readWithoutMake(
 ): Reading[] {
   const byVin = knownGrounds([], vinMakes);
   const anyMake = catalogueData().makes.map((make) => [make, Ground.none] as const);
-  const readings = readModels([...makeColumn, ...modelColumn], new Map([...anyMake, ...byVin]));
+  const likely = knownGrounds(vinMakes, []);
+  // A name spelt out stands against the VIN, which may be the typo. A likeness does not.
+  const readings = readModels(
+    [...makeColumn, ...modelColumn],
+    new Map([...anyMake, ...byVin]),
+  ).filter(({ doubt, model }) => doubt === Doubt.exact || !likely.size || likely.has(model.make));
   if (!makeColumn.length) return readings;
   // An unknown make is some other maker (POLARIS RANGER), unless it is a model's first word.
   const start = joinTokens(makeColumn);

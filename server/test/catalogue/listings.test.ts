@@ -177,6 +177,9 @@ describe('the VIN', () => {
     ['PLYMOUTH', 'PATRIOT', 2009, '1J4FT28B19D500001', 'Jeep|Patriot'],
     ['HONDA', 'CIVIC', 1998, '1FAFP4041WF500001', 'Honda|Civic'],
     ['', 'BLAZER S10/JIMMY S15', 1998, '1GCCS1441W8500001', 'Chevrolet|S-10 Blazer / S-10'],
+    ['', 'MULO', 2008, '1G1ZK57B68F500001', 'Chevrolet|MULO'],
+    ['', 'MALBU', 2008, '1G1ZK57B68F500001', 'Chevrolet|Malibu'],
+    ['', 'CAMRY', 2008, '1G1ZK57B68F500001', 'Toyota|Camry'],
     ['SUBARU', 'LEGACY', 2006, '4S4BP61C167500001', 'Subaru|Legacy / Outback'],
     ['SUBARU', 'LEGACY', 2006, '4S3BL616167500001', 'Subaru|Legacy'],
   ])('makes %s %s of %i with %s a %s', (make, model, year, vin, expected) => {
