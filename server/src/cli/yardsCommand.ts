@@ -6,6 +6,16 @@ import { connect } from './client';
 import { findingsAsJson, printColumns, printFindings, withFile, type FileOptions } from './report';
 import { counted, type Terminal } from './terminal';
 
+function printOutcomes(terminal: Terminal, yards: YardOutcome[], wasSample: boolean): void {
+  const changed = yards.filter(({ outcome }) => outcome !== 'unchanged');
+  for (const { name, outcome } of changed) terminal.print(`  ${name}: ${outcome}`);
+  const added = changed.filter(({ outcome }) => outcome === 'added').length;
+  terminal.print(
+    `${counted(added, 'yard')} added, ${changed.length - added} updated, ${yards.length - changed.length} unchanged.`,
+  );
+  if (wasSample && added > 0) terminal.print('Real yards replace the sample data.');
+}
+
 /** Gives whether every yard was accepted. */
 export async function yardsCommand(
   path: string,
@@ -38,13 +48,7 @@ export async function yardsCommand(
       ...findingsAsJson(findings),
     });
   } else {
-    const changed = yards.filter(({ outcome }) => outcome !== 'unchanged');
-    for (const { name, outcome } of changed) terminal.print(`  ${name}: ${outcome}`);
-    const added = changed.filter(({ outcome }) => outcome === 'added').length;
-    terminal.print(
-      `${counted(added, 'yard')} added, ${changed.length - added} updated, ${yards.length - changed.length} unchanged.`,
-    );
-    if (sample && added > 0) terminal.print('Real yards replace the sample data.');
+    if (yards.length > 0) printOutcomes(terminal, yards, sample);
     printFindings(terminal, findings, options.dryRun);
   }
   return findings.refused.length === 0;

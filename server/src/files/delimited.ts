@@ -12,7 +12,7 @@ async function* readLines(path: string): AsyncGenerator<{ lines: string[]; isLas
   let rest = '';
   for await (const text of readText(path)) {
     // A CR at the very end waits, since its LF may start the next piece.
-    const lines = (rest + text).split(/\r*\n|\r(?!$)/);
+    const lines = (rest + text).split(/\r{0,2}\n|\r(?!$)/);
     rest = lines.pop() ?? '';
     if (rest.length > LONGEST_LINE) {
       throw new FileProblem('it has a line of over 1 MB, so it is no table');
@@ -25,12 +25,11 @@ async function* readLines(path: string): AsyncGenerator<{ lines: string[]; isLas
 type Splitter = (text: string) => { cells: string[]; quoteError?: string };
 
 function splitter(delimiter: string): Splitter {
-  const parser = new Papa.Parser({ delimiter, newline: '\n' });
   const paddedQuote = new RegExp(`(^|[${delimiter}]) +"`, 'g');
   return (text) => {
-    const parsed = parser.parse(text.replace(paddedQuote, '$1"'), 0, false) as Papa.ParseResult<
-      string[]
-    >;
+    if (!text.includes('"')) return { cells: text.split(delimiter) };
+    const unpadded = text.replace(paddedQuote, '$1"');
+    const parsed = Papa.parse<string[]>(unpadded, { delimiter, newline: '\n' });
     return { cells: parsed.data[0] ?? [], quoteError: parsed.errors[0]?.code };
   };
 }

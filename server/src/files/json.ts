@@ -103,7 +103,10 @@ export async function readJson(path: string, isHeader: IsHeader): Promise<Row[]>
   const wanted = lists.filter(({ isWanted }) => isWanted);
   // With no list that fits, the first one gives the message its column names.
   const fallback = isObject(root) && holdsRecord(root, isHeader) ? [root] : lists[0]?.records;
-  const chosen = wanted.length > 0 ? wanted : [{ records: fallback ?? [], owner: [] }];
+  if (!fallback) {
+    throw new FileProblem(`it has no list of records within ${DEEPEST_LIST} levels of its top`);
+  }
+  const chosen = wanted.length > 0 ? wanted : [{ records: fallback, owner: [] }];
 
   const columns = new Map<string, number>();
   const rows: Row[] = [];

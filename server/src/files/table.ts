@@ -1,7 +1,7 @@
 import { open, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
-import { looseKey } from '../inventory/records';
-import { cleanText, quoted } from './cells';
+import { looseKey, MAX_LINK_LENGTH } from '../inventory/records';
+import { cleanText, quoted, shortened } from './cells';
 import { ColumnFinder, type Choices, type Columns, type Layout } from './columns';
 import { readDelimited } from './delimited';
 import { readJson } from './json';
@@ -17,6 +17,8 @@ import {
 
 const MOST_BYTES = { text: 1024 * MEGABYTE, json: 100 * MEGABYTE, workbook: 30 * MEGABYTE };
 const SAMPLE_ROWS = 250;
+/** Longer than any value that is kept. It bounds the work that one cell can cause. */
+const LONGEST_CELL = 2 * MAX_LINK_LENGTH;
 
 export interface ReadOptions {
   choices?: Choices;
@@ -81,9 +83,11 @@ function holdsData(cells: string[], header: string[]): boolean {
   return !header.every((name, column) => name === (cells[column] ?? ''));
 }
 
+const cleanCell = (cell: string): string => shortened(cleanText(cell), LONGEST_CELL) ?? '';
+
 async function* cleanBatches({ batches }: Sheet): AsyncGenerator<Row[]> {
   for await (const rows of batches) {
-    for (const row of rows) row.cells = row.cells.slice(0, MAX_COLUMNS).map(cleanText);
+    for (const row of rows) row.cells = row.cells.slice(0, MAX_COLUMNS).map(cleanCell);
     yield rows;
   }
 }

@@ -75,6 +75,24 @@ describe('import', () => {
     expect((await api.page()).total).toBe(0);
   });
 
+  it("reports a name that only resembles a model of another make than its VIN's", async () => {
+    const { api, junkyard } = await operatorDesk();
+    const file = fileOf('Yard,Year,Model,VIN\nPine Hollow,2008,MULO,1G1ZK57B68F500001\n');
+    const { json } = await junkyard('import', file, '--json');
+    expect(json.unrecognised).toEqual([{ make: '', model: 'MULO', count: 1 }]);
+    expect((await api.page()).items).toMatchObject([{ make: 'Chevrolet', model: 'MULO' }]);
+  });
+
+  it('is not held up by a very long cell or run of line ends', async () => {
+    const { api, junkyard } = await operatorDesk();
+    const long = (text: string) => text.repeat(900_000);
+    const rows = [`${long('9')}x,`, `2,a${long(';')}`, `3,${long('\r')},`].map(
+      (cells) => `Pine Hollow,2002,TAURUS,${cells}\n`,
+    );
+    await junkyard('import', fileOf(`Yard,Year,Model,Stock,Photo\n${rows.join('')}`));
+    expect((await api.page()).total).toBe(3);
+  });
+
   it('puts no real car in a sample yard', async () => {
     const { db, api, junkyard } = await operatorDesk({ withYards: false });
     await upsertYards(db, [{ name: 'Pine Hollow', lat: 43.6, lng: -116.2 }], { sample: true });
@@ -161,12 +179,17 @@ it('prints no control character from a file or its name', async () => {
 
 it.each([
   [['import', 'missing.csv'], /missing.csv: there is no such file/],
+  [['yards', 'missing.csv'], /missing.csv: there is no such file/],
   [['import', 'a.csv', '--as-of', '2026-02-30'], /a date such as/],
   [['import', 'a.csv', '--column', 'year'], /field=Header/],
   [['alias', 'one', 'two', 'three'], /LISTED_MAKE LISTED_MODEL MAKE MODEL/],
 ])('names what is wrong with %j', async (args, message) => {
   const { junkyard } = await operatorDesk({ withYards: false });
-  expect(await junkyard(...args)).toMatchObject({ code: 1, err: expect.stringMatching(message) });
+  expect(await junkyard(...args)).toMatchObject({
+    code: 1,
+    out: '',
+    err: expect.stringMatching(message),
+  });
 });
 
 it('says what to do about a wrong token or a stopped server', async () => {

@@ -125,6 +125,13 @@ it.each<[string, string | Buffer, RegExp, string?]>([
   ['with nothing in it', '', /is empty/],
   ['with only a header', text([HEADER]), /header and no cars/],
   ['that is an empty JSON list', '[]', /is empty/, 'list.json'],
+  ['that is an error in JSON', '{"error": "Try later"}', /no list of records/, 'list.json'],
+  [
+    'of JSON nested without end',
+    `${'{"a":'.repeat(100_000)}${json(records)}${'}'.repeat(100_000)}`,
+    /within 8 levels/,
+    'list.json',
+  ],
   ['cut inside a row', text().slice(0, -20), /middle of line 3/],
   ['of JSON cut short', json(records).slice(0, -20), /cut short/, 'list.json'],
   [
