@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import type { CarRow } from '../../src/db/carRows';
 import { CarTexts } from '../../src/search/carTexts';
 import { pageJson } from '../../src/search/pageJson';
+import { fuzzing } from '../support/fuzzing';
 
 const ID = '3f0c1a52-7b1e-4c56-9d0a-2f6a8e4b7c19';
 const INSTANT = Date.parse('2025-03-12T18:00:00Z');
@@ -34,7 +35,7 @@ test('a page gives back any text as it was stored, and outlasts the next page', 
     pageJson(texts, { cars: [], total: 0, headSeq: 0 });
     expect(vehiclePageSchema.parse(JSON.parse(page.toString())).items).toMatchObject(stored);
   });
-  fc.assert(givesBack, { seed: 1 });
+  fc.assert(givesBack, fuzzing(1, 100));
 });
 
 test('the room of a deleted car is used again, and leaves its neighbours as they were', () => {
@@ -51,5 +52,5 @@ test('the room of a deleted car is used again, and leaves its neighbours as they
     const page = pageJson(texts, { cars, total: cars.length, headSeq: 1 });
     expect(JSON.parse(page.toString()).items).toMatchObject([...stored.values()]);
   });
-  fc.assert(keepsEach, { seed: 1, numRuns: 30 });
+  fc.assert(keepsEach, fuzzing(1, 30));
 });

@@ -15,6 +15,7 @@ import { removeCar } from '../inventory/edits';
 import { loadSeed } from '../standIn/seed';
 import { bearer, openApi, OPERATOR_TOKEN } from '../support/api';
 import { freshEmbedded, onBothDatabases } from '../support/databases';
+import { fuzzing } from '../support/fuzzing';
 
 async function seededApi(db: Database, options?: Partial<AppOptions>) {
   await loadSeed(db, false);
@@ -79,19 +80,21 @@ test('no parameter of any documented route causes a 5xx', async () => {
     fc.constantFrom('38.5,-121.4', '90,180', '0000-01-01T00:00:00Z', items[0].id, next_page),
     fc.array(fc.nat(), { minLength: 6, maxLength: 6 }).map((numbers) => btoa(numbers.join())),
   );
+  const usage = { device_key: 'a'.repeat(64), day: new Date().toJSON().slice(0, 10), count: 1 };
   const statuses = new Set<number>();
   const { paths } = await get('/openapi.json');
   for (const url of Object.keys(paths)) {
-    const names: string[] = paths[url].get?.parameters?.map(({ name }) => name) ?? ['day', 'count'];
+    const names: string[] =
+      paths[url].get?.parameters?.map(({ name }) => name) ?? Object.keys(usage);
     const method = Object.keys(paths[url])[0] as 'get' | 'put' | 'post';
     const queries = fc.dictionary(fc.constantFrom(...names), value, { maxKeys: 3 });
     const survives = fc.asyncProperty(queries, async (query) => {
-      const sent = method === 'get' ? { query } : { body: { ...query } };
+      const sent = method === 'get' ? { query } : { body: { ...usage, ...query } };
       const { statusCode } = await app.inject({ method, url, headers, ...sent });
       statuses.add(statusCode);
       expect(statusCode).toBeLessThan(500);
     });
-    await fc.assert(survives, { seed: 1, numRuns: 30 * names.length });
+    await fc.assert(survives, fuzzing(1, 30 * names.length));
   }
   expect([...statuses].sort()).toEqual([200, 400]);
 });
@@ -126,6 +129,24 @@ test('each token opens only its own routes', async () => {
   }
   expect(await status('/operator/status', OPERATOR_TOKEN)).toBe(200);
   for (const sent of ['', token]) expect(await status('/operator/status', sent)).toBe(401);
+});
+
+test("no operator's route answers a user, and every answer has the security headers", async () => {
+  const routes = [];
+  const { app, headers } = await emptyApi({
+    prepare: (server) => void server.addHook('onRoute', (route) => void routes.push(route)),
+  });
+  const operators = routes.filter(({ url }) => url.startsWith('/operator'));
+  expect(operators.length).toBeGreaterThan(6);
+  for (const { method, url } of operators) {
+    expect((await app.inject({ method, url, headers })).statusCode).toBe(401);
+  }
+  for (const url of ['/makes', '/makes?bad=1', '/operator/status', '/missing']) {
+    expect((await app.inject({ url, headers })).headers).toMatchObject({
+      'x-content-type-options': 'nosniff',
+      'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+    });
+  }
 });
 
 test('rates and bodies are limited, and only a trusted proxy names the caller', async () => {

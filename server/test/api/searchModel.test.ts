@@ -10,6 +10,7 @@ import {
 } from '../support/databases';
 import { naiveSearch } from './naiveSearch';
 import { randomWorld } from './randomWorld';
+import { fuzzing } from '../support/fuzzing';
 
 const byYard = (a, b) => a.yard_id.localeCompare(b.yard_id);
 
@@ -51,7 +52,7 @@ onBothDatabases('search against a naive model', (freshDatabase) => {
           for (const { match } of expected) if (match) seen[match]++;
         },
       );
-      await fc.assert(property, { seed, numRuns: 60 });
+      await fc.assert(property, fuzzing(seed, 60));
     }
     expect(Math.min(...Object.values(seen))).toBeGreaterThan(10);
   });

@@ -1,7 +1,4 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { existsSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openDatabase } from '../../src/db/open';
@@ -10,33 +7,8 @@ import { newYard, numbered } from '../inventory/yardUnderTest';
 import { bearer, openApi } from '../support/api';
 import { describeWithPostgres, freshPostgres, newPostgresUrl } from '../support/databases';
 import { findPostgres, startCluster } from '../support/postgresCluster';
+import { newFolder, startServer } from '../support/serverProcess';
 import { loadSeed } from '../standIn/seed';
-
-function newFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'junkyard-serve-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
-
-function startServer(folder: string, port = '0') {
-  const words = ['server/src/cli/main.ts', 'serve', '--port', port, '--data', folder];
-  const child = spawn(process.execPath, ['--liftoff-only', '--import', 'tsx', ...words], {
-    env: { PATH: process.env.PATH },
-  });
-  let errors = '';
-  child.stderr.on('data', (text) => (errors += text));
-  const ended = once(child, 'close').then(([code]) => ({ code, errors }));
-  onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await ended;
-  });
-  const ready = () =>
-    Promise.race([
-      once(child.stdout, 'data').then(([line]) => /http:\S+/.exec(line)[0]),
-      ended.then(() => expect.fail(errors)),
-    ]);
-  return { child, ended, ready };
-}
 
 test('a data folder has one server, outlives a kill, and is left clean by a stop', async () => {
   const folder = newFolder();
@@ -58,19 +30,17 @@ test('a data folder has one server, outlives a kill, and is left clean by a stop
   const { port } = new URL(url);
   const [sameFolder, samePort] = await Promise.all([
     startServer(folder).ended,
-    startServer(newFolder(), port).ended,
+    startServer(newFolder(), { PORT: port }).ended,
   ]);
   expect(sameFolder).toEqual({ code: 1, errors: expect.stringContaining(`${folder} is in use`) });
   expect(samePort).toEqual({ code: 1, errors: expect.stringContaining(`Port ${port} on`) });
 
-  first.child.kill('SIGKILL');
-  await first.ended;
+  await first.stop('SIGKILL');
   const second = startServer(folder);
   const yards = await fetch(`${await second.ready()}/yards`, { headers: bearer(token) });
   expect((await yards.json()).items).toMatchObject([{ name: 'Kept' }]);
 
-  second.child.kill('SIGTERM');
-  expect(await second.ended).toEqual({ code: 0, errors: '' });
+  expect(await second.stop('SIGTERM')).toEqual({ code: 0, errors: '' });
   expect(existsSync(join(folder, 'server.lock'))).toBe(false);
 });
 
@@ -121,6 +91,9 @@ describeWithPostgres('a PostgreSQL restart under load', () => {
     });
     await cluster.stop('immediate');
     expect((await api.call('/health')).statusCode).toBe(503);
+    const usage = { device_key: 'd'.repeat(64), day: new Date().toJSON().slice(0, 10), count: 1 };
+    const report = { method: 'PUT', url: '/usage', headers: api.headers, body: usage } as const;
+    expect((await api.app.inject(report)).statusCode).toBe(503);
     await cluster.start();
     expect(await api.page(query)).toEqual(before);
     searching = false;
@@ -129,6 +102,8 @@ describeWithPostgres('a PostgreSQL restart under load', () => {
     expect([...statuses].sort()).toEqual([200, 503]);
     const log = [...new Set(api.logLines)].join();
     expect(log).toContain('cannot be reached');
-    expect([api.token, '38.582'].filter((secret) => log.includes(secret))).toEqual([]);
+    expect(
+      [api.token, '38.582', usage.device_key].filter((secret) => log.includes(secret)),
+    ).toEqual([]);
   });
 });

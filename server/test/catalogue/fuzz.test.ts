@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { COLOR_NAMES, MAX_NAME_LENGTH } from '@junkyard/contract';
 import { cleanVin, decodeVin, foldColor, loadCatalogue } from '../../src/catalogue';
+import { fuzzing } from '../support/fuzzing';
 
 const SEED = 20_260_301;
 const catalogue = loadCatalogue();
@@ -34,7 +35,7 @@ const listing = fc.record({
 });
 
 function check(numRuns, ...args) {
-  fc.assert(fc.property(...args), { seed: SEED, numRuns });
+  fc.assert(fc.property(...args), fuzzing(SEED, numRuns));
 }
 
 describe('the resolver', () => {

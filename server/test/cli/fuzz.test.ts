@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { fileOf, workbookOf } from '../files/scratch';
 import { operatorDesk } from './server';
+import { fuzzing } from '../support/fuzzing';
 
 const TABLES = {
   import: [
@@ -93,6 +94,6 @@ it.each(['import', 'yards'] as const)(
       expect(code).toBe(json.refused.length > 0 ? 1 : 0);
       expect([...statuses].filter((status) => status !== 200 && status !== 409)).toEqual([]);
     });
-    await fc.assert(property, { seed: 10, numRuns: Number(process.env.FUZZ_RUNS ?? 120) });
+    await fc.assert(property, fuzzing(10, 120));
   },
 );

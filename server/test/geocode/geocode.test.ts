@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { geocode, nearestPlace, placesAround } from '../../src/geocode';
 import { readGazetteer } from '../../src/geocode/gazetteer';
+import { fuzzing } from '../support/fuzzing';
 
 const SACRAMENTO = { lat: 38.58, lng: -121.49 };
 const labelsOf = (places) => places.map(({ label }) => label);
@@ -80,7 +81,7 @@ describe('typed places', () => {
         const places = placeSchema.array().max(10).parse(geocode(typed));
         expect(new Set(labelsOf(places)).size).toBe(places.length);
       }),
-      { seed: 6, numRuns: 1000 },
+      fuzzing(6, 1000),
     );
   });
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { onBothDatabases } from '../support/databases';
 import { newYard } from './yardUnderTest';
+import { fuzzing } from '../support/fuzzing';
 
 const MODELS = [
   { year: 2002, make: 'FORD', model: 'TAURUS' },
@@ -93,6 +94,6 @@ onBothDatabases('a random history of snapshots', (freshDatabase) => {
         }
       },
     );
-    await fc.assert(property, { seed: 3, numRuns: 25 });
+    await fc.assert(property, fuzzing(3, 25));
   });
 });

@@ -2,8 +2,8 @@ import { FIRST_SEARCH_YEAR, suggestionSchema } from '@junkyard/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { catalogue, suggest } from './suggester';
+import { fuzzing } from '../support/fuzzing';
 
-const RUNS = { seed: 4, numRuns: 1500 };
 const lastYear = new Date().getUTCFullYear() + 1;
 const models = catalogue
   .makes()
@@ -43,7 +43,7 @@ it('answers any text with a few different searches that the form accepts', () =>
         expect(years).toEqual(years.toSorted((a, b) => a - b));
       }
     }),
-    RUNS,
+    fuzzing(4, 1500),
   );
 });
 
@@ -80,6 +80,6 @@ it('reads the same car whatever the case, the order and the part words', () => {
         expect(suggest(typed)[0]).toEqual(suggest(`${years} ${name}`)[0]);
       },
     ),
-    { ...RUNS, numRuns: 300 },
+    fuzzing(4, 300),
   );
 });

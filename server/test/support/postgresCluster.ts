@@ -1,9 +1,9 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
@@ -24,7 +24,9 @@ export function findPostgres(): string | undefined {
     ...(process.env.PATH ?? '').split(delimiter),
     ...debian.sort((a, b) => Number(b) - Number(a)).map((v) => join(DEBIAN_FOLDER, v, 'bin')),
   ];
-  return process.env.POSTGRES_BIN || folders.find((bin) => existsSync(join(bin, 'initdb')));
+  const initdb = folders.map((bin) => join(bin, 'initdb')).find(existsSync);
+  // A link on PATH may stand apart from PostgreSQL's other programs.
+  return process.env.POSTGRES_BIN || (initdb && dirname(realpathSync(initdb)));
 }
 
 export async function freePort(): Promise<number> {
