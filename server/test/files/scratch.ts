@@ -7,7 +7,7 @@ import { Findings } from '../../src/files/findings';
 import { InventoryFile, type InventoryOptions } from '../../src/files/inventoryFile';
 import { YardLookup } from '../../src/files/yardLookup';
 
-export const scratchFolder = mkdtempSync(join(tmpdir(), 'junkyard-test-'));
+const scratchFolder = mkdtempSync(join(tmpdir(), 'junkyard-test-'));
 afterAll(() => rmSync(scratchFolder, { recursive: true }));
 
 export function fileOf(content: string | Buffer, name = 'list.csv') {
