@@ -7,6 +7,35 @@ const allowsPlainHttp = readBuildProfile().name === 'local';
 const NAVY = '#0D3150';
 const APP_ID = process.env.JUNKYARD_APP_ID ?? 'org.example.junkyardpartssearch';
 
+const UNUSED_PERMISSIONS = [
+  // From Expo's template.
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // From what Gradle fetches for expo-secure-store and expo-application.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // The same for expo-notifications: push, then each launcher's badges.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const config: ExpoConfig = {
   name: 'Junkyard Parts Search',
   slug: 'junkyard-parts-search',
@@ -26,17 +55,13 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
-    './plugins/withoutPushEntitlement',
+    './plugins/withoutUnusedCapabilities',
     // Android draws only an icon's outline, and the app's own is a solid square.
     ['expo-notifications', { icon: './assets/notification.png', color: NAVY }],
     'expo-background-task',
@@ -48,7 +73,8 @@ const config: ExpoConfig = {
           'Your location is used to show how far away each salvage yard is.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links Core Motion, and the App Store refuses that without a text.
+        motionUsagePermission: 'This app does not ask for or read your motion activity.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -1,3 +1,4 @@
+import expo from 'expo/package.json';
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -21,20 +22,31 @@ function nativeConfig(settings = {}) {
 function permissionsOf(library: string) {
   const file = join(MOBILE, '../node_modules', library, 'android/src/main/AndroidManifest.xml');
   const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
-  return [...text.matchAll(/<uses-permission\s+android:name="([^"]+)"/g)].map(([, name]) => name);
+  return [...text.matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)].map(([, name]) => name);
 }
 
-const { ios, manifest, application } = nativeConfig();
-
-it('lets iOS run the background task, and claims no push entitlement', () => {
-  expect(ios.entitlements).not.toHaveProperty('aps-environment');
-  expect(ios.infoPlist.UIBackgroundModes).toContain('processing');
+const { ios, manifest, application } = nativeConfig({
+  JUNKYARD_PROFILE: 'store',
+  JUNKYARD_BILLING: '../e2e/billing/closedStore.ts',
+  EXPO_PUBLIC_API_URL: 'https://api.junkyard.example',
 });
 
-it('asks only for the permissions that the app uses', () => {
+it('lets iOS run the background task, and claims nothing else', () => {
+  expect(ios.entitlements).toEqual({});
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['processing']);
+});
+
+it('gives iOS a reason for location, and the motion text that the App Store demands', () => {
   const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  expect(reasons).toEqual(['NSLocationWhenInUseUsageDescription']);
-  const asked = new Set(Object.keys(dependencies).flatMap(permissionsOf));
+  expect(reasons.sort()).toEqual([
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+  ]);
+});
+
+it('asks Android only for the permissions that the app uses', () => {
+  const libraries = Object.keys({ ...dependencies, ...expo.dependencies });
+  const asked = new Set(libraries.flatMap(permissionsOf));
   for (const { $ } of manifest['uses-permission']) {
     asked[$['tools:node'] === 'remove' ? 'delete' : 'add']($['android:name']);
   }
@@ -49,6 +61,15 @@ it('asks only for the permissions that the app uses', () => {
     'VIBRATE',
   ]);
 });
+
+it.each(['USE_BIOMETRIC', 'INSTALL_REFERRER', 'c2dm', 'BADGE'])(
+  'removes the %s permission, which only Gradle would add',
+  (word) => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': expect.stringContaining(word), 'tools:node': 'remove' },
+    });
+  },
+);
 
 it('gives Android an icon for notifications', () => {
   expect(application['meta-data'].map(({ $ }) => $['android:name'])).toContain(
@@ -77,13 +98,8 @@ it('allows plain http in a trial build, and in no store build', () => {
     config.ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads,
     config.application.$['android:usesCleartextTraffic'],
   ];
-  const store = nativeConfig({
-    JUNKYARD_PROFILE: 'store',
-    JUNKYARD_BILLING: '../e2e/billing/closedStore.ts',
-    EXPO_PUBLIC_API_URL: 'https://api.junkyard.example',
-  });
-  expect(plainHttp({ ios, application })).toEqual([true, 'true']);
-  expect(plainHttp(store)).toEqual([false, 'false']);
+  expect(plainHttp(nativeConfig())).toEqual([true, 'true']);
+  expect(plainHttp({ ios, application })).toEqual([false, 'false']);
 });
 
 it('refuses to compile a secret Mapbox token into the app', () => {
