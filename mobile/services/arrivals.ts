@@ -7,7 +7,7 @@ import { toServerTime } from './clock';
 import { getVehiclePage } from './repositories/vehicles';
 
 interface Attempt {
-  /** Null when the server refuses the alert itself, which must not hold up the others. */
+  /** Null when not even one page was read, which must not hold up the other alerts. */
   reading: Reading | null;
   failure: Error | null;
 }
@@ -37,7 +37,6 @@ export async function readArrivals(
     return { reading, failure: null };
   } catch (error) {
     if (!(error instanceof ApiFailure)) throw error;
-    const refused = error.status === 400 && page === undefined;
-    return { reading: refused ? null : reading, failure: error };
+    return { reading: page === undefined ? null : reading, failure: error };
   }
 }

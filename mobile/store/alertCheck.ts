@@ -11,10 +11,10 @@ import { refreshYards, useYardStore } from './yardStore';
 const READING_MS = 20_000;
 
 async function collectMatches(signal: AbortSignal): Promise<void> {
-  await refreshEntitlement();
-  if (runningAlerts().length === 0) return;
   const phoneTime = Date.now();
   await refreshYards();
+  // After a reply, which may correct the clock that the entitlement is dated by.
+  await refreshEntitlement();
   await whenPositioned();
   const { yards, dataset_id: datasetId } = useYardStore.getState();
   if (datasetId === null) return;
@@ -36,17 +36,21 @@ export function markSent(noticeId: string): Promise<boolean> {
   }));
 }
 
-/** A notice leaves the outbox only after it is sent, and is sent only once it is on disk. */
+/**
+ * A notice is saved before it is sent, and leaves the outbox only after. With storage full it is
+ * sent all the same: it may then come twice, which costs less than a missed car.
+ */
 async function drainOutbox(): Promise<void> {
   const { outbox } = useAlertStore.getState();
   if (outbox.length === 0) return;
-  if (!(await useAlertStore.update(() => ({})))) throw new Error('The alerts could not be saved');
+  const saved = await useAlertStore.update(() => ({}));
   // Held back until notifications are allowed, they would all come at once, and stale.
   const allowed = (await notifier.getPermission()) === 'granted';
   for (const { id, title, body, vehicle_id } of outbox) {
     if (allowed) await notifier.notify(title, body, vehicle_id, id);
     await markSent(id);
   }
+  if (!saved) throw new Error('The alerts could not be saved');
 }
 
 async function runCheck(): Promise<void> {
@@ -54,7 +58,8 @@ async function runCheck(): Promise<void> {
   const reading = new AbortController();
   const timer = setTimeout(() => reading.abort(), READING_MS);
   try {
-    if (useAlertStore.getState().alerts.length > 0) await collectMatches(reading.signal);
+    const { alerts } = useAlertStore.getState();
+    if (alerts.some((alert) => alert.enabled)) await collectMatches(reading.signal);
   } finally {
     clearTimeout(timer);
     await drainOutbox();

@@ -1,4 +1,6 @@
+import { DAY_MS } from '@junkyard/contract';
 import { AppState, Platform } from 'react-native';
+import { shiftPhoneClock } from '../support/clock';
 import { fireBackgroundTasks, taskScheduler } from '../support/fakes/backgroundTasks';
 import { notificationSystem, trayTitles } from '../support/fakes/notifications';
 import { phone } from '../support/fakes/phone';
@@ -58,6 +60,26 @@ describe('the background task', () => {
     await server.addVehicles(YARD_A, [CIVIC, { ...CIVIC, model: 'ACCORD' }]);
     await wakeApp();
     expect(trayTitles()).toEqual([`1998 Honda Accord at ${YARD_A}`]);
+  });
+
+  it('checks on a network that the phone cannot name yet', async () => {
+    await watch('civic');
+    await closeAppAndLockPhone();
+    await server.addVehicles(YARD_A, [CIVIC]);
+    phone.networkType = 'unknown';
+    expect(await wakeApp()).toEqual(['Success']);
+    expect(trayTitles()).toEqual([CIVIC_AT_A]);
+  });
+
+  it("checks all of a subscriber's alerts on a phone whose date is a week off", async () => {
+    await app().buyPlan('yearly');
+    await watch('accord', { model: 'Accord' });
+    await watch('civic');
+    await closeAppAndLockPhone();
+    await server.addVehicles(YARD_A, [CIVIC]);
+    shiftPhoneClock(7 * DAY_MS);
+    await wakeApp();
+    expect(trayTitles()).toEqual([CIVIC_AT_A]);
   });
 
   it.each([{ online: false }, { storageFault: 'read' }])(

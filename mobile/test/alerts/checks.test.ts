@@ -272,6 +272,23 @@ describe('none is missed and none is repeated when', () => {
     expect(notificationSystem.presented).toEqual([CIVIC_AT_A]);
   });
 
+  it.each([
+    ['other cars', { model: 'Accord' }, 2],
+    ['the same car', { year_from: 1998 }, 1],
+  ])('the request of one alert fails, beside one for %s', async (_, other, total) => {
+    await app().buyPlan('monthly');
+    await watch('civic');
+    await watch('other', other);
+    await server.addVehicles(YARD_A, [CIVIC, { ...CIVIC, model: 'ACCORD' }]);
+    // Both requests are refused, and then one of the two retries.
+    await server.setSwitches({ path: '/vehicles', unauthorized: 3 });
+    expect([await check(), trayTitles().length]).toEqual([false, 1]);
+    notificationSystem.tray.clear();
+    expect(await check()).toBe(true);
+    const { presented } = notificationSystem;
+    expect([presented.length, new Set(presented).size]).toEqual([total, total]);
+  });
+
   it('the system fails to show it', async () => {
     await watch('civic');
     await server.addVehicles(YARD_A, [CIVIC]);
@@ -285,7 +302,9 @@ describe('none is missed and none is repeated when', () => {
     await server.addVehicles(YARD_A, [CIVIC]);
     phone.storageFault = 'full';
     expect(await check()).toBe(false);
-    expect(trayTitles()).toEqual([]);
+    expect(trayTitles()).toEqual([CIVIC_AT_A]);
+    startHeadless();
+    await check();
     phone.storageFault = null;
     startHeadless();
     await expectOnly([CIVIC_AT_A]);

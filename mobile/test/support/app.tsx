@@ -4,6 +4,7 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
 import { phone, phoneListeners } from './fakes/phone';
+import { reportConnection } from './fakes/system';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
@@ -51,9 +52,7 @@ export function uninstallApp() {
 
 export async function setOnline(online: boolean) {
   phone.online = online;
-  await act(async () => {
-    phoneListeners.connection.forEach((listener) => listener({ isConnected: online }));
-  });
+  await act(async () => reportConnection());
 }
 
 export async function returnToForeground() {

@@ -8,6 +8,8 @@ function newPhone() {
     secureFault: false,
     locked: false,
     online: true,
+    /** What NetInfo calls the network while there is one. */
+    networkType: 'wifi' as 'wifi' | 'unknown',
     region: 'US',
     androidId: 'a1b2c3d4e5f60718',
     clipboard: '',
@@ -19,7 +21,7 @@ export const phone = newPhone();
 
 export const phoneListeners = {
   appState: new Set<(state: string) => void>(),
-  connection: new Set<(state: { isConnected: boolean }) => void>(),
+  connection: new Set<(state: unknown) => void>(),
 };
 
 export function resetPhone() {

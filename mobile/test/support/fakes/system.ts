@@ -5,22 +5,28 @@ let probing = true;
 
 function connection() {
   if (probing) throw new Error("NetInfo's probe of a third party is still on");
+  const type = phone.online ? phone.networkType : 'none';
   // With its probe off, NetInfo always says that the internet is unreachable.
-  return { isConnected: phone.online, isInternetReachable: false };
+  return { type, isConnected: type !== 'none' && type !== 'unknown', isInternetReachable: false };
+}
+
+export function reportConnection() {
+  phoneListeners.connection.forEach((listener) => listener(connection()));
 }
 
 export const netInfoModule = {
   __esModule: true,
+  NetInfoStateType: { none: 'none' },
   default: {
     configure({ reachabilityShouldRun = () => true }) {
       probing = reachabilityShouldRun();
     },
     fetch: async () => connection(),
     async refresh() {
-      phoneListeners.connection.forEach((listener) => listener(connection()));
+      reportConnection();
       return connection();
     },
-    addEventListener(listener: (state: { isConnected: boolean }) => void) {
+    addEventListener(listener: (state: unknown) => void) {
       phoneListeners.connection.add(listener);
       listener(connection());
       return () => phoneListeners.connection.delete(listener);
