@@ -9,8 +9,17 @@ import {
   SymbolLayer,
 } from '@rnmapbox/maps';
 import type { Point } from '@junkyard/contract';
+import { useIsFocused } from 'expo-router';
 import type { Feature, FeatureCollection } from 'geojson';
-import { memo, useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useMotionReduced } from '@/hooks/useMotionReduced';
@@ -24,12 +33,29 @@ import type { CanvasProps } from './canvas';
 import { CLUSTER_SUMS, pinStyles } from './mapboxStyles';
 
 const GLIDE_MS = 300;
+const STYLE_WAIT_MS = 10_000;
 const MAX_ZOOM = 16;
 const LOWEST_PIN_LAYER = 'yard-halos';
 
+/**
+ * Without its style a map draws nothing, not even pins, and on Android the library never calls
+ * `onMapLoadingError`. So a style that is late has failed. Gives what to call when it has loaded.
+ */
+function useStyleDeadline(styleURL: string, onFailure: () => void): () => void {
+  const [loadedURL, setLoadedURL] = useState<string | null>(null);
+  const waiting = useIsFocused() && loadedURL !== styleURL;
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(onFailure, STYLE_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [waiting, onFailure]);
+  return () => setLoadedURL(styleURL);
+}
+
 export function MapboxCanvas(props: CanvasProps): ReactElement {
   const { stock, origin, frame, margins, selectedIds, onPress, onFailure } = props;
-  const styleURL = useScheme() === 'dark' ? StyleURL.Dark : StyleURL.Light;
+  const styleURL = String(useScheme() === 'dark' ? StyleURL.Dark : StyleURL.Light);
+  const onStyleLoaded = useStyleDeadline(styleURL, onFailure);
   const still = useMotionReduced();
   const camera = useRef<ComponentRef<typeof Camera>>(null);
   const hasLoaded = useRef(false);
@@ -55,7 +81,7 @@ export function MapboxCanvas(props: CanvasProps): ReactElement {
   return (
     <MapView
       style={StyleSheet.absoluteFill}
-      styleURL={String(styleURL)}
+      styleURL={styleURL}
       projection="mercator"
       rotateEnabled={false}
       pitchEnabled={false}
@@ -63,6 +89,7 @@ export function MapboxCanvas(props: CanvasProps): ReactElement {
       logoPosition={{ left: 8, bottom: margins.bottom }}
       attributionPosition={{ left: 96, bottom: margins.bottom }}
       onPress={() => onPress([])}
+      onDidFinishLoadingStyle={onStyleLoaded}
       onDidFinishLoadingMap={() => (hasLoaded.current = true)}
       // It also fires for a single tile, which is no reason to give up a map that has loaded.
       onMapLoadingError={() => hasLoaded.current || onFailure()}

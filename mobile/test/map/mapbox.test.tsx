@@ -6,12 +6,13 @@ import { withStandIn } from '../support/server';
 import { press } from '../support/actions';
 import { layOut, openMap, SACRAMENTO, storeLocation } from './openMap';
 
-const mockNative = { calls: [], cameraStops: [], leaves: [] };
+const mockNative = { calls: [], cameraStops: [], leaves: [], reachable: true };
 
-// As the library behaves: it throws on import without native code, and a map needs a token first.
+// As the library behaves: it throws on import without native code, a map needs a token first, and
+// only iOS tells of a failure to load.
 jest.mock('@rnmapbox/maps', () => {
-  const { createElement, useImperativeHandle } = require('react');
-  const { NativeModules, View } = require('react-native');
+  const { createElement, useEffect, useImperativeHandle } = require('react');
+  const { NativeModules, Platform, View } = require('react-native');
   if (!NativeModules.RNMBXModule) throw new Error('@rnmapbox/maps native code not available.');
   const part =
     (testID?: string, methods = {}) =>
@@ -20,11 +21,21 @@ jest.mock('@rnmapbox/maps', () => {
       useImperativeHandle(ref, () => methods);
       return createElement(View, { testID: testID ?? props.id, ...props });
     };
+  const Surface = part('mapbox');
+  function MapView({ onMapLoadingError, ...props }) {
+    const fail = () => Platform.OS === 'ios' && onMapLoadingError();
+    useEffect(() => {
+      if (!mockNative.reachable) return void fail();
+      props.onDidFinishLoadingStyle();
+      props.onDidFinishLoadingMap();
+    }, [props.styleURL]);
+    return createElement(Surface, { ...props, onTileFailure: fail });
+  }
   return {
     StyleURL: { Light: 'light-style', Dark: 'dark-style' },
     setAccessToken: async () => mockNative.calls.push('token'),
     setTelemetryEnabled: (on) => mockNative.calls.push(`telemetry ${on}`),
-    MapView: part('mapbox'),
+    MapView,
     Camera: part('camera', { setCamera: (stop) => mockNative.cameraStops.push(stop) }),
     ShapeSource: part(undefined, {
       getClusterLeaves: async () => ({ features: mockNative.leaves }),
@@ -40,7 +51,7 @@ const server = withStandIn();
 const BANNER = /The map is unavailable/;
 
 beforeEach(() => {
-  Object.assign(mockNative, { calls: [], cameraStops: [], leaves: [] });
+  Object.assign(mockNative, { calls: [], cameraStops: [], leaves: [], reachable: true });
   NativeModules.RNMBXModule = {};
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
   storeLocation(SACRAMENTO);
@@ -133,21 +144,37 @@ test('a pin opens its card and directions; a cluster zooms in, or opens yards on
 });
 
 test('a failure to load brings the banner and the outline map, and Mapbox can be tried again', async () => {
-  await openMapbox();
-  fireEvent(screen.getByTestId('mapbox'), 'mapLoadingError');
-  expect(await screen.findByText(BANNER)).toBeVisible();
+  mockNative.reachable = false;
+  await openMap();
+  expect(await screen.findByText(BANNER, {}, { timeout: 60_000 })).toBeVisible();
   await layOut('outline-map', 400);
   expect(
     await screen.findByRole('button', { name: /^Pin: River Bend.*126 matches$/ }),
   ).toBeVisible();
   expect(screen.getByRole('button', { name: /^Oak Hollow Pick-a-Part, 20 mi/ })).toBeVisible();
 
+  mockNative.reachable = true;
   await press('Reload map');
-  const map = await screen.findByTestId('mapbox');
-  fireEvent(map, 'didFinishLoadingMap');
-  fireEvent(map, 'mapLoadingError');
+  fireEvent(await screen.findByTestId('mapbox'), 'tileFailure');
   await act(async () => undefined);
   expect(screen.queryByText(BANNER)).toBeNull();
+});
+
+test.each([
+  ['loads keeps Mapbox', true, 0],
+  ['never loads brings the banner', false, 1],
+])("another theme's style that %s", async (_, reachable, banners) => {
+  await openMapbox();
+  mockNative.reachable = reachable;
+  // Only the timers that this change starts are hurried: the drawer's animation needs real ones.
+  const wait = setTimeout;
+  const hurried = jest
+    .spyOn(global, 'setTimeout')
+    .mockImplementation((run, ms) => wait(run, ms / 100));
+  act(() => require('@/store/settingsStore').changeSettings({ theme: 'dark' }));
+  hurried.mockRestore();
+  await act(() => new Promise((resolve) => wait(resolve, 200)));
+  expect(screen.queryAllByText(BANNER).length).toBe(banners);
 });
 
 test.each([
