@@ -90,6 +90,23 @@ describe('a very long list of bookmarks', () => {
     expect(await keptAfterRestart(cars)).toEqual({ kept: 1000, told: true });
   });
 
+  test('from release 1.0, which had no limit, opens whole and can be shortened', async () => {
+    const saved = Array.from({ length: 1500 }, (_, index) => ({
+      vehicle_id: car(index).id,
+      snapshot: { ...snapshot, vehicle: car(index) },
+      saved_at: 1500 - index,
+      listed: true,
+    }));
+    phone.storage.set('saved', JSON.stringify({ version: 1, data: { saved } }));
+    const stored = () => JSON.parse(phone.storage.get('saved')).data.saved;
+    await launchApp('/settings');
+    await act(async () => require('@/store/savedStore').removeBookmarkWithUndo(car(7).id));
+    await waitFor(() => expect(stored().length).toBe(1499));
+    await press('Undo');
+    await waitFor(() => expect(stored().length).toBe(1500));
+    expect(stored()).toEqual(saved);
+  });
+
   test('is never written larger than the phone can read back', async () => {
     expect(await keptAfterRestart([car(1, { trim: 'é'.repeat(1_100_000) })])).toEqual(
       Platform.OS === 'android' ? { kept: 1, told: true } : { kept: 2, told: false },
