@@ -137,6 +137,7 @@ export class InventoryFile {
     const other = piles.find(({ words }) => lookup.knows(words));
     if (!other) {
       this.byYard.set(target, piles);
+      this.warnOfSeveralYards(target);
     } else if (!piles.some(isOwn)) {
       const reason = `the file names ${quoted(other.words)} and not this yard. If its rows are this yard's, add --column yard=`;
       this.findings.refused.push({ name: target.name, reason });
@@ -149,6 +150,19 @@ export class InventoryFile {
       if (!isOnlyYard)
         for (const pile of piles) if (!lookup.knows(pile.words)) this.keepAsStrays(pile);
     }
+  }
+
+  /** A chain's whole list, loaded as one yard's, would send people to the wrong yard. */
+  private warnOfSeveralYards({ name }: YardEntry): void {
+    const named = new Map(this.piles.map(({ words }) => [looseKey(words), quoted(words)]));
+    named.delete('');
+    const [first, second] = named.values();
+    if (!second) return;
+    this.findings.warnings.add(
+      0,
+      `the rows name ${named.size} unknown yards, such as ${first} and ${second}, and all are taken as ${name}. ` +
+        'To keep them apart, give each yard that name or code',
+    );
   }
 
   private assignByName(): void {

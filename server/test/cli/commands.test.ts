@@ -83,6 +83,19 @@ describe('import', () => {
     expect((await api.page()).items).toMatchObject([{ make: 'Chevrolet', model: 'MULO' }]);
   });
 
+  it('warns when --yard takes the rows of several unknown yards', async () => {
+    const { junkyard } = await operatorDesk();
+    const load = async (...yards: string[]) => {
+      const rows = [CIVIC, TAURUS].map((row, at) => row.replace('Pine Hollow', yards[at]));
+      return (await junkyard('import', stock(...rows), '--yard', 'Pine Hollow', '--json')).json;
+    };
+    expect(await load('BOISE', 'NAMPA')).toMatchObject({
+      yards: [{ added: 2 }],
+      warnings: [{ reason: expect.stringMatching(/"BOISE" and "NAMPA".*taken as Pine Hollow/) }],
+    });
+    expect(await load('BOISE', 'Boise')).not.toHaveProperty('warnings');
+  });
+
   it('is not held up by a very long cell or run of line ends', async () => {
     const { api, junkyard } = await operatorDesk();
     const long = (text: string) => text.repeat(900_000);
