@@ -1,10 +1,10 @@
-import { DAY_MS } from '@junkyard/contract';
 import { useSearchStore, type SearchRecord } from '@/store/searchStore';
+import { isSearchOpen } from '@/utils/recentSearches';
 import { useNow } from './useNow';
 
 /** The search behind a results link. Null unless the gate issued its id in the last 24 hours. */
 export function useOpenSearch(id: string | undefined): SearchRecord | null {
   const now = useNow();
   const search = useSearchStore(({ searches }) => searches.find((record) => record.id === id));
-  return search && Math.abs(now - search.started_at) < DAY_MS ? search : null;
+  return search && isSearchOpen(search, now) ? search : null;
 }

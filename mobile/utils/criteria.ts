@@ -63,6 +63,12 @@ export function describeYardScope(yardIds: readonly string[]): string {
   return yardIds.length === 0 ? 'All yards' : countOf(yardIds.length, 'yard');
 }
 
+/** As `describeYardScope`, but a single yard goes by its name. */
+export function nameYardScope(yardIds: readonly string[], yards: Record<string, Yard>): string {
+  const [onlyId = '', ...others] = yardIds;
+  return (others.length === 0 ? yards[onlyId]?.name : undefined) ?? describeYardScope(yardIds);
+}
+
 /** A new make clears the model, and a new model is searched exactly until the user widens it. */
 export function changeCriteria(
   criteria: SearchCriteria,

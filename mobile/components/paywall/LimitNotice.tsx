@@ -29,7 +29,7 @@ export function LimitNotice({ reason }: LimitNoticeProps): ReactElement | null {
       <Notice
         icon="time-outline"
         title={`You've used today's ${FREE_SEARCHES_PER_DAY} searches`}
-        text={describeReturn(now)}
+        text={`${describeReturn(now)} Recent searches reopen for free.`}
       />
     );
   }

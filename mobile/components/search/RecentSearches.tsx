@@ -1,36 +1,69 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/Panel';
+import { GAP, textWidth } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
+import { usePalette } from '@/hooks/usePalette';
+import { useYards } from '@/hooks/useYards';
 import { useSearchStore } from '@/store/searchStore';
-import {
-  criteriaKey,
-  describeCriteria,
-  describeYardScope,
-  type SearchCriteria,
-} from '@/utils/criteria';
-import { recentCriteria } from '@/utils/recentSearches';
+import { describeCriteria, nameYardScope, type SearchCriteria } from '@/utils/criteria';
+import { isSearchOpen, recentSearches } from '@/utils/recentSearches';
 
 interface RecentSearchesProps {
   onPick: (criteria: SearchCriteria) => void;
 }
 
+/** A line fills the form again. Its button leads back to results that are already paid for. */
 export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement | null {
-  const recent = recentCriteria(useSearchStore((state) => state.searches));
+  const { hairline } = usePalette();
+  const now = useNow();
+  const { byId } = useYards();
+  const searches = useSearchStore((state) => state.searches);
+  const recent = recentSearches(searches, now);
   if (recent.length === 0) return null;
   return (
     <Panel title="Recent searches">
       <View>
-        {recent.map((criteria) => (
-          <OptionRow
-            key={criteriaKey(criteria)}
-            icon="time-outline"
-            label={describeCriteria(criteria)}
-            note={describeYardScope(criteria.yard_ids)}
-            onPress={() => onPick(criteria)}
-          />
-        ))}
+        {recent.map((search) => {
+          const cars = describeCriteria(search.criteria);
+          const scope = nameYardScope(search.criteria.yard_ids, byId);
+          return (
+            <View key={search.id} style={[styles.line, { borderTopColor: hairline }]}>
+              <OptionRow
+                icon="time-outline"
+                label={cars}
+                detail={scope}
+                accessibilityHint="Fills in the form"
+                onPress={() => onPick(search.criteria)}
+                style={styles.search}
+              />
+              {isSearchOpen(search, now) && (
+                <ActionButton
+                  variant="plain"
+                  label="Reopen"
+                  aria-label={`Reopen ${cars}, ${scope}`}
+                  onPress={() => router.navigate(`/results/${search.id}`)}
+                />
+              )}
+            </View>
+          );
+        })}
       </View>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: GAP.xs,
+    borderTopWidth: 1,
+  },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140), borderTopWidth: 0 },
+});

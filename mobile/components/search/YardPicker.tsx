@@ -8,7 +8,7 @@ import { PickerField } from '@/components/ui/PickerField';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { useYards } from '@/hooks/useYards';
 import { useLocationStore } from '@/store/locationStore';
-import { describeYardScope } from '@/utils/criteria';
+import { nameYardScope } from '@/utils/criteria';
 import { withDistances } from '@/utils/formOptions';
 import { formatDistance } from '@/utils/units';
 
@@ -22,15 +22,13 @@ interface YardPickerProps {
 
 export function YardPicker(props: YardPickerProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const [onlyId, ...others] = props.yardIds;
   const { byId } = useYards();
-  const only = others.length === 0 && onlyId !== undefined ? byId[onlyId] : undefined;
   return (
     <>
       <PickerField
         label="Yards"
         icon="business-outline"
-        value={onlyId === undefined ? null : (only?.name ?? describeYardScope(props.yardIds))}
+        value={props.yardIds.length === 0 ? null : nameYardScope(props.yardIds, byId)}
         placeholder="All yards"
         onPress={() => setOpen(true)}
       />

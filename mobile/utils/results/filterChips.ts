@@ -1,4 +1,5 @@
 import type { AddedWithinDays, Yard } from '@junkyard/contract';
+import { nameYardScope } from '@/utils/criteria';
 import type { ResultFilters } from '@/utils/resultFilters';
 import { formatDistance, toKm, type DistanceUnit } from '@/utils/units';
 import { countOf, formatCount } from '@/utils/wording';
@@ -22,7 +23,6 @@ export function activeFilters(
   unit: DistanceUnit,
 ): ActiveFilter[] {
   const { max_distance, yard_ids, make, model, color, added_within_days, hide_related } = filters;
-  const onlyYard = yard_ids.length === 1 ? yards[yard_ids[0] ?? ''] : undefined;
   const candidates: (ActiveFilter | false)[] = [
     max_distance !== null && {
       key: 'max_distance',
@@ -32,7 +32,7 @@ export function activeFilters(
     },
     yard_ids.length > 0 && {
       key: 'yard_ids',
-      label: onlyYard?.name ?? countOf(yard_ids.length, 'yard'),
+      label: nameYardScope(yard_ids, yards),
       offer: 'Drop the yard filter',
       removal: { yard_ids: [] },
     },
