@@ -1,6 +1,19 @@
-import { button, cards, shown, swipeLeft } from './support/actions';
+import { button, cards, openTab, searchFor, shown, swipeLeft } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { holdClock, SAAB, saveSaabs } from './support/saved';
+
+test('cars are bookmarked from their results, without opening them', async ({ page }) => {
+  await page.goto('/');
+  await searchFor(page, '96-00 civic');
+  for (const year of [1998, 1997, 2000]) {
+    await button(page, `Bookmark ${year} Honda Civic`).first().click();
+  }
+  await button(page, 'Remove the bookmark of 1997 Honda Civic').click();
+  await expect(page).toHaveURL(/\/results\//);
+  await button(page, 'Back').click();
+  await openTab(page, 'Saved');
+  await expect(cards(page)).toHaveText([/2000 Honda/, /1998 Honda/]);
+});
 
 test('one Undo takes back several quick swipes, in their order', async ({ page, server }) => {
   await page.clock.install();

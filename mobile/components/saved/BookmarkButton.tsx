@@ -3,17 +3,24 @@ import type { ReactElement } from 'react';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { useIsSaved } from '@/hooks/useIsSaved';
 import { addBookmark, removeBookmarkWithUndo } from '@/store/savedStore';
+import { vehicleTitle } from '@/utils/wording';
 
 interface BookmarkButtonProps {
   vehicle: Vehicle;
+  /** Among other cars, its name has to say which one it is for. */
+  inList?: boolean;
 }
 
-export function BookmarkButton({ vehicle }: BookmarkButtonProps): ReactElement {
+export function BookmarkButton({ vehicle, inList }: BookmarkButtonProps): ReactElement {
   const saved = useIsSaved(vehicle.id);
+  const title = vehicleTitle(vehicle);
+  const labels = inList
+    ? { add: `Bookmark ${title}`, remove: `Remove the bookmark of ${title}` }
+    : { add: 'Bookmark this car', remove: 'Remove bookmark' };
   return (
     <GlyphButton
       icon={saved ? 'bookmark' : 'bookmark-outline'}
-      label={saved ? 'Remove bookmark' : 'Bookmark this car'}
+      label={saved ? labels.remove : labels.add}
       onPress={() => (saved ? removeBookmarkWithUndo(vehicle.id) : addBookmark(vehicle))}
     />
   );

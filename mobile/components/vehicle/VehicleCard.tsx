@@ -2,12 +2,12 @@ import { isAgeNew, vehicleAge, type Vehicle, type Yard } from '@junkyard/contrac
 import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BookmarkButton } from '@/components/saved/BookmarkButton';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
-import { GAP, MIN_TARGET, textWidth } from '@/constants/theme';
-import { useIsSaved } from '@/hooks/useIsSaved';
+import { GAP, textWidth } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useYardDistance } from '@/hooks/useYardDistance';
 import { addedLabel, staleWarning } from '@/utils/vehicle/addedDate';
@@ -30,7 +30,7 @@ interface VehicleCardProps extends Pick<
   unseen?: boolean;
   /** Overrides what the car and its yard say. */
   listed?: boolean;
-  /** A 44 px control at the top right, which takes the place of the saved mark. */
+  /** A 44 px control at the bottom right, in place of the bookmark. */
   action?: ReactNode;
 }
 
@@ -42,12 +42,11 @@ export const VehicleCard = memo(function VehicleCard({
   searchId,
   unseen = false,
   listed = !hasLeftYard(vehicle, yard),
-  action,
+  action = <BookmarkButton inList vehicle={vehicle} />,
   ...accessibility
 }: VehicleCardProps): ReactElement {
   const { hairline } = usePalette();
   const distance = useYardDistance(yard);
-  const saved = useIsSaved(vehicle.id) && !action;
   const age = vehicleAge(vehicle, now);
   // In the order shown, so that the spoken name holds the visible text.
   const words = {
@@ -61,7 +60,6 @@ export const VehicleCard = memo(function VehicleCard({
     added: addedLabel(age),
     row: vehicle.row_label && rowName(vehicle.row_label),
     distance,
-    saved: saved ? 'Saved' : null,
     stale: listed && yard ? staleWarning(yard, now) : null,
   };
 
@@ -74,7 +72,7 @@ export const VehicleCard = memo(function VehicleCard({
         onPress={() => router.push(vehicleHref(vehicle.id, searchId, vehicle.match))}
         style={styles.card}
       >
-        <View style={[styles.top, action ? styles.besideAction : null]}>
+        <View style={styles.top}>
           <VehicleTile imageUrl={vehicle.image_url} size={48} />
           <View style={styles.names}>
             <View style={styles.titleRow}>
@@ -106,13 +104,12 @@ export const VehicleCard = memo(function VehicleCard({
           <IconFact icon="time-outline" text={words.added} />
           {words.row ? <IconFact strong icon="flag" color="brandText" text={words.row} /> : null}
           {distance && <IconFact icon="navigate-outline" text={distance} />}
-          {words.saved && <IconFact icon="bookmark" color="brandText" text={words.saved} />}
           {words.stale && (
             <IconFact icon="warning-outline" color="cautionText" text={words.stale} />
           )}
         </View>
       </Tappable>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      <View style={styles.action}>{action}</View>
     </Panel>
   );
 });
@@ -121,9 +118,8 @@ const styles = StyleSheet.create({
   panel: { padding: 0 },
   card: { gap: GAP.sm, padding: GAP.md },
   top: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.md },
-  besideAction: { paddingRight: MIN_TARGET - GAP.sm },
-  action: { position: 'absolute', top: GAP.xs, right: GAP.xs },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(100), justifyContent: 'center' },
+  action: { position: 'absolute', right: 0, bottom: 0 },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120), justifyContent: 'center' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -138,6 +134,7 @@ const styles = StyleSheet.create({
     columnGap: GAP.md,
     rowGap: GAP.xs,
     paddingTop: GAP.sm,
+    paddingRight: GAP.xxl,
     borderTopWidth: 1,
   },
 });
