@@ -1,4 +1,4 @@
-import { button, heading, openTab, searchFor, swipeLeft } from './support/actions';
+import { button, cards, heading, openTab, searchFor, swipeLeft } from './support/actions';
 import { CIVIC, CIVIC_AT_A, CIVIC_LINK, runCheck, YARD_A } from './support/alerts';
 import { expect, test } from './support/fixtures';
 
@@ -43,6 +43,18 @@ test('a notification opens its car', async ({ page, server }) => {
   await expect(page.getByText(CIVIC_AT_A)).toBeVisible();
   await button(page, 'View').click();
   await expect(page).toHaveURL(new RegExp(`/vehicle/${id}`));
+});
+
+test('the cars of missed notifications are listed from Alerts', async ({ page, server }) => {
+  await saveCivicAlert(page);
+  await expect(button(page, /recent match/)).toHaveCount(0);
+  for (const year of [1997, 1999]) {
+    await server.addVehicles(YARD_A, [{ ...CIVIC, year }]);
+    await runCheck(page);
+  }
+  await page.reload();
+  await button(page, 'Show 2 recent matches').click();
+  await expect(cards(page)).toHaveText([/1999 Honda Civic/, /1997 Honda Civic/]);
 });
 
 test('results that an alert already covers lead to that alert', async ({ page }) => {

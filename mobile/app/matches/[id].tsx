@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { BackToAlerts } from '@/components/alerts/BackToAlerts';
 import { MatchListView } from '@/components/alerts/MatchListView';
 import { useAlertStore } from '@/store/alertStore';
+import { matchListTitle } from '@/utils/alertNotices';
 
 export default function MatchesRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const list = useAlertStore(({ match_lists }) => match_lists.find((one) => one.id === id));
   if (!list) return <BackToAlerts screen="Matches" title="These matches are no longer kept" />;
-  return <MatchListView list={list} />;
+  return <MatchListView title={matchListTitle(list)} vehicleIds={list.vehicle_ids} />;
 }

@@ -77,6 +77,9 @@ export function AlertEditor({ id, title, initial }: AlertEditorProps): ReactElem
           onChangeText={(changed) => setDraft({ name: changed, criteria })}
         />
       </Panel>
+      <AppText variant="note" color="inkMuted">
+        An alert reports cars that arrive from now on. Search finds those already in a yard.
+      </AppText>
       {question && <DiscardDialog {...question} />}
     </ScreenFrame>
   );

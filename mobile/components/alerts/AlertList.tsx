@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { GAP } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
@@ -12,6 +14,7 @@ import { checkAlerts, useLastCheck } from '@/store/alertCheck';
 import { useAlertStore } from '@/store/alertStore';
 import type { VehicleAlert } from '@/utils/alert';
 import { isAlertLocked } from '@/utils/alertLimit';
+import { countOf } from '@/utils/wording';
 import { AlertCard } from './AlertCard';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 
@@ -33,6 +36,7 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
   const hasLostYards = ({ criteria: { yard_ids } }: VehicleAlert): boolean =>
     yards.known && yard_ids.length > 0 && !yard_ids.some((id) => yards.byId[id]?.active);
 
+  const matches = state.notified_vehicle_ids.length;
   const notices = (
     <View style={styles.notices}>
       <NotificationsOffNotice />
@@ -50,6 +54,14 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
           icon="lock-closed-outline"
           text="The free version runs one alert. Switch on the one you want; Premium runs them all."
           action={{ label: 'See plans', onPress: () => openPaywall('alerts') }}
+        />
+      )}
+      {matches > 0 && (
+        <ActionButton
+          variant="outlined"
+          icon="car-outline"
+          label={`Show ${countOf(matches, 'recent match', 'recent matches')}`}
+          onPress={() => router.navigate('/matches')}
         />
       )}
     </View>

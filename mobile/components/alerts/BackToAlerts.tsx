@@ -3,6 +3,12 @@ import type { ReactElement } from 'react';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StatusView } from '@/components/ui/StatusView';
 
+export const GO_TO_ALERTS = {
+  label: 'Go to Alerts',
+  icon: 'notifications-outline',
+  onPress: (): void => router.dismissTo('/alerts'),
+} as const;
+
 interface BackToAlertsProps {
   screen: string;
   title: string;
@@ -12,11 +18,7 @@ interface BackToAlertsProps {
 export function BackToAlerts({ screen, title }: BackToAlertsProps): ReactElement {
   return (
     <ScreenFrame title={screen} back>
-      <StatusView
-        icon="notifications-off-outline"
-        title={title}
-        action={{ label: 'Go to Alerts', onPress: () => router.dismissTo('/alerts') }}
-      />
+      <StatusView icon="notifications-off-outline" title={title} action={GO_TO_ALERTS} />
     </ScreenFrame>
   );
 }

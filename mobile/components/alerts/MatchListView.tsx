@@ -9,15 +9,17 @@ import { GAP } from '@/constants/theme';
 import { useMatches } from '@/hooks/useMatches';
 import { useNow } from '@/hooks/useNow';
 import { useYards } from '@/hooks/useYards';
-import { matchListTitle, type MatchList } from '@/utils/alertNotices';
+import { GO_TO_ALERTS } from './BackToAlerts';
 
 interface MatchListViewProps {
-  list: MatchList;
+  title: string;
+  /** Newest first. */
+  vehicleIds: readonly string[];
 }
 
-export function MatchListView({ list }: MatchListViewProps): ReactElement {
+export function MatchListView({ title, vehicleIds }: MatchListViewProps): ReactElement {
   const { data, error, isPending, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useMatches(list);
+    useMatches(vehicleIds);
   const yards = useYards().byId;
   const now = useNow();
   const loadMore = (): void => void fetchNextPage();
@@ -29,7 +31,7 @@ export function MatchListView({ list }: MatchListViewProps): ReactElement {
     );
   return (
     <ScreenFrame
-      title={matchListTitle(list)}
+      title={title}
       back
       scroll={false}
       loading={isPending}
@@ -46,11 +48,16 @@ export function MatchListView({ list }: MatchListViewProps): ReactElement {
         onEndReached={hasNextPage && !isFetching && !error ? loadMore : null}
         ListFooterComponent={hasNextPage ? more : null}
         ListEmptyComponent={
-          <StatusView icon="car-outline" title="These cars are no longer listed" />
+          <StatusView
+            icon="car-outline"
+            title="No matches to show"
+            detail="Cars show here as your alerts find them."
+            action={GO_TO_ALERTS}
+          />
         }
       />
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: GAP.md, padding: GAP.lg } });
+const styles = StyleSheet.create({ list: { gap: GAP.sm, padding: GAP.lg } });
