@@ -1,4 +1,12 @@
-import { button, cards, pick, searchFor, typedField } from './support/actions';
+import {
+  button,
+  cards,
+  pick,
+  searchFor,
+  shown,
+  spendAllSearches,
+  typedField,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -41,7 +49,20 @@ test('reversed years and unknown names are refused in place, at no cost', async 
   await pick(page, 'To year', '1999');
   await expect(page.getByRole('alert')).toContainText('(2001) is after the last year (1999)');
   await expect(button(page, 'Search')).toBeDisabled();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByText('Check the years.')).toBeInViewport();
   await expect(page.getByText('Searches left today: 5/5')).toBeVisible();
+});
+
+test('the radius says how many yards it takes in, before a search is spent', async ({ page }) => {
+  await button(page, /^Set your location/).click();
+  await page.getByLabel('City or postcode').fill('modesto, ca');
+  await button(page, 'Modesto, CA').click();
+  await expect(shown(page, '2 yards in range')).toBeVisible();
+  await page.getByRole('slider').press('PageDown');
+  await expect(shown(page, 'No yard in range. The nearest is 28 mi away.')).toBeVisible();
+  await page.getByRole('slider').press('End');
+  await expect(shown(page, '5 yards in range')).toBeVisible();
 });
 
 test('a recent search refills the form', async ({ page }) => {
@@ -52,6 +73,21 @@ test('a recent search refills the form', async ({ page }) => {
   for (const field of ['Model: Civic', 'From year: 1996', 'To year: 2000']) {
     await expect(button(page, field)).toBeVisible();
   }
+});
+
+test('with no search left, recent results reopen for free until they expire', async ({ page }) => {
+  await typedField(page).fill('96-00 civic');
+  await spendAllSearches(page);
+  await page.reload();
+  await button(page, 'Reopen Honda Civic 1996–2000, All yards').click();
+  await expect(cards(page)).toHaveCount(9);
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Searches left today: 0/5')).toBeVisible();
+
+  await page.clock.setFixedTime(Date.now() + 25 * 3_600_000);
+  await page.reload();
+  await expect(button(page, 'Honda Civic 1996–2000, All yards')).toBeVisible();
+  await expect(button(page, /^Reopen/)).toHaveCount(0);
 });
 
 test("a second tab keeps the first one's bookmarks", async ({ page, context }) => {

@@ -69,6 +69,11 @@ export const SEARCH_TOURS: Tours = {
     await button(page, /^Yards:/).click();
     await button(page, /^All within my radius/).click();
     await scene('picker, yards', page.getByRole('checkbox', { name: /^River/, checked: true }));
+    await button(page, 'Done').click();
+    await button(page, /^Change location/).click();
+    await field.fill('denver, co');
+    await field.press('Enter');
+    await scene('location, no yard in range', shown(page, /^No yard in range/));
   },
 
   async 'faults of the app itself'({ page, scene }) {

@@ -5,6 +5,7 @@ import { CriteriaFields } from '@/components/search/CriteriaFields';
 import { RecentSearches } from '@/components/search/RecentSearches';
 import { TypedSearchField } from '@/components/search/TypedSearchField';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
 import { FailureView } from '@/components/ui/FailureView';
 import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -15,6 +16,7 @@ import { ANY_VEHICLE, isBlank, yearRangeError } from '@/utils/criteria';
 export default function SearchTab(): ReactElement {
   const form = useSearchForm();
   const submit = (): void => void form.submit();
+  const yearsReversed = yearRangeError(form.criteria) !== null;
   return (
     <ScreenFrame
       title="Find a donor car"
@@ -27,13 +29,18 @@ export default function SearchTab(): ReactElement {
       footer={
         <>
           {form.failure ? <FailureView compact failure={form.failure} onRetry={submit} /> : null}
+          {yearsReversed && (
+            <AppText variant="label" color="dangerText">
+              Check the years.
+            </AppText>
+          )}
           <SearchesLeftBadge />
           <ActionButton
             size="large"
             icon="search"
             label="Search"
             busy={form.pending}
-            disabled={yearRangeError(form.criteria) !== null}
+            disabled={yearsReversed}
             onPress={submit}
           />
         </>

@@ -9,6 +9,7 @@ import { setPlace, type UserPlace } from '@/store/locationStore';
 import { describePlace } from '@/utils/placeWording';
 import { RadiusSlider } from './RadiusSlider';
 import { RadiusValue } from './RadiusValue';
+import { YardsInRange } from './YardsInRange';
 
 /** The place that distances are measured from, with its radius. */
 export function CurrentPlace({ place }: { place: UserPlace }): ReactElement {
@@ -41,6 +42,7 @@ export function CurrentPlace({ place }: { place: UserPlace }): ReactElement {
           <RadiusValue />
         </View>
         <RadiusSlider />
+        <YardsInRange place={place} />
       </View>
       <UnitChoice />
     </Panel>

@@ -6,6 +6,7 @@ import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { useTrailingRadius } from '@/hooks/useTrailingRadius';
 import { setRadius, useLocationStore } from '@/store/locationStore';
 import { nearestMatchBeyond, type YardStock } from '@/utils/map/yardStock';
+import { describeBeyond } from '@/utils/placeWording';
 import { radiusReaching } from '@/utils/radiusSteps';
 import { formatDistance } from '@/utils/units';
 
@@ -29,8 +30,6 @@ export function NearestMatch({ stock, onOpen }: NearestMatchProps): ReactElement
   }
   if (!nearest?.km) return null;
 
-  const distance = formatDistance(nearest.km, unit);
-  const over = distance === formatDistance(radiusKm, unit) ? 'just over ' : '';
   const reachKm = radiusReaching(nearest.km, unit);
   const action = reachKm
     ? { label: `Widen to ${formatDistance(reachKm, unit)}`, onPress: () => setRadius(reachKm) }
@@ -39,7 +38,7 @@ export function NearestMatch({ stock, onOpen }: NearestMatchProps): ReactElement
     <View style={styles.notice}>
       <Notice
         icon="resize"
-        text={`The nearest match is ${over}${distance} away.`}
+        text={`The nearest match is ${describeBeyond(nearest.km, radiusKm, unit)} away.`}
         action={action}
       />
     </View>
