@@ -1,4 +1,4 @@
-import { button, heading, radio, shown } from '../support/actions';
+import { button, heading, openTab, radio, searchFor, shown } from '../support/actions';
 import { openMapAt } from '../support/map';
 import { holdAnswers, skeleton, type Tours } from './stage';
 
@@ -32,9 +32,23 @@ export const MAP_TOURS: Tours = {
     await button(page, 'View inventory').first().click();
     await scene('inventory', button(page, 'Choose a make'));
     await button(page, 'Choose a make').click();
+    await scene('inventory, makes', radio(page, /^Ford/));
     await radio(page, /, 1 car$/)
       .first()
       .click();
     await scene('inventory, one make', button(page, 'Choose a model'));
+  },
+
+  async 'the map of a search'({ page, scene }) {
+    await openMapAt(page, 'Sacramento, CA');
+    await openTab(page, 'Search');
+    await searchFor(page, '96-00 civic');
+    await button(page, 'Back').click();
+    await openTab(page, 'Map');
+    await button(page, /^River Bend/).click();
+    await scene('map, yard card with matches', button(page, 'Show 3 matches'));
+    await button(page, 'Back to the list of yards').click();
+    await page.context().setOffline(true);
+    await scene('map, connection lost', shown(page, "You're offline"));
   },
 };

@@ -3,13 +3,18 @@ import { AppText } from '@/components/ui/AppText';
 import { useSearchesLeft } from '@/hooks/useSearchesLeft';
 import { describeSearchesLeft } from '@/utils/quota';
 
+interface SearchCostNoteProps {
+  /** What spends it, when a free button stands nearby. */
+  subject?: string;
+}
+
 /** Goes beside anything but the Search button that spends a search. Draws nothing for Premium. */
-export function SearchCostNote(): ReactElement | null {
+export function SearchCostNote({ subject }: SearchCostNoteProps): ReactElement | null {
   const left = useSearchesLeft();
   if (left === null) return null;
   return (
     <AppText variant="small" color={left > 0 ? 'inkMuted' : 'cautionText'}>
-      {`Uses 1 search · ${describeSearchesLeft(left)}`}
+      {`${subject ? `${subject} uses` : 'Uses'} 1 search · ${describeSearchesLeft(left)}`}
     </AppText>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GAP } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -18,8 +18,8 @@ interface MapLayoutProps {
   header: ReactNode;
   map: (margins: Margins) => ReactNode;
   panel: ReactNode;
-  /** The drawer drops back, to show the map, whenever this changes. */
-  subject: unknown;
+  /** The open yards. The drawer drops back, to show the map, whenever they change. */
+  subject: readonly string[];
 }
 
 /** The map with a header over it, and the panel in a drawer below or, on a wide screen, beside. */
@@ -37,6 +37,13 @@ export function MapLayout({ header, map, panel, subject }: MapLayoutProps): Reac
     Math.max(MAX_DRAWER_HEIGHT, headerHeight * 2),
   );
 
+  // On a page that scrolls, a yard's card would open below the screen.
+  const page = useRef<ScrollView>(null);
+  const drawerInView = Math.min(pageHeight - height, pageHeight - drawerHeight);
+  useEffect(() => {
+    if (subject.length > 0) page.current?.scrollTo({ y: drawerInView, animated: false });
+  }, [subject, drawerInView]);
+
   const margins = useMemo(
     () => ({
       top: headerHeight + PIN_ROOM,
@@ -49,6 +56,7 @@ export function MapLayout({ header, map, panel, subject }: MapLayoutProps): Reac
 
   return (
     <ScrollView
+      ref={page}
       testID="map-page"
       keyboardShouldPersistTaps="handled"
       scrollEnabled={pageHeight > height}

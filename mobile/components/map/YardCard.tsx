@@ -9,6 +9,7 @@ import { IconFact } from '@/components/vehicle/IconFact';
 import { CORNER, GAP } from '@/constants/theme';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { useNow } from '@/hooks/useNow';
+import { useOpenSearch } from '@/hooks/useOpenSearch';
 import { usePalette } from '@/hooks/usePalette';
 import { useStartSearch } from '@/hooks/useStartSearch';
 import { openDirections } from '@/services/directions';
@@ -18,9 +19,12 @@ import { isWithin, type YardStock } from '@/utils/map/yardStock';
 import { formatDistance } from '@/utils/units';
 import { listUpdatedAgo, staleWarning } from '@/utils/vehicle/addedDate';
 import { formatCount } from '@/utils/wording';
+import { YardMatchesButton } from './YardMatchesButton';
 
 interface YardCardProps {
   entry: YardStock;
+  /** The search that the map counts; absent when it counts all vehicles. */
+  searchId: string | undefined;
   onClose?: () => void;
 }
 
@@ -58,12 +62,13 @@ function Freshness({ yard }: Pick<YardStock, 'yard'>): ReactElement {
   return <IconFact icon="refresh" text={ago ? `Updated ${ago}` : 'No list from this yard yet'} />;
 }
 
-export function YardCard({ entry, onClose }: YardCardProps): ReactElement {
+export function YardCard({ entry, searchId, onClose }: YardCardProps): ReactElement {
   const palette = usePalette();
   const unit = useDistanceUnit();
   const inRange = useLocationStore(({ radiusKm }) => isWithin(entry, radiusKm));
   const { start, retry, pending, failure } = useStartSearch();
   const { yard, km, matching, fresh, total } = entry;
+  const search = useOpenSearch(matching > 0 ? searchId : undefined);
   return (
     <View role="group" aria-label={yard.name} style={styles.card}>
       <View style={styles.heading}>
@@ -103,9 +108,11 @@ export function YardCard({ entry, onClose }: YardCardProps): ReactElement {
         <Figure count={fresh} label="new" good={fresh > 0} />
         <Figure count={total} label="in the yard" />
       </View>
+      {search && <YardMatchesButton entry={entry} searchId={search.id} />}
       {failure !== null && <FailureView compact failure={failure} onRetry={retry} />}
       <View style={styles.actions}>
         <ActionButton
+          variant={search ? 'outlined' : 'filled'}
           icon="list"
           label="View inventory"
           busy={pending}
@@ -114,13 +121,13 @@ export function YardCard({ entry, onClose }: YardCardProps): ReactElement {
         />
         <ActionButton
           variant="outlined"
-          icon="car-outline"
+          icon="navigate-outline"
           label="Directions"
           onPress={() => openDirections(yard)}
           style={styles.action}
         />
       </View>
-      <SearchCostNote />
+      <SearchCostNote subject={search ? 'Inventory' : undefined} />
     </View>
   );
 }

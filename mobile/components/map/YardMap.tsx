@@ -61,6 +61,7 @@ export function YardMap(): ReactElement {
           <YardPanel
             stock={stock}
             place={place}
+            searchId={search.id}
             selectedIds={selectedIds}
             pressPin={pressPin}
             openYard={openYard}

@@ -12,11 +12,12 @@ import { YardList } from './YardList';
 interface YardPanelProps extends Pick<MapFocus, 'selectedIds' | 'pressPin' | 'openYard'> {
   stock: readonly YardStock[];
   place: UserPlace | null;
+  searchId: string | undefined;
 }
 
 /** The slider and the list, or over them the cards of the yards that are open. */
 export const YardPanel = memo(function YardPanel(props: YardPanelProps) {
-  const { stock, place, selectedIds, pressPin, openYard } = props;
+  const { stock, place, searchId, selectedIds, pressPin, openYard } = props;
   const open = useMemo(
     () => stock.filter(({ yard }) => selectedIds.includes(yard.id)),
     [stock, selectedIds],
@@ -31,6 +32,7 @@ export const YardPanel = memo(function YardPanel(props: YardPanelProps) {
           <YardCard
             key={entry.yard.id}
             entry={entry}
+            searchId={searchId}
             onClose={index === 0 ? () => pressPin([]) : undefined}
           />
         ))}
