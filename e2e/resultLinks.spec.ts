@@ -1,4 +1,4 @@
-import { button, cards, searchFor, shown } from './support/actions';
+import { button, cards, openTab, searchFor, shown } from './support/actions';
 import { CIVIC, YARD_A } from './support/alerts';
 import { expect, test } from './support/fixtures';
 import { openMapAt, pin } from './support/map';
@@ -69,6 +69,24 @@ test("a yard's inventory narrows to a make and a model at no further cost", asyn
   await expect(button(page, /^Remove filter: .*Civic/)).toBeVisible();
   await button(page, 'Back').click();
   await expect(shown(page, 'Uses 1 search · Searches left today: 4/5')).toBeVisible();
+  await openTab(page, 'Search');
+  await button(page, 'Reopen All vehicles, Oak Hollow Pick-a-Part').click();
+  await expect(cards(page)).toHaveText([/1997 Honda Civic/, /1999 Honda Civic/]);
+});
+
+test("a yard's long list of makes scrolls to its end", async ({ page, server }) => {
+  const makes = 'Acura Audi BMW Buick Dodge Fiat Jeep Kia Lexus Mini Pontiac Saab Saturn Volvo';
+  const cars = makes.split(' ').map((make) => ({ year: 2004, make, model: 'Unknown' }));
+  await server.addVehicles(YARD_A, cars);
+  await openMapAt(page, 'Sacramento, CA', 25);
+  await pin(page, 'River Bend').click();
+  await button(page, 'View inventory').click();
+  await button(page, 'Choose a make').click();
+  await page.getByRole('radio', { name: /^Acura/ }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByRole('radio', { name: /^Volvo/ })).toBeInViewport({ timeout: 300 });
+  }).toPass({ timeout: 15_000 });
 });
 
 test('in a browser with no maps app, Directions copies the position', async ({ page, server }) => {

@@ -1,4 +1,4 @@
-import { button, cards, radio, searchFor, setLocation } from './support/actions';
+import { button, cards, heading, radio, searchFor, setLocation } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -7,9 +7,9 @@ test('heads cars by age, filters them, and opens one with its neighbours', async
   await searchFor(page, '96-00 civic');
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'Today',
-    'Last 3 days',
-    'This week',
-    'This month',
+    '1 to 3 days ago',
+    '4 to 7 days ago',
+    '8 to 30 days ago',
     'Date unknown',
   ]);
   await expect(page.getByText('4 new')).toBeVisible();
@@ -55,6 +55,24 @@ test('a dead end leads to related cars, which say why they are shown', async ({ 
   await expect(cards(page)).toHaveCount(2);
   await page.goto(sierraLink);
   await expect(page.getByText(/built on the same platform/)).toBeVisible();
+});
+
+test('a search for one year ends with the rest of its generation', async ({ page }) => {
+  await searchFor(page, '03 silverado');
+  await expect(cards(page)).toHaveCount(1);
+  await expect(button(page, /^The whole generation, 2 vehicles/)).toBeVisible();
+  await expect(button(page, /^Any year/)).toHaveCount(0);
+  await button(page, /^Generation and related vehicles, 4 vehicles/).click();
+  await expect(cards(page)).toHaveCount(4);
+  await expect(heading(page, 'Start a wider search')).toHaveCount(0);
+});
+
+test('the title counts the filters, and says "All yards" only without any', async ({ page }) => {
+  await searchFor(page, '96-00 civic');
+  await expect(page.getByText('All yards · newest first')).toBeVisible();
+  await setLocation(page, 'Sacramento, CA');
+  await radio(page, /^30 days/).click();
+  await expect(page.getByText('2 filters · newest first', { exact: true })).toBeVisible();
 });
 
 test('a later page that fails keeps the list, and Retry goes on', async ({ page, server }) => {

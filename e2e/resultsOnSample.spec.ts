@@ -7,7 +7,7 @@ test('a heading sticks, and a chip counts the list that it leads to', async ({ p
   await page.goto('/');
   await searchFor(page, 'honda');
   const heading = page.getByRole('heading', { level: 2 }).first();
-  await expect(heading).toHaveText(/Today|Last 3 days/);
+  await expect(heading).toHaveText(/Today|1 to 3 days ago/);
   const week = page.getByRole('radio', { name: /^7 days · / });
   const count = (await week.getAttribute('aria-label'))!.split(' · ')[1];
   await week.click();

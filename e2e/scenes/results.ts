@@ -76,6 +76,12 @@ export const RESULT_TOURS: Tours = {
     await scene('detail, related', heading(page, 'Other matches at this yard'));
   },
 
+  async 'one year of a generation'({ page, scene }) {
+    await page.goto('/');
+    await searchFor(page, '03 silverado');
+    await scene('results, wider searches', button(page, /^Generation and related/));
+  },
+
   async 'a car and its bookmark'({ page, server, scene }) {
     await page.goto('/saved');
     await scene('saved, empty', button(page, 'Find a car'));
@@ -111,6 +117,8 @@ export const RESULT_TOURS: Tours = {
     await scene('detail, not found', heading(page, 'Vehicle not found'));
     await page.goto('/matches/unknown');
     await scene('matches, not found', button(page, 'Go to Alerts'));
+    await page.goto('/matches');
+    await scene('matches, none', heading(page, 'No matches to show'));
     await page.goto('/results/unknown');
     await scene('results, expired', heading(page, 'This search has expired'));
   },

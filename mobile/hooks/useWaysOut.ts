@@ -10,44 +10,64 @@ import {
   type ResultFilters,
 } from '@/utils/resultFilters';
 import { totalsLine } from '@/utils/results/headline';
-import { loosenings, widenings, type Loosening, type Widening } from '@/utils/results/waysOut';
+import {
+  likelyWidenings,
+  loosenings,
+  widenings,
+  type Loosening,
+  type Widening,
+} from '@/utils/results/waysOut';
 import { useDistanceUnit } from './useDistanceUnit';
 import { useGenerations } from './useGenerations';
 import type { Results } from './useResults';
 
-interface WaysOut {
-  free: (Loosening & { total: number })[];
-  /** `finds` is the headline that the new search will have. */
-  paid: (Widening & { finds: string })[];
+interface List {
+  criteria: SearchCriteria;
+  filters: ResultFilters;
 }
 
-/** What would find a car where this list has none. A new search must find more than a free way. */
-export function useWaysOut({ search, filters, active, place, now }: Results): WaysOut {
+function useCounts({ search, place, now }: Results, lists: List[]): (VehicleSummary | undefined)[] {
+  const tick = lastAgeTick(now);
+  const queries = lists.map(({ criteria, filters }) =>
+    summaryOptions(search.id, toVehicleQuery(criteria, filters, place, tick), tick),
+  );
+  return useQueries({ queries }).map(({ data }) => data);
+}
+
+/** The filters that would show a car if they were dropped. */
+export function useLoosenings(results: Results): (Loosening & { total: number })[] {
+  const { criteria } = results.search;
+  const ways = loosenings(results.filters, results.active);
+  const counts = useCounts(
+    results,
+    ways.map(({ filters }) => ({ criteria, filters })),
+  );
+  return ways
+    .map((way, index) => ({ ...way, total: counts[index]?.total ?? 0 }))
+    .filter(({ total }) => total > 0);
+}
+
+/**
+ * The new searches that find more than dropping a filter would. Long shots are only for an empty
+ * list. `finds` is the headline that the search will have.
+ */
+export function useWidenings(results: Results): (Widening & { finds: string })[] {
+  const { search, filters, place, pages } = results;
   const unit = useDistanceUnit();
   const radiusKm = useLocationStore((state) => state.radiusKm);
-  const criteria = narrowedCriteria(search.criteria, filters);
-  const looser = loosenings(filters, active);
-  const wider = widenings(criteria, useGenerations(criteria.make, criteria.model));
-  const tick = lastAgeTick(now);
-  const starting = (of: SearchCriteria): ResultFilters => startingFilters(of, place, radiusKm);
-  const count = (of: SearchCriteria, within = starting(of)): ReturnType<typeof summaryOptions> =>
-    summaryOptions(search.id, toVehicleQuery(of, within, place, tick), tick);
-  const [own, ...counts]: (VehicleSummary | undefined)[] = useQueries({
-    queries: [
-      count(criteria),
-      ...wider.map((way) => count(way.criteria)),
-      ...looser.map((way) => count(search.criteria, way.filters)),
-    ],
-  }).map(({ data }) => data);
-  return {
-    free: looser
-      .map((way, index) => ({ ...way, total: counts[wider.length + index]?.total ?? 0 }))
-      .filter(({ total }) => total > 0),
-    paid: wider.flatMap((way, index) => {
-      const found = counts[index];
-      if (!own || !found || found.total_anywhere <= own.total_anywhere) return [];
-      const maxKm = starting(way.criteria).max_distance;
-      return { ...way, finds: totalsLine(found.total, found.total_anywhere, maxKm, unit) };
-    }),
-  };
+  const current = narrowedCriteria(search.criteria, filters);
+  const generations = useGenerations(current.make, current.model);
+  const ways = (pages.total === 0 ? widenings : likelyWidenings)(current, generations);
+  const fresh = (criteria: SearchCriteria): List => ({
+    criteria,
+    filters: startingFilters(criteria, place, radiusKm),
+  });
+  const compared = ways.length === 0 ? [] : [current, ...ways.map((way) => way.criteria)];
+  const [own, ...counts] = useCounts(results, compared.map(fresh));
+  return ways.flatMap((way, index) => {
+    const found = counts[index];
+    if (!own || !found || found.total_anywhere <= own.total_anywhere) return [];
+    const maxKm = fresh(way.criteria).filters.max_distance;
+    return { ...way, finds: totalsLine(found.total, found.total_anywhere, maxKm, unit) };
+  });
 }

@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SearchCostNote } from '@/components/limits/SearchCostNote';
-import { FailureView } from '@/components/ui/FailureView';
+import { View } from 'react-native';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/Panel';
 import { StatusView } from '@/components/ui/StatusView';
-import { GAP } from '@/constants/theme';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import type { Results } from '@/hooks/useResults';
-import { useStartSearch } from '@/hooks/useStartSearch';
-import { useWaysOut } from '@/hooks/useWaysOut';
+import { useLoosenings } from '@/hooks/useWaysOut';
 import { formatDistance } from '@/utils/units';
 import { countOf } from '@/utils/wording';
 import { AlertButton } from './AlertButton';
+import { WiderSearches } from './WiderSearches';
 
 export function NoMatches({ results }: { results: Results }): ReactElement {
-  const { free, paid } = useWaysOut(results);
-  const { start, retry, pending, failure } = useStartSearch();
+  const free = useLoosenings(results);
   const unit = useDistanceUnit();
   const maxKm = results.filters.max_distance;
   const farther = results.summary?.total_anywhere ?? 0;
@@ -25,7 +21,7 @@ export function NoMatches({ results }: { results: Results }): ReactElement {
       ? `None within ${formatDistance(maxKm, unit)}, but ${countOf(farther, 'vehicle')} farther away.`
       : 'An alert tells you when one arrives.';
   return (
-    <View style={styles.stack}>
+    <>
       <StatusView icon="car-outline" title="No vehicles match" detail={detail}>
         <AlertButton results={results} />
       </StatusView>
@@ -44,26 +40,7 @@ export function NoMatches({ results }: { results: Results }): ReactElement {
           </View>
         </Panel>
       )}
-      {paid.length > 0 && (
-        <Panel title="Start a wider search">
-          <SearchCostNote />
-          {failure !== null && <FailureView compact failure={failure} onRetry={retry} />}
-          <View>
-            {paid.map((way) => (
-              <OptionRow
-                key={way.label}
-                icon="search-outline"
-                label={way.label}
-                detail={`${way.finds}\n${way.detail}`}
-                disabled={pending}
-                onPress={() => start({ kind: 'search', criteria: way.criteria })}
-              />
-            ))}
-          </View>
-        </Panel>
-      )}
-    </View>
+      <WiderSearches results={results} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: GAP.md } });

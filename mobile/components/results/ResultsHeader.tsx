@@ -1,7 +1,6 @@
 import { ADDED_WITHIN_DAYS } from '@junkyard/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LocationSheet } from '@/components/location/LocationSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -11,16 +10,17 @@ import type { Results } from '@/hooks/useResults';
 import { describePlace } from '@/utils/placeWording';
 import { addedWithinLabel, withCount } from '@/utils/results/filterChips';
 import { arrivalsLine, totalsLine } from '@/utils/results/headline';
-import { YardNameChips } from './YardNameChips';
 
-interface ResultsHeaderProps {
+export type ResultsSheet = 'filters' | 'location' | 'name';
+
+export interface ResultsHeaderProps {
   results: Results;
+  onOpen: (sheet: ResultsSheet) => void;
 }
 
-export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
+export function ResultsHeader({ results, onOpen }: ResultsHeaderProps): ReactElement {
   const { search, filters, active, change, place, pages, summary, lastSummary } = results;
   const unit = useDistanceUnit();
-  const [locating, setLocating] = useState(false);
   const total = summary?.total ?? pages.total;
   const waiting = pages.failure ? 'Not loaded' : 'Searching…';
   const related = filters.hide_related ? 0 : (lastSummary?.related_count ?? 0);
@@ -58,7 +58,13 @@ export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
         {removable.map(({ key, label, removal }) => (
           <Chip key={key} removable label={label} onPress={() => change(removal)} />
         ))}
-        {search.kind === 'yard' && <YardNameChips results={results} />}
+        {search.kind === 'yard' && filters.model === null && (
+          <Chip
+            icon="car-outline"
+            label={filters.make === null ? 'Choose a make' : 'Choose a model'}
+            onPress={() => onOpen('name')}
+          />
+        )}
         {related > 0 && (
           <Chip
             icon="eye-off-outline"
@@ -70,10 +76,9 @@ export function ResultsHeader({ results }: ResultsHeaderProps): ReactElement {
           icon="location-outline"
           label={place ? describePlace(place) : 'Set your location'}
           {...(place && { 'aria-label': `Change location: ${describePlace(place)}` })}
-          onPress={() => setLocating(true)}
+          onPress={() => onOpen('location')}
         />
       </ChipRow>
-      {locating && <LocationSheet onClose={() => setLocating(false)} />}
     </View>
   );
 }

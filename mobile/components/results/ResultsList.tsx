@@ -12,20 +12,24 @@ import { isHeading, isUnseen, withAgeHeadings, type ListRow } from '@/utils/resu
 import { AGE_HEADINGS } from '@/utils/vehicle/addedDate';
 import { AlertButton } from './AlertButton';
 import { NoMatches } from './NoMatches';
-import { ResultsHeader } from './ResultsHeader';
-
-interface ResultsListProps {
-  results: Results;
-}
+import { ResultsHeader, type ResultsHeaderProps } from './ResultsHeader';
+import { WiderSearches } from './WiderSearches';
 
 const rowKey = (row: ListRow): string => (isHeading(row) ? row : row.id);
 
-function ListEnd({ results }: ResultsListProps): ReactElement {
+function ListEnd({ results }: { results: Results }): ReactElement {
   const { total, hasMore, failure, retry } = results.pages;
   if (failure) return <FailureView compact={Boolean(total)} failure={failure} onRetry={retry} />;
   if (total === undefined) return <SkeletonCards />;
   if (total === 0) return <NoMatches results={results} />;
-  if (!hasMore) return <AlertButton results={results} />;
+  if (!hasMore) {
+    return (
+      <>
+        <AlertButton results={results} />
+        <WiderSearches results={results} />
+      </>
+    );
+  }
   // Not a skeleton: in a browser, the list mounts no further rows while one pulses.
   return (
     <AppText color="inkMuted" style={styles.more}>
@@ -35,7 +39,7 @@ function ListEnd({ results }: ResultsListProps): ReactElement {
 }
 
 /** A FlatList, since a list that recycles its rows gives keyboards a shuffled order. */
-export function ResultsList({ results }: ResultsListProps): ReactElement {
+export function ResultsList({ results, onOpen }: ResultsHeaderProps): ReactElement {
   const { search, filters, pages, now } = results;
   const { page } = usePalette();
   const { byId, refresh: refreshYards } = useYards();
@@ -75,7 +79,6 @@ export function ResultsList({ results }: ResultsListProps): ReactElement {
     <FlatList
       ref={list}
       testID="results-list"
-      keyboardShouldPersistTaps="handled"
       data={rows}
       keyExtractor={rowKey}
       renderItem={renderRow}
@@ -91,7 +94,7 @@ export function ResultsList({ results }: ResultsListProps): ReactElement {
         pages.refresh();
         refreshYards();
       }}
-      ListHeaderComponent={<ResultsHeader results={results} />}
+      ListHeaderComponent={<ResultsHeader results={results} onOpen={onOpen} />}
       ListHeaderComponentStyle={filters.sort === 'distance' && styles.aboveCards}
       ListFooterComponent={<ListEnd results={results} />}
       ListFooterComponentStyle={styles.end}
@@ -104,5 +107,5 @@ const styles = StyleSheet.create({
   aboveCards: { paddingBottom: GAP.xs },
   row: { paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
   more: { textAlign: 'center' },
-  end: { paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.xxl },
+  end: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.xxl },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { LocationSheet } from '@/components/location/LocationSheet';
 import { BannerSlot } from '@/components/ui/BannerSlot';
 import { FailureView } from '@/components/ui/FailureView';
 import { GlyphButton } from '@/components/ui/GlyphButton';
@@ -6,9 +7,12 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useResults } from '@/hooks/useResults';
 import { useYards } from '@/hooks/useYards';
 import type { SearchRecord } from '@/store/searchStore';
-import { describeCriteria, describeYardScope } from '@/utils/criteria';
+import { describeCriteria } from '@/utils/criteria';
+import { scopeLine } from '@/utils/results/headline';
 import { FiltersSheet } from './FiltersSheet';
+import type { ResultsSheet } from './ResultsHeader';
 import { ResultsList } from './ResultsList';
+import { YardNameSheet } from './YardNameSheet';
 
 interface ResultsViewProps {
   search: SearchRecord;
@@ -17,11 +21,10 @@ interface ResultsViewProps {
 /** Results and Yard Inventory. */
 export function ResultsView({ search }: ResultsViewProps): ReactElement {
   const results = useResults(search);
-  const [filtering, setFiltering] = useState(false);
+  const [sheet, setSheet] = useState<ResultsSheet | null>(null);
+  const close = (): void => setSheet(null);
   const { criteria, kind } = search;
   const yard = useYards().byId[criteria.yard_ids[0] ?? ''];
-  const scope = kind === 'yard' ? 'Yard inventory' : describeYardScope(criteria.yard_ids);
-  const order = results.filters.sort === 'newest' ? 'newest first' : 'nearest first';
   return (
     <ScreenFrame
       back
@@ -29,9 +32,9 @@ export function ResultsView({ search }: ResultsViewProps): ReactElement {
       title={
         kind === 'yard' && yard ? yard.name : describeCriteria({ ...criteria, related: false })
       }
-      subtitle={[criteria.related && 'With related', scope, order].filter(Boolean).join(' · ')}
+      subtitle={scopeLine(search, results.active.length, results.filters.sort)}
       actions={
-        <GlyphButton icon="options-outline" label="Filters" onPress={() => setFiltering(true)} />
+        <GlyphButton icon="options-outline" label="Filters" onPress={() => setSheet('filters')} />
       }
     >
       {results.incomplete && (
@@ -39,8 +42,11 @@ export function ResultsView({ search }: ResultsViewProps): ReactElement {
           <FailureView compact failure={results.incomplete} onRetry={results.pages.retry} />
         </BannerSlot>
       )}
-      <ResultsList results={results} />
-      {filtering && <FiltersSheet results={results} onClose={() => setFiltering(false)} />}
+      <ResultsList results={results} onOpen={setSheet} />
+      {/* Outside the list: in a browser, a sheet's list that is mounted in another cannot scroll. */}
+      {sheet === 'filters' && <FiltersSheet results={results} onClose={close} />}
+      {sheet === 'location' && <LocationSheet onClose={close} />}
+      {sheet === 'name' && <YardNameSheet results={results} onClose={close} />}
     </ScreenFrame>
   );
 }

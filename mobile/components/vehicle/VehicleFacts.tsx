@@ -12,20 +12,20 @@ interface VehicleFactsProps {
   yard: Yard | undefined;
 }
 
-/** What the title above does not already say. */
+/** What the title above does not already say, starting with what decides whether a part fits. */
 export function VehicleFacts({ vehicle, yard }: VehicleFactsProps): ReactElement {
   const isRenamed =
     vehicle.listed_as?.toLowerCase() !== `${vehicle.make} ${vehicle.model}`.toLowerCase();
   const facts = {
-    'Date added': vehicle.added_known ? yard && dateAtYard(vehicle.added_at, yard) : 'Unknown',
-    'Date source': DATE_SOURCES[vehicle.added_source],
-    VIN: vehicle.vin,
     Trim: vehicle.trim,
     Colour: vehicle.color,
     Engine: vehicle.engine,
     Transmission: vehicle.transmission,
+    VIN: vehicle.vin,
     'Stock number': vehicle.stock_number,
     'Listed as': isRenamed ? vehicle.listed_as : null,
+    'Date added': vehicle.added_known ? yard && dateAtYard(vehicle.added_at, yard) : 'Unknown',
+    'Date source': DATE_SOURCES[vehicle.added_source],
   };
   return (
     <Panel title="Vehicle">

@@ -61,7 +61,13 @@ export function VehicleHero({ vehicle, yard, listed, now }: VehicleHeroProps): R
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: CORNER.control },
+  photo: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    aspectRatio: 4 / 3,
+    borderRadius: CORNER.control,
+  },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP.md },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(130) },
   age: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm },

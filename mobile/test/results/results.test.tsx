@@ -24,7 +24,13 @@ test('label, badge, heading and the server agree at any instant', async () => {
   const edges = fc.constantFrom(...items.map((car) => Date.parse(car.added_at)));
   const days = fc.constantFrom(0, 1, 2, 3, 4, 7, 8, 30, 31);
   const offsets = fc.oneof(fc.integer({ min: -1, max: 1 }), fc.nat(DAY_MS));
-  const limits = { Today: 0, 'Last 3 days': 3, 'This week': 7, 'This month': 30, Older: 9999 };
+  const limits = {
+    Today: 0,
+    '1 to 3 days ago': 3,
+    '4 to 7 days ago': 7,
+    '8 to 30 days ago': 30,
+    'Over 30 days ago': 9999,
+  };
   await fc.assert(
     fc.asyncProperty(edges, days, offsets, async (edge, day, offset) => {
       const now = edge + day * DAY_MS + offset;

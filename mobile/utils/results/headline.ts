@@ -1,4 +1,6 @@
 import type { VehicleSummary } from '@junkyard/contract';
+import { describeYardScope, type SearchCriteria } from '@/utils/criteria';
+import type { ResultFilters } from '@/utils/resultFilters';
 import { formatDistance, type DistanceUnit } from '@/utils/units';
 import { countOf, formatCount } from '@/utils/wording';
 
@@ -21,4 +23,23 @@ export function arrivalsLine(summary: VehicleSummary, repeated: boolean): string
   const count = (cars: number): string => (cars === 0 ? 'none' : formatCount(cars));
   const fresh = summary.new_count === 0 ? 'None new' : `${count(summary.new_count)} new`;
   return repeated ? `${fresh} · ${count(summary.unseen_count)} since your last search` : fresh;
+}
+
+/** "All yards · newest first". The filters' chips scroll away, so this line counts them. */
+export function scopeLine(
+  { kind, criteria }: { kind: string; criteria: SearchCriteria },
+  filterCount: number,
+  sort: ResultFilters['sort'],
+): string {
+  const scope = kind === 'yard' ? 'Yard inventory' : describeYardScope(criteria.yard_ids);
+  // Under a filter, "All yards" may no longer be true.
+  const scopeHolds = criteria.yard_ids.length > 0 || filterCount === 0;
+  return [
+    criteria.related && 'With related',
+    scopeHolds && scope,
+    filterCount > 0 && countOf(filterCount, 'filter'),
+    sort === 'newest' ? 'newest first' : 'nearest first',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

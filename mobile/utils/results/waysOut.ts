@@ -60,26 +60,36 @@ function withRelated(
   return { label, detail, criteria: { ...criteria, related: true } };
 }
 
+/** The wider searches whose cars are likely to share parts. */
+export function likelyWidenings(
+  criteria: SearchCriteria,
+  generations: readonly Generation[],
+): Widening[] {
+  const generation = wholeGenerations(criteria, generations);
+  return [
+    generation,
+    withRelated(criteria, generations, 'Related vehicles'),
+    generation && withRelated(generation.criteria, generations, 'Generation and related vehicles'),
+  ].filter((widening) => widening !== null);
+}
+
 /** Wider searches, from the likeliest donor to the least. */
 export function widenings(
   criteria: SearchCriteria,
   generations: readonly Generation[],
 ): Widening[] {
-  const generation = wholeGenerations(criteria, generations);
-  const candidates: (Widening | null | false)[] = [
+  const candidates: (Widening | false)[] = [
     criteria.yard_ids.length > 0 && {
       label: 'Other yards',
       detail: 'The same vehicle at every yard',
       criteria: { ...criteria, yard_ids: [] },
     },
-    generation,
-    withRelated(criteria, generations, 'Related vehicles'),
-    generation && withRelated(generation.criteria, generations, 'Generation and related vehicles'),
+    ...likelyWidenings(criteria, generations),
     describeYears(criteria) !== null && {
       label: 'Any year',
       detail: 'Other years may share few parts',
       criteria: { ...criteria, year_from: null, year_to: null },
     },
   ];
-  return candidates.filter((widening) => widening !== null && widening !== false);
+  return candidates.filter((widening) => widening !== false);
 }

@@ -8,17 +8,19 @@ import {
 } from '@junkyard/contract';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+/** In days, as the cards are: a car from "this month" would often be from the last one. */
 export const AGE_HEADINGS: Record<AgeBand, string> = {
   today: 'Today',
-  new: 'Last 3 days',
-  week: 'This week',
-  month: 'This month',
-  older: 'Older',
+  new: '1 to 3 days ago',
+  week: '4 to 7 days ago',
+  month: '8 to 30 days ago',
+  older: 'Over 30 days ago',
   unknown: 'Date unknown',
 };
 
-export const DATE_SOURCES: Record<Vehicle['added_source'], string> = {
-  yard: "The yard's own date",
+/** Where a date comes from. The yard's own needs no explaining. */
+export const DATE_SOURCES: Record<Vehicle['added_source'], string | null> = {
+  yard: null,
   first_seen: 'The day it first appeared on the list; the yard gives no date',
   unknown: 'The yard gives no date, and the car was already on its first list',
 };

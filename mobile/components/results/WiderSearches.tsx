@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SearchCostNote } from '@/components/limits/SearchCostNote';
+import { FailureView } from '@/components/ui/FailureView';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { Panel } from '@/components/ui/Panel';
+import type { Results } from '@/hooks/useResults';
+import { useStartSearch } from '@/hooks/useStartSearch';
+import { useWidenings } from '@/hooks/useWaysOut';
+
+/** New searches that would find more donors than this one, each with its count. */
+export function WiderSearches({ results }: { results: Results }): ReactElement | null {
+  const ways = useWidenings(results);
+  const { start, retry, pending, failure } = useStartSearch();
+  if (ways.length === 0) return null;
+  return (
+    <Panel title="Start a wider search">
+      <SearchCostNote />
+      {failure !== null && <FailureView compact failure={failure} onRetry={retry} />}
+      <View>
+        {ways.map((way) => (
+          <OptionRow
+            key={way.label}
+            icon="search-outline"
+            label={way.label}
+            detail={`${way.finds}\n${way.detail}`}
+            disabled={pending}
+            onPress={() => start({ kind: 'search', criteria: way.criteria })}
+          />
+        ))}
+      </View>
+    </Panel>
+  );
+}
