@@ -18,6 +18,7 @@ const environmentSchema = z.object({
   JUNKYARD_OPERATOR_TOKEN: z
     .string()
     .min(SHORTEST_OPERATOR_TOKEN, `must have at least ${SHORTEST_OPERATOR_TOKEN} characters`)
+    .regex(/^[ -~]*$/, 'must be plain ASCII, since it travels in a header')
     .optional(),
   JUNKYARD_RATE_LIMIT: z
     .string()

@@ -3,7 +3,7 @@ import type { FastifyRequest, onRequestHookHandler } from 'fastify';
 import { HttpError } from './errors';
 
 export function bearerToken(request: FastifyRequest): string {
-  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+  return /^Bearer +(\S.*)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
 function requireToken(
