@@ -20,6 +20,10 @@ const printable = (most: number): z.ZodString =>
 const name = printable(MAX_NAME_LENGTH);
 const text = printable(MAX_TEXT_LENGTH);
 const httpsLink = printable(MAX_LINK_LENGTH).regex(/^https:\/\/\S+$/, 'must be an https address');
+// PostgreSQL has no year 0, and the app reads no year of five digits.
+const ofOurTime = z.regex(/^(?:19|2\d)\d\d-/, 'must be in the years 1900 to 2999');
+const day = z.iso.date().check(ofOurTime);
+const instant = z.iso.datetime({ offset: true }).check(ofOurTime);
 
 /** One car in a yard's own words. What the yard left blank is absent. */
 export const listingSchema = z.object({
@@ -35,7 +39,7 @@ export const listingSchema = z.object({
   transmission: text.nullish(),
   image_url: httpsLink.nullish(),
   /** A day of the yard's own calendar. */
-  added_on: z.iso.date().nullish(),
+  added_on: day.nullish(),
 });
 export type Listing = z.infer<typeof listingSchema>;
 
@@ -55,7 +59,7 @@ export const snapshotSchema = z.object({
   /** Rows with a missing or mistyped yard, which may be this one. */
   strays: z.array(unreadRowSchema).max(MAX_CARS_PER_YARD).optional(),
   /** An instant, or a day of the yard's calendar. Now by default. */
-  as_of: z.union([z.iso.date(), z.iso.datetime({ offset: true })]).optional(),
+  as_of: z.union([day, instant]).optional(),
   force: z.boolean().optional(),
   dry_run: z.boolean().optional(),
 });

@@ -51,6 +51,7 @@ const AWKWARD = [
     'ﷺ'.repeat(100),
     '😀'.repeat(50),
   ],
+  ...['0000-01-01', '0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59'],
   ...['1883-11-18', '9999-12-31', 'https://[', 'https://a:b@example.com', 'javascript:alert(1)'],
   ...['america/boise', 'US/Pacific-New', 'SystemV/EST5', 'Etc/GMT+12', 'Canada/Yukon'],
 ];
