@@ -16,6 +16,14 @@ interface SharedPart {
   fields: (car: CarRow) => Partial<Vehicle>;
 }
 
+interface SharedPiece {
+  code: number;
+  key: string;
+  /** How many cars have it. Each load brings new pieces, so those with none must go. */
+  cars: number;
+  among: Map<string, SharedPiece>;
+}
+
 const instant = (epochMs: number): string => new Date(epochMs).toISOString();
 /** No stored text holds a tab. A joined key does not keep alive the text its parts were cut from. */
 const keyOf = (...values: unknown[]): string => values.join('\t');
@@ -79,8 +87,10 @@ export class CarTexts {
   private readonly pieces = new Pieces();
   private readonly parts = SHARED_PARTS.map((part) => ({
     ...part,
-    codes: new Map<string, number>(),
+    known: new Map<string, SharedPiece>(),
   }));
+  /** Indexed by code. */
+  private readonly shared: SharedPiece[] = [];
   private readonly openings = {
     first: this.pieces.add('{"id":"'),
     later: this.pieces.add(',{"id":"'),
@@ -94,20 +104,30 @@ export class CarTexts {
   /** The slot must be new or deleted. */
   set(slot: number, car: CarRow): void {
     draft.clear();
-    for (const { key, fields, codes } of this.parts) {
+    for (const { key, fields, known } of this.parts) {
       const values = key(car);
-      let code = codes.get(values);
-      if (code === undefined) {
-        code = this.pieces.add(`,${JSON.stringify(fields(car)).slice(1, -1)}`);
-        codes.set(values, code);
+      let piece = known.get(values);
+      if (!piece) {
+        const code = this.pieces.add(`,${JSON.stringify(fields(car)).slice(1, -1)}`);
+        piece = this.shared[code] = { code, key: values, cars: 0, among: known };
+        known.set(values, piece);
       }
-      draft.word(code);
+      piece.cars++;
+      draft.word(piece.code);
     }
     draft.text(ownText(car));
     this.records.set(slot, draft);
   }
 
   delete(slot: number): void {
+    const block = this.records.blockOf(slot);
+    const start = this.records.startOf(slot);
+    for (let at = start; at < start + CODES_LENGTH; at += WORD) {
+      const piece = this.shared[block.getUint32(at, true)] as SharedPiece;
+      if (--piece.cars > 0) continue;
+      piece.among.delete(piece.key);
+      this.pieces.delete(piece.code);
+    }
     this.records.delete(slot);
   }
 

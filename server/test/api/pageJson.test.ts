@@ -1,9 +1,10 @@
 import { vehiclePageSchema } from '@junkyard/contract';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import type { CarRow } from '../../src/db/carRows';
 import { CarTexts } from '../../src/search/carTexts';
 import { pageJson } from '../../src/search/pageJson';
+import { Pieces } from '../../src/search/pieces';
 import { fuzzing } from '../support/fuzzing';
 
 const ID = '3f0c1a52-7b1e-4c56-9d0a-2f6a8e4b7c19';
@@ -53,4 +54,16 @@ test('the room of a deleted car is used again, and leaves its neighbours as they
     expect(JSON.parse(page.toString()).items).toMatchObject([...stored.values()]);
   });
   fc.assert(keepsEach, fuzzing(1, 30));
+});
+
+test('years of loads leave nothing behind of the cars that have gone', () => {
+  const add = vi.spyOn(Pieces.prototype, 'add');
+  onTestFinished(() => add.mockRestore());
+  const texts = new CarTexts();
+  const piecesAfterEachLoad = Array.from({ length: 1000 }, (_, load) => {
+    texts.set(0, { ...CAR, first_seen_at: INSTANT + load });
+    texts.delete(0);
+    return new Set(add.mock.results.map(({ value }) => value)).size;
+  });
+  expect(piecesAfterEachLoad.at(-1)).toBe(piecesAfterEachLoad[0]);
 });
