@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useLiveRadius } from '@/store/liveRadius';
 
 /**
@@ -8,11 +8,15 @@ import { useLiveRadius } from '@/store/liveRadius';
 export function useTrailingRadius<Value>(select: (km: number) => Value): Value {
   const [, setRenders] = useState(0);
   const renderedKm = useLiveRadius.getState().km;
-  const follow = useEffectEvent((km: number, beforeKm: number) => {
-    if (select(km) !== select(beforeKm)) startTransition(() => setRenders((count) => count + 1));
-  });
+  // Not `useEffectEvent`, which React 19.2 never updates inside a `memo` component.
+  const latest = useRef(select);
+  useLayoutEffect(() => void (latest.current = select));
+  const follow = useCallback((km: number, beforeKm: number) => {
+    if (latest.current(km) === latest.current(beforeKm)) return;
+    startTransition(() => setRenders((count) => count + 1));
+  }, []);
   // The radius may move between a render and its commit.
-  useEffect(() => follow(useLiveRadius.getState().km, renderedKm), [renderedKm]);
-  useEffect(() => useLiveRadius.subscribe(({ km }, before) => follow(km, before.km)), []);
+  useEffect(() => follow(useLiveRadius.getState().km, renderedKm), [follow, renderedKm]);
+  useEffect(() => useLiveRadius.subscribe(({ km }, before) => follow(km, before.km)), [follow]);
   return select(renderedKm);
 }
