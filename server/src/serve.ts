@@ -8,7 +8,7 @@ import { forgetOldUsage } from './db/usage';
 import { buildApp } from './http/app';
 import { ensureOperatorToken } from './operatorToken';
 import { WEB_FOLDER } from './paths';
-import { keepHeapSmall, STOP_SIGNALS } from './processes';
+import { STOP_SIGNALS } from './processes';
 import { fillWithSample } from './sample';
 import { readServerSettings } from './settings';
 
@@ -81,8 +81,6 @@ export async function serve(options: ServeOptions): Promise<RunningServer> {
   const { port, host, dataFolder, sample } = options;
   const settings = readServerSettings(process.env);
   await checkAddress(port, host);
-  // With the embedded database, loads run in this process.
-  if (!settings.databaseUrl) keepHeapSmall();
   const db = await openDatabase({ url: settings.databaseUrl, folder: dataFolder });
   let app: FastifyInstance;
   try {

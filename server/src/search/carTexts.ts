@@ -1,6 +1,6 @@
 import type { Vehicle } from '@junkyard/contract';
 import type { CarRow } from '../db/carRows';
-import { ByteWriter, WORD } from './byteWriter';
+import { ByteWriter, UUID_BYTES, WORD } from './byteWriter';
 import { Pieces } from './pieces';
 import { Records } from './records';
 
@@ -72,16 +72,32 @@ const SHARED_PARTS: SharedPart[] = [
     }),
   },
 ];
-const CODES_LENGTH = SHARED_PARTS.length * WORD;
 
-function ownText({ id, seq, vin, stock_number, image_url }: CarRow): string {
+// Where each part of a car's record begins. The codes of its shared pieces come first.
+const ID_AT = SHARED_PARTS.length * WORD;
+/** Its billions, and then the rest. */
+const SEQ_AT = ID_AT + UUID_BYTES;
+const VIN_LENGTH_AT = SEQ_AT + 2 * WORD;
+/** The VIN, and then the stock number and the photo, are kept as JSON. */
+const VIN_AT = VIN_LENGTH_AT + WORD;
+
+const BILLION_DIGITS = 9;
+const BILLION = 10 ** BILLION_DIGITS;
+
+function packOwnFields(writer: ByteWriter, car: CarRow): void {
+  const { id, seq, stock_number, image_url } = car;
+  const vin = JSON.stringify(car.vin);
   const photo = image_url === null ? '' : `,"image_url":${JSON.stringify(image_url)}`;
-  return `${id}","seq":${seq},"vin":${JSON.stringify(vin)},"stock_number":${JSON.stringify(stock_number)}${photo}`;
+  writer.text(id.replaceAll('-', ''), 'hex');
+  writer.word(Math.floor(seq / BILLION));
+  writer.word(seq % BILLION);
+  writer.word(Buffer.byteLength(vin));
+  writer.text(vin + JSON.stringify(stock_number) + photo);
 }
 
 const draft = new ByteWriter();
 
-/** Each car's JSON in a fraction of its length: the codes of its shared pieces, then its own text. */
+/** Each car's JSON in a fraction of its length: the codes of its shared pieces, then its own fields. */
 export class CarTexts {
   private readonly records = new Records();
   private readonly pieces = new Pieces();
@@ -94,6 +110,11 @@ export class CarTexts {
   private readonly openings = {
     first: this.pieces.add('{"id":"'),
     later: this.pieces.add(',{"id":"'),
+  };
+  private readonly names = {
+    seq: this.pieces.add('","seq":'),
+    vin: this.pieces.add(',"vin":'),
+    stockNumber: this.pieces.add(',"stock_number":'),
   };
   private readonly endings = {
     plain: this.pieces.add('}'),
@@ -115,14 +136,14 @@ export class CarTexts {
       piece.cars++;
       draft.word(piece.code);
     }
-    draft.text(ownText(car));
+    packOwnFields(draft, car);
     this.records.set(slot, draft);
   }
 
   delete(slot: number): void {
     const block = this.records.blockOf(slot);
     const start = this.records.startOf(slot);
-    for (let at = start; at < start + CODES_LENGTH; at += WORD) {
+    for (let at = start; at < start + ID_AT; at += WORD) {
       const piece = this.shared[block.getUint32(at, true)] as SharedPiece;
       if (--piece.cars > 0) continue;
       piece.among.delete(piece.key);
@@ -140,12 +161,26 @@ export class CarTexts {
       const block = records.blockOf(slot);
       const start = records.startOf(slot);
       pieces.write(writer, opening);
-      writer.copy(block, start + CODES_LENGTH, records.endOf(slot));
-      for (let at = start; at < start + CODES_LENGTH; at += WORD) {
+      this.writeOwnFields(writer, block, start, records.endOf(slot));
+      for (let at = start; at < start + ID_AT; at += WORD) {
         pieces.write(writer, block.getUint32(at, true));
       }
       pieces.write(writer, match ? endings[match] : endings.plain);
       opening = openings.later;
     }
+  }
+
+  private writeOwnFields(writer: ByteWriter, block: DataView, start: number, end: number): void {
+    const { pieces, names } = this;
+    const billions = block.getUint32(start + SEQ_AT, true);
+    const vinEnd = start + VIN_AT + block.getUint32(start + VIN_LENGTH_AT, true);
+    writer.uuid(block, start + ID_AT);
+    pieces.write(writer, names.seq);
+    if (billions > 0) writer.digits(billions);
+    writer.digits(block.getUint32(start + SEQ_AT + WORD, true), billions > 0 ? BILLION_DIGITS : 1);
+    pieces.write(writer, names.vin);
+    writer.copy(block, start + VIN_AT, vinEnd);
+    pieces.write(writer, names.stockNumber);
+    writer.copy(block, vinEnd, end);
   }
 }

@@ -41,13 +41,15 @@ export class CarColumns {
   takeSlot(): number {
     const slot = this.freeSlots.pop() ?? this.slots++;
     if (slot < this.seq.length) return slot;
-    this.seq = widened(this.seq, this.slots);
-    this.added = widened(this.added, this.slots);
-    this.arrived = widened(this.arrived, this.slots);
-    this.yard = widened(this.yard, this.slots);
-    this.modelYear = widened(this.modelYear, this.slots);
-    this.color = widened(this.color, this.slots);
-    this.vinPattern = widened(this.vinPattern, this.slots);
+    // Room that is not yet used takes no memory in arrays this long, but each copy does.
+    const room = 2 * this.slots;
+    this.seq = widened(this.seq, room);
+    this.added = widened(this.added, room);
+    this.arrived = widened(this.arrived, room);
+    this.yard = widened(this.yard, room);
+    this.modelYear = widened(this.modelYear, room);
+    this.color = widened(this.color, room);
+    this.vinPattern = widened(this.vinPattern, room);
     return slot;
   }
 

@@ -7,7 +7,7 @@ const BLOCK_BYTES = 1 << OFFSET_BITS;
 /** Room comes in steps, so that what one record leaves often fits another. */
 const ROOM_STEP = 8;
 const CACHE_LINE = 64;
-const USUAL_LENGTH = 3 * CACHE_LINE;
+const USUAL_LENGTH = 2 * CACHE_LINE;
 
 const roomFor = (length: number): number => Math.ceil((WORD + length) / ROOM_STEP) * ROOM_STEP;
 

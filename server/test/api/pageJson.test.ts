@@ -21,6 +21,9 @@ const CAR: CarRow = {
 const printable = fc.string({ unit: 'binary' }).filter((text) => /^\P{Cc}+$/u.test(text));
 const text = fc.option(fc.oneof(printable, fc.constant(',"vin":"\\')));
 const details = fc.record({
+  id: fc.uuid(),
+  seq: fc.oneof(fc.maxSafeNat(), fc.nat(), fc.constantFrom(1e9, 1e9 + 7, 999_999_999)),
+  vin: text,
   stock_number: text,
   row_label: text,
   engine: text,
