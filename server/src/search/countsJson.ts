@@ -19,8 +19,8 @@ const piecesOf = perView(({ stock }) => {
 /** A list of `YardCount` as JSON, from counts by yard code. Yards with none are left out. */
 export function countsJson(
   view: InventoryView,
-  counts: Uint32Array,
-  newCounts: Uint32Array,
+  counts: readonly number[],
+  newCounts: readonly number[],
 ): Buffer {
   const { pieces, yards, middle, ending } = piecesOf(view);
   writer.clear();

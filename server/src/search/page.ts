@@ -1,20 +1,21 @@
 import { PAGE_SIZE } from '@junkyard/contract';
+import { countMatches, isBroad } from './broadQueries';
 import type { InventoryView } from './inventoryView';
 import { rankCars, type PageQuery } from './listOrder';
 import { pageJson } from './pageJson';
 import { planFor } from './plan';
+import { remembered } from './remembered';
 import { select } from './selection';
 import type { ModelYear } from './stock';
-import { countCars } from './tally';
 
-export function findPage(view: InventoryView, query: PageQuery): Buffer {
+function writePage(view: InventoryView, query: PageQuery): Buffer {
   const { stock, state } = view;
   const selection = select(view, query);
   const plan = planFor(stock, selection);
   const { version, headSeq, total } = query.page ?? {
     version: state.version,
     headSeq: state.head_seq,
-    total: countCars(stock, plan),
+    total: countMatches(view, query, selection, plan),
   };
   const ranked = total === 0 ? [] : rankCars(view, selection, plan, query);
   const last = ranked.length > PAGE_SIZE ? ranked[PAGE_SIZE - 1] : undefined;
@@ -34,4 +35,12 @@ export function findPage(view: InventoryView, query: PageQuery): Buffer {
     total,
   };
   return pageJson(stock.texts, { cars, total, headSeq, next });
+}
+
+const broadPage = remembered(writePage);
+
+/** A `VehiclePage` as JSON. */
+export function findPage(view: InventoryView, query: PageQuery): Buffer {
+  const isFirstByDate = query.sort !== 'distance' && isBroad(query, 'sort', 'near');
+  return isFirstByDate ? broadPage(view, { make: query.make }) : writePage(view, query);
 }

@@ -11,7 +11,7 @@ export const codeOf = (tag: number): number => tag >>> COLOR_BITS;
 export const colorOf = (tag: number): number => tag & COLOR_MASK;
 
 /** For each code, a bit for each colour that is wanted with it. */
-export type Sieve = Int32Array;
+export type Sieve = number[];
 
 /** Wants the cars of `members`, or of all `size` codes without them, in `color` if one is given. */
 export function sieveOf(
@@ -19,10 +19,10 @@ export function sieveOf(
   members?: readonly { code: number }[],
   color?: number,
 ): Sieve {
-  const sieve = new Int32Array(size);
   const colors = color ? 1 << color : ANY_COLOR;
-  if (!members) return sieve.fill(colors);
-  for (const { code } of members) sieve[code] = colors;
+  // A typed array takes far longer to make and to collect.
+  const sieve = new Array<number>(size).fill(members ? 0 : colors);
+  for (const { code } of members ?? []) sieve[code] = colors;
   return sieve;
 }
 

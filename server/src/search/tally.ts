@@ -26,7 +26,7 @@ export function countCars(stock: Stock, plan: Plan): number {
   return count;
 }
 
-function countTags(counts: Uint32Array, plan: Plan, shelf: Shelf, isByColor: boolean): void {
+function countTags(counts: number[], plan: Plan, shelf: Shelf, isByColor: boolean): void {
   const { sieve } = plan;
   const { tags, size } = shelf;
   for (let at = startOn(shelf, plan); at < size; at++) {
@@ -40,13 +40,13 @@ export function countBy(
   stock: Stock,
   selection: Omit<Selection, 'arrivals'>,
   facet: Facet,
-): Uint32Array {
+): number[] {
   const plan = planFor(stock, selection, facet);
-  const counts = new Uint32Array(
+  const counts = new Array<number>(
     { yard: stock.yards.length, modelYear: stock.modelYears.length, color: COLOR_NAMES.length + 1 }[
       facet
     ],
-  );
+  ).fill(0);
   for (const shelf of plan.shelves) {
     if (plan.facet === facet) (counts[shelf.code] as number) += countOn(stock, plan, shelf);
     else countTags(counts, plan, shelf, facet === 'color');

@@ -1,4 +1,10 @@
-import { PAGE_SIZE, vehicleSummarySchema, type VehicleQuery } from '@junkyard/contract';
+import {
+  DAY_MS,
+  NEW_FOR_DAYS,
+  PAGE_SIZE,
+  vehicleSummarySchema,
+  type VehicleQuery,
+} from '@junkyard/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openApi } from '../support/api';
@@ -58,6 +64,29 @@ onBothDatabases('search against a naive model', (freshDatabase) => {
   });
 
   const near = { lat: 38.582, lng: -121.494 };
+  test('remembered answers follow each load, and the clock', async () => {
+    const db = await freshDatabase();
+    const world = await randomWorld(db, 13);
+    const api = await openApi(db);
+    for (const yard of [0, 1, 2]) {
+      await world.reload(yard);
+      const naive = await naiveSearch(db);
+      const stopsBeingNew = Date.parse(naive.find({})[0].added_at) + (NEW_FOR_DAYS + 1) * DAY_MS;
+      for (const filter of [{}, { make: 'honda' }, { make: 'honda', near, within_km: 500 }]) {
+        const all = naive.find(filter);
+        expect(await api.page(filter)).toMatchObject({
+          items: all.slice(0, PAGE_SIZE),
+          total: all.length,
+        });
+        for (const instant of [stopsBeingNew - 1, stopsBeingNew]) {
+          const query = { ...filter, now: new Date(instant).toISOString() };
+          const { items } = await api.get('/vehicles/counts', query);
+          expect(items).toEqual(naive.counts(query).sort(byYard));
+        }
+      }
+    }
+  });
+
   test.each<VehicleQuery>([
     {},
     { sort: 'distance', near },
