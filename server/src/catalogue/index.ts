@@ -2,11 +2,12 @@ import type { NameCount } from '@junkyard/contract';
 import { aliasRewriter, checkAlias, resolveQuery, type Alias } from './aliases';
 import { catalogueData } from './data';
 import { UNKNOWN_NAME, type Make, type YearSpan } from './entries';
+import { listingMemo } from './listingMemo';
 import { createMatcher, type NameMatcher } from './matcher';
 import { compareNames, countMakes, countModels, type StockCount } from './pickers';
 import { resolveNames, type Resolution } from './resolver';
 import { joinNames } from './storedNames';
-import { cleanVin, makesOfVin, withHiddenModel, yearOfVin } from './vin';
+import { makesOfVin, withHiddenModel, yearOfVin } from './vin';
 
 export { AliasError, type Alias } from './aliases';
 export { foldColor } from './colors';
@@ -21,6 +22,7 @@ export interface Listing {
   make?: Text;
   model?: Text;
   year?: number | null;
+  /** As `cleanVin` gives it. */
   vin?: Text;
 }
 
@@ -73,6 +75,11 @@ function namesOf(found: Resolution, vinMakes: readonly Make[]): ResolvedSearch {
   return { make, model: modelText || null, recognised: !modelText };
 }
 
+function namesToStore(found: Resolution, vinMakes: readonly Make[]): ResolvedListing {
+  const { make, model, recognised } = namesOf(found, vinMakes);
+  return { make: make ?? UNKNOWN_NAME, model: model ?? UNKNOWN_NAME, trim: found.trim, recognised };
+}
+
 /** The data files are read once per process, so a catalogue for new aliases is cheap. */
 export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
   const rewrite = aliasRewriter(aliases);
@@ -80,16 +87,17 @@ export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
     resolveQuery(...rewrite(make ?? '', model ?? ''));
   const matcher = (make: Text, model?: Text): NameMatcher =>
     createMatcher(query(make, model), make ?? '', model ?? '');
+  const resolveListed = listingMemo((make, model, clues) => {
+    const found = resolveNames(...rewrite(make, model), clues);
+    return { found, names: namesToStore(found, clues.vinMakes) };
+  });
 
   return {
-    resolveListing(listing) {
-      const vin = cleanVin(listing.vin);
-      const clues = { year: listing.year ?? yearOfVin(vin), vinMakes: makesOfVin(vin) };
-      const found = resolveNames(...rewrite(listing.make ?? '', listing.model ?? ''), clues);
+    resolveListing({ make, model, year: listedYear, vin = null }) {
+      const clues = { year: listedYear ?? yearOfVin(vin), vinMakes: makesOfVin(vin) };
+      const { found, names } = resolveListed(make ?? '', model ?? '', clues);
       const models = withHiddenModel(found.models, vin, clues.year);
-      const { make, model, recognised } = namesOf({ ...found, models }, clues.vinMakes);
-      const { trim } = found;
-      return { make: make ?? UNKNOWN_NAME, model: model ?? UNKNOWN_NAME, trim, recognised };
+      return models === found.models ? names : namesToStore({ ...found, models }, clues.vinMakes);
     },
     resolveSearch(make, model) {
       const found = query(make, model);

@@ -11,6 +11,7 @@ const MIN_SERIAL_LENGTH = 5;
 const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 const FIRST_CODED_YEAR = 1980;
 const MAKER_CODE_LENGTHS = [6, 5, 4, 3];
+const NO_MAKES: readonly Make[] = [];
 
 /** The VIN in capitals without separators, or null for a placeholder. Short VINs are kept. */
 export function cleanVin(text: string | null | undefined): string | null {
@@ -27,13 +28,13 @@ export function cleanVin(text: string | null | undefined): string | null {
 
 /** The makes that use a clean VIN's maker code. Yards that hide the serial keep the code. */
 export function makesOfVin(vin: string | null): readonly Make[] {
-  if (!vin || vin.length < 8) return [];
+  if (!vin || vin.length < 8) return NO_MAKES;
   const { makerCodes } = catalogueData();
   for (const length of MAKER_CODE_LENGTHS) {
     const makes = makerCodes.get(vin.slice(0, length));
     if (makes) return makes;
   }
-  return [];
+  return NO_MAKES;
 }
 
 /** Some yards file every Outback as a Legacy. Where the VIN shows that, the car counts as both. */

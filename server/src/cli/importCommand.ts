@@ -24,6 +24,8 @@ export interface ImportOptions extends FileOptions {
 }
 
 const COUNTS = ['added', 'updated', 'removed', 'relisted', 'unchanged'] as const;
+/** One is being written, one compared and one read from the file. */
+const YARDS_UNDER_WAY = 3;
 
 /** What the server made of the yards sent so far. */
 class ImportRun {
@@ -38,7 +40,10 @@ class ImportRun {
   ) {}
 
   /** Sends at once, and records the outcome after `earlier`, so that yards keep the file's order. */
-  async send({ yard: { id, name }, ...cars }: YardSnapshot, earlier: Promise<void>): Promise<void> {
+  async send(
+    { yard: { id, name }, ...cars }: YardSnapshot,
+    earlier?: Promise<void>,
+  ): Promise<void> {
     const { asOf, force, dryRun } = this.options;
     const snapshot: Snapshot = { ...cars, as_of: asOf, force, dry_run: dryRun };
     try {
@@ -114,16 +119,14 @@ export async function importCommand(
       terminal.progress(`Read ${counted((rowsRead += count), 'row')}`),
     );
     let sent = 0;
-    // The next yard is prepared while the server loads the one before it.
-    let latest = Promise.resolve();
+    const underWay: Promise<void>[] = [];
     for (const snapshot of file.snapshots()) {
       terminal.progress(`Loading yard ${++sent} of ${file.yardCount}`);
-      const earlier = latest;
-      latest = run.send(snapshot, earlier);
-      await earlier;
+      underWay.push(run.send(snapshot, underWay.at(-1)));
+      if (underWay.length === YARDS_UNDER_WAY) await underWay.shift();
       if (run.hasStopped) break;
     }
-    await latest;
+    await underWay.at(-1);
   }).finally(() => file.close());
 
   if (options.json) {

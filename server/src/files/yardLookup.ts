@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { groupBy } from '../inventory/identity';
+import { groupBy } from '../maps';
 import { looseKey } from '../inventory/records';
 import type { YardEntry } from '../inventory/directory';
 import { quoted } from './cells';

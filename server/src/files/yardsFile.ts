@@ -1,4 +1,4 @@
-import { groupBy } from '../inventory/identity';
+import { groupBy } from '../maps';
 import {
   looseKey,
   MAX_LINK_LENGTH,

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
-import { LRUCache } from 'lru-cache';
-import { cleanVin, foldColor, type Catalogue, type ResolvedListing } from '../catalogue';
+import { cleanVin, foldColor, type Catalogue } from '../catalogue';
 import type { VehicleTable } from '../db/tables';
 import type { Listing } from './records';
 
@@ -21,10 +20,6 @@ type ListedNames = Pick<
 >;
 
 export const FINGERPRINT_LENGTH = 12;
-/** Of a VIN, the catalogue reads only these first characters, which name the maker and the model. */
-const VIN_MAKER_PART = 8;
-const REMEMBERED_NAMES = 100_000;
-const resolved = new WeakMap<Catalogue, LRUCache<string, ResolvedListing>>();
 
 type CatalogueNames = Pick<VehicleTable, 'make' | 'model' | 'trim'>;
 
@@ -39,23 +34,16 @@ export interface ListedCar extends Description {
   fingerprint: string;
 }
 
-/** A million cars have few different names, and resolving one is most of a reload's work. */
-function resolve(car: ListedNames, catalogue: Catalogue): ResolvedListing {
-  const { listed_make: make, listed_model: model, year, vin } = car;
-  const known =
-    resolved.get(catalogue) ?? new LRUCache<string, ResolvedListing>({ max: REMEMBERED_NAMES });
-  resolved.set(catalogue, known);
-  const key = [make, model, year, vin?.slice(0, VIN_MAKER_PART)].join('\t');
-  let names = known.get(key);
-  if (!names) known.set(key, (names = catalogue.resolveListing({ make, model, year, vin })));
-  return names;
-}
-
 export function nameCar(
   car: ListedNames,
   catalogue: Catalogue,
 ): CatalogueNames & { recognised: boolean } {
-  const { make, model, trim, recognised } = resolve(car, catalogue);
+  const { make, model, trim, recognised } = catalogue.resolveListing({
+    make: car.listed_make,
+    model: car.listed_model,
+    year: car.year,
+    vin: car.vin,
+  });
   return { make, model, trim: car.listed_trim ?? trim, recognised };
 }
 

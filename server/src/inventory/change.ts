@@ -1,5 +1,5 @@
 import { sql, type Transaction } from 'kysely';
-import type { Database, InventoryStateTable, Tables, VehicleTable } from '../db/tables';
+import type { Database, InventoryStateTable, Tables, VehicleTable, YardTable } from '../db/tables';
 import { DETAILS } from './car';
 
 /** One transaction on the inventory, holding the lock that orders all of them. */
@@ -47,11 +47,15 @@ export function nextSeq({ state, stamp }: Change): number {
   return (state.head_seq = Math.max(state.head_seq + 1, stamp.getTime() * SEQS_PER_MS));
 }
 
-export async function touchYards({ trx, state, stamp }: Change, ids: string[]): Promise<void> {
+export async function touchYards(
+  { trx, state, stamp }: Change,
+  ids: string[],
+  changes?: Partial<YardTable>,
+): Promise<void> {
   if (ids.length === 0) return;
   await trx
     .updateTable('yards')
-    .set({ version: state.version, updated_at: stamp })
+    .set({ ...changes, version: state.version, updated_at: stamp })
     .where('id', 'in', ids)
     .execute();
 }
@@ -86,4 +90,17 @@ export async function writeVehicles({ trx, state }: Change, rows: VehicleTable[]
       select * from json_populate_recordset(null::vehicles, ${JSON.stringify(batch)}::text::json)
       on conflict (seq) do update set ${ASSIGNMENTS}`.execute(trx);
   }
+}
+
+export async function removeVehicles(
+  { trx, state }: Change,
+  cars: readonly Pick<VehicleTable, 'seq'>[],
+  removal: Pick<VehicleTable, 'removed_at' | 'removed_in_load'>,
+): Promise<void> {
+  if (cars.length === 0) return;
+  await trx
+    .updateTable('vehicles')
+    .set({ ...removal, version: state.version })
+    .where(sql<boolean>`seq = any(${cars.map(({ seq }) => seq)}::bigint[])`)
+    .execute();
 }

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { groupBy } from '../maps';
 import type { Description } from './car';
 import { ROW_PART_SEPARATOR, type UnreadRow } from './records';
 
@@ -29,21 +30,6 @@ const modelKey = (car: Description): string =>
 const rowKey = ({ row_label }: Pick<UnreadRow, 'row_label'>): string =>
   idKey(row_label?.split(ROW_PART_SEPARATOR)[0] ?? '');
 const placeKey = (car: Description): string => `${modelKey(car)}\t${rowKey(car)}`;
-
-export function groupBy<Item>(
-  items: Iterable<Item>,
-  keyOf: (item: Item) => string | null,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (key === null) continue;
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /** The values of a column that do not tell cars apart. */
 function fillers(cars: readonly Description[], column: 'stock_number' | 'vin'): Set<string> {

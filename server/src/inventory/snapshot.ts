@@ -1,16 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
 import type { Catalogue } from '../catalogue';
 import type { Database, VehicleTable, YardTable } from '../db/tables';
+import { groupBy } from '../maps';
 import { currentCatalogue } from './aliases';
-import { FINGERPRINT_LENGTH, readListing, type ListedCar } from './car';
-import { changeInventory, nextSeq, touchYards, writeVehicles, type Change } from './change';
+import { readListing, type ListedCar } from './car';
+import {
+  changeInventory,
+  nextSeq,
+  removeVehicles,
+  touchYards,
+  writeVehicles,
+  type Change,
+} from './change';
 import { doubtAbout } from './guard';
-import { groupBy, identify, withoutRepeats, type Identified } from './identity';
+import { identify, withoutRepeats, type Identified } from './identity';
 import { dayIn, dayStarts, loadTime } from './loadTime';
 import { isRelisted, isRenamed, isUpdated, planLoad, type LoadPlan } from './plan';
 import { Refusal, type Listing, type Snapshot } from './records';
+import { readCandidates, withoutUnchanged } from './storedStock';
 
 export interface UnrecognisedName {
   make: string;
@@ -32,60 +40,42 @@ export interface LoadResult {
 /** About a millisecond of work: searches get their turn in between. */
 const LISTINGS_PER_TURN = 200;
 
+const noSuchYard = (): Refusal => new Refusal('no such yard');
+
 async function readListings(
   listings: readonly Listing[],
   catalogue: Catalogue,
   loadDay: string,
-): Promise<ListedCar[]> {
+): Promise<Identified<ListedCar>[]> {
   const cars: ListedCar[] = [];
   for (const listing of listings) {
     cars.push(readListing(listing, catalogue, loadDay));
     if (cars.length % LISTINGS_PER_TURN === 0) await nextTurn();
   }
-  return cars;
+  return withoutRepeats(identify(cars));
 }
 
-/** Sets aside the cars listed exactly as last time, having read only their fingerprints. */
-async function withoutUnchanged(
-  { trx }: Change,
-  yard: YardTable,
-  cars: Identified<ListedCar>[],
-): Promise<{ listed: Identified<ListedCar>[]; stock: number; missingSeqs: number[] }> {
-  const { pairs } = await trx
-    .selectFrom('vehicles')
-    .select(sql<string | null>`string_agg(fingerprint || seq, ' ' order by seq desc)`.as('pairs'))
-    .where('yard_id', '=', yard.id)
-    .where('removed_at', 'is', null)
-    .executeTakeFirstOrThrow();
-  const stock = pairs?.split(' ') ?? [];
-  const stored = groupBy(stock, (pair) => pair.slice(0, FINGERPRINT_LENGTH));
-  const listed = cars.filter(({ car }) => stored.get(car.fingerprint)?.pop() === undefined);
-  const missingSeqs = [...stored.values()]
-    .flat()
-    .map((pair) => Number(pair.slice(FINGERPRINT_LENGTH)));
-  return { listed, stock: stock.length, missingSeqs };
-}
-
-/** The missing cars, then the removed ones that a new listing could be, latest first. */
-async function readCandidates(
-  { trx }: Change,
-  yard: YardTable,
-  missingSeqs: number[],
-  listed: Identified<ListedCar>[],
-): Promise<VehicleTable[]> {
-  if (yard.load_count === 0 || missingSeqs.length + listed.length === 0) return [];
-  const stockNumbers = listed.flatMap(({ car }) => car.stock_number ?? []);
-  const vins = listed.flatMap(({ vin }) => vin ?? []);
-  const { rows } = await sql<VehicleTable>`
-    select * from vehicles where seq = any(${missingSeqs}::bigint[])
-    union all
-    select * from vehicles
-    where removed_at is not null and ${listed.length > 0} and (
-      (yard_id = ${yard.id} and removed_in_load = ${yard.load_count})
-      or (yard_id = ${yard.id} and stock_number = any(${stockNumbers}::text[]))
-      or (yard_id = ${yard.id} and vin = any(${vins}::text[])))
-    order by removed_in_load desc nulls first, seq`.execute(trx);
-  return rows;
+/**
+ * Reads the listings while another yard holds the lock. Gives a function for under the lock, which
+ * reads them again if the aliases or the day have changed since.
+ */
+async function readAhead(
+  db: Database,
+  yardId: string,
+  { listings, as_of }: Snapshot,
+): Promise<(catalogue: Catalogue, loadDay: string) => Promise<Identified<ListedCar>[]>> {
+  const found = await db
+    .selectFrom(['yards', 'inventory_state'])
+    .select(['timezone', 'inventory_updated_at', 'dataset_id', 'alias_version'])
+    .where('id', '=', yardId)
+    .executeTakeFirstOrThrow(noSuchYard);
+  const earlyCatalogue = await currentCatalogue(db, found);
+  const earlyDay = dayIn(loadTime(as_of, found, new Date()), found.timezone);
+  const cars = await readListings(listings, earlyCatalogue, earlyDay);
+  return async (catalogue, loadDay) =>
+    catalogue === earlyCatalogue && loadDay === earlyDay
+      ? cars
+      : readListings(listings, catalogue, loadDay);
 }
 
 export function rowsToWrite(
@@ -100,11 +90,6 @@ export function rowsToWrite(
   const undated = isFirstLoad ? 'unknown' : 'first_seen';
   return [
     ...plan.revised.map(({ after }) => after),
-    ...plan.leaving.map((car) => ({
-      ...car,
-      removed_at: at,
-      removed_in_load: yard.load_count + 1,
-    })),
     ...plan.arriving.map((car): VehicleTable => ({
       seq: nextSeq(change),
       id: randomUUID(),
@@ -137,26 +122,25 @@ function unrecognisedNames(cars: Identified<ListedCar>[]): UnrecognisedName[] {
  * Makes a yard's stock what the snapshot lists, in one transaction. Throws a `Refusal` for a
  * snapshot that looks like an accident, unless it is forced.
  */
-export function loadSnapshot(
+export async function loadSnapshot(
   db: Database,
   yardId: string,
   snapshot: Snapshot,
 ): Promise<LoadResult> {
+  const carsFor = await readAhead(db, yardId, snapshot);
   const load = async (change: Change): Promise<LoadResult> => {
     const { trx } = change;
     const yard = await trx
       .selectFrom('yards')
       .selectAll()
       .where('id', '=', yardId)
-      .executeTakeFirst();
-    if (!yard) throw new Refusal('no such yard');
+      .executeTakeFirstOrThrow(noSuchYard);
     const catalogue = await currentCatalogue(trx, change.state);
     const now = new Date();
     const at = loadTime(snapshot.as_of, yard, now);
     const unread = snapshot.unread ?? [];
 
-    const all = await readListings(snapshot.listings, catalogue, dayIn(at, yard.timezone));
-    const cars = withoutRepeats(identify(all));
+    const cars = await carsFor(catalogue, dayIn(at, yard.timezone));
     const { listed, stock, missingSeqs } = await withoutUnchanged(change, yard, cars);
     const stored = await readCandidates(change, yard, missingSeqs, listed);
     const leftovers = {
@@ -184,12 +168,9 @@ export function loadSnapshot(
 
     if (!snapshot.dry_run) {
       await writeVehicles(change, rowsToWrite(change, yard, plan, at));
-      await trx
-        .updateTable('yards')
-        .set({ inventory_updated_at: at, load_count: yard.load_count + 1 })
-        .where('id', '=', yard.id)
-        .execute();
-      await touchYards(change, [yard.id]);
+      const load_count = yard.load_count + 1;
+      await removeVehicles(change, plan.leaving, { removed_at: at, removed_in_load: load_count });
+      await touchYards(change, [yard.id], { inventory_updated_at: at, load_count });
     }
     const updated = plan.revised.filter(isUpdated).length;
     const relisted = plan.revised.filter(isRelisted).length;
@@ -199,7 +180,7 @@ export function loadSnapshot(
       removed: plan.leaving.length,
       relisted,
       unchanged: shared - updated - relisted,
-      repeated: all.length - cars.length,
+      repeated: snapshot.listings.length - cars.length,
       unrecognised: unrecognisedNames(cars),
     };
   };

@@ -3,8 +3,8 @@ import { distanceKm } from '@junkyard/contract';
 import zoneAt from '@photostructure/tz-lookup';
 import { sql } from 'kysely';
 import type { Database, YardTable } from '../db/tables';
+import { groupBy } from '../maps';
 import { changeInventory, type Change } from './change';
-import { groupBy } from './identity';
 import { looseKey, Refusal, type YardRecord } from './records';
 
 /** Further than this, with another name or address too, it is another yard and no correction. */

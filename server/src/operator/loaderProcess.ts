@@ -9,7 +9,7 @@ const IDLE_MS = 60_000;
 export interface LoadRequest {
   id: number;
   yardId: string;
-  body: string;
+  body: Buffer;
 }
 
 /** What the server needs of an error to answer and log it. */

@@ -7,14 +7,14 @@ import { Refusal, snapshotSchema, type Snapshot } from '../inventory/records';
 import { loadSnapshot, type LoadResult } from '../inventory/snapshot';
 
 /** Loads a yard from a request's body, a `Snapshot` in JSON. */
-export type SnapshotReceiver = (yardId: string, body: string) => Promise<LoadResult>;
+export type SnapshotReceiver = (yardId: string, body: Buffer) => Promise<LoadResult>;
 
 const compiledSnapshot = z.compile(snapshotSchema);
 
-function readSnapshot(body: string): Snapshot {
+function readSnapshot(body: Buffer): Snapshot {
   let given: unknown;
   try {
-    given = JSON.parse(body);
+    given = JSON.parse(body.toString());
   } catch {
     throw new HttpError(400, 'body: is not valid JSON');
   }

@@ -34,14 +34,14 @@ function snapshotRoute(
   server.addHook('onClose', () => loader?.stop());
   // The receiver parses the body, which is a good part of the work.
   server.removeAllContentTypeParsers();
-  server.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, body, parsed) =>
+  server.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, parsed) =>
     parsed(null, body),
   );
   server
     .withTypeProvider<ZodTypeProvider>()
     .put(
       '/yards/:id/snapshot',
-      { bodyLimit, schema: { params: z.object({ id: z.uuid() }), body: z.string() } },
+      { bodyLimit, schema: { params: z.object({ id: z.uuid() }), body: z.instanceof(Buffer) } },
       ({ params, body }) => receive(params.id, body),
     );
   done();

@@ -1,5 +1,6 @@
 import type { CarRow, EarlierDate } from '../db/carRows';
 import type { YardTable } from '../db/tables';
+import { entryOf } from '../maps';
 import { vinPattern } from '../suggest';
 import { CarTexts } from './carTexts';
 import { CarColumns, colorCode, NO_DATE, vinPatternCode } from './columns';
@@ -56,12 +57,17 @@ export class Stock {
     const earlier = yard.shelf.listed().slice();
     if (!record.active) return earlier.forEach((slot) => this.remove(slot));
     const changedSeqs = new Set<number>();
+    // A set finds small numbers faster, and most cars are in neither.
+    const changedEndings = new Set<number>();
     for (const car of changed) {
       changedSeqs.add(car.seq);
+      changedEndings.add(car.seq | 0);
       if (car.removed_at === null) this.add(car, yard);
     }
-    for (const slot of earlier)
-      if (changedSeqs.has(this.cars.seq[slot] as number)) this.remove(slot);
+    for (const slot of earlier) {
+      const seq = this.cars.seq[slot] as number;
+      if (changedEndings.has(seq | 0) && changedSeqs.has(seq)) this.remove(slot);
+    }
   }
 
   settle(): void {
@@ -135,12 +141,4 @@ export class Stock {
   private yearFor(year: number): StockedYear {
     return entryOf(this.years, year, () => ({ modelYears: [], shelves: new Map() }));
   }
-}
-
-function entryOf<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value): Value {
-  const found = map.get(key);
-  if (found !== undefined) return found;
-  const created = create();
-  map.set(key, created);
-  return created;
 }

@@ -54,7 +54,8 @@ describeWithPostgres('the loading process', () => {
     onTestFinished(() => void vi.unstubAllEnvs());
     const loader = new LoaderProcess(databaseUrl);
     onTestFinished(() => loader.stop());
-    const load = (listings: unknown[]) => loader.receive(yard.id, JSON.stringify({ listings }));
+    const load = (listings: unknown[]) =>
+      loader.receive(yard.id, Buffer.from(JSON.stringify({ listings })));
 
     expect(await load(numbered(30))).toMatchObject({ added: 30 });
     await expect(load([])).rejects.toMatchObject({

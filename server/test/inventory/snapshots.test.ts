@@ -1,6 +1,14 @@
-import { describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, it, vi } from 'vitest';
+import { saveAlias } from '../../src/inventory/aliases';
+import { changeInventory } from '../../src/inventory/change';
 import { loadTime } from '../../src/inventory/loadTime';
-import { freshEmbedded, onBothDatabases } from '../support/databases';
+import {
+  describeWithPostgres,
+  freshEmbedded,
+  freshPostgres,
+  onBothDatabases,
+} from '../support/databases';
 import { car, newYard, numbered } from './yardUnderTest';
 
 describe('the guard', () => {
@@ -153,5 +161,32 @@ onBothDatabases('a load', (freshDatabase) => {
 
     const arrivals = (await yard.all()).filter(({ seq }) => seq > alertCursor);
     expect(arrivals).toMatchObject([{ stock_number: 'NEW' }]);
+  });
+});
+
+describeWithPostgres('a load that waits for its turn', () => {
+  it('takes an alias that was saved meanwhile', async () => {
+    const db = await freshPostgres();
+    const yard = await newYard(db);
+    const untilWaiting = (count: number) =>
+      vi.waitFor(async () => {
+        const { rows } = await sql`select from pg_stat_activity
+          where datname = current_database() and wait_event_type = 'Lock'`.execute(db);
+        expect(rows).toHaveLength(count);
+      }, 60_000);
+    const queued = await changeInventory(db, async () => {
+      const alias = saveAlias(db, {
+        listedMake: 'FORD',
+        listedModel: 'BULL',
+        make: 'Ford',
+        model: 'Taurus',
+      });
+      await untilWaiting(1);
+      const load = yard.load([car({ model: 'BULL' })]);
+      await untilWaiting(2);
+      return [alias, load];
+    });
+    await Promise.all(queued);
+    expect(await yard.listed()).toMatchObject([{ model: 'Taurus' }]);
   });
 });
