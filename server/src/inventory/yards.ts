@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { distanceKm } from '@junkyard/contract';
 import zoneAt from '@photostructure/tz-lookup';
 import { sql } from 'kysely';
@@ -57,11 +57,26 @@ function refuseTakeover(record: YardRecord, stored: YardTable): void {
   );
 }
 
-function mergeRecord(record: YardRecord, stored: YardTable | undefined, stamp: Date): YardTable {
+/**
+ * A new yard's id follows from its code or name. So one that is added again after a restore is the
+ * same yard to phones, and to the alerts that are limited to it.
+ */
+function idFor(name: string, stored: readonly YardTable[]): string {
+  const id = hash('sha256', name).replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  // A yard that has since been renamed may hold it.
+  return stored.some((yard) => yard.id === id) ? idFor(id, stored) : id;
+}
+
+function mergeRecord(
+  id: string,
+  record: YardRecord,
+  stored: YardTable | undefined,
+  stamp: Date,
+): YardTable {
   const { name, lat, lng } = record;
   const staysPut = stored?.lat === lat && stored.lng === lng;
   return {
-    id: stored?.id ?? randomUUID(),
+    id,
     name,
     lat,
     lng,
@@ -125,7 +140,8 @@ export function upsertYards(
 ): Promise<YardOutcome[]> {
   const upsert = async (change: Change): Promise<YardOutcome[]> => {
     if (records.length > 0) await switchDataset(change, sample);
-    const find = yardFinder(await change.trx.selectFrom('yards').selectAll().execute(), records);
+    const yards = await change.trx.selectFrom('yards').selectAll().execute();
+    const find = yardFinder(yards, records);
     const taken = new Set<string>();
     const outcomes: YardOutcome[] = [];
     for (const record of records) {
@@ -136,7 +152,8 @@ export function upsertYards(
         if (taken.has(key)) throw new Refusal('an earlier record is the same yard');
         if (stored && !force) refuseTakeover(record, stored);
         taken.add(key);
-        const yard = mergeRecord(record, stored, change.stamp);
+        const id = stored?.id ?? idFor(change.state.dataset_id + key, yards);
+        const yard = mergeRecord(id, record, stored, change.stamp);
         const outcome = await saveYard(change, yard, stored);
         outcomes.push({ name: record.name, outcome, id: yard.id });
       } catch (error) {

@@ -105,6 +105,11 @@ function declareFaults(
     server = await serverOn(storage);
     await server.junkyard('import', stockOf(OLD + 5));
     const { head_seq: alertCursor } = await server.ask('/vehicles', token);
+    const idsWithLateYard = async () => {
+      await server.junkyard('yards', fileOf('name,lat,lng\nLate Yard,44,-117\n'));
+      return (await server.ask('/yards', token)).items.map(({ id }) => id);
+    };
+    const idsOnPhones = await idsWithLateYard();
     await server.stop('SIGKILL');
 
     server = await serverOn(backup);
@@ -112,6 +117,8 @@ function declareFaults(
     await server.junkyard('import', stockOf(OLD + 1));
     const arrivals = await server.ask(`/vehicles?after_seq=${alertCursor}`, token);
     expect(arrivals.total).toBe(NAMES.length);
+    expect(idsOnPhones).toHaveLength(NAMES.length + 1);
+    expect(await idsWithLateYard()).toEqual(idsOnPhones);
   });
 }
 

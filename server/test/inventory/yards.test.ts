@@ -29,6 +29,14 @@ onBothDatabases('yards', (freshDatabase) => {
     ]);
   });
 
+  it('may take the name that a renamed yard was added under', async () => {
+    const db = await freshDatabase();
+    const first = await newYard(db);
+    await upsertYards(db, [{ ...BOISE, code: '1' }]);
+    await upsertYards(db, [{ ...BOISE, code: '1', name: 'Pine Hollow East' }]);
+    expect((await newYard(db, OMAHA)).id).not.toBe(first.id);
+  });
+
   it("are not overwritten by another chain's yard with the same code", async () => {
     const db = await freshDatabase();
     const yard = await newYard(db, { code: '1' });
