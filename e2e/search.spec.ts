@@ -65,6 +65,13 @@ test('the radius says how many yards it takes in, before a search is spent', asy
   await expect(shown(page, '5 yards in range')).toBeVisible();
 });
 
+test('a wide window shows every generation, with no sideways scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 1000 });
+  await typedField(page).fill('civic');
+  await typedField(page).press('Enter');
+  await expect(page.getByRole('radio', { name: /10th generation/ })).toBeInViewport({ ratio: 1 });
+});
+
 test('a recent search refills the form', async ({ page }) => {
   await searchFor(page, '96-00 civic');
   await button(page, 'Back').click();

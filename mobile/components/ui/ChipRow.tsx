@@ -1,12 +1,12 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { GAP } from '@/constants/theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
 
 interface ChipRowProps {
   /** Names the group for screen readers. */
   label: string;
   role?: 'group' | 'radiogroup';
-  /** Breaks into lines, where the default scrolls sideways. */
+  /** Breaks into lines, where the default scrolls sideways on a phone. */
   wrap?: boolean;
   /** Space before the first chip and after the last. */
   inset?: number;
@@ -23,6 +23,8 @@ export function ChipRow({
   leadKey,
   children,
 }: ChipRowProps): ReactElement {
+  // A wide window has the room, and often a mouse, which cannot drag a row along.
+  const wraps = useWindowDimensions().width >= MAX_CONTENT_WIDTH || wrap;
   const rail = useRef<ScrollView>(null);
   useEffect(() => {
     rail.current?.scrollTo({ x: 0, animated: false });
@@ -31,12 +33,12 @@ export function ChipRow({
     <View
       role={role}
       aria-label={label}
-      style={[styles.row, wrap && styles.wrapped, { paddingHorizontal: inset }]}
+      style={[styles.row, wraps && styles.wrapped, { paddingHorizontal: inset }]}
     >
       {children}
     </View>
   );
-  if (wrap) return row;
+  if (wraps) return row;
   return (
     <ScrollView
       ref={rail}
