@@ -44,6 +44,20 @@ test("with large text on a small phone, a pin's card comes into view", async ({ 
   await expect(page.getByRole('heading', { name: /^Oak Hollow/ })).toBeInViewport({ ratio: 1 });
 });
 
+test("the map that a car's details opened leads back to that car", async ({ page }) => {
+  await openMapAt(page, 'Sacramento, CA');
+  await expect(button(page, 'Back to car')).toHaveCount(0);
+  await openTab(page, 'Search');
+  await searchFor(page, '92 miata');
+  await cards(page).click();
+  await button(page, 'Show on map').click();
+  await button(page, 'Back to the list of yards').click();
+  await button(page, 'Back to car').click();
+  await expect(page.getByRole('heading', { name: /^1992 Mazda/ })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(cards(page)).toHaveText([/1992 Mazda/]);
+});
+
 test('the outline map names towns, pans and zooms, and a change of unit keeps the range', async ({
   page,
 }) => {

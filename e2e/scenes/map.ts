@@ -1,4 +1,4 @@
-import { button, heading, openTab, radio, searchFor, shown } from '../support/actions';
+import { button, cards, heading, openTab, radio, searchFor, shown } from '../support/actions';
 import { openMapAt } from '../support/map';
 import { holdAnswers, skeleton, type Tours } from './stage';
 
@@ -43,9 +43,9 @@ export const MAP_TOURS: Tours = {
     await openMapAt(page, 'Sacramento, CA');
     await openTab(page, 'Search');
     await searchFor(page, '96-00 civic');
-    await button(page, 'Back').click();
-    await openTab(page, 'Map');
-    await button(page, /^River Bend/).click();
+    await cards(page).first().click();
+    await button(page, 'Show on map').click();
+    await button(page, 'Back to car').waitFor();
     await scene('map, yard card with matches', button(page, 'Show 3 matches'));
     await button(page, 'Back to the list of yards').click();
     await page.context().setOffline(true);

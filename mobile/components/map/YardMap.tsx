@@ -6,6 +6,7 @@ import { useLocationLifecycle } from '@/hooks/useLocationLifecycle';
 import { useMapFocus } from '@/hooks/useMapFocus';
 import { useYardStock } from '@/hooks/useYardStock';
 import { useLocationStore } from '@/store/locationStore';
+import { BackToCar } from './BackToCar';
 import { MapButton } from './MapButton';
 import { MapLayout } from './MapLayout';
 import { RangeHeader } from './RangeHeader';
@@ -20,9 +21,10 @@ export function YardMap(): ReactElement {
   const { frame, selectedIds, pressPin, openYard, showRange } = useMapFocus(stock);
   const { Canvas, onFailure, ...engine } = useMapEngine();
 
-  if (!stock) return <ScreenFrame title="Map" loading failure={failure} onRetry={retry} />;
+  const header = { title: 'Map', actions: <BackToCar /> };
+  if (!stock) return <ScreenFrame {...header} loading failure={failure} onRetry={retry} />;
   return (
-    <ScreenFrame title="Map" scroll={false} wide>
+    <ScreenFrame {...header} scroll={false} wide>
       {failure && <FailureView compact failure={failure} onRetry={retry} />}
       <MapLayout
         subject={selectedIds}
