@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     gap: GAP.xs,
   },
   name: { flexShrink: 1 },
-  choices: { rowGap: GAP.sm, marginTop: GAP.sm },
-  choice: { flexGrow: 1, paddingHorizontal: GAP.sm },
+  choices: { rowGap: GAP.xs, marginTop: GAP.sm },
+  choice: { flexGrow: 1, paddingHorizontal: GAP.xs },
 });
