@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { button, cards, openTab, pick } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-const SPLIT_OFF_CODE = /\/(__common|draggable|YardMap|OutlineCanvas)-\w+\.js$/;
+const SPLIT_OFF_CODE = /\/(draggable|YardMap|OutlineCanvas)-\w+\.js$/;
 
 function requestedPaths(page: Page) {
   const paths: string[] = [];

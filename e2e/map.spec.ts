@@ -62,7 +62,7 @@ test('the outline map names towns, pans and zooms, and a change of unit keeps th
   page,
 }) => {
   await openMapAt(page, 'Sacramento, CA', 25);
-  await expect(header(page)).toContainText('The map is unavailable');
+  await expect(header(page)).toContainText('The street map is unavailable');
   await expect(page.getByTestId('outline-map').getByText('Elk Grove')).toBeVisible();
   const circle = page.getByTestId('radius-circle');
   const before = await circle.boundingBox();

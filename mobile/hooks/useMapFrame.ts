@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { useLiveRadius } from '@/store/liveRadius';
 import { useLocationStore } from '@/store/locationStore';
@@ -32,26 +33,28 @@ function createFrame(): MapFrame {
   };
 }
 
+function followSlider(frame: FrameStore): () => void {
+  return useLiveRadius.subscribe(({ km }) => {
+    const framed = frame.getState().radiusKm;
+    const next = framedRadius(framed ?? km, km);
+    if (next !== framed) frame.setState(aroundPlace(next));
+  });
+}
+
 /** The map's frame, which follows the place and the radius. */
 export function useMapFrame(): MapFrame {
   const [mapFrame] = useState(createFrame);
+  const { frame, showRange } = mapFrame;
   useEffect(() => {
-    const { frame, showRange } = mapFrame;
     // The stored location may have been read since the first render.
     showRange();
-    const stops = [
-      useLiveRadius.subscribe(({ km }) => {
-        const framed = frame.getState().radiusKm;
-        const next = framedRadius(framed ?? km, km);
-        if (next !== framed) frame.setState(aroundPlace(next));
-      }),
-      useLocationStore.subscribe(({ place }, before) => {
-        const hasMoved = place?.lat !== before.place?.lat || place?.lng !== before.place?.lng;
-        const hasSliderRested = place === before.place;
-        if (hasMoved || hasSliderRested) showRange();
-      }),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [mapFrame]);
+    return useLocationStore.subscribe(({ place }, before) => {
+      const hasMoved = place?.lat !== before.place?.lat || place?.lng !== before.place?.lng;
+      const hasSliderRested = place === before.place;
+      if (hasMoved || hasSliderRested) showRange();
+    });
+  }, [showRange]);
+  // A map that is out of sight waits for another screen's slider to rest.
+  useFocusEffect(useCallback(() => followSlider(frame), [frame]));
   return mapFrame;
 }

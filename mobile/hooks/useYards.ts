@@ -15,7 +15,7 @@ interface YardsView {
 }
 
 // Hermes makes a new collator for each `localeCompare`, and every screen asks for this list.
-const collator = new Intl.Collator('en');
+let collator: Intl.Collator | undefined;
 const sortedLists = new WeakMap<object, Yard[]>();
 
 function activeByName(byId: Record<string, Yard>): Yard[] {
@@ -23,7 +23,7 @@ function activeByName(byId: Record<string, Yard>): Yard[] {
     sortedLists.get(byId) ??
     Object.values(byId)
       .filter((yard) => yard.active)
-      .sort((a, b) => collator.compare(a.name, b.name));
+      .sort((a, b) => (collator ??= new Intl.Collator('en')).compare(a.name, b.name));
   sortedLists.set(byId, sorted);
   return sorted;
 }

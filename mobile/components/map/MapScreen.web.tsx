@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useCodeChunk } from '@/hooks/useCodeChunk';
 import { codeChunk } from '@/services/codeChunk';
+import { BackToCar } from './BackToCar';
 
 const mapCode = codeChunk(() => import('./YardMap'));
 
@@ -9,5 +10,13 @@ const mapCode = codeChunk(() => import('./YardMap'));
 export function MapScreen(): ReactElement {
   const { code, failure } = useCodeChunk(mapCode);
   if (code) return <code.YardMap />;
-  return <ScreenFrame title="Map" loading failure={failure} onRetry={mapCode.load} />;
+  return (
+    <ScreenFrame
+      title="Map"
+      actions={<BackToCar />}
+      loading
+      failure={failure}
+      onRetry={mapCode.load}
+    />
+  );
 }

@@ -19,7 +19,7 @@ async function loadEngine(tilesFailed: boolean): Promise<Engine> {
   const mapbox = tilesFailed ? null : await loadMapbox().catch(() => null);
   if (mapbox) return { Canvas: mapbox, banner: null };
   try {
-    const banner = 'The map is unavailable. Showing outlines.';
+    const banner = 'The street map is unavailable. Showing outlines.';
     return { Canvas: await loadOutlineMap(), banner, canRetry: tilesFailed };
   } catch {
     return { Canvas: null, banner: 'The map is unavailable. Use the list.', canRetry: true };

@@ -48,7 +48,7 @@ jest.mock('@rnmapbox/maps', () => {
 });
 
 const server = withStandIn();
-const BANNER = /The map is unavailable/;
+const BANNER = /The street map is unavailable/;
 
 beforeEach(() => {
   Object.assign(mockNative, { calls: [], cameraStops: [], leaves: [], reachable: true });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { GAP, PALETTES } from '@/constants/theme';
+import { GAP } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
 
 export const PANEL_HEIGHT = '92%';
 
@@ -18,7 +19,7 @@ export function StillPanel({ onClose, style, children }: SheetPanelProps): React
       <View
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}
       />
       <View style={[styles.panel, style]}>{children}</View>
     </View>
@@ -27,6 +28,5 @@ export function StillPanel({ onClose, style, children }: SheetPanelProps): React
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'flex-end' },
-  backdrop: { backgroundColor: PALETTES.dark.page, opacity: 0.5 },
   panel: { height: PANEL_HEIGHT, paddingTop: GAP.xxl },
 });
