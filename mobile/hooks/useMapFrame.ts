@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { useLiveRadius } from '@/store/liveRadius';
 import { useLocationStore } from '@/store/locationStore';
 import { boundsAround, CONTINENT, framedRadius, type Bounds } from '@/utils/map/geography';
+import { useIsInFront } from './useIsInFront';
 
 /** What the map should show. A store, so that only the map hears of it, and nothing else renders. */
 export type FrameStore = StoreApi<{
@@ -55,6 +55,7 @@ export function useMapFrame(): MapFrame {
     });
   }, [showRange]);
   // A map that is out of sight waits for another screen's slider to rest.
-  useFocusEffect(useCallback(() => followSlider(frame), [frame]));
+  const isInFront = useIsInFront();
+  useEffect(() => (isInFront ? followSlider(frame) : undefined), [frame, isInFront]);
   return mapFrame;
 }

@@ -1,5 +1,6 @@
 import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useLiveRadius } from '@/store/liveRadius';
+import { useIsInFront } from './useIsInFront';
 
 /**
  * What `select` makes of the live radius. A change is rendered at low priority, between frames,
@@ -17,6 +18,9 @@ export function useTrailingRadius<Value>(select: (km: number) => Value): Value {
   }, []);
   // The radius may move between a render and its commit.
   useEffect(() => follow(useLiveRadius.getState().km, renderedKm), [follow, renderedKm]);
-  useEffect(() => useLiveRadius.subscribe(({ km }, before) => follow(km, before.km)), [follow]);
+  const isInFront = useIsInFront();
+  useEffect(() => {
+    if (isInFront) return useLiveRadius.subscribe(({ km }, before) => follow(km, before.km));
+  }, [follow, isInFront]);
   return select(renderedKm);
 }

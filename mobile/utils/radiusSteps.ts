@@ -21,9 +21,8 @@ export interface RadiusScale {
   longerKm?: number;
 }
 
-export function radiusScale(radiusKm: number, unit: DistanceUnit): RadiusScale {
+function scaleAt(shown: number, unit: DistanceUnit): RadiusScale {
   const stops = STOPS[unit];
-  const shown = Math.round(fromKm(radiusKm, unit));
   const gaps = stops.map((stop) => Math.abs(stop - shown));
   const inKm = (stop: number): number => toKm(stop, unit);
   return {
@@ -35,6 +34,14 @@ export function radiusScale(radiusKm: number, unit: DistanceUnit): RadiusScale {
       .pop(),
     longerKm: stops.filter((stop) => stop > shown).map(inKm)[0],
   };
+}
+
+/** Each move of the slider asks for a scale several times. */
+const scales: Record<DistanceUnit, RadiusScale[]> = { mi: [], km: [] };
+
+export function radiusScale(radiusKm: number, unit: DistanceUnit): RadiusScale {
+  const shown = Math.round(fromKm(radiusKm, unit));
+  return (scales[unit][shown] ??= scaleAt(shown, unit));
 }
 
 /** The shortest stop that takes in a distance; undefined when it is beyond the slider. */

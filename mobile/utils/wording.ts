@@ -2,6 +2,7 @@
 let numbers: Intl.NumberFormat | undefined;
 
 export function formatCount(count: number): string {
+  if (count < 1000) return String(count);
   return (numbers ??= new Intl.NumberFormat('en-US')).format(count);
 }
 

@@ -6,7 +6,9 @@ export function RadiusText({ describe }: RadiusTextProps): ReactNode {
   const span = useRef<HTMLSpanElement>(null);
   useRadiusEffect((km) => {
     const words = describe(km);
-    if (span.current && span.current.textContent !== words) span.current.textContent = words;
+    // Changing a text node costs less than replacing it.
+    const text = span.current?.firstChild ?? span.current?.appendChild(new Text());
+    if (text && text.nodeValue !== words) text.nodeValue = words;
   });
   return <span ref={span} />;
 }
