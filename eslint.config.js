@@ -13,7 +13,7 @@ const NO_SERVER = { regex: '^@junkyard/server|/server/', message: 'Share it thro
 const NO_APP = { regex: '^@junkyard/mobile|/mobile/', message: 'Share it through contract/.' };
 const NO_WHOLE_ZOD = {
   regex: '^zod',
-  message: 'Import @junkyard/contract/zod, a sixth of the size.',
+  message: 'Import @junkyard/contract/zod, which holds only what the app uses.',
 };
 
 function restrictImports(files, patterns) {

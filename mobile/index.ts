@@ -1,4 +1,3 @@
-import './services/validation';
 import './services/browserHistory';
 import './store/alertEntry';
 import 'expo-router/entry';

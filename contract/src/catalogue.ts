@@ -7,10 +7,10 @@ export const nameListSchema = listOf(nameCountSchema);
 
 export const suggestionSchema = z.object({
   label: z.string(),
-  make: z.string().nullable(),
-  model: z.string().nullable(),
-  year_from: z.int().nullable(),
-  year_to: z.int().nullable(),
+  make: z.nullable(z.string()),
+  model: z.nullable(z.string()),
+  year_from: z.nullable(z.int()),
+  year_to: z.nullable(z.int()),
 });
 export type Suggestion = z.infer<typeof suggestionSchema>;
 export const suggestionListSchema = listOf(suggestionSchema);
@@ -24,12 +24,12 @@ export const relatedModelSchema = z.object({
 export type RelatedModel = z.infer<typeof relatedModelSchema>;
 
 export const generationSchema = z.object({
-  label: z.string().describe('Without the years, as in "6th generation"'),
+  label: z.string().check(z.describe('Without the years, as in "6th generation"')),
   year_from: z.int(),
   year_to: z.int(),
   related: z
     .array(relatedModelSchema)
-    .describe('Each for the years it shares with this generation'),
+    .check(z.describe('Each for the years it shares with this generation')),
 });
 export type Generation = z.infer<typeof generationSchema>;
 export const generationListSchema = listOf(generationSchema);

@@ -1,13 +1,13 @@
 import * as z from '@junkyard/contract/zod';
 
 export const instantSchema = z.iso.datetime();
-export const countSchema = z.int().nonnegative();
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+export const countSchema = z.int().check(z.nonnegative());
+export const latitudeSchema = z.number().check(z.gte(-90), z.lte(90));
+export const longitudeSchema = z.number().check(z.gte(-180), z.lte(180));
 
-export function listOf<Item extends z.ZodType>(
+export function listOf<Item extends z.ZodMiniType>(
   item: Item,
-): z.ZodObject<{ items: z.ZodArray<Item> }> {
+): z.ZodMiniObject<{ items: z.ZodMiniArray<Item> }> {
   return z.object({ items: z.array(item) });
 }
 

@@ -8,36 +8,43 @@ export const vehicleSchema = z.object({
   make: z.string(),
   model: z.string(),
   year: z.int(),
-  trim: z.string().nullable(),
-  color: z.string().nullable(),
-  vin: z.string().nullable(),
-  row_label: z.string().nullable(),
-  added_at: instantSchema.describe("The start of the day it was added, in the yard's zone"),
-  removed_at: instantSchema.nullable(),
-  image_url: z.string().nullable().describe('An https address'),
-  listed_as: z.string().describe("The yard's own words for the make and model"),
-  stock_number: z.string().nullable(),
-  engine: z.string().nullable(),
-  transmission: z.string().nullable(),
+  trim: z.nullable(z.string()),
+  color: z.nullable(z.string()),
+  vin: z.nullable(z.string()),
+  row_label: z.nullable(z.string()),
+  added_at: instantSchema.check(
+    z.describe("The start of the day it was added, in the yard's zone"),
+  ),
+  removed_at: z.nullable(instantSchema),
+  image_url: z.nullable(z.string()).check(z.describe('An https address')),
+  listed_as: z.string().check(z.describe("The yard's own words for the make and model")),
+  stock_number: z.nullable(z.string()),
+  engine: z.nullable(z.string()),
+  transmission: z.nullable(z.string()),
   first_seen_at: instantSchema,
-  added_known: z.boolean().describe('False when `added_source` is `unknown`'),
-  added_source: z.enum(['yard', 'first_seen', 'unknown']).describe('Where `added_at` comes from'),
-  is_arrival: z.boolean().describe("False for the stock of a yard's first load"),
-  seq: countSchema.describe('Rises in the order in which cars were committed'),
+  added_known: z.boolean().check(z.describe('False when `added_source` is `unknown`')),
+  added_source: z
+    .enum(['yard', 'first_seen', 'unknown'])
+    .check(z.describe('Where `added_at` comes from')),
+  is_arrival: z.boolean().check(z.describe("False for the stock of a yard's first load")),
+  seq: countSchema.check(z.describe('Rises in the order in which cars were committed')),
   match: z
-    .enum(['family', 'related'])
-    .optional()
-    .describe(
-      'Absent for an exact match. `family`: listed without the variant that was asked for. ' +
-        '`related`: another model on the same platform',
+    .optional(z.enum(['family', 'related']))
+    .check(
+      z.describe(
+        'Absent for an exact match. `family`: listed without the variant that was asked for. ' +
+          '`related`: another model on the same platform',
+      ),
     ),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
-export const vehiclePageSchema = listOf(vehicleSchema).extend({
+export const vehiclePageSchema = z.extend(listOf(vehicleSchema), {
   total: countSchema,
-  next_page: z.string().nullable(),
-  head_seq: countSchema.describe('The highest `seq` committed when the first page was read'),
+  next_page: z.nullable(z.string()),
+  head_seq: countSchema.check(
+    z.describe('The highest `seq` committed when the first page was read'),
+  ),
 });
 export type VehiclePage = z.infer<typeof vehiclePageSchema>;
 
@@ -52,15 +59,19 @@ export const yardCountListSchema = listOf(yardCountSchema);
 /** What a list's header and chips show. A count for a filter's choices ignores that filter. */
 export const vehicleSummarySchema = z.object({
   total: countSchema,
-  total_anywhere: countSchema.describe('The total without `within_km`'),
+  total_anywhere: countSchema.check(z.describe('The total without `within_km`')),
   new_count: countSchema,
-  related_count: countSchema.describe('How many of the total match only as related vehicles'),
-  unseen_count: countSchema.describe('Arrivals in the total with a `seq` above `seen_seq`'),
+  related_count: countSchema.check(
+    z.describe('How many of the total match only as related vehicles'),
+  ),
+  unseen_count: countSchema.check(
+    z.describe('Arrivals in the total with a `seq` above `seen_seq`'),
+  ),
   added_within: z
     .object({ any: countSchema, 1: countSchema, 7: countSchema, 30: countSchema })
-    .describe('Totals for each choice of days, without `added_since`'),
+    .check(z.describe('Totals for each choice of days, without `added_since`')),
   colors: z
     .array(z.object({ name: z.enum(COLOR_NAMES), count: countSchema }))
-    .describe('Totals for each colour in stock, without `color`'),
+    .check(z.describe('Totals for each colour in stock, without `color`')),
 });
 export type VehicleSummary = z.infer<typeof vehicleSummarySchema>;

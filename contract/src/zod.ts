@@ -1,19 +1,33 @@
-// The parts of zod that the app uses. Metro bundles all of a library, so the web build takes
+// The parts of Zod Mini that the app uses. Metro bundles all of a library, so the web build takes
 // this file with the rest shaken out: see scripts/buildZod.js.
 export {
   array,
   boolean,
+  catch,
   coerce,
-  config,
+  describe,
   enum,
+  extend,
+  gte,
   int,
   iso,
   literal,
+  lte,
+  maxLength,
+  minLength,
+  nonnegative,
+  nullable,
   number,
   object,
+  optional,
+  pipe,
+  positive,
   record,
+  regex,
   string,
+  transform,
+  trim,
   unknown,
   uuid,
-} from 'zod';
-export type { infer, ZodArray, ZodObject, ZodType } from 'zod';
+} from 'zod/mini';
+export type { infer, ZodMiniArray, ZodMiniObject, ZodMiniType } from 'zod/mini';

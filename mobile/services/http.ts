@@ -6,7 +6,7 @@ import { exchange } from './transport';
 
 interface ApiCall<Reply> {
   path: string;
-  schema: z.ZodType<Reply>;
+  schema: z.ZodMiniType<Reply>;
   method?: 'GET' | 'PUT';
   params?: Record<string, string>;
   body?: unknown;

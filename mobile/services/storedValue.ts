@@ -4,7 +4,7 @@ import * as z from '@junkyard/contract/zod';
 
 export interface StoredFormat<Value> {
   key: string;
-  schema: z.ZodType<Value>;
+  schema: z.ZodMiniType<Value>;
   /** Entry n turns format version n + 1 into n + 2. Append one for each change of shape. */
   upgrades?: readonly ((older: unknown) => unknown)[];
 }
@@ -15,7 +15,7 @@ export type StoredRead<Value> =
 /** Android would write a larger entry, and then never read any of it again. */
 const ANDROID_ENTRY_BYTES = 2_000_000;
 
-const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
+const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
 
 function decode<Value>({ schema, upgrades = [] }: StoredFormat<Value>, text: string): Value {
   const { version, data } = envelopeSchema.parse(JSON.parse(text));

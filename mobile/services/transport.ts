@@ -9,7 +9,7 @@ const DEADLINE_MS = 10_000;
 
 const client = axios.create({ timeout: DEADLINE_MS, validateStatus: null });
 
-function readReply<Reply>(response: AxiosResponse<unknown>, schema: z.ZodType<Reply>): Reply {
+function readReply<Reply>(response: AxiosResponse<unknown>, schema: z.ZodMiniType<Reply>): Reply {
   const { status, data } = response;
   if (status >= 500) throw new ApiFailure('offline', undefined, status);
   if (status >= 400) {
@@ -30,7 +30,7 @@ function readReply<Reply>(response: AxiosResponse<unknown>, schema: z.ZodType<Re
 /** One request, with its answer checked. Every way to fail is an `ApiFailure`. */
 export async function exchange<Reply>(
   request: AxiosRequestConfig,
-  schema: z.ZodType<Reply>,
+  schema: z.ZodMiniType<Reply>,
 ): Promise<Reply> {
   const response = await client
     .request<unknown>({ ...request, baseURL: apiAddress() })

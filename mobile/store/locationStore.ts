@@ -2,17 +2,17 @@ import { KM_PER_MILE, placeSchema, roundPoint } from '@junkyard/contract';
 import * as z from '@junkyard/contract/zod';
 import { createStoredStore } from './persistence';
 
-const userPlaceSchema = placeSchema.extend({
+const userPlaceSchema = z.extend(placeSchema, {
   mode: z.enum(['device', 'manual']),
   /** The user let the app have only a rough position. */
-  approximate: z.boolean().optional(),
+  approximate: z.optional(z.boolean()),
 });
 export type UserPlace = z.infer<typeof userPlaceSchema>;
 
 const locationStateSchema = z.object({
-  place: userPlaceSchema.nullable(),
+  place: z.nullable(userPlaceSchema),
   /** One distance whatever the unit, so changing the unit never changes the range. */
-  radiusKm: z.number().positive(),
+  radiusKm: z.number().check(z.positive()),
 });
 
 export const useLocationStore = createStoredStore<z.infer<typeof locationStateSchema>>({

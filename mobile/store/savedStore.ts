@@ -14,7 +14,7 @@ const MOST_BOOKMARKS = 1000;
 const savedVehicleSchema = z.object({
   vehicle_id: z.string(),
   /** The whole car and its yard, for when there is no signal. */
-  snapshot: z.object({ vehicle: vehicleSchema, yard: yardSchema.nullable() }),
+  snapshot: z.object({ vehicle: vehicleSchema, yard: z.nullable(yardSchema) }),
   saved_at: z.number(),
   listed: z.boolean(),
 });

@@ -15,7 +15,7 @@ const searchRecordSchema = z.object({
   started_at: z.number(),
   head_seq: z.number(),
   /** The `head_seq` of the previous run of the same criteria. */
-  seen_seq: z.number().nullable(),
+  seen_seq: z.nullable(z.number()),
 });
 export type SearchRecord = z.infer<typeof searchRecordSchema>;
 

@@ -4,7 +4,7 @@ import { createStoredStore } from './persistence';
 const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   /** Null follows the phone's region. */
-  unit: z.enum(['mi', 'km']).nullable(),
+  unit: z.nullable(z.enum(['mi', 'km'])),
 });
 export type AppSettings = z.infer<typeof settingsSchema>;
 

@@ -7,9 +7,9 @@ import { createStoredStore } from './persistence';
 const yardStateSchema = z.object({
   /** By id, inactive yards included. */
   yards: z.record(z.string(), yardSchema),
-  dataset_id: z.string().nullable(),
+  dataset_id: z.nullable(z.string()),
   sample: z.boolean(),
-  synced_at: z.string().nullable(),
+  synced_at: z.nullable(z.string()),
 });
 type YardState = z.infer<typeof yardStateSchema>;
 

@@ -7,7 +7,7 @@ export const MAX_ALERT_NAME_LENGTH = 60;
 /** How far an alert has read the server's arrivals. */
 const cursorSchema = z.object({
   /** Every arrival up to `seq` is handled. Null until the server has been reached. */
-  position: z.object({ dataset_id: z.string(), seq: z.int() }).nullable(),
+  position: z.nullable(z.object({ dataset_id: z.string(), seq: z.int() })),
   /** The phone's own clock at that point, used when there is no position or it is void. */
   phone_time: z.number(),
 });
@@ -21,8 +21,8 @@ export const alertSchema = z.object({
   /** The user's own switch. A lock never changes it. */
   enabled: z.boolean(),
   created_at: z.number(),
-  last_checked_at: z.number().nullable(),
-  last_match_at: z.number().nullable(),
+  last_checked_at: z.nullable(z.number()),
+  last_match_at: z.nullable(z.number()),
   cursor: cursorSchema,
 });
 export type VehicleAlert = z.infer<typeof alertSchema>;

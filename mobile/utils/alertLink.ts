@@ -14,22 +14,23 @@ export function newAlertHref(criteria: SearchCriteria): Href {
   return { pathname: '/alert/new', params: toQueryParams(toVehicleFilter(criteria)) };
 }
 
-const nameParam = z.string().trim().min(1).max(MAX_NAME_LENGTH).nullable().catch(null);
-const yardIdsParam = z
-  .string()
-  .transform((ids) => [...new Set(ids.split(','))])
-  .pipe(z.array(z.uuid()).max(MAX_YARD_IDS))
-  .catch([]);
+const nameParam = z.catch(
+  z.nullable(z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_NAME_LENGTH))),
+  null,
+);
+const commaList = z.pipe(
+  z.string(),
+  z.transform((text) => [...new Set(text.split(','))]),
+);
+const yardIdsParam = z.catch(
+  z.pipe(commaList, z.array(z.uuid()).check(z.maxLength(MAX_YARD_IDS))),
+  [],
+);
 
 /** Anyone can write a link, so a value that the form could not hold leaves its field empty. */
 export function criteriaFromLink(params: Record<string, unknown>, now: number): SearchCriteria {
-  const yearParam = z.coerce
-    .number()
-    .int()
-    .min(FIRST_SEARCH_YEAR)
-    .max(lastSearchYear(now))
-    .nullable()
-    .catch(null);
+  const year = z.int().check(z.gte(FIRST_SEARCH_YEAR), z.lte(lastSearchYear(now)));
+  const yearParam = z.catch(z.nullable(z.pipe(z.coerce.number(), year)), null);
   const make = nameParam.parse(params.make);
   return {
     make,

@@ -12,7 +12,7 @@ export const noticeSchema = z.object({
   title: z.string(),
   body: z.string(),
   /** Null for a group, whose id names its list of matches. */
-  vehicle_id: z.string().nullable(),
+  vehicle_id: z.nullable(z.string()),
 });
 export type AlertNotice = z.infer<typeof noticeSchema>;
 

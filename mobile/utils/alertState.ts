@@ -5,13 +5,13 @@ import { matchListSchema, noticeSchema } from './alertNotices';
 /** One record, so that a cursor is never saved without the notices for the cars it passed. */
 export const alertStateSchema = z.object({
   alerts: z.array(alertSchema),
-  chosen_id: z.string().nullable(),
+  chosen_id: z.nullable(z.string()),
   outbox: z.array(noticeSchema),
   /** The cars behind grouped notifications, newest list first. */
   match_lists: z.array(matchListSchema),
   /** Shared by all alerts: two can match one car, and a list each would outgrow an entry. */
   notified_vehicle_ids: z.array(z.string()),
-  last_background_run_at: z.number().nullable(),
+  last_background_run_at: z.nullable(z.number()),
 });
 export type AlertState = z.infer<typeof alertStateSchema>;
 

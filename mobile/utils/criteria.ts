@@ -4,10 +4,10 @@ import { countOf } from './wording';
 
 /** What is being looked for. Search, the map's counts and alerts all use this one type. */
 export const searchCriteriaSchema = z.object({
-  make: z.string().nullable(),
-  model: z.string().nullable(),
-  year_from: z.int().nullable(),
-  year_to: z.int().nullable(),
+  make: z.nullable(z.string()),
+  model: z.nullable(z.string()),
+  year_from: z.nullable(z.int()),
+  year_to: z.nullable(z.int()),
   /** Empty means every yard. */
   yard_ids: z.array(z.string()),
   related: z.boolean(),

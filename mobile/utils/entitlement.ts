@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
 import * as z from '@junkyard/contract/zod';
+import { dateInWords } from './wording';
 
 const TRUSTED_FOR_MS = 72 * 3_600_000;
 
@@ -13,16 +13,16 @@ export const PLAN_WORDS: Record<PlanId, { name: string; period: string }> = {
 
 export const entitlementSchema = z.object({
   premium: z.boolean(),
-  plan: planIdSchema.nullable(),
-  expires_at: z.iso.datetime({ offset: true }).nullable(),
+  plan: z.nullable(planIdSchema),
+  expires_at: z.nullable(z.iso.datetime({ offset: true })),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const NOT_ENTITLED: Entitlement = { premium: false, plan: null, expires_at: null };
 
-export const cachedEntitlementSchema = entitlementSchema.extend({
+export const cachedEntitlementSchema = z.extend(entitlementSchema, {
   /** The last check that the store answered. */
-  checked_at: z.iso.datetime().nullable(),
+  checked_at: z.nullable(z.iso.datetime()),
 });
 export type CachedEntitlement = z.infer<typeof cachedEntitlementSchema>;
 
@@ -36,5 +36,5 @@ export function grantsPremium({ premium, checked_at }: CachedEntitlement, now: n
 
 export function describePremium({ expires_at }: Entitlement): string {
   if (expires_at === null) return 'Premium active';
-  return `Premium active until ${format(Date.parse(expires_at), 'd MMMM yyyy')}`;
+  return `Premium active until ${dateInWords(Date.parse(expires_at))}`;
 }

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 import * as z from '@junkyard/contract/zod';
 import { FREE_SEARCHES_PER_DAY } from '@/constants/limits';
@@ -12,11 +12,11 @@ const LONGEST_REQUEST_MS = 60_000;
  * Searches spent, by local day. Each day has its own count, so travel or a changed date leads
  * back to that day's count and never to a fresh one.
  */
-export const dailyCountsSchema = z.record(z.iso.date(), z.int().nonnegative());
+export const dailyCountsSchema = z.record(z.iso.date(), z.int().check(z.nonnegative()));
 export type DailyCounts = z.infer<typeof dailyCountsSchema>;
 
 export function localDay(time: number): string {
-  return format(time, 'yyyy-MM-dd');
+  return lightFormat(time, 'yyyy-MM-dd');
 }
 
 export function searchesLeft(counts: DailyCounts, day: string): number {

@@ -11,12 +11,12 @@ import { toVehicleFilter, type SearchCriteria } from './criteria';
 /** The free narrowing of a submitted search. It never reaches outside the criteria. */
 export const resultFiltersSchema = z.object({
   yard_ids: z.array(z.string()),
-  make: z.string().nullable(),
-  model: z.string().nullable(),
-  color: z.enum(COLOR_NAMES).nullable(),
-  added_within_days: z.literal(ADDED_WITHIN_DAYS).nullable(),
+  make: z.nullable(z.string()),
+  model: z.nullable(z.string()),
+  color: z.nullable(z.enum(COLOR_NAMES)),
+  added_within_days: z.nullable(z.literal(ADDED_WITHIN_DAYS)),
   /** In kilometres. */
-  max_distance: z.number().nullable(),
+  max_distance: z.nullable(z.number()),
   hide_related: z.boolean(),
   sort: z.enum(['newest', 'distance']),
 });

@@ -15,3 +15,9 @@ export function countOf(count: number, noun: string, plural: string = `${noun}s`
 export function vehicleTitle(vehicle: { year: number; make: string; model: string }): string {
   return `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
 }
+
+/** "31 January 2024", in the phone's zone unless another is given. */
+export function dateInWords(time: number, timeZone?: string): string {
+  const parts = { day: 'numeric', month: 'long', year: 'numeric' } as const;
+  return new Intl.DateTimeFormat('en-GB', { ...parts, timeZone }).format(time);
+}

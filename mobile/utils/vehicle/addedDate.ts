@@ -7,6 +7,7 @@ import {
   type Yard,
 } from '@junkyard/contract';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { dateInWords } from '../wording';
 
 /** In days, as the cards are: a car from "this month" would often be from the last one. */
 export const AGE_HEADINGS: Record<AgeBand, string> = {
@@ -35,18 +36,13 @@ export function addedLabel(age: number | null): string {
   return age === null ? AGE_HEADINGS.unknown : `Added ${daysAgo(age)}`;
 }
 
-function dateInZone(time: number, timeZone: string): string {
-  const parts = { day: 'numeric', month: 'long', year: 'numeric' } as const;
-  return new Intl.DateTimeFormat('en-GB', { ...parts, timeZone }).format(time);
-}
-
 /** "31 January 2024" for the start of that day, on the yard's calendar wherever the phone is. */
 export function dateAtYard(dayStart: string, yard: Pick<Yard, 'timezone'>): string {
   try {
-    return dateInZone(Date.parse(dayStart), yard.timezone);
+    return dateInWords(Date.parse(dayStart), yard.timezone);
   } catch {
     // A phone throws on a zone newer than itself. The yard's noon has the same date in UTC.
-    return dateInZone(Date.parse(dayStart) + DAY_MS / 2, 'UTC');
+    return dateInWords(Date.parse(dayStart) + DAY_MS / 2, 'UTC');
   }
 }
 

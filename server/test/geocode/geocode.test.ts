@@ -78,7 +78,8 @@ describe('typed places', () => {
     const text = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z0-9 ,]{0,8}$/));
     fc.assert(
       fc.property(text, (typed) => {
-        const places = placeSchema.array().max(10).parse(geocode(typed));
+        const places = geocode(typed).map((place) => placeSchema.parse(place));
+        expect(places.length).toBeLessThanOrEqual(10);
         expect(new Set(labelsOf(places)).size).toBe(places.length);
       }),
       fuzzing(6, 1000),
