@@ -50,6 +50,8 @@ export interface CatalogueModel {
 export interface Catalogue {
   /** The names to store for a yard's row. */
   resolveListing(listing: Listing): ResolvedListing;
+  /** The same for a user's words, which are not remembered. */
+  resolveTyped(text: string, year: number | null): ResolvedListing;
   /** The catalogue's names for a query. Unknown names come back as typed. */
   resolveSearch(make?: Text, model?: Text): ResolvedSearch;
   /** Tests stored names against a query in any spelling. */
@@ -99,6 +101,8 @@ export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
       const models = withHiddenModel(found.models, vin, clues.year);
       return models === found.models ? names : namesToStore({ ...found, models }, clues.vinMakes);
     },
+    resolveTyped: (text, year) =>
+      namesToStore(resolveNames(...rewrite('', text), { year, vinMakes: [] }), []),
     resolveSearch(make, model) {
       const found = query(make, model);
       const names = namesOf(found, []);

@@ -102,7 +102,7 @@ export function resolvedModels(
   year: number | null,
   catalogue: Catalogue,
 ): Mention[] {
-  const { make, model, trim } = catalogue.resolveListing({ model: textOf(words), year });
+  const { make, model, trim } = catalogue.resolveTyped(textOf(words), year);
   const trimWords = new Set(splitWords(trim ?? '').map(({ text }) => text));
   const named = words.filter(({ text }) => !trimWords.has(text));
   const mention = { bits: bitsOf(named), score: worth(named) - GUESS_COST, isNumeric: false };

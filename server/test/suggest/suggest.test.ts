@@ -23,6 +23,13 @@ it('fills in every field of the form', () => {
   ]);
 });
 
+it("keeps users' words out of the memory of listings", () => {
+  const remembering = vi.spyOn(catalogue, 'resolveListing');
+  onTestFinished(() => remembering.mockRestore());
+  expect(labels('02 hnda acord')[0]).toBe('2002 Honda Accord');
+  expect(remembering).not.toHaveBeenCalled();
+});
+
 describe('names', () => {
   readsFirst([
     ['2003 chevy silverado 1500', '2003 Chevrolet Silverado 1500'],
