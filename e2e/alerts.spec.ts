@@ -1,4 +1,12 @@
-import { button, cards, heading, openTab, searchFor, swipeLeft } from './support/actions';
+import {
+  button,
+  cards,
+  heading,
+  openFully,
+  openTab,
+  searchFor,
+  swipeLeft,
+} from './support/actions';
 import { CIVIC, CIVIC_AT_A, CIVIC_LINK, runCheck, YARD_A } from './support/alerts';
 import { expect, test } from './support/fixtures';
 
@@ -55,6 +63,11 @@ test('the cars of missed notifications are listed from Alerts', async ({ page, s
   await page.reload();
   await button(page, 'Show 2 recent matches').click();
   await expect(cards(page)).toHaveText([/1999 Honda Civic/, /1997 Honda Civic/]);
+
+  await openFully(page, '/alerts');
+  await swipeLeft(page, button(page, /^Honda Civic/));
+  await expect(page.getByText('No alerts yet')).toBeVisible();
+  await expect(button(page, 'Show 2 recent matches')).toBeVisible();
 });
 
 test('results that an alert already covers lead to that alert', async ({ page }) => {

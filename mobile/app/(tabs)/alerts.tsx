@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AlertList } from '@/components/alerts/AlertList';
+import { RecentMatchesButton } from '@/components/alerts/RecentMatchesButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StatusView } from '@/components/ui/StatusView';
@@ -17,12 +18,15 @@ export default function AlertsTab(): ReactElement {
       actions={!empty && <ActionButton variant="plain" {...newAlert} />}
     >
       {empty ? (
-        <StatusView
-          icon="notifications-outline"
-          title="No alerts yet"
-          detail="Say which car you need, and hear when one arrives at a yard."
-          action={newAlert}
-        />
+        <>
+          <StatusView
+            icon="notifications-outline"
+            title="No alerts yet"
+            detail="Say which car you need, and hear when one arrives at a yard."
+            action={newAlert}
+          />
+          <RecentMatchesButton />
+        </>
       ) : (
         <AlertList onRemove={remove} />
       )}

@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { GAP } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
@@ -14,9 +12,9 @@ import { checkAlerts, useLastCheck } from '@/store/alertCheck';
 import { useAlertStore } from '@/store/alertStore';
 import type { VehicleAlert } from '@/utils/alert';
 import { isAlertLocked } from '@/utils/alertLimit';
-import { countOf } from '@/utils/wording';
 import { AlertCard } from './AlertCard';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
+import { RecentMatchesButton } from './RecentMatchesButton';
 
 interface AlertListProps {
   onRemove: (id: string) => void;
@@ -36,7 +34,6 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
   const hasLostYards = ({ criteria: { yard_ids } }: VehicleAlert): boolean =>
     yards.known && yard_ids.length > 0 && !yard_ids.some((id) => yards.byId[id]?.active);
 
-  const matches = state.notified_vehicle_ids.length;
   const notices = (
     <View style={styles.notices}>
       <NotificationsOffNotice />
@@ -56,14 +53,7 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
           action={{ label: 'See plans', onPress: () => openPaywall('alerts') }}
         />
       )}
-      {matches > 0 && (
-        <ActionButton
-          variant="outlined"
-          icon="car-outline"
-          label={`Show ${countOf(matches, 'recent match', 'recent matches')}`}
-          onPress={() => router.navigate('/matches')}
-        />
-      )}
+      <RecentMatchesButton />
     </View>
   );
 
