@@ -76,3 +76,19 @@ test('with no signal, a saved car still gives its row, VIN and address', async (
   }
   await expect(shown(page, 'No longer listed')).toHaveCount(0);
 });
+
+test('a car that is saved from a closed yard is marked as gone with no signal', async ({
+  page,
+  server,
+}) => {
+  const yard = { name: 'Far Field', lat: 46.87, lng: -96.79 };
+  await server.addYard(yard);
+  const [id] = await server.addVehicles(yard.name, [{ ...SAAB, year: 1997 }]);
+  await server.addYard({ ...yard, active: false });
+  await page.goto(`/vehicle/${id}`);
+  await expect(shown(page, yard.name).first()).toBeVisible();
+  await button(page, 'Bookmark this car').click();
+  await server.setSwitches({ failure: '500' });
+  await page.goto('/saved');
+  await expect(cards(page)).toHaveText([/No longer listed/]);
+});

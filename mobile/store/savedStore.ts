@@ -47,16 +47,14 @@ export function addBookmark(vehicle: Vehicle): void {
     return showToast(`Saved holds up to ${countOf(MOST_BOOKMARKS, 'car')}. Remove one first.`);
   }
   const latest = saved[0]?.saved_at ?? 0;
+  const yard = useYardStore.getState().yards[vehicle.yard_id] ?? null;
   placeBookmark({
     vehicle_id: vehicle.id,
-    snapshot: {
-      // Why one search found the car says nothing about the bookmark.
-      vehicle: { ...vehicle, match: undefined },
-      yard: useYardStore.getState().yards[vehicle.yard_id] ?? null,
-    },
+    // Why one search found the car says nothing about the bookmark.
+    snapshot: { vehicle: { ...vehicle, match: undefined }, yard },
     // First in the list even after the clock was set back.
     saved_at: Math.max(currentTime(), latest + 1),
-    listed: vehicle.removed_at === null,
+    listed: !hasLeftYard(vehicle, yard),
   });
 }
 
