@@ -1,7 +1,10 @@
 import { DAY_MS } from '@junkyard/contract';
+import { FREE_SEARCHES_PER_DAY } from '@/constants/limits';
 import { criteriaKey, isBlank, type SearchCriteria } from './criteria';
 
 const SHOWN = 5;
+/** 24 hours span two days' allowances. */
+const MOST_SHOWN = 2 * FREE_SEARCHES_PER_DAY;
 
 interface PastSearch {
   kind: string;
@@ -15,8 +18,8 @@ export function isSearchOpen({ started_at }: PastSearch, now: number): boolean {
 }
 
 /**
- * The latest run of the last few different searches. One that names no car is worth a line only
- * while its results are open.
+ * The latest run of the last few different searches, with room for all that a free user can have
+ * open. One that names no car is worth a line only while its results are open.
  */
 export function recentSearches<Search extends PastSearch>(
   searches: readonly Search[],
@@ -28,5 +31,7 @@ export function recentSearches<Search extends PastSearch>(
     const fillsTheForm = search.kind === 'search' && !isBlank(search.criteria);
     if (!latest.has(key) && (fillsTheForm || isSearchOpen(search, now))) latest.set(key, search);
   }
-  return [...latest.values()].slice(0, SHOWN);
+  return [...latest.values()]
+    .filter((search, index) => index < SHOWN || isSearchOpen(search, now))
+    .slice(0, MOST_SHOWN);
 }

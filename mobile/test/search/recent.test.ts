@@ -1,0 +1,17 @@
+import { ANY_VEHICLE } from '@/utils/criteria';
+import { recentSearches } from '@/utils/recentSearches';
+
+const HOUR = 3_600_000;
+const searches = Array.from({ length: 12 }, (_, age) => ({
+  kind: 'search',
+  criteria: { ...ANY_VEHICLE, year_from: 1990 + age },
+  started_at: -age * HOUR,
+}));
+
+test.each([
+  ["two days' free searches", 0, 10],
+  ['each that is still open', 17.5, 7],
+  ['the last five once all have expired', 48, 5],
+])('recent searches hold %s', (_, hoursLater, lines) => {
+  expect(recentSearches(searches, hoursLater * HOUR)).toEqual(searches.slice(0, lines));
+});
