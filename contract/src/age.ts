@@ -50,7 +50,7 @@ export function ageBand(age: number | null): AgeBand {
   return AGE_BANDS.find(([, days]) => isAgeWithin(age, days))?.[0] ?? 'unknown';
 }
 
-const QUARTER_HOUR_MS = 900_000;
+export const QUARTER_HOUR_MS = 900_000;
 
 /**
  * `now`, moved back to a quarter hour. Every zone's day starts on one, so no car's age differs

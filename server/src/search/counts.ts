@@ -2,6 +2,7 @@ import {
   COLOR_NAMES,
   earliestWithin,
   NEW_FOR_DAYS,
+  QUARTER_HOUR_MS,
   type CountQuery,
   type SummaryQuery,
   type VehicleSummary,
@@ -16,8 +17,6 @@ import { select } from './selection';
 import { countBy, countCars } from './tally';
 
 const nowOf = ({ now }: CountQuery): number => (now === undefined ? Date.now() : Date.parse(now));
-
-const QUARTER_HOUR_MS = 900_000;
 
 /** Days begin on a quarter hour in every zone, so rounding up to one changes no count. */
 function newSince(query: CountQuery): number {
