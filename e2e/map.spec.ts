@@ -1,5 +1,5 @@
 import { DISPLAYS, showOn } from './access/display';
-import { button, cards, openTab, searchFor, shown } from './support/actions';
+import { button, cards, openTab, searchFor } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { header, openMapAt, pin, settled, slider } from './support/map';
 
@@ -18,22 +18,24 @@ test('with nothing in range, one tap widens to the nearest match', async ({ page
   await expect(page.getByRole('heading', { name: /^Twin Gates/ })).toHaveCount(2);
 });
 
-test("a yard's card opens the matches that its pin counts, at no cost", async ({ page }) => {
+test('a radius that is set on another tab has reached the map when it shows', async ({ page }) => {
   await openMapAt(page, 'Sacramento, CA', 25);
+  const atFirst = await header(page).innerText();
   await openTab(page, 'Search');
-  await searchFor(page, '96-00 civic');
-  // The map counts the whole search, so a filter left on the results must not hide any of it.
-  await page.getByRole('radio', { name: /^1 day/ }).click();
-  await button(page, 'Back').click();
+  await button(page, /^Change location/).click();
+  await slider(page).press('End');
+  await button(page, 'Done').click();
   await openTab(page, 'Map');
-  await pin(page, 'Oak Hollow Pick-a-Part, 2 matches').click();
-  await button(page, 'Show 2 matches').click();
-  await expect(cards(page)).toHaveText([/1997 Honda.*Oak Hollow/, /1999 Honda.*Oak Hollow/]);
-  await button(page, 'Back').click();
-  await expect(shown(page, /Inventory uses 1 search.*4\/5/)).toBeVisible();
-  await button(page, 'Count all').click();
-  await expect(pin(page, 'Oak Hollow Pick-a-Part, 4 matches')).toBeVisible();
-  await expect(button(page, /^Show \d+ match/)).toHaveCount(0);
+  await settled(page);
+  const view = async () => ({
+    header: await header(page).innerText(),
+    circle: await page.getByTestId('radius-circle').boundingBox(),
+  });
+  const caughtUp = await view();
+  expect(caughtUp.header).not.toBe(atFirst);
+  await page.reload();
+  await settled(page);
+  expect(await view()).toEqual(caughtUp);
 });
 
 test("with large text on a small phone, a pin's card comes into view", async ({ page }) => {

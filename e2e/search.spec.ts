@@ -7,6 +7,7 @@ import {
   spendAllSearches,
   typedField,
 } from './support/actions';
+import { YARD_A } from './support/alerts';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -95,6 +96,15 @@ test('with no search left, recent results reopen for free until they expire', as
   await page.reload();
   await expect(button(page, 'Honda Civic 1996–2000, All yards')).toBeVisible();
   await expect(button(page, /^Reopen/)).toHaveCount(0);
+});
+
+test('reopened results hold the cars that have come since', async ({ page, server }) => {
+  await searchFor(page, '92 miata');
+  await expect(cards(page)).toHaveCount(1);
+  await button(page, 'Back').click();
+  await server.addVehicles(YARD_A, [{ year: 1992, make: 'MAZDA', model: 'MIATA' }]);
+  await button(page, /^Reopen Mazda/).click();
+  await expect(cards(page)).toHaveCount(2);
 });
 
 test("a second tab keeps the first one's bookmarks", async ({ page, context }) => {

@@ -1,9 +1,10 @@
 import { isAgeWithin, lastAgeTick, vehicleAge, type VehicleSummary } from '@junkyard/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { refreshSummaries, summaryOptions } from '@/services/summaries';
+import { catchUpList } from '@/services/vehiclePages';
 import { useLocationStore, type UserPlace } from '@/store/locationStore';
-import { setSearchFilters, type SearchRecord } from '@/store/searchStore';
+import type { SearchRecord } from '@/store/searchStore';
 import { toVehicleQuery, type ResultFilters } from '@/utils/resultFilters';
 import { activeFilters, type ActiveFilter } from '@/utils/results/filterChips';
 import { useDistanceUnit } from './useDistanceUnit';
@@ -26,19 +27,21 @@ export interface Results {
   incomplete: Error | null;
 }
 
+type SetFilters = (filters: ResultFilters) => void;
+
 /** A radius or a first location that is set while a list is open becomes its distance limit. */
-function useRadiusAsFilter({ id, criteria, filters }: SearchRecord): void {
+function useRadiusAsFilter({ criteria, filters }: SearchRecord, setFilters: SetFilters): void {
   useEffect(() => {
     if (criteria.yard_ids.length > 0 && filters.max_distance === null) return;
     return useLocationStore.subscribe(({ place, radiusKm }, before) => {
       if (place && (before.place === null || before.radiusKm !== radiusKm)) {
-        setSearchFilters(id, { ...filters, max_distance: radiusKm });
+        setFilters({ ...filters, max_distance: radiusKm });
       }
     });
-  }, [id, criteria, filters]);
+  }, [criteria, filters, setFilters]);
 }
 
-export function useResults(search: SearchRecord): Results {
+export function useResults(search: SearchRecord, setFilters: SetFilters): Results {
   const now = useNow();
   const tick = lastAgeTick(now);
   const { byId, failure: yardsFailure, refresh: refreshYards } = useYards();
@@ -48,12 +51,15 @@ export function useResults(search: SearchRecord): Results {
   const filters: ResultFilters = place
     ? search.filters
     : { ...search.filters, max_distance: null, sort: 'newest' };
-  useRadiusAsFilter(search);
+  useRadiusAsFilter(search, setFilters);
 
   // The date filter's instant holds still, or the list would reload under the reader. It moves
   // when a car on the list has outgrown the filter, and when the clock is set back.
   const [askedAt, setAskedAt] = useState(tick);
-  const pages = useVehiclePages(id, toVehicleQuery(criteria, filters, place, askedAt));
+  const query = toVehicleQuery(criteria, filters, place, askedAt);
+  const pages = useVehiclePages(id, query);
+  const onListShown = useEffectEvent(() => catchUpList(id, query));
+  useEffect(() => onListShown(), [pages.key]);
   const days = filters.added_within_days;
   const outgrown =
     days !== null && pages.vehicles.some((car) => !isAgeWithin(vehicleAge(car, now), days));
@@ -83,7 +89,7 @@ export function useResults(search: SearchRecord): Results {
     place,
     filters,
     active: activeFilters(filters, byId, unit),
-    change: (change) => setSearchFilters(id, { ...filters, ...change }),
+    change: (change) => setFilters({ ...filters, ...change }),
     pages: { ...pages, retry },
     summary: isPlaceholderData ? undefined : data,
     lastSummary: data,

@@ -1,11 +1,9 @@
 import type { Vehicle, VehicleQuery } from '@junkyard/contract';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { queryClient } from '@/services/queryClient';
 import { getVehiclePage } from '@/services/repositories/vehicles';
-import { refreshSummaries } from '@/services/summaries';
 import { showToast } from '@/services/toast';
-import { cacheFirstPage, vehiclePagesKey } from '@/services/vehiclePages';
+import { reloadList, vehiclePagesKey } from '@/services/vehiclePages';
 import { describeFailure } from '@/utils/failure';
 
 export interface PagedVehicles {
@@ -33,15 +31,9 @@ export function useVehiclePages(searchId: string, query: VehicleQuery): PagedVeh
     staleTime: Infinity,
     structuralSharing: false,
   });
-  // Not `refetch`, which would ask again for every page that was scrolled through.
   const reload = useMutation({
     networkMode: 'always',
-    mutationFn: async (asked: VehicleQuery) => {
-      const page = await getVehiclePage(asked);
-      await queryClient.cancelQueries({ queryKey: vehiclePagesKey(searchId, asked), exact: true });
-      cacheFirstPage(searchId, asked, page);
-      refreshSummaries(searchId);
-    },
+    mutationFn: (asked: VehicleQuery) => reloadList(searchId, asked),
     onError: (failure) => showToast(describeFailure(failure).title),
   });
   const vehicles = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);

@@ -3,7 +3,7 @@ import { currentTime } from '@/services/clock';
 import { isDeviceOffline } from '@/services/connection';
 import { whenInForeground } from '@/services/foreground';
 import { getVehiclePage } from '@/services/repositories/vehicles';
-import { cacheFirstPage } from '@/services/vehiclePages';
+import { cacheNewSearch } from '@/services/vehiclePages';
 import { ApiFailure } from '@/utils/failure';
 import { chargedDay } from '@/utils/quota';
 import { startingFilters, toVehicleQuery } from '@/utils/resultFilters';
@@ -31,7 +31,7 @@ async function fetchAndCommit(request: SearchRequest, signal?: AbortSignal): Pro
 
   const id = randomUUID();
   const counted = !isPremiumNow();
-  cacheFirstPage(id, query, page);
+  cacheNewSearch(id, query, page);
   const record = { ...request, id, filters, started_at: currentTime(), head_seq: page.head_seq };
   const saved = recordSearch(record, counted ? day : null);
   if (counted) void saved.then(() => syncUsage(day));

@@ -52,6 +52,12 @@ export function narrowedCriteria(criteria: SearchCriteria, filters: ResultFilter
   };
 }
 
+/** Whether a link's value names a yard that the search took in. */
+export function isYardOf({ yard_ids }: SearchCriteria, value: unknown): value is string {
+  const id = z.uuid().safeParse(value).data;
+  return id !== undefined && (yard_ids.length === 0 || yard_ids.includes(id));
+}
+
 function narrowYards(submitted: readonly string[] | undefined, chosen: readonly string[]) {
   if (chosen.length === 0) return submitted;
   return submitted ? chosen.filter((id) => submitted.includes(id)) : chosen;

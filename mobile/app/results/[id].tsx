@@ -1,13 +1,28 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ResultsView } from '@/components/results/ResultsView';
+import { YardMatchesView } from '@/components/results/YardMatchesView';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StatusView } from '@/components/ui/StatusView';
 import { useOpenSearch } from '@/hooks/useOpenSearch';
+import { setSearchFilters } from '@/store/searchStore';
+import { isYardOf } from '@/utils/resultFilters';
 
 export default function ResultsRoute(): ReactElement {
-  const search = useOpenSearch(useLocalSearchParams<{ id: string }>().id);
-  if (search) return <ResultsView key={search.id} search={search} />;
+  const { id, yard } = useLocalSearchParams<{ id: string; yard?: string }>();
+  const search = useOpenSearch(id);
+  if (search && isYardOf(search.criteria, yard)) {
+    return <YardMatchesView key={id + yard} search={search} yardId={yard} />;
+  }
+  if (search) {
+    return (
+      <ResultsView
+        key={id}
+        search={search}
+        onFilters={(filters) => setSearchFilters(id, filters)}
+      />
+    );
+  }
   return (
     <ScreenFrame back title="Results">
       <StatusView

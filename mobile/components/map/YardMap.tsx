@@ -63,7 +63,7 @@ export function YardMap(): ReactElement {
           <YardPanel
             stock={stock}
             place={place}
-            searchId={search.id}
+            searchId={recounting ? undefined : search.id}
             selectedIds={selectedIds}
             pressPin={pressPin}
             openYard={openYard}

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { setSearchFilters } from '@/store/searchStore';
 import type { YardStock } from '@/utils/map/yardStock';
-import { NO_FILTERS } from '@/utils/resultFilters';
 import { countOf } from '@/utils/wording';
 
 interface YardMatchesButtonProps {
@@ -17,10 +15,7 @@ export function YardMatchesButton({ entry, searchId }: YardMatchesButtonProps): 
     <ActionButton
       icon="car-outline"
       label={`Show ${countOf(entry.matching, 'match', 'matches')}`}
-      onPress={() => {
-        setSearchFilters(searchId, { ...NO_FILTERS, yard_ids: [entry.yard.id] });
-        router.navigate(`/results/${searchId}`);
-      }}
+      onPress={() => router.navigate(`/results/${searchId}?yard=${entry.yard.id}`)}
     />
   );
 }

@@ -8,6 +8,7 @@ import { useResults } from '@/hooks/useResults';
 import { useYards } from '@/hooks/useYards';
 import type { SearchRecord } from '@/store/searchStore';
 import { describeCriteria } from '@/utils/criteria';
+import type { ResultFilters } from '@/utils/resultFilters';
 import { scopeLine } from '@/utils/results/headline';
 import { FiltersSheet } from './FiltersSheet';
 import type { ResultsSheet } from './ResultsHeader';
@@ -16,11 +17,12 @@ import { YardNameSheet } from './YardNameSheet';
 
 interface ResultsViewProps {
   search: SearchRecord;
+  onFilters: (filters: ResultFilters) => void;
 }
 
 /** Results and Yard Inventory. */
-export function ResultsView({ search }: ResultsViewProps): ReactElement {
-  const results = useResults(search);
+export function ResultsView({ search, onFilters }: ResultsViewProps): ReactElement {
+  const results = useResults(search, onFilters);
   const [sheet, setSheet] = useState<ResultsSheet | null>(null);
   const close = (): void => setSheet(null);
   const { criteria, kind } = search;

@@ -7,7 +7,7 @@ import {
   type Yard,
 } from '@junkyard/contract';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { dateInWords } from '../wording';
+import { dateInWords } from '@/utils/wording';
 
 /** In days, as the cards are: a car from "this month" would often be from the last one. */
 export const AGE_HEADINGS: Record<AgeBand, string> = {
