@@ -25,8 +25,6 @@ interface Draft {
   /** By yard code, when the nearest come first. */
   km?: Float64Array;
   placeOf: (slot: number, added?: number) => Ranked;
-  /** False for a car that an earlier page held, or could have held. */
-  isUnsent: (car: Ranked) => boolean;
   offer: (car: Ranked) => void;
 }
 
@@ -38,11 +36,14 @@ interface Reading {
   car: Ranked;
 }
 
+/** How many cars of a shelf in the list's order come after the cursor. They all have one lead. */
+function countUnsent(shelf: Shelf, lead: number, cursor?: Cursor): number {
+  if (!cursor || lead > cursor.lead) return shelf.size;
+  return lead < cursor.lead ? 0 : shelf.countOlder(cursor.added, cursor.seq);
+}
+
 /** For shelves that are each in the list's order: takes the best of their next cars, in turn. */
-function mergeShelves(
-  { stock, plan, ranking, placeOf, isUnsent, offer }: Draft,
-  isLater: boolean,
-): void {
+function mergeShelves({ stock, plan, ranking, km, placeOf, offer }: Draft, cursor?: Cursor): void {
   const read = (shelf: Shelf, start: number, end: number): Reading | undefined => {
     const { slots, tags } = shelf;
     for (let at = end - 1; at >= start; at--) {
@@ -53,7 +54,7 @@ function mergeShelves(
   };
   const readings: Reading[] = [];
   for (const shelf of plan.shelves) {
-    const end = isLater ? shelf.countWhile((slot) => isUnsent(placeOf(slot))) : shelf.size;
+    const end = countUnsent(shelf, km?.[shelf.code] ?? 0, cursor);
     const reading = read(shelf, startOn(shelf, plan), end);
     if (reading) readings.push(reading);
   }
@@ -139,16 +140,15 @@ export function rankCars(
   const redated = datesAtFirstPage(view, cursor);
   const ranking = new Ranking(PAGE_SIZE + 1);
 
-  const isUnsent = (car: Ranked): boolean => !cursor || comparePlaces(car, cursor) > 0;
   const offerAtPlace = (car: Ranked): void => {
-    if (!cursor || (car.seq <= cursor.headSeq && isUnsent(car))) ranking.offer(car);
+    if (!cursor || (car.seq <= cursor.headSeq && comparePlaces(car, cursor) > 0))
+      ranking.offer(car);
   };
   const draft: Draft = {
     stock,
     plan,
     ranking,
     km,
-    isUnsent,
     placeOf: (slot, date) => ({
       slot,
       lead: km ? (km[yard[slot] as number] as number) : arrivals ? (seq[slot] as number) : 0,
@@ -161,7 +161,7 @@ export function rankCars(
   };
 
   if (arrivals || (km && plan.facet !== 'yard')) rankEveryCar(draft);
-  else mergeShelves(draft, cursor !== undefined);
+  else mergeShelves(draft, cursor);
   formerPlaces(draft, selection, redated).forEach(offerAtPlace);
   return ranking.cars;
 }

@@ -32,15 +32,15 @@ export class Shelf {
   /** Merges the added cars into place, from the newest end. */
   settle(): void {
     if (this.settled === this.size) return;
-    const { compareAge, color, [this.tagged]: codes } = this.cars;
-    const added = Array.from(this.slots.subarray(this.settled, this.size)).sort(compareAge);
+    const { compareAge, added, seq, color, [this.tagged]: codes } = this.cars;
+    const fresh = Array.from(this.slots.subarray(this.settled, this.size)).sort(compareAge);
     this.tags = widened(this.tags, this.size);
     let end = this.settled;
-    for (let slot = added.pop(); slot !== undefined; slot = added.pop()) {
-      const place = this.countWhile((other) => compareAge(other, slot) < 0, end);
-      if (place < end) this.move(place, end, added.length + 1);
-      this.slots[place + added.length] = slot;
-      this.tags[place + added.length] = tagOf(codes[slot] as number, color[slot] as number);
+    for (let slot = fresh.pop(); slot !== undefined; slot = fresh.pop()) {
+      const place = this.countOlder(added[slot] as number, seq[slot] as number, end);
+      if (place < end) this.move(place, end, fresh.length + 1);
+      this.slots[place + fresh.length] = slot;
+      this.tags[place + fresh.length] = tagOf(codes[slot] as number, color[slot] as number);
       end = place;
     }
     this.markSettled();
@@ -53,15 +53,18 @@ export class Shelf {
   }
 
   /**
-   * How many of the oldest cars pass a test that no car passes once an older one has failed. The
-   * answer is mostly near the newest end, so the search strides back from there.
+   * How many cars are older than one with this date and `seq`. The answer is mostly near the newest
+   * end, so the search strides back from there.
    */
-  countWhile(passes: (slot: number) => boolean, end = this.size): number {
+  countOlder(date: number, seq: number, end = this.size): number {
+    const { slots, cars } = this;
     let low = 0;
     let high = end;
     for (let stride = 1; low < high; stride *= 2) {
       const probe = Math.max(high - stride, (low + high) >>> 1);
-      if (passes(this.slots[probe] as number)) low = probe + 1;
+      const slot = slots[probe] as number;
+      const added = cars.added[slot] as number;
+      if (added < date || (added === date && (cars.seq[slot] as number) < seq)) low = probe + 1;
       else high = probe;
     }
     return low;
@@ -72,7 +75,7 @@ export class Shelf {
     const known = this.dateGap;
     if (known && known.before < instant && instant <= known.after) return known.place;
     const { added } = this.cars;
-    const place = this.countWhile((slot) => (added[slot] as number) < instant);
+    const place = this.countOlder(instant, -Infinity);
     this.dateGap = {
       before: place > 0 ? (added[this.slots[place - 1] as number] as number) : -Infinity,
       after: place < this.size ? (added[this.slots[place] as number] as number) : Infinity,
