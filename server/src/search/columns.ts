@@ -57,8 +57,11 @@ export class CarColumns {
     this.freeSlots.push(slot);
   }
 
-  /** Negative when the first car is the older. Ties in date go by `seq`. */
+  /** Negative when the car is older than one with this date. Ties in date go by `seq`. */
+  compareAgeWith(slot: number, date: number, seq: number): number {
+    return (this.added[slot] as number) - date || (this.seq[slot] as number) - seq;
+  }
+
   readonly compareAge = (first: number, second: number): number =>
-    (this.added[first] as number) - (this.added[second] as number) ||
-    (this.seq[first] as number) - (this.seq[second] as number);
+    this.compareAgeWith(first, this.added[second] as number, this.seq[second] as number);
 }

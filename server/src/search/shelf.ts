@@ -62,9 +62,7 @@ export class Shelf {
     let high = end;
     for (let stride = 1; low < high; stride *= 2) {
       const probe = Math.max(high - stride, (low + high) >>> 1);
-      const slot = slots[probe] as number;
-      const added = cars.added[slot] as number;
-      if (added < date || (added === date && (cars.seq[slot] as number) < seq)) low = probe + 1;
+      if (cars.compareAgeWith(slots[probe] as number, date, seq) < 0) low = probe + 1;
       else high = probe;
     }
     return low;
