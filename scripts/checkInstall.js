@@ -13,8 +13,9 @@ import { ROOT } from './run.js';
  */
 async function readReply(url, request) {
   const reply = await fetch(url, request);
-  if (!reply.ok) throw new Error(`${url} answers with status ${reply.status}.`);
-  return reply.text();
+  const text = await reply.text();
+  if (!reply.ok) throw new Error(`${url} answers ${reply.status}: ${text.slice(0, 200)}`);
+  return text;
 }
 
 /**
