@@ -1,4 +1,4 @@
-import { entryOf } from '../maps';
+import { entryOf } from '../collections';
 import type { Clues } from './choose';
 
 /** A large chain's whole stock has some ten thousand. */

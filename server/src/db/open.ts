@@ -1,10 +1,8 @@
 import { Kysely, Migrator, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
-import * as initial from './migrations/001-initial';
-import * as lastingSeq from './migrations/002-lasting-seq';
+import { MIGRATIONS } from './migrations';
 import type { Database, Tables } from './tables';
 
-const MIGRATIONS = { '001-initial': initial, '002-lasting-seq': lastingSeq };
 const CONNECT_TIMEOUT_MS = 5000;
 /** Far above any real statement. It frees a connection whose other end has silently gone. */
 const QUERY_TIMEOUT_MS = 120_000;

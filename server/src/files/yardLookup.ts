@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { groupBy } from '../maps';
+import { groupBy } from '../collections';
 import { looseKey } from '../inventory/records';
 import type { YardEntry } from '../inventory/directory';
 import { quoted } from './cells';

@@ -1,4 +1,4 @@
-import { groupBy } from '../maps';
+import { groupBy } from '../collections';
 import {
   looseKey,
   MAX_LINK_LENGTH,

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { groupBy } from '../maps';
+import { groupBy } from '../collections';
 import type { Description } from './car';
 import { ROW_PART_SEPARATOR, type UnreadRow } from './records';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Catalogue } from '../catalogue';
 import type { Database, VehicleTable, YardTable } from '../db/tables';
-import { groupBy } from '../maps';
+import { groupBy } from '../collections';
 import { currentCatalogue } from './aliases';
 import { readListing, type ListedCar } from './car';
 import {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { VehicleTable, YardTable } from '../db/tables';
-import { groupBy } from '../maps';
+import { groupBy } from '../collections';
 import { FINGERPRINT_LENGTH, type ListedCar } from './car';
 import type { Change } from './change';
 import type { Identified } from './identity';

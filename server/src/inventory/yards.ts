@@ -3,7 +3,7 @@ import { distanceKm } from '@junkyard/contract';
 import zoneAt from '@photostructure/tz-lookup';
 import { sql } from 'kysely';
 import type { Database, YardTable } from '../db/tables';
-import { groupBy } from '../maps';
+import { groupBy } from '../collections';
 import { changeInventory, type Change } from './change';
 import { looseKey, Refusal, type YardRecord } from './records';
 

@@ -1,6 +1,6 @@
 import type { CarRow, EarlierDate } from '../db/carRows';
 import type { YardTable } from '../db/tables';
-import { entryOf } from '../maps';
+import { entryOf } from '../collections';
 import { vinPattern } from '../suggest';
 import { CarTexts } from './carTexts';
 import { CarColumns, colorCode, NO_DATE, vinPatternCode } from './columns';
