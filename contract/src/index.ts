@@ -1,5 +1,6 @@
 export * from './account';
 export * from './age';
+export * from './attributes';
 export * from './catalogue';
 export * from './colors';
 export * from './common';

@@ -1,6 +1,7 @@
 // The parts of Zod Mini that the app uses. Metro bundles all of a library, so the web build takes
 // this file with the rest shaken out: see scripts/buildZod.js.
 export {
+  _default,
   array,
   boolean,
   catch,

@@ -1,0 +1,86 @@
+import * as z from '@junkyard/contract/zod';
+import { COLOR_NAMES } from './colors';
+
+export const BODY_STYLES = [
+  'Sedan',
+  'Coupe',
+  'Hatchback',
+  'Wagon',
+  'Convertible',
+  'SUV',
+  'Pickup',
+  'Minivan',
+  'Van',
+] as const;
+export const FUELS = ['Gasoline', 'Diesel', 'Hybrid', 'Electric'] as const;
+export const DRIVES = ['2WD', '4WD'] as const;
+
+interface Attribute<Value> {
+  /** One value, in a reply or in a filter. */
+  schema: z.ZodMiniType<Value>;
+  /** Its heading in a form or a list of facts. */
+  label: string;
+  /** What people call it when it is not known. Several attributes can share one. */
+  subject: string;
+  /** A value as it reads on a card or a chip. */
+  format(value: Value): string;
+  /** A filter matches the beginning of the value, in any case. */
+  matchesPrefix?: boolean;
+}
+
+const attribute = <Value>(entry: Attribute<Value>): Attribute<Value> => entry;
+
+/**
+ * The facts of a car that can be shown, searched, filtered, counted and put in an alert. The
+ * routes, the index, the form, the chips and the Filters sheet all follow this table.
+ */
+const TABLE = {
+  color: attribute({
+    schema: z.enum(COLOR_NAMES),
+    label: 'Color',
+    subject: 'Color',
+    format: (name) => (name === 'Grey' ? 'Gray' : name),
+  }),
+};
+
+export type AttributeName = keyof typeof TABLE;
+export type AttributeValue<Name extends AttributeName = AttributeName> = z.infer<
+  (typeof TABLE)[Name]['schema']
+>;
+export const ATTRIBUTES: { [Name in AttributeName]: Attribute<AttributeValue<Name>> } = TABLE;
+export const ATTRIBUTE_NAMES = Object.keys(TABLE) as AttributeName[];
+
+/** A car's attributes. Null is unknown. */
+export type Attributes = { [Name in AttributeName]: AttributeValue<Name> | null };
+
+/** For each attribute that is filtered, the values that pass. */
+export type AttributeFilters = { [Name in AttributeName]?: readonly AttributeValue<Name>[] };
+
+export function mapAttributes<Result>(
+  toResult: (name: AttributeName) => Result,
+): Record<AttributeName, Result> {
+  const entries = ATTRIBUTE_NAMES.map((name) => [name, toResult(name)]);
+  return Object.fromEntries(entries) as Record<AttributeName, Result>;
+}
+
+export const attributeFiltersSchema = z.object(
+  mapAttributes((name) => z.optional(z.array(ATTRIBUTES[name].schema))),
+) as z.ZodMiniType<AttributeFilters>;
+
+export function formatAttribute<Name extends AttributeName>(
+  name: Name,
+  value: AttributeValue<Name>,
+): string {
+  return ATTRIBUTES[name].format(value);
+}
+
+/** Whether a known value passes one value of a filter. */
+export function matchesValue(
+  name: AttributeName,
+  value: AttributeValue,
+  wanted: AttributeValue,
+): boolean {
+  return ATTRIBUTES[name].matchesPrefix
+    ? String(value).toUpperCase().startsWith(String(wanted).toUpperCase())
+    : value === wanted;
+}
