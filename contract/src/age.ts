@@ -65,3 +65,24 @@ export function isYardStale(yard: { inventory_updated_at: string | null }, now: 
   const updatedAt = yard.inventory_updated_at;
   return updatedAt !== null && ageInDays(Date.parse(updatedAt), now) >= STALE_AFTER_DAYS;
 }
+
+/** A list that has neither gained nor lost a vehicle for this long is frozen. */
+const FROZEN_AFTER_DAYS = 7;
+
+/** The days for which a frozen list has stood still. Null for a list that moves. */
+export function unchangedDays(
+  yard: { inventory_changed_at: string | null },
+  now: number,
+): number | null {
+  if (yard.inventory_changed_at === null) return null;
+  const days = ageInDays(Date.parse(yard.inventory_changed_at), now);
+  return days >= FROZEN_AFTER_DAYS ? days : null;
+}
+
+/** Whether a vehicle has reached the age at which its yard's vehicles usually go. */
+export function mayLeaveSoon(
+  age: number | null,
+  { leaving_after_days }: { leaving_after_days: number | null },
+): boolean {
+  return age !== null && leaving_after_days !== null && age >= leaving_after_days;
+}

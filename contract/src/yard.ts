@@ -1,5 +1,9 @@
 import * as z from '@junkyard/contract/zod';
-import { instantSchema, latitudeSchema, listOf, longitudeSchema } from './common';
+import { countSchema, instantSchema, latitudeSchema, listOf, longitudeSchema } from './common';
+
+/** Yards stored by earlier releases lack these. */
+const orUnknown = <Value>(schema: z.ZodMiniType<Value>, description: string) =>
+  z._default(z.nullable(schema), null).check(z.describe(description));
 
 export const yardSchema = z.object({
   id: z.uuid(),
@@ -14,11 +18,24 @@ export const yardSchema = z.object({
   website: z.nullable(z.string()).check(z.describe('An https address')),
   active: z.boolean(),
   updated_at: instantSchema.check(
-    z.describe('Moves with any change to this record, a load included'),
+    z.describe('Moves with any change to this record, an import included'),
   ),
   inventory_updated_at: z
     .nullable(instantSchema)
-    .check(z.describe('The time of the last accepted load')),
+    .check(z.describe('The time of the last accepted import')),
+  inventory_changed_at: orUnknown(instantSchema, 'The last import that added or removed a vehicle'),
+  typical_stay_days: orUnknown(
+    countSchema,
+    'The median age at which its vehicles left in the last 180 days, if its history supports one',
+  ),
+  leaving_after_days: orUnknown(
+    countSchema,
+    'The age from which a vehicle is likely to go within about a week, if age predicts that here',
+  ),
+  arrivals_last_week: orUnknown(
+    countSchema,
+    'Vehicles added in the 7 days up to its last import, if their dates are known',
+  ),
 });
 export type Yard = z.infer<typeof yardSchema>;
 

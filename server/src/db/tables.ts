@@ -26,6 +26,18 @@ export interface YardTable {
   active: boolean;
   updated_at: Date;
   inventory_updated_at: Date | null;
+  /** The last import that added or removed a vehicle. */
+  inventory_changed_at: Date | null;
+  typical_stay_days: number | null;
+  leaving_after_days: number | null;
+  arrivals_last_week: number | null;
+  /** The rules that gave its vehicles their names and attributes. */
+  rules_version: string | null;
+  /** These three are the operator's alone, and change with no new version. */
+  feed: string | null;
+  last_attempt_at: Date | null;
+  /** Why the last attempt failed; null when it was accepted. */
+  last_refusal: string | null;
   /** How many snapshots were accepted. */
   load_count: number;
   /** The inventory version that last changed this yard or any of its cars. */
@@ -33,7 +45,12 @@ export interface YardTable {
 }
 
 export interface VehicleTable {
+  /** The row's key, given when it is first stored. The public `seq` is the greatest of the three. */
   seq: number;
+  /** Given when it last returned to its yard's list. */
+  relisted_seq: number | null;
+  /** Given when it last arrived again, by a correction. It is then the public `arrival_seq`. */
+  corrected_seq: number | null;
   id: string;
   yard_id: string;
   listed_make: string;
@@ -44,6 +61,17 @@ export interface VehicleTable {
   year: number;
   trim: string | null;
   color: string | null;
+  body: string | null;
+  doors: number | null;
+  cylinders: number | null;
+  engine_liters: number | null;
+  engine_code: string | null;
+  fuel: string | null;
+  drive: string | null;
+  /** The fields that the VIN gave, joined with commas. */
+  from_vin: string | null;
+  /** The yard's own words for its attributes, by name. The color is stored only as folded. */
+  listed_attributes: Record<string, string> | null;
   vin: string | null;
   row_label: string | null;
   stock_number: string | null;
@@ -57,6 +85,8 @@ export interface VehicleTable {
   removed_at: Date | null;
   /** The yard's `load_count` after the snapshot that removed it. */
   removed_in_load: number | null;
+  /** True when that snapshot was accepted only because the operator forced it. */
+  removed_by_force: boolean | null;
   /** The dates it had before each correction, kept by a trigger so that paging holds still. */
   earlier_dates: { until: number; added_ms: number | null }[] | null;
   /** A hash of the listing that last described it, so that a reload can skip it unread. */

@@ -67,6 +67,20 @@ function idFor(name: string, stored: readonly YardTable[]): string {
   return stored.some((yard) => yard.id === id) ? idFor(id, stored) : id;
 }
 
+const NEVER_IMPORTED = {
+  inventory_updated_at: null,
+  inventory_changed_at: null,
+  typical_stay_days: null,
+  leaving_after_days: null,
+  arrivals_last_week: null,
+  rules_version: null,
+  feed: null,
+  last_attempt_at: null,
+  last_refusal: null,
+  load_count: 0,
+  version: 0,
+};
+
 function mergeRecord(
   id: string,
   record: YardRecord,
@@ -76,6 +90,7 @@ function mergeRecord(
   const { name, lat, lng } = record;
   const staysPut = stored?.lat === lat && stored.lng === lng;
   return {
+    ...(stored ?? { ...NEVER_IMPORTED, updated_at: stamp }),
     id,
     name,
     lat,
@@ -88,10 +103,6 @@ function mergeRecord(
     hours: record.hours ?? stored?.hours ?? null,
     website: record.website ?? stored?.website ?? null,
     active: record.active ?? stored?.active ?? true,
-    updated_at: stored?.updated_at ?? stamp,
-    inventory_updated_at: stored?.inventory_updated_at ?? null,
-    load_count: stored?.load_count ?? 0,
-    version: stored?.version ?? 0,
   };
 }
 

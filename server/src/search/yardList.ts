@@ -8,6 +8,10 @@ function publicYard(yard: YardTable): Yard {
     ...{ id, name, chain, address, lat, lng, timezone, phone, hours, website, active },
     updated_at: yard.updated_at.toISOString(),
     inventory_updated_at: yard.inventory_updated_at?.toISOString() ?? null,
+    inventory_changed_at: yard.inventory_changed_at?.toISOString() ?? null,
+    typical_stay_days: yard.typical_stay_days,
+    leaving_after_days: yard.leaving_after_days,
+    arrivals_last_week: yard.arrivals_last_week,
   };
 }
 
