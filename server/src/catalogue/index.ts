@@ -14,6 +14,7 @@ export { foldColor } from './colors';
 export type { NameMatcher } from './matcher';
 export type { StockCount } from './pickers';
 export { nameKey } from './tokens';
+export { catalogueVersion } from './version';
 export { cleanVin, decodeVin } from './vin';
 
 type Text = string | null | undefined;

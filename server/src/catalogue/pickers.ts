@@ -1,6 +1,6 @@
 import type { NameCount } from '@junkyard/contract';
 import { catalogueData } from './data';
-import type { Make } from './entries';
+import type { Make, Model } from './entries';
 import { makeFinds, readStored, type NameMatcher } from './matcher';
 
 /** How many cars are stored under one make and model. */
@@ -16,15 +16,23 @@ export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
 /** Counted by the search's own matcher, so that a picker never promises what it cannot find. */
 function countNames(
-  names: Iterable<string>,
+  known: readonly (Make | Model)[],
+  asListed: Iterable<string>,
   stock: readonly StockCount[],
   matcherOf: (name: string) => NameMatcher,
 ): NameCount[] {
-  return [...new Set(names)].sort(compareNames).map((name) => {
+  const aliases = new Map(known.map(({ name, also }) => [name, also]));
+  const others = [...asListed].filter((name) => !aliases.has(name));
+  return [...[...aliases.keys()].sort(compareNames), ...others.sort(compareNames)].map((name) => {
     const matches = matcherOf(name);
     let count = 0;
     for (const cars of stock) if (matches(cars.make, cars.model)) count += cars.count;
-    return { name, count };
+    return {
+      name,
+      count,
+      in_catalogue: aliases.has(name),
+      aliases: [...(aliases.get(name) ?? [])],
+    };
   });
 }
 
@@ -33,14 +41,14 @@ export function countMakes(
   all: boolean,
   matcherOf: MatcherOf,
 ): NameCount[] {
-  const known = all ? catalogueData().makes.map(({ name }) => name) : [];
+  const known = all ? [...catalogueData().makes] : [];
   const asListed = new Map<string, string>();
   for (const { make, model } of stock) {
     const { makes, makeKey } = readStored(make, model);
-    known.push(...makes.map(({ name }) => name));
+    known.push(...makes);
     if (!makes.length && !asListed.has(makeKey)) asListed.set(makeKey, make);
   }
-  return countNames([...known, ...asListed.values()], stock, (name) => matcherOf(name));
+  return countNames(known, asListed.values(), stock, (name) => matcherOf(name));
 }
 
 export function countModels(
@@ -64,6 +72,5 @@ export function countModels(
       asListed.set(stored.modelKey, cars.model);
     }
   }
-  const names = [...known.map(({ name }) => name), ...asListed.values()];
-  return countNames(names, stock, (name) => matcherOf(make.name, name));
+  return countNames(known, asListed.values(), stock, (name) => matcherOf(make.name, name));
 }

@@ -10,6 +10,7 @@ export type GenerationFinder = (make?: string | null, model?: string | null) => 
 function generationsIn(lineage: Lineage, all: readonly Lineage[]): Generation[] {
   return lineage.eras.map((era) => ({
     label: era.label,
+    codes: era.codes,
     ...era.years,
     related: relativesOf(lineage, era, all),
   }));

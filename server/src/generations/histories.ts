@@ -8,6 +8,8 @@ import { yearSpanSchema } from './yearSpan';
 const eraSchema = z.strictObject({
   years: yearSpanSchema,
   label: z.string().min(1),
+  /** What owners call it, the most usual first. */
+  codes: z.array(z.string().min(1)).default([]),
   /** Generations that name the same platform are related. */
   platform: z.string().min(1).optional(),
   /** The model skipped one or more years before this generation. */

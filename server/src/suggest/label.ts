@@ -16,5 +16,13 @@ function labelOf({ make, model }: CarName, { year_from: from, year_to: to }: Typ
 }
 
 export function toSuggestion({ make, model }: CarName, years: TypedYears): Suggestion {
-  return { label: labelOf({ make, model }, years), make, model, ...years };
+  return {
+    label: labelOf({ make, model }, years),
+    make,
+    model,
+    ...years,
+    unused: [],
+    notes: [],
+    confident: true,
+  };
 }
