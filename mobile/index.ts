@@ -1,3 +1,3 @@
 import './services/browserHistory';
-import './store/alertEntry';
+import '@/store/alerts/alertEntry';
 import 'expo-router/entry';

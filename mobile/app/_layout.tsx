@@ -2,7 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { AppNavigator } from '@/components/shell/AppNavigator';
 import { AppProviders } from '@/components/shell/AppProviders';
-import { useStoredStateReady } from '@/hooks/useStoredStateReady';
+import { useStoredStateReady } from '@/hooks/shell/useStoredStateReady';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components/shell/RecoveryScreen';
 

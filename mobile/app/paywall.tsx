@@ -9,11 +9,11 @@ import { TestStoreNote } from '@/components/paywall/testStore';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { usePaywallVisit } from '@/hooks/usePaywall';
-import { usePlans } from '@/hooks/usePlans';
-import { usePremium } from '@/hooks/usePremium';
-import { usePurchase } from '@/hooks/usePurchase';
-import { PLAN_WORDS, type PlanId } from '@/utils/entitlement';
+import { usePaywallVisit } from '@/hooks/paywall/usePaywall';
+import { usePlans } from '@/hooks/paywall/usePlans';
+import { usePremium } from '@/hooks/paywall/usePremium';
+import { usePurchase } from '@/hooks/paywall/usePurchase';
+import { PLAN_WORDS, type PlanId } from '@/utils/paywall/entitlement';
 
 export default function PaywallRoute(): ReactElement {
   const reason = usePaywallVisit();

@@ -1,11 +1,11 @@
 // A store starts to read when it is imported, and a route is imported only when it is opened. So
 // each stored store is listed here, or its screen would first be drawn as if nothing were stored.
-import './alertStore';
-import './entitlementStore';
-import './locationStore';
-import './nameStore';
-import './savedStore';
-import './searchFormStore';
-import './searchStore';
-import './settingsStore';
-import './yardStore';
+import '@/store/alerts/alertStore';
+import '@/store/paywall/entitlementStore';
+import '@/store/location/locationStore';
+import '@/store/search/nameStore';
+import '@/store/saved/bookmarkStore';
+import '@/store/search/searchFormStore';
+import '@/store/search/searchStore';
+import '@/store/settings/settingsStore';
+import '@/store/location/yardStore';

@@ -4,8 +4,8 @@ import { RecentMatchesButton } from '@/components/alerts/RecentMatchesButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StatusView } from '@/components/ui/StatusView';
-import { useAlertActions } from '@/hooks/useAlertActions';
-import { useAlertStore } from '@/store/alertStore';
+import { useAlertActions } from '@/hooks/alerts/useAlertActions';
+import { useAlertStore } from '@/store/alerts/alertStore';
 
 export default function AlertsTab(): ReactElement {
   const empty = useAlertStore(({ alerts }) => alerts.length === 0);

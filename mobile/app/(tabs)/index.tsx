@@ -9,9 +9,9 @@ import { AppText } from '@/components/ui/AppText';
 import { FailureView } from '@/components/ui/FailureView';
 import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { useSearchForm } from '@/hooks/useSearchForm';
-import { fillSearchForm } from '@/store/searchFormStore';
-import { ANY_VEHICLE, isBlank, yearRangeError } from '@/utils/criteria';
+import { useSearchForm } from '@/hooks/search/useSearchForm';
+import { fillSearchForm } from '@/store/search/searchFormStore';
+import { ANY_VEHICLE, isBlank, yearRangeError } from '@/utils/search/criteria';
 
 export default function SearchTab(): ReactElement {
   const form = useSearchForm();

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AlertEditor } from '@/components/alerts/AlertEditor';
 import { BackToAlerts } from '@/components/alerts/BackToAlerts';
-import { useAlertStore } from '@/store/alertStore';
+import { useAlertStore } from '@/store/alerts/alertStore';
 
 export default function EditAlertRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

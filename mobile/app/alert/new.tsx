@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AlertEditor } from '@/components/alerts/AlertEditor';
 import { currentTime } from '@/services/clock';
-import { criteriaFromLink } from '@/utils/alertLink';
+import { criteriaFromLink } from '@/utils/alerts/link';
 
 export default function NewAlertRoute(): ReactElement {
   // Made here and not on Save, so that a second Save is the same alert.

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BackToAlerts } from '@/components/alerts/BackToAlerts';
 import { MatchListView } from '@/components/alerts/MatchListView';
-import { useAlertStore } from '@/store/alertStore';
-import { matchListTitle } from '@/utils/alertNotices';
+import { useAlertStore } from '@/store/alerts/alertStore';
+import { matchListTitle } from '@/utils/alerts/notices';
 
 export default function MatchesRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

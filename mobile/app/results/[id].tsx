@@ -4,9 +4,9 @@ import { ResultsView } from '@/components/results/ResultsView';
 import { YardMatchesView } from '@/components/results/YardMatchesView';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StatusView } from '@/components/ui/StatusView';
-import { useOpenSearch } from '@/hooks/useOpenSearch';
-import { setSearchFilters } from '@/store/searchStore';
-import { isYardOf } from '@/utils/resultFilters';
+import { useOpenSearch } from '@/hooks/search/useOpenSearch';
+import { setSearchFilters } from '@/store/search/searchStore';
+import { isYardOf } from '@/utils/results/filters';
 
 export default function ResultsRoute(): ReactElement {
   const { id, yard } = useLocalSearchParams<{ id: string; yard?: string }>();

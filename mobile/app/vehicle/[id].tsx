@@ -11,11 +11,11 @@ import { VehicleFacts } from '@/components/vehicle/VehicleFacts';
 import { VehicleHero } from '@/components/vehicle/VehicleHero';
 import { VehicleNotices } from '@/components/vehicle/VehicleNotices';
 import { YardFacts } from '@/components/vehicle/YardFacts';
-import { useNow } from '@/hooks/useNow';
-import { useOpenSearch } from '@/hooks/useOpenSearch';
-import { useVehicle } from '@/hooks/useVehicle';
-import { shareMessage } from '@/services/sharing';
-import { narrowedCriteria } from '@/utils/resultFilters';
+import { useNow } from '@/hooks/shell/useNow';
+import { useOpenSearch } from '@/hooks/search/useOpenSearch';
+import { useVehicle } from '@/hooks/vehicle/useVehicle';
+import { shareMessage } from '@/services/vehicle/sharing';
+import { narrowedCriteria } from '@/utils/results/filters';
 import { shareText } from '@/utils/vehicle/description';
 
 const TITLE = 'Vehicle details';

@@ -9,10 +9,10 @@ import { SwipeRow } from '@/components/ui/SwipeRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Tappable } from '@/components/ui/Tappable';
 import { GAP } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
-import { switchAlert } from '@/store/alertStore';
-import { alertTitle, describeMoment, type VehicleAlert } from '@/utils/alert';
-import { describeCriteria, describeYardScope } from '@/utils/criteria';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { switchAlert } from '@/store/alerts/alertStore';
+import { alertTitle, describeMoment, type VehicleAlert } from '@/utils/alerts/alert';
+import { describeCriteria, describeYardScope } from '@/utils/search/criteria';
 
 interface AlertCardProps {
   alert: VehicleAlert;

@@ -6,13 +6,18 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TextField } from '@/components/ui/TextField';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { usePremium } from '@/hooks/usePremium';
-import { useSaveAlert } from '@/hooks/useSaveAlert';
-import { useAlertStore } from '@/store/alertStore';
-import { draftError, isSameDraft, MAX_ALERT_NAME_LENGTH, type AlertDraft } from '@/utils/alert';
-import { hasRoomFor } from '@/utils/alertLimit';
-import { describeCriteria } from '@/utils/criteria';
+import { useDiscardGuard } from '@/hooks/alerts/useDiscardGuard';
+import { usePremium } from '@/hooks/paywall/usePremium';
+import { useSaveAlert } from '@/hooks/alerts/useSaveAlert';
+import { useAlertStore } from '@/store/alerts/alertStore';
+import {
+  draftError,
+  isSameDraft,
+  MAX_ALERT_NAME_LENGTH,
+  type AlertDraft,
+} from '@/utils/alerts/alert';
+import { hasRoomFor } from '@/utils/alerts/limit';
+import { describeCriteria } from '@/utils/search/criteria';
 import { DiscardDialog } from './DiscardDialog';
 
 interface AlertEditorProps {

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FactRow } from '@/components/ui/FactRow';
 import { Panel } from '@/components/ui/Panel';
-import { useNotifyPermission } from '@/hooks/useNotifyPermission';
-import { useNow } from '@/hooks/useNow';
-import { usePremium } from '@/hooks/usePremium';
+import { useNotifyPermission } from '@/hooks/alerts/useNotifyPermission';
+import { useNow } from '@/hooks/shell/useNow';
+import { usePremium } from '@/hooks/paywall/usePremium';
 import { getBackgroundSupport, type BackgroundSupport } from '@/services/backgroundTask';
-import { useAlertStore } from '@/store/alertStore';
-import { describeMoment, lastCheckOf } from '@/utils/alert';
-import { selectRunning } from '@/utils/alertLimit';
+import { useAlertStore } from '@/store/alerts/alertStore';
+import { describeMoment, lastCheckOf } from '@/utils/alerts/alert';
+import { selectRunning } from '@/utils/alerts/limit';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 
 const EXPLANATIONS: Record<BackgroundSupport, string> = {

@@ -4,8 +4,8 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { GAP } from '@/constants/theme';
-import type { DiscardQuestion } from '@/hooks/useDiscardGuard';
-import { usePalette } from '@/hooks/usePalette';
+import type { DiscardQuestion } from '@/hooks/alerts/useDiscardGuard';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 const TITLE = 'Discard your changes?';
 

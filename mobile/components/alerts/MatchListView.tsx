@@ -6,9 +6,9 @@ import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { StatusView } from '@/components/ui/StatusView';
 import { VehicleCard } from '@/components/vehicle/VehicleCard';
 import { GAP } from '@/constants/theme';
-import { useMatches } from '@/hooks/useMatches';
-import { useNow } from '@/hooks/useNow';
-import { useYards } from '@/hooks/useYards';
+import { useMatches } from '@/hooks/alerts/useMatches';
+import { useNow } from '@/hooks/shell/useNow';
+import { useYards } from '@/hooks/location/useYards';
 import { GO_TO_ALERTS } from './BackToAlerts';
 
 interface MatchListViewProps {

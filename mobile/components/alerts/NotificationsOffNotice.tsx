@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { askToNotify, useNotifyPermission } from '@/hooks/useNotifyPermission';
+import { askToNotify, useNotifyPermission } from '@/hooks/alerts/useNotifyPermission';
 
 const REMEDIES = {
   askable: { label: 'Turn on', onPress: () => void askToNotify() },

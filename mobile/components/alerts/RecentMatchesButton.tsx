@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { useAlertStore } from '@/store/alertStore';
+import { useAlertStore } from '@/store/alerts/alertStore';
 import { countOf } from '@/utils/wording';
 
 export function RecentMatchesButton(): ReactElement | null {

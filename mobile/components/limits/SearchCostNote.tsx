@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { useSearchesLeft } from '@/hooks/useSearchesLeft';
-import { describeSearchesLeft } from '@/utils/quota';
+import { useSearchesLeft } from '@/hooks/limits/useSearchesLeft';
+import { describeSearchesLeft } from '@/utils/limits/quota';
 
 interface SearchCostNoteProps {
   /** What spends it, when a free button stands nearby. */

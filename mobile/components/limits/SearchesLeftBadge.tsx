@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
-import { useSearchesLeft } from '@/hooks/useSearchesLeft';
-import { describeSearchesLeft } from '@/utils/quota';
+import { useSearchesLeft } from '@/hooks/limits/useSearchesLeft';
+import { describeSearchesLeft } from '@/utils/limits/quota';
 
 /** Draws nothing for Premium. */
 export function SearchesLeftBadge(): ReactElement | null {

@@ -4,12 +4,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP } from '@/constants/theme';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { useLocationLifecycle } from '@/hooks/useLocationLifecycle';
-import { usePalette } from '@/hooks/usePalette';
-import { useLocationStore } from '@/store/locationStore';
-import { describePlace } from '@/utils/placeWording';
-import { formatDistance } from '@/utils/units';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { useLocationLifecycle } from '@/hooks/location/useLocationLifecycle';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useLocationStore } from '@/store/location/locationStore';
+import { describePlace } from '@/utils/location/placeWording';
+import { formatDistance } from '@/utils/location/units';
 import { LocationSheet } from './LocationSheet';
 
 /** Shows the location and the radius, and opens the sheet that changes them. */

@@ -13,7 +13,7 @@ import { FailureView } from '@/components/ui/FailureView';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { StatusView } from '@/components/ui/StatusView';
 import { TextField } from '@/components/ui/TextField';
-import { usePlaceSuggestions } from '@/hooks/usePlaceSuggestions';
+import { usePlaceSuggestions } from '@/hooks/location/usePlaceSuggestions';
 
 /** A browser scrolls the whole page to a field that takes the focus while still below the screen. */
 const SHEET_OPENING_MS = 450;

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
-import type { PositionFailure } from '@/services/devicePosition';
+import type { PositionFailure } from '@/services/location/devicePosition';
 
 const WORDS: Record<PositionFailure, { title: string; text: string }> = {
   denied: { title: 'Location was not allowed', text: 'Enter a city or postcode instead.' },

@@ -2,12 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { GAP } from '@/constants/theme';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { usePalette } from '@/hooks/usePalette';
-import { useTrailingRadius } from '@/hooks/useTrailingRadius';
-import { restRadius } from '@/store/liveRadius';
-import { radiusScale } from '@/utils/radiusSteps';
-import type { DistanceUnit } from '@/utils/units';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTrailingRadius } from '@/hooks/location/useTrailingRadius';
+import { restRadius } from '@/store/location/liveRadius';
+import { radiusScale } from '@/utils/location/radiusSteps';
+import type { DistanceUnit } from '@/utils/location/units';
 import { adjustRadius } from './radiusControl';
 import { RadiusTrack } from './RadiusTrack';
 

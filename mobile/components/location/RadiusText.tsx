@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useLiveRadius } from '@/store/liveRadius';
+import { useLiveRadius } from '@/store/location/liveRadius';
 
 export interface RadiusTextProps {
   describe: (km: number) => string;

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { useRadiusEffect } from '@/hooks/useRadiusEffect';
+import { useRadiusEffect } from '@/hooks/location/useRadiusEffect';
 import type { RadiusTextProps } from './RadiusText';
 
 export function RadiusText({ describe }: RadiusTextProps): ReactNode {

@@ -2,10 +2,10 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
-import { restRadius, useLiveRadius } from '@/store/liveRadius';
-import { radiusScale } from '@/utils/radiusSteps';
-import type { DistanceUnit } from '@/utils/units';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { restRadius, useLiveRadius } from '@/store/location/liveRadius';
+import { radiusScale } from '@/utils/location/radiusSteps';
+import type { DistanceUnit } from '@/utils/location/units';
 import { adjustRadius, RADIUS_LABEL, slideToStop, spokenRadius } from './radiusControl';
 
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];

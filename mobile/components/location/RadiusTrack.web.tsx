@@ -1,10 +1,10 @@
 import { useRef, type CSSProperties, type PointerEvent, type ReactElement } from 'react';
 import { CORNER, MIN_TARGET } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
-import { useRadiusEffect } from '@/hooks/useRadiusEffect';
-import { restRadius, useLiveRadius } from '@/store/liveRadius';
-import { radiusScale } from '@/utils/radiusSteps';
-import type { DistanceUnit } from '@/utils/units';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useRadiusEffect } from '@/hooks/location/useRadiusEffect';
+import { restRadius, useLiveRadius } from '@/store/location/liveRadius';
+import { radiusScale } from '@/utils/location/radiusSteps';
+import type { DistanceUnit } from '@/utils/location/units';
 import { adjustRadius, RADIUS_LABEL, slideToStop, spokenRadius } from './radiusControl';
 
 const THUMB = 20;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { formatDistance } from '@/utils/units';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { formatDistance } from '@/utils/location/units';
 import { RadiusText } from './RadiusText';
 
 /** The slider's figure. It goes above the track, where a thumb does not hide it. */

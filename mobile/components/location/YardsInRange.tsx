@@ -1,10 +1,10 @@
 import type { Point } from '@junkyard/contract';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { useYards } from '@/hooks/useYards';
-import { withDistances } from '@/utils/formOptions';
-import { describeYardsInRange } from '@/utils/placeWording';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { useYards } from '@/hooks/location/useYards';
+import { withDistances } from '@/utils/search/formOptions';
+import { describeYardsInRange } from '@/utils/location/placeWording';
 import { RadiusText } from './RadiusText';
 
 /** What the radius takes in, so that no search is spent on a circle with no yard in it. */

@@ -1,6 +1,6 @@
-import { slideRadius, useLiveRadius } from '@/store/liveRadius';
-import { radiusScale, type RadiusScale } from '@/utils/radiusSteps';
-import { fromKm, speakDistance, type DistanceUnit } from '@/utils/units';
+import { slideRadius, useLiveRadius } from '@/store/location/liveRadius';
+import { radiusScale, type RadiusScale } from '@/utils/location/radiusSteps';
+import { fromKm, speakDistance, type DistanceUnit } from '@/utils/location/units';
 
 const STOPS_A_PAGE = 5;
 

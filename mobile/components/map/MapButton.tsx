@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { CORNER, GAP, MIN_TARGET } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import type { Margins } from '@/utils/map/viewport';
 
 interface MapButtonProps {

@@ -3,9 +3,9 @@ import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { GestureArea } from '@/components/ui/gestures';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP, MIN_TARGET } from '@/constants/theme';
-import type { GestureRecipe } from '@/hooks/useMapGestures';
-import { useMotionReduced } from '@/hooks/useMotionReduced';
-import { usePalette } from '@/hooks/usePalette';
+import type { GestureRecipe } from '@/hooks/map/useMapGestures';
+import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { clamp } from '@/utils/map/viewport';
 
 /** The map runs on under the drawer's round corners. */

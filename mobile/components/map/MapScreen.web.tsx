@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { useCodeChunk } from '@/hooks/useCodeChunk';
+import { useCodeChunk } from '@/hooks/shell/useCodeChunk';
 import { codeChunk } from '@/services/codeChunk';
 import { BackToCar } from './BackToCar';
 

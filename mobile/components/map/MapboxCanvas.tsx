@@ -22,13 +22,13 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useMotionReduced } from '@/hooks/useMotionReduced';
-import { usePalette, useScheme } from '@/hooks/usePalette';
-import { useLiveRadius } from '@/store/liveRadius';
+import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
+import { usePalette, useScheme } from '@/hooks/ui/usePalette';
+import { useLiveRadius } from '@/store/location/liveRadius';
 import { PIN_SPACING } from '@/utils/map/clusters';
 import { ringAround } from '@/utils/map/geography';
 import { pinFeatures } from '@/utils/map/pinFeatures';
-import { reachWithin } from '@/utils/map/yardStock';
+import { reachWithin } from '@/utils/map/mapYards';
 import type { CanvasProps } from './canvas';
 import { CLUSTER_SUMS, pinStyles } from './mapboxStyles';
 

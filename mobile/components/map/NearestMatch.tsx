@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { GAP } from '@/constants/theme';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { useTrailingRadius } from '@/hooks/useTrailingRadius';
-import { setRadius, useLocationStore } from '@/store/locationStore';
-import { nearestMatchBeyond, type YardStock } from '@/utils/map/yardStock';
-import { describeBeyond } from '@/utils/placeWording';
-import { radiusReaching } from '@/utils/radiusSteps';
-import { formatDistance } from '@/utils/units';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { useTrailingRadius } from '@/hooks/location/useTrailingRadius';
+import { setRadius, useLocationStore } from '@/store/location/locationStore';
+import { nearestMatchBeyond, type MapYard } from '@/utils/map/mapYards';
+import { describeBeyond } from '@/utils/location/placeWording';
+import { radiusReaching } from '@/utils/location/radiusSteps';
+import { formatDistance } from '@/utils/location/units';
 
 interface NearestMatchProps {
-  stock: readonly YardStock[];
-  onOpen: (entry: YardStock) => void;
+  stock: readonly MapYard[];
+  onOpen: (entry: MapYard) => void;
 }
 
 /** With no match in range: how far the nearest one is, and one tap to reach it. */

@@ -9,10 +9,10 @@ import { Glyph } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { GAP, MIN_TARGET, textWidth } from '@/constants/theme';
-import { useLocateDevice } from '@/hooks/useLocateDevice';
-import { usePalette } from '@/hooks/usePalette';
-import type { UserPlace } from '@/store/locationStore';
-import { describePlace } from '@/utils/placeWording';
+import { useLocateDevice } from '@/hooks/location/useLocateDevice';
+import { usePalette } from '@/hooks/ui/usePalette';
+import type { UserPlace } from '@/store/location/locationStore';
+import { describePlace } from '@/utils/location/placeWording';
 
 /** The place and the slider, or the two ways to set a place. */
 export function RangeControls({ place }: { place: UserPlace | null }): ReactElement {

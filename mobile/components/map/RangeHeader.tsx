@@ -5,16 +5,16 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { CORNER, GAP, MIN_TARGET } from '@/constants/theme';
-import type { CountedSearch } from '@/hooks/useCountedSearch';
-import { usePalette } from '@/hooks/usePalette';
-import { useLiveRadius } from '@/store/liveRadius';
-import { useLocationStore } from '@/store/locationStore';
-import { describeCriteria, describeYardScope } from '@/utils/criteria';
-import { describeTally, tallyRange, type YardStock } from '@/utils/map/yardStock';
+import type { CountedSearch } from '@/hooks/map/useCountedSearch';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useLiveRadius } from '@/store/location/liveRadius';
+import { useLocationStore } from '@/store/location/locationStore';
+import { describeCriteria, describeYardScope } from '@/utils/search/criteria';
+import { describeTally, tallyRange, type MapYard } from '@/utils/map/mapYards';
 import type { MapEngine } from './useMapEngine';
 
 interface TallyProps {
-  stock: readonly YardStock[];
+  stock: readonly MapYard[];
   hasRange: boolean;
   recounting: boolean;
 }

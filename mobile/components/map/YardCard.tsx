@@ -7,22 +7,22 @@ import { FailureView } from '@/components/ui/FailureView';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { IconFact } from '@/components/vehicle/IconFact';
 import { CORNER, GAP } from '@/constants/theme';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { useNow } from '@/hooks/useNow';
-import { useOpenSearch } from '@/hooks/useOpenSearch';
-import { usePalette } from '@/hooks/usePalette';
-import { useStartSearch } from '@/hooks/useStartSearch';
-import { openDirections } from '@/services/directions';
-import { useLocationStore } from '@/store/locationStore';
-import { ANY_VEHICLE } from '@/utils/criteria';
-import { isWithin, type YardStock } from '@/utils/map/yardStock';
-import { formatDistance } from '@/utils/units';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { useNow } from '@/hooks/shell/useNow';
+import { useOpenSearch } from '@/hooks/search/useOpenSearch';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useStartSearch } from '@/hooks/search/useStartSearch';
+import { openDirections } from '@/services/location/directions';
+import { useLocationStore } from '@/store/location/locationStore';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { isWithin, type MapYard } from '@/utils/map/mapYards';
+import { formatDistance } from '@/utils/location/units';
 import { listUpdatedAgo, staleWarning } from '@/utils/vehicle/addedDate';
 import { formatCount } from '@/utils/wording';
 import { YardMatchesButton } from './YardMatchesButton';
 
 interface YardCardProps {
-  entry: YardStock;
+  entry: MapYard;
   /** The search that the map counts; absent when it counts all vehicles. */
   searchId: string | undefined;
   onClose?: () => void;
@@ -54,7 +54,7 @@ function Figure({
   );
 }
 
-function Freshness({ yard }: Pick<YardStock, 'yard'>): ReactElement {
+function Freshness({ yard }: Pick<MapYard, 'yard'>): ReactElement {
   const now = useNow();
   const warning = staleWarning(yard, now);
   if (warning) return <IconFact icon="warning-outline" color="cautionText" text={warning} />;

@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StatusView } from '@/components/ui/StatusView';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { useYards } from '@/hooks/useYards';
-import type { YardStock } from '@/utils/map/yardStock';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { useYards } from '@/hooks/location/useYards';
+import type { MapYard } from '@/utils/map/mapYards';
 import { LongList } from './LongList';
 import { NearestMatch } from './NearestMatch';
 import { YardRow } from './YardRow';
 
 interface YardListProps {
-  stock: readonly YardStock[];
-  onOpen: (entry: YardStock) => void;
+  stock: readonly MapYard[];
+  onOpen: (entry: MapYard) => void;
 }
 
 function NoYards(): ReactElement {

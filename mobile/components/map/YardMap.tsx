@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { FailureView } from '@/components/ui/FailureView';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { useCountedSearch } from '@/hooks/useCountedSearch';
-import { useLocationLifecycle } from '@/hooks/useLocationLifecycle';
-import { useMapFocus } from '@/hooks/useMapFocus';
-import { useYardStock } from '@/hooks/useYardStock';
-import { useLocationStore } from '@/store/locationStore';
+import { useCountedSearch } from '@/hooks/map/useCountedSearch';
+import { useLocationLifecycle } from '@/hooks/location/useLocationLifecycle';
+import { useMapFocus } from '@/hooks/map/useMapFocus';
+import { useMapYards } from '@/hooks/map/useMapYards';
+import { useLocationStore } from '@/store/location/locationStore';
 import { BackToCar } from './BackToCar';
 import { MapButton } from './MapButton';
 import { MapLayout } from './MapLayout';
@@ -17,7 +17,7 @@ export function YardMap(): ReactElement {
   useLocationLifecycle();
   const place = useLocationStore((state) => state.place);
   const search = useCountedSearch();
-  const { stock, recounting, failure, retry } = useYardStock(search.criteria, place);
+  const { stock, recounting, failure, retry } = useMapYards(search.criteria, place);
   const { frame, selectedIds, pressPin, openYard, showRange } = useMapFocus(stock);
   const { Canvas, onFailure, ...engine } = useMapEngine();
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
-import type { YardStock } from '@/utils/map/yardStock';
+import type { MapYard } from '@/utils/map/mapYards';
 import { countOf } from '@/utils/wording';
 
 interface YardMatchesButtonProps {
-  entry: YardStock;
+  entry: MapYard;
   searchId: string;
 }
 

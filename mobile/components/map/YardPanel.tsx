@@ -2,15 +2,15 @@ import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GAP } from '@/constants/theme';
-import type { MapFocus } from '@/hooks/useMapFocus';
-import type { UserPlace } from '@/store/locationStore';
-import type { YardStock } from '@/utils/map/yardStock';
+import type { MapFocus } from '@/hooks/map/useMapFocus';
+import type { UserPlace } from '@/store/location/locationStore';
+import type { MapYard } from '@/utils/map/mapYards';
 import { RangeControls } from './RangeControls';
 import { YardCard } from './YardCard';
 import { YardList } from './YardList';
 
 interface YardPanelProps extends Pick<MapFocus, 'selectedIds' | 'pressPin' | 'openYard'> {
-  stock: readonly YardStock[];
+  stock: readonly MapYard[];
   place: UserPlace | null;
   searchId: string | undefined;
 }

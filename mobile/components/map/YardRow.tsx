@@ -4,16 +4,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
-import { useTrailingRadius } from '@/hooks/useTrailingRadius';
-import { isWithin, matchesOf, shortCount, type YardStock } from '@/utils/map/yardStock';
-import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTrailingRadius } from '@/hooks/location/useTrailingRadius';
+import { isWithin, matchesOf, shortCount, type MapYard } from '@/utils/map/mapYards';
+import { formatDistance, type DistanceUnit } from '@/utils/location/units';
 import { formatCount } from '@/utils/wording';
 
 interface YardRowProps {
-  entry: YardStock;
+  entry: MapYard;
   unit: DistanceUnit;
-  onOpen: (entry: YardStock) => void;
+  onOpen: (entry: MapYard) => void;
 }
 
 /** A yard in the list. Its count wears the same look as its pin. */

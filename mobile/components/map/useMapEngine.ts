@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ComponentType } from 'react';
-import { useOffline } from '@/hooks/useOffline';
+import { useOffline } from '@/hooks/shell/useOffline';
 import type { CanvasProps } from './canvas';
 import { loadMapbox, loadOutlineMap } from './loadCanvas';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { GAP } from '@/constants/theme';
-import { useEntitlementStore } from '@/store/entitlementStore';
-import { describePremium, PLAN_WORDS } from '@/utils/entitlement';
+import { useEntitlementStore } from '@/store/paywall/entitlementStore';
+import { describePremium, PLAN_WORDS } from '@/utils/paywall/entitlement';
 
 export function ActivePlan(): ReactElement {
   const entitlement = useEntitlementStore();

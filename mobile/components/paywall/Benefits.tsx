@@ -5,7 +5,7 @@ import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { Panel } from '@/components/ui/Panel';
 import { FREE_ALERTS, FREE_SEARCHES_PER_DAY } from '@/constants/limits';
 import { CORNER, GAP } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { countOf } from '@/utils/wording';
 
 const BENEFITS: { icon: GlyphName; title: string; free: string }[] = [

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { FREE_ALERTS, FREE_SEARCHES_PER_DAY } from '@/constants/limits';
-import { useNow } from '@/hooks/useNow';
-import type { PaywallReason } from '@/hooks/usePaywall';
-import { useSearchesLeft } from '@/hooks/useSearchesLeft';
-import { describeReturn, describeSearchesLeft } from '@/utils/quota';
+import { useNow } from '@/hooks/shell/useNow';
+import type { PaywallReason } from '@/hooks/paywall/usePaywall';
+import { useSearchesLeft } from '@/hooks/limits/useSearchesLeft';
+import { describeReturn, describeSearchesLeft } from '@/utils/limits/quota';
 import { countOf } from '@/utils/wording';
 
 interface LimitNoticeProps {

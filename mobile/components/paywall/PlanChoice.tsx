@@ -4,9 +4,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import type { Plan } from '@/services/billing/types';
-import { PLAN_WORDS, type PlanId } from '@/utils/entitlement';
+import { PLAN_WORDS, type PlanId } from '@/utils/paywall/entitlement';
 
 interface PlanChoiceProps {
   plans: readonly Plan[];

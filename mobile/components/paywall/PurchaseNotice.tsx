@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { usePremium } from '@/hooks/usePremium';
-import type { PurchaseReport } from '@/hooks/usePurchase';
+import { usePremium } from '@/hooks/paywall/usePremium';
+import type { PurchaseReport } from '@/hooks/paywall/usePurchase';
 
 interface PurchaseNoticeProps {
   report: PurchaseReport | null;

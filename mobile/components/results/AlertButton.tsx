@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
-import type { Results } from '@/hooks/useResults';
-import { useYards } from '@/hooks/useYards';
-import { useAlertStore } from '@/store/alertStore';
-import { newAlertHref } from '@/utils/alertLink';
-import { criteriaKey } from '@/utils/criteria';
+import type { Results } from '@/hooks/results/useResults';
+import { useYards } from '@/hooks/location/useYards';
+import { useAlertStore } from '@/store/alerts/alertStore';
+import { newAlertHref } from '@/utils/alerts/link';
+import { criteriaKey } from '@/utils/search/criteria';
 import { alertCriteria } from '@/utils/results/alertCriteria';
 
 /** Creates an alert for the list on show, or opens the one that there already is. */

@@ -6,10 +6,10 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import type { Results } from '@/hooks/useResults';
-import { useLocationStore } from '@/store/locationStore';
-import { NO_FILTERS } from '@/utils/resultFilters';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import type { Results } from '@/hooks/results/useResults';
+import { useLocationStore } from '@/store/location/locationStore';
+import { NO_FILTERS } from '@/utils/results/filters';
 import { addedWithinLabel, distanceChoices, withCount } from '@/utils/results/filterChips';
 import { countOf } from '@/utils/wording';
 

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { GAP } from '@/constants/theme';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import type { Results } from '@/hooks/useResults';
-import { describePlace } from '@/utils/placeWording';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import type { Results } from '@/hooks/results/useResults';
+import { describePlace } from '@/utils/location/placeWording';
 import { addedWithinLabel, withCount } from '@/utils/results/filterChips';
 import { arrivalsLine, totalsLine } from '@/utils/results/headline';
 

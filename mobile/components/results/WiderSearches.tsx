@@ -4,9 +4,9 @@ import { SearchCostNote } from '@/components/limits/SearchCostNote';
 import { FailureView } from '@/components/ui/FailureView';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/Panel';
-import type { Results } from '@/hooks/useResults';
-import { useStartSearch } from '@/hooks/useStartSearch';
-import { useWidenings } from '@/hooks/useWaysOut';
+import type { Results } from '@/hooks/results/useResults';
+import { useStartSearch } from '@/hooks/search/useStartSearch';
+import { useWidenings } from '@/hooks/results/useWiderSearches';
 
 /** New searches that would find more donors than this one, each with its count. */
 export function WiderSearches({ results }: { results: Results }): ReactElement | null {

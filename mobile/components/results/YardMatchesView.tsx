@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { SearchRecord } from '@/store/searchStore';
-import { NO_FILTERS } from '@/utils/resultFilters';
+import type { SearchRecord } from '@/store/search/searchStore';
+import { NO_FILTERS } from '@/utils/results/filters';
 import { ResultsView } from './ResultsView';
 
 interface YardMatchesViewProps {

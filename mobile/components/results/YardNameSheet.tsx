@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import type { Results } from '@/hooks/useResults';
+import type { Results } from '@/hooks/results/useResults';
 import { getNames } from '@/services/repositories/catalogue';
-import { nameOptions } from '@/utils/formOptions';
+import { nameOptions } from '@/utils/search/formOptions';
 
 interface YardNameSheetProps {
   results: Results;

@@ -1,8 +1,8 @@
 import type { Vehicle } from '@junkyard/contract';
 import type { ReactElement } from 'react';
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { useIsSaved } from '@/hooks/useIsSaved';
-import { addBookmark, removeBookmarkWithUndo } from '@/store/savedStore';
+import { useIsBookmarked } from '@/hooks/saved/useIsBookmarked';
+import { addBookmark, removeBookmarkWithUndo } from '@/store/saved/bookmarkStore';
 import { vehicleTitle } from '@/utils/wording';
 
 interface BookmarkButtonProps {
@@ -12,7 +12,7 @@ interface BookmarkButtonProps {
 }
 
 export function BookmarkButton({ vehicle, inList }: BookmarkButtonProps): ReactElement {
-  const saved = useIsSaved(vehicle.id);
+  const saved = useIsBookmarked(vehicle.id);
   const title = vehicleTitle(vehicle);
   const labels = inList
     ? { add: `Bookmark ${title}`, remove: `Remove the bookmark of ${title}` }

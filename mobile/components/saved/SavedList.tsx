@@ -4,13 +4,13 @@ import { FlatList, StyleSheet } from 'react-native';
 import { FailureView } from '@/components/ui/FailureView';
 import { StatusView } from '@/components/ui/StatusView';
 import { GAP } from '@/constants/theme';
-import { useBookmarkCheck } from '@/hooks/useBookmarkCheck';
-import { useNow } from '@/hooks/useNow';
-import { useSavedStore } from '@/store/savedStore';
+import { useBookmarkCheck } from '@/hooks/saved/useBookmarkCheck';
+import { useNow } from '@/hooks/shell/useNow';
+import { useBookmarkStore } from '@/store/saved/bookmarkStore';
 import { SavedRow } from './SavedRow';
 
 export function SavedList(): ReactElement {
-  const saved = useSavedStore((state) => state.saved);
+  const saved = useBookmarkStore((state) => state.saved);
   const { failure, recheck } = useBookmarkCheck();
   const [pulled, setPulled] = useState(false);
   const now = useNow();

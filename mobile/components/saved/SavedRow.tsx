@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { VehicleCard } from '@/components/vehicle/VehicleCard';
-import { removeBookmarkWithUndo, type SavedVehicle } from '@/store/savedStore';
+import { removeBookmarkWithUndo, type SavedVehicle } from '@/store/saved/bookmarkStore';
 import { vehicleTitle } from '@/utils/wording';
 
 interface SavedRowProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useGenerations } from '@/hooks/useGenerations';
-import { changeCriteria, type SearchCriteria } from '@/utils/criteria';
-import { describeRelated, relatedModels } from '@/utils/generations';
+import { useGenerations } from '@/hooks/search/useGenerations';
+import { changeCriteria, type SearchCriteria } from '@/utils/search/criteria';
+import { describeRelated, relatedModels } from '@/utils/search/generations';
 import { GenerationChips } from './GenerationChips';
 import { NamePicker } from './NamePicker';
 import { YardPicker } from './YardPicker';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import type { YearRange } from '@/utils/criteria';
-import { coversSameYears, describeGeneration, widerGenerations } from '@/utils/generations';
+import type { YearRange } from '@/utils/search/criteria';
+import { coversSameYears, describeGeneration, widerGenerations } from '@/utils/search/generations';
 
 interface GenerationChipsProps {
   generations: readonly Generation[];

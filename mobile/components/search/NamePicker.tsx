@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { PickerField } from '@/components/ui/PickerField';
-import { useNames } from '@/hooks/useNames';
-import { nameOptions } from '@/utils/formOptions';
+import { useNames } from '@/hooks/search/useNames';
+import { nameOptions } from '@/utils/search/formOptions';
 
 interface NamePickerProps {
   kind: 'make' | 'model';

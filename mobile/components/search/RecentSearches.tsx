@@ -5,12 +5,12 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/Panel';
 import { GAP, textWidth } from '@/constants/theme';
-import { useNow } from '@/hooks/useNow';
-import { usePalette } from '@/hooks/usePalette';
-import { useYards } from '@/hooks/useYards';
-import { useSearchStore } from '@/store/searchStore';
-import { describeCriteria, nameYardScope, type SearchCriteria } from '@/utils/criteria';
-import { isSearchOpen, recentSearches } from '@/utils/recentSearches';
+import { useNow } from '@/hooks/shell/useNow';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useYards } from '@/hooks/location/useYards';
+import { useSearchStore } from '@/store/search/searchStore';
+import { describeCriteria, nameYardScope, type SearchCriteria } from '@/utils/search/criteria';
+import { isSearchOpen, recentSearches } from '@/utils/search/recentSearches';
 
 interface RecentSearchesProps {
   onPick: (criteria: SearchCriteria) => void;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FailureView } from '@/components/ui/FailureView';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { TextField } from '@/components/ui/TextField';
-import type { TypedSearch } from '@/hooks/useTypedSearch';
+import type { TypedSearch } from '@/hooks/search/useTypedSearch';
 
 interface TypedSearchFieldProps {
   typed: TypedSearch;

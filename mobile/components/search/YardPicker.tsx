@@ -5,12 +5,12 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { PickerField } from '@/components/ui/PickerField';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { useYards } from '@/hooks/useYards';
-import { useLocationStore } from '@/store/locationStore';
-import { nameYardScope } from '@/utils/criteria';
-import { withDistances } from '@/utils/formOptions';
-import { formatDistance } from '@/utils/units';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { useYards } from '@/hooks/location/useYards';
+import { useLocationStore } from '@/store/location/locationStore';
+import { nameYardScope } from '@/utils/search/criteria';
+import { withDistances } from '@/utils/search/formOptions';
+import { formatDistance } from '@/utils/location/units';
 
 interface YardPickerProps {
   /** Empty means all yards. */

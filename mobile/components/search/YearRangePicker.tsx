@@ -5,8 +5,8 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { PickerField } from '@/components/ui/PickerField';
 import { GAP } from '@/constants/theme';
 import { currentTime } from '@/services/clock';
-import { yearRangeError, type YearRange } from '@/utils/criteria';
-import { yearOptions } from '@/utils/formOptions';
+import { yearRangeError, type YearRange } from '@/utils/search/criteria';
+import { yearOptions } from '@/utils/search/formOptions';
 
 interface YearRangePickerProps {
   years: YearRange;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Panel } from '@/components/ui/Panel';
-import { changeSettings, useSettingsStore } from '@/store/settingsStore';
+import { changeSettings, useSettingsStore } from '@/store/settings/settingsStore';
 import { UnitChoice } from './UnitChoice';
 
 const THEMES = [

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
-import { changeSettings } from '@/store/settingsStore';
+import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { changeSettings } from '@/store/settings/settingsStore';
 
 const UNITS = [
   { value: 'mi', label: 'Miles' },

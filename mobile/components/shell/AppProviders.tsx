@@ -5,8 +5,8 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureRoot } from '@/components/ui/gestures';
 import { PALETTES } from '@/constants/theme';
-import { useChosenScheme } from '@/hooks/useChosenScheme';
-import { SchemeContext } from '@/hooks/usePalette';
+import { useChosenScheme } from '@/hooks/ui/useChosenScheme';
+import { SchemeContext } from '@/hooks/ui/usePalette';
 import { queryClient } from '@/services/queryClient';
 
 interface AppProvidersProps {

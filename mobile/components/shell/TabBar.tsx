@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 const APP_TABS = [
   { route: 'index', label: 'Search', icon: 'search' },

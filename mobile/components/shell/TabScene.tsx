@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { InFrontContext } from '@/hooks/useIsInFront';
+import { InFrontContext } from '@/hooks/shell/useIsInFront';
 
 /** A browser keeps the other tabs behind the one in front, to be drawn and reached by the Tab key. */
 const OUT_OF_SIGHT = Platform.select<object>({

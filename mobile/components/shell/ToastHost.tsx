@@ -5,8 +5,8 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP, MIN_TARGET } from '@/constants/theme';
-import { useMotionReduced } from '@/hooks/useMotionReduced';
-import { usePalette } from '@/hooks/usePalette';
+import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { catchFocus } from '@/services/pageFocus';
 import type { ToastAction } from '@/services/toast';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { cappedInBrowser, TYPE_SCALE, type Palette } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE_SCALE;

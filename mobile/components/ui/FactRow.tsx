@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, MIN_TARGET } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { AppText } from './AppText';
 
 interface FactRowProps {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GAP } from '@/constants/theme';
-import { filterOptions, type PickerOption } from '@/utils/options';
+import { filterOptions, type PickerOption } from '@/utils/ui/options';
 import { FailureView } from './FailureView';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP, TONES, type Tone } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 

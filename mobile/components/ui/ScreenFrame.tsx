@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { FailureView } from './FailureView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SkeletonCards } from './SkeletonCards';

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '@/constants/theme';
-import { useMotionReduced } from '@/hooks/useMotionReduced';
-import { usePalette } from '@/hooks/usePalette';
+import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { Panel } from './Panel';
 
 interface SkeletonCardsProps {

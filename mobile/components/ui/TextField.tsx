@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { GAP, MIN_TARGET, TYPE_SCALE } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { FieldFrame, useFieldBox } from './FieldFrame';
 import { Glyph, type GlyphName } from './Glyph';
 import { GlyphButton } from './GlyphButton';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FactRow } from '@/components/ui/FactRow';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Panel } from '@/components/ui/Panel';
-import { copyText } from '@/services/sharing';
+import { copyText } from '@/services/vehicle/sharing';
 import { DATE_SOURCES, dateAtYard } from '@/utils/vehicle/addedDate';
 
 interface VehicleFactsProps {

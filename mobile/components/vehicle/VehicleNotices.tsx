@@ -1,7 +1,7 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import type { SearchCriteria } from '@/utils/criteria';
+import type { SearchCriteria } from '@/utils/search/criteria';
 import { staleWarning } from '@/utils/vehicle/addedDate';
 import { matchLabel, matchReason } from '@/utils/vehicle/description';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/ui/Glyph';
 import { CORNER } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 interface VehicleTileProps {
   imageUrl: string | null;

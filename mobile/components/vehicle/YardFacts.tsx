@@ -8,7 +8,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Panel } from '@/components/ui/Panel';
 import { GAP } from '@/constants/theme';
-import { openDirections } from '@/services/directions';
+import { openDirections } from '@/services/location/directions';
 import { showToast } from '@/services/toast';
 import { listUpdatedAgo } from '@/utils/vehicle/addedDate';
 import { dialLink } from '@/utils/vehicle/description';

@@ -1,4 +1,4 @@
-import type { Entitlement, PlanId } from '@/utils/entitlement';
+import type { Entitlement, PlanId } from '@/utils/paywall/entitlement';
 
 export interface Plan {
   id: PlanId;

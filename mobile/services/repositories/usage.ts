@@ -1,5 +1,5 @@
 import { usageCountSchema, type UsageReport } from '@junkyard/contract';
-import { deviceKey } from '@/services/deviceKey';
+import { deviceKey } from '@/services/limits/deviceKey';
 import { callApi } from '@/services/http';
 
 /** Resolves to the higher of `count` and what the server holds for this device and day. */

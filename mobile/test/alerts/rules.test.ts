@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { describeMoment } from '@/utils/alert';
-import { withDraft, withSwitch } from '@/utils/alertEdits';
-import { criteriaFromLink, newAlertHref } from '@/utils/alertLink';
-import { applyFindings } from '@/utils/alertMatches';
-import { NO_ALERTS } from '@/utils/alertState';
-import { ANY_VEHICLE } from '@/utils/criteria';
+import { describeMoment } from '@/utils/alerts/alert';
+import { withDraft, withSwitch } from '@/utils/alerts/edits';
+import { criteriaFromLink, newAlertHref } from '@/utils/alerts/link';
+import { applyFindings } from '@/utils/alerts/matches';
+import { NO_ALERTS } from '@/utils/alerts/state';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
 
 const NOW = Date.parse('2026-06-15T12:00:00Z');
 const YARD_ID = '0b0e8d0c-6f0f-4a57-9d5e-2f6d1c1f7a11';

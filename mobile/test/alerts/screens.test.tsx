@@ -98,10 +98,10 @@ describe('the editor', () => {
   });
 
   it('works offline from the names and yards last fetched, and misses no car', async () => {
-    const { refreshNames } = require('@/store/nameStore');
+    const { refreshNames } = require('@/store/search/nameStore');
     await refreshNames(null);
     await refreshNames('Honda');
-    await require('@/store/yardStore').refreshYards();
+    await require('@/store/location/yardStore').refreshYards();
     phone.online = false;
     await openApp('/alerts');
     await press('New alert');

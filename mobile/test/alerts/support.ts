@@ -9,9 +9,9 @@ import { CIVICS } from '../support/seed';
 /** The running process's modules. */
 export function app() {
   return {
-    ...require('@/store/alertStore'),
-    ...require('@/store/alertCheck'),
-    ...require('@/store/entitlementStore'),
+    ...require('@/store/alerts/alertStore'),
+    ...require('@/store/alerts/alertCheck'),
+    ...require('@/store/paywall/entitlementStore'),
   };
 }
 
@@ -28,13 +28,13 @@ export function endProcess() {
 /** A new process with no screen, as when the system wakes the app. */
 export function startHeadless() {
   endProcess();
-  require('@/store/alertEntry');
+  require('@/store/alerts/alertEntry');
 }
 
 export async function openApp(url: string) {
   endProcess();
   const launching = launchApp(url);
-  require('@/store/alertEntry');
+  require('@/store/alerts/alertEntry');
   await launching;
 }
 

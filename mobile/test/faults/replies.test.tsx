@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { ANY_VEHICLE } from '@/utils/criteria';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
 import { allowNotifications, openApp, startHeadless, watch } from '../alerts/support';
 import releasedPhone from '../fixtures/phone-1.json';
 import { layOut, SACRAMENTO, storeLocation } from '../map/openMap';
@@ -34,7 +34,8 @@ axios.create = (defaults) => {
 };
 
 const cards = () => screen.queryAllByTestId('vehicle-card');
-const spent = () => Object.values(require('@/store/searchStore').useSearchStore.getState().spent);
+const spent = () =>
+  Object.values(require('@/store/search/searchStore').useSearchStore.getState().spent);
 
 /** Breaks `path` in each way, first under `begin` and then under Retry; at last it is only slow. */
 async function failThenRecover(path: string, begin: () => Promise<unknown>, meanwhile = () => {}) {

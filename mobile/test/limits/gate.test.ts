@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { AppState, Platform } from 'react-native';
-import { ANY_VEHICLE } from '@/utils/criteria';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
 import { never, returnToForeground, setOnline } from '../support/app';
 import { phone } from '../support/fakes/phone';
 import { DAY, HONDAS, HOUR, nextTurn, startProcess, travelTo, withWorld } from './world';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { ANY_VEHICLE } from '@/utils/criteria';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
 import { never, returnToForeground, setOnline } from '../support/app';
 import { phone, resetPhone } from '../support/fakes/phone';
 import { HONDAS, HOUR, startProcess, travelTo, withWorld } from './world';
@@ -41,12 +41,12 @@ let app: Awaited<ReturnType<typeof startProcess>>;
 let undoDelete: (() => Promise<string>) | undefined;
 const seen = new Set<string>();
 
-const alertStore = () => require('@/store/alertStore');
+const alertStore = () => require('@/store/alerts/alertStore');
 const heldAlerts = () => alertStore().useAlertStore.getState().alerts;
 
 /** The app refreshes its yards on launch and on foreground, and so learns the server's time. */
 async function meetServer() {
-  await require('@/store/yardStore').refreshYards();
+  await require('@/store/location/yardStore').refreshYards();
   await app.settle();
   model.askStore();
 }

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
-import { describePremium, grantsPremium, NOT_ENTITLED } from '@/utils/entitlement';
-import { chargedDay, describeReturn, mergeCounts, searchesLeft, withOneMore } from '@/utils/quota';
+import { describePremium, grantsPremium, NOT_ENTITLED } from '@/utils/paywall/entitlement';
+import {
+  chargedDay,
+  describeReturn,
+  mergeCounts,
+  searchesLeft,
+  withOneMore,
+} from '@/utils/limits/quota';
 
 const HOUR = 3_600_000;
 const at = (day: number, hour: number, minute = 0, second = 0) =>

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
 import { AppState } from 'react-native';
-import { ANY_VEHICLE } from '@/utils/criteria';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
 import { killApp, never, uninstallApp } from '../support/app';
 import { withStandIn } from '../support/server';
 
@@ -80,14 +80,14 @@ export async function startProcess({ settled = true } = {}) {
     return reply;
   };
 
-  const { runSearch } = require('@/store/runSearch');
-  const { SearchLimitReached } = require('@/store/searchGate');
-  const { useSearchStore } = require('@/store/searchStore');
+  const { runSearch } = require('@/store/search/runSearch');
+  const { SearchLimitReached } = require('@/store/limits/searchGate');
+  const { useSearchStore } = require('@/store/search/searchStore');
   const { currentTime } = require('@/services/clock');
-  const { localDay, searchesLeft } = require('@/utils/quota');
+  const { localDay, searchesLeft } = require('@/utils/limits/quota');
 
   const app = {
-    ...require('@/store/entitlementStore'),
+    ...require('@/store/paywall/entitlementStore'),
     ...require('@/services/billing/local/testStore'),
     billing: require('@/services/billing').billing,
     storage,
@@ -122,7 +122,7 @@ export async function startProcess({ settled = true } = {}) {
   };
   running = app;
   await require('@/store/persistence').syncStoredState();
-  renderHook(require('@/hooks/useLimitsLifecycle').useLimitsLifecycle);
+  renderHook(require('@/hooks/limits/useLimitsLifecycle').useLimitsLifecycle);
   if (settled) await app.settle();
   return app;
 }

@@ -2,9 +2,9 @@ import { distanceKm, roundPoint } from '@junkyard/contract';
 import fc from 'fast-check';
 import { getVehiclePage, getYardCounts } from '@/services/repositories/vehicles';
 import { getYards } from '@/services/repositories/yards';
-import { toVehicleFilter } from '@/utils/criteria';
-import { stockOfYards, tallyRange } from '@/utils/map/yardStock';
-import { startingFilters, toVehicleQuery } from '@/utils/resultFilters';
+import { toVehicleFilter } from '@/utils/search/criteria';
+import { toMapYards, tallyRange } from '@/utils/map/mapYards';
+import { startingFilters, toVehicleQuery } from '@/utils/results/filters';
 import { withStandIn } from '../support/server';
 
 const server = withStandIn();
@@ -57,7 +57,7 @@ test("the map's count is Results' total for any place, radius and criteria", asy
       anyCriteria,
       async (place, anyKm, edgeYard, criteria) => {
         const counts = await getYardCounts(toVehicleFilter(criteria));
-        const stock = stockOfYards(yards, counts, [], place);
+        const stock = toMapYards(yards, counts, [], place);
         const edgeKm = distanceKm(place, edgeYard);
         const totals = [];
         for (const km of [anyKm, edgeKm, edgeKm - 1e-6]) {

@@ -66,7 +66,7 @@ test('a fix that never comes is given up after ten seconds', async () => {
   gps.fix = never;
   jest.useFakeTimers();
   const settled = jest.fn();
-  void require('@/services/devicePosition').askForPosition().then(settled);
+  void require('@/services/location/devicePosition').askForPosition().then(settled);
   await jest.advanceTimersByTimeAsync(9_999);
   const early = settled.mock.calls.length;
   await jest.advanceTimersByTimeAsync(1);
@@ -79,8 +79,8 @@ test('a place chosen while a fix is awaited wins over it', async () => {
   await launchApp('/settings');
   let arrive;
   gps.fix = () => new Promise((resolve) => (arrive = resolve));
-  const { setPlace, useLocationStore } = require('@/store/locationStore');
-  const locating = require('@/store/locating').locateDevice();
+  const { setPlace, useLocationStore } = require('@/store/location/locationStore');
+  const locating = require('@/store/location/locating').locateDevice();
   await waitFor(() => expect(arrive).toBeDefined());
   await act(async () => setPlace(SACRAMENTO));
   arrive(await fixAt(45, -93)());

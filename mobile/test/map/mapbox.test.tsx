@@ -171,7 +171,7 @@ test.each([
   const hurried = jest
     .spyOn(global, 'setTimeout')
     .mockImplementation((run, ms) => wait(run, ms / 100));
-  act(() => require('@/store/settingsStore').changeSettings({ theme: 'dark' }));
+  act(() => require('@/store/settings/settingsStore').changeSettings({ theme: 'dark' }));
   hurried.mockRestore();
   await act(() => new Promise((resolve) => wait(resolve, 200)));
   expect(screen.queryAllByText(BANNER).length).toBe(banners);
@@ -198,7 +198,7 @@ test('the header names the last search and counts it, or all vehicles', async ()
     yard_ids: [],
     related: false,
   };
-  await require('@/store/runSearch').runSearch({ kind: 'search', criteria });
+  await require('@/store/search/runSearch').runSearch({ kind: 'search', criteria });
   expect(await screen.findByText('2 yards · 5 matching vehicles in range')).toBeVisible();
   expect(screen.getByText('Honda Civic 1996–2000')).toBeVisible();
   await press('Count all');

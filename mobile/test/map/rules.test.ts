@@ -5,15 +5,9 @@ import { boundsAround, CONTINENT, framedRadius, ringAround } from '@/utils/map/g
 import { placeLabels } from '@/utils/map/townLabels';
 import { pathData, toTrace } from '@/utils/map/tracing';
 import { fitViewport, movedViewport, toScreen, toWorld, zoomMove } from '@/utils/map/viewport';
-import {
-  describeTally,
-  pinFace,
-  shortCount,
-  stockOfYards,
-  tallyRange,
-} from '@/utils/map/yardStock';
-import { radiusReaching, radiusScale } from '@/utils/radiusSteps';
-import { formatDistance } from '@/utils/units';
+import { describeTally, pinFace, shortCount, toMapYards, tallyRange } from '@/utils/map/mapYards';
+import { radiusReaching, radiusScale } from '@/utils/location/radiusSteps';
+import { formatDistance } from '@/utils/location/units';
 
 const SIZE = { width: 390, height: 400 };
 const MARGINS = { top: 100, right: 20, bottom: 30, left: 20 };
@@ -72,7 +66,7 @@ test('pins keep apart, hold each yard once, and in range add up to the header', 
     fc.property(fc.array(nearby, { maxLength: 80, size: 'max' }), anyRadius, (spots, km) => {
       const yards = spots.map((spot, at) => ({ ...spot, id: `${at}` }));
       const counts = yards.map(({ id, count }) => ({ yard_id: id, count, new_count: 0 }));
-      const stock = stockOfYards(yards, counts, counts, SACRAMENTO);
+      const stock = toMapYards(yards, counts, counts, SACRAMENTO);
       const view = fitViewport(boundsAround(SACRAMENTO, 450), SIZE, MARGINS);
       const pins = clusterYards(stock, view, 0);
 

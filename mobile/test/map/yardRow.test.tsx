@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { YardRow } from '@/components/map/YardRow';
-import { useLiveRadius } from '@/store/liveRadius';
+import { useLiveRadius } from '@/store/location/liveRadius';
 
 function rowAt(km: number) {
   const entry = { yard: { name: 'A yard' }, km, matching: 1, fresh: 0, total: 1 };

@@ -1,5 +1,5 @@
-import { ANY_VEHICLE } from '@/utils/criteria';
-import { NO_FILTERS } from '@/utils/resultFilters';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { NO_FILTERS } from '@/utils/results/filters';
 import { alertCriteria } from '@/utils/results/alertCriteria';
 
 const silverado = { ...ANY_VEHICLE, make: 'Chevrolet', model: 'Silverado', related: true };

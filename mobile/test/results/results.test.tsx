@@ -2,8 +2,8 @@ import { ageBand, DAY_MS, isAgeNew, lastAgeTick, vehicleAge } from '@junkyard/co
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Image } from 'react-native';
-import { ANY_VEHICLE } from '@/utils/criteria';
-import { NO_FILTERS, toVehicleQuery } from '@/utils/resultFilters';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { NO_FILTERS, toVehicleQuery } from '@/utils/results/filters';
 import { addedLabel, AGE_HEADINGS, dateAtYard } from '@/utils/vehicle/addedDate';
 import { dialLink } from '@/utils/vehicle/description';
 import { SACRAMENTO, storeLocation } from '../map/openMap';
@@ -73,7 +73,7 @@ test('on return a day later, labels move on and a car leaves the date filter', a
   await screen.findByLabelText(RED_CIVIC);
   shiftPhoneClock(DAY_MS - 1000);
   await act(() =>
-    require('@/store/searchStore').useSearchStore.update(({ searches }) => ({
+    require('@/store/search/searchStore').useSearchStore.update(({ searches }) => ({
       searches: searches.map((each) => ({ ...each, started_at: Date.now() })),
     })),
   );

@@ -1,5 +1,5 @@
-import { ANY_VEHICLE } from '@/utils/criteria';
-import { recentSearches } from '@/utils/recentSearches';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { recentSearches } from '@/utils/search/recentSearches';
 
 const HOUR = 3_600_000;
 const searches = Array.from({ length: 12 }, (_, age) => ({

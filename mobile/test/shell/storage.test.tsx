@@ -77,11 +77,13 @@ describe('a very long list of bookmarks', () => {
 
   async function keptAfterRestart(cars: unknown[]) {
     await launchApp('/settings');
-    await act(async () => cars.forEach((each) => require('@/store/savedStore').addBookmark(each)));
+    await act(async () =>
+      cars.forEach((each) => require('@/store/saved/bookmarkStore').addBookmark(each)),
+    );
     await require('@/store/persistence').syncStoredState();
     const refusals = screen.queryAllByText(/holds up to 1,000 cars|could not be saved/);
     await launchApp('/settings');
-    const { saved } = require('@/store/savedStore').useSavedStore.getState();
+    const { saved } = require('@/store/saved/bookmarkStore').useBookmarkStore.getState();
     return { kept: saved.length, told: refusals.length > 0 };
   }
 
@@ -100,7 +102,7 @@ describe('a very long list of bookmarks', () => {
     phone.storage.set('saved', JSON.stringify({ version: 1, data: { saved } }));
     const stored = () => JSON.parse(phone.storage.get('saved')).data.saved;
     await launchApp('/settings');
-    await act(async () => require('@/store/savedStore').removeBookmarkWithUndo(car(7).id));
+    await act(async () => require('@/store/saved/bookmarkStore').removeBookmarkWithUndo(car(7).id));
     await waitFor(() => expect(stored().length).toBe(1499));
     await press('Undo');
     await waitFor(() => expect(stored().length).toBe(1500));

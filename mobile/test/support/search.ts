@@ -5,7 +5,7 @@ import { launchApp } from './app';
 /** Starts the app, spends a search, and opens its results. */
 export async function openResults(criteria: unknown, kind = 'search') {
   await launchApp();
-  const id = await require('@/store/runSearch').runSearch({ kind, criteria });
+  const id = await require('@/store/search/runSearch').runSearch({ kind, criteria });
   act(() => router.push(`/results/${id}`));
   return id;
 }

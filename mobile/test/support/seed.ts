@@ -1,4 +1,4 @@
-import { ANY_VEHICLE } from '@/utils/criteria';
+import { ANY_VEHICLE } from '@/utils/search/criteria';
 
 // Yards of the stand-in's seed, and a car to look for there.
 

@@ -1,23 +1,19 @@
 import { isOnScreen, toScreen, toWorld, type Spot, type Viewport } from './viewport';
-import type { YardStock } from './yardStock';
+import type { MapYard } from './mapYards';
 
 /** Pins are at least this far apart, so each keeps a whole touch target. */
 export const PIN_SPACING = 44;
 
 export interface Cluster extends Spot {
   /** The first is the yard that the pin stands on. */
-  stock: [YardStock, ...YardStock[]];
+  stock: [MapYard, ...MapYard[]];
 }
 
 /**
  * The pins on screen or within `slack` of it. Each yard joins the first pin that it would touch.
  * Yards come nearest first, so a pin stands on its nearest yard, and is in range if any of them is.
  */
-export function clusterYards(
-  stock: readonly YardStock[],
-  view: Viewport,
-  slack: number,
-): Cluster[] {
+export function clusterYards(stock: readonly MapYard[], view: Viewport, slack: number): Cluster[] {
   const clusters: Cluster[] = [];
   for (const entry of stock) {
     const { x, y } = toScreen(view, toWorld(entry.yard));

@@ -1,5 +1,5 @@
 import type { FeatureCollection, Point } from 'geojson';
-import { isWithin, type YardStock } from './yardStock';
+import { isWithin, type MapYard } from './mapYards';
 
 interface PinProperties {
   yard_id: string;
@@ -11,7 +11,7 @@ interface PinProperties {
 }
 
 export function pinFeatures(
-  stock: readonly YardStock[],
+  stock: readonly MapYard[],
   radiusKm: number,
   selectedIds: readonly string[],
 ): FeatureCollection<Point, PinProperties> {

@@ -1,7 +1,7 @@
 import { isInRange, MAX_YARD_IDS, type Point, type Yard } from '@junkyard/contract';
-import type { SearchCriteria } from '@/utils/criteria';
-import { withDistances } from '@/utils/formOptions';
-import { narrowedCriteria, type ResultFilters } from '@/utils/resultFilters';
+import type { SearchCriteria } from '@/utils/search/criteria';
+import { withDistances } from '@/utils/search/formOptions';
+import { narrowedCriteria, type ResultFilters } from './filters';
 
 /** An alert for the list on show. Alerts have no radius, so the yards in range stand for it. */
 export function alertCriteria(

@@ -1,7 +1,7 @@
 import type { AddedWithinDays, Yard } from '@junkyard/contract';
-import { nameYardScope } from '@/utils/criteria';
-import type { ResultFilters } from '@/utils/resultFilters';
-import { formatDistance, toKm, type DistanceUnit } from '@/utils/units';
+import { nameYardScope } from '@/utils/search/criteria';
+import type { ResultFilters } from './filters';
+import { formatDistance, toKm, type DistanceUnit } from '@/utils/location/units';
 import { countOf, formatCount } from '@/utils/wording';
 
 export interface ActiveFilter {

@@ -1,7 +1,7 @@
 import type { VehicleSummary } from '@junkyard/contract';
-import { describeYardScope, type SearchCriteria } from '@/utils/criteria';
-import type { ResultFilters } from '@/utils/resultFilters';
-import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { describeYardScope, type SearchCriteria } from '@/utils/search/criteria';
+import type { ResultFilters } from './filters';
+import { formatDistance, type DistanceUnit } from '@/utils/location/units';
 import { countOf, formatCount } from '@/utils/wording';
 
 /** "15 vehicles", or under a distance limit "12 within 50 mi · 340 anywhere". */

@@ -1,5 +1,5 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
-import { describeCriteria, type SearchCriteria } from '@/utils/criteria';
+import { describeCriteria, type SearchCriteria } from '@/utils/search/criteria';
 import { vehicleTitle } from '@/utils/wording';
 import { dateAtYard } from './addedDate';
 

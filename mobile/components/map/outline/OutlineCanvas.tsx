@@ -3,11 +3,11 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { CanvasProps } from '@/components/map/canvas';
 import { MapButton } from '@/components/map/MapButton';
 import { GestureArea } from '@/components/ui/gestures';
-import { useMapGestures, ZOOM_STEP } from '@/hooks/useMapGestures';
-import { useMotionReduced } from '@/hooks/useMotionReduced';
-import { useOutlineCamera } from '@/hooks/useOutlineCamera';
+import { useMapGestures, ZOOM_STEP } from '@/hooks/map/useMapGestures';
+import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
+import { useOutlineCamera } from '@/hooks/map/useOutlineCamera';
 import type { Size } from '@/utils/map/viewport';
-import type { YardStock } from '@/utils/map/yardStock';
+import type { MapYard } from '@/utils/map/mapYards';
 import { OutlineScene } from './OutlineScene';
 
 /** The map that stands in for Mapbox: the same pins and circle, on outlines held in the app. */
@@ -36,7 +36,7 @@ function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
   const { recipe, wasJustDragged, web } = useMapGestures(camera, animated);
 
   const press = useCallback(
-    (pressed: readonly YardStock[]) => wasJustDragged() || onPress(pressed),
+    (pressed: readonly MapYard[]) => wasJustDragged() || onPress(pressed),
     [onPress, wasJustDragged],
   );
 

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, MIN_TARGET } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
-import { matchesOf, shortCount } from '@/utils/map/yardStock';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { matchesOf, shortCount } from '@/utils/map/mapYards';
 
 export interface OutlinePinProps {
   id: string;

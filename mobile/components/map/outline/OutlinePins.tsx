@@ -2,10 +2,10 @@ import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'r
 import { StyleSheet, View } from 'react-native';
 import type { CanvasProps } from '@/components/map/canvas';
 import { MIN_TARGET } from '@/constants/theme';
-import { useTrailingRadius } from '@/hooks/useTrailingRadius';
+import { useTrailingRadius } from '@/hooks/location/useTrailingRadius';
 import type { Cluster } from '@/utils/map/clusters';
 import type { Spot } from '@/utils/map/viewport';
-import { pinFace, reachWithin } from '@/utils/map/yardStock';
+import { pinFace, reachWithin } from '@/utils/map/mapYards';
 import { countOf } from '@/utils/wording';
 import { OutlinePin, type OutlinePinProps } from './OutlinePin';
 

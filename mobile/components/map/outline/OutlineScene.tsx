@@ -2,14 +2,14 @@ import { memo, useMemo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import type { CanvasProps } from '@/components/map/canvas';
 import { CORNER } from '@/constants/theme';
-import { DRAWN_BEYOND } from '@/hooks/useOutlineCamera';
-import { usePalette } from '@/hooks/usePalette';
-import { useTownsAround } from '@/hooks/useTownsAround';
+import { DRAWN_BEYOND } from '@/hooks/map/useOutlineCamera';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTownsAround } from '@/hooks/map/useTownsAround';
 import { clusterYards } from '@/utils/map/clusters';
 import { CONTINENT_CENTER } from '@/utils/map/geography';
 import { placeLabels } from '@/utils/map/townLabels';
 import { isOnScreen, toScreen, toWorld, type Viewport } from '@/utils/map/viewport';
-import type { YardStock } from '@/utils/map/yardStock';
+import type { MapYard } from '@/utils/map/mapYards';
 import { OutlinePins } from './OutlinePins';
 import { Ground, RangeCircle } from './OutlineShapes';
 
@@ -40,7 +40,7 @@ export const OutlineScene = memo(function OutlineScene(props: OutlineSceneProps)
 
   const pins = useMemo(() => {
     // The open yards keep a pin to themselves.
-    const isOpen = ({ yard }: YardStock): boolean => selectedIds.includes(yard.id);
+    const isOpen = ({ yard }: MapYard): boolean => selectedIds.includes(yard.id);
     return [stock.filter((entry) => !isOpen(entry)), stock.filter(isOpen)]
       .flatMap((group) => clusterYards(group, view, DRAWN_BEYOND))
       .filter((pin) => isOnScreen(view, pin, PIN_SLACK));

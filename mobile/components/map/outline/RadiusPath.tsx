@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { useLiveRadius } from '@/store/liveRadius';
+import { useLiveRadius } from '@/store/location/liveRadius';
 
 export interface RadiusPathProps {
   /** Gives the path's data. */

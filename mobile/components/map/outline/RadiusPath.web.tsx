@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { useRadiusEffect } from '@/hooks/useRadiusEffect';
+import { useRadiusEffect } from '@/hooks/location/useRadiusEffect';
 import type { RadiusPathProps } from './RadiusPath';
 
 export function RadiusPath({ trace, ...paint }: RadiusPathProps): ReactElement {

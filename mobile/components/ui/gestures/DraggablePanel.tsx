@@ -8,8 +8,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP } from '@/constants/theme';
-import { useMotionReduced } from '@/hooks/useMotionReduced';
-import { usePalette } from '@/hooks/usePalette';
+import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { PANEL_HEIGHT, type SheetPanelProps } from './StillPanel';
 
 const SNAP_POINTS = [PANEL_HEIGHT];

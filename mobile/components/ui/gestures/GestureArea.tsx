@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { GestureRecipe } from '@/hooks/useMapGestures';
+import type { GestureRecipe } from '@/hooks/map/useMapGestures';
 
 export interface GestureAreaProps {
   recipe: GestureRecipe;

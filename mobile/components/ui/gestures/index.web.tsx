@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { SwipeableProps } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
-import { useCodeChunk } from '@/hooks/useCodeChunk';
+import { useCodeChunk } from '@/hooks/shell/useCodeChunk';
 import { codeChunk } from '@/services/codeChunk';
 import type { GestureAreaProps } from './GestureArea';
 import { StillPanel, type SheetPanelProps } from './StillPanel';

@@ -1,0 +1,47 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { scheduleBackgroundTask } from '@/services/backgroundTask';
+import { onForeground } from '@/services/foreground';
+import { notifier } from '@/services/notifier';
+import { checkAlerts, markSent } from '@/store/alerts/alertCheck';
+import { loadAlerts, useAlertStore } from '@/store/alerts/alertStore';
+import { vehicleHref } from '@/utils/vehicle/link';
+
+const CHECK_EVERY_MS = 15 * 60_000;
+
+/** Checks alerts while the app is in front, and opens what a notification is about. */
+export function useAlertLifecycle(): void {
+  useEffect(() => {
+    const check = (): void => void checkAlerts();
+    check();
+    const timer = setInterval(check, CHECK_EVERY_MS);
+    const stopOnReconnect = onlineManager.subscribe((online) => online && check());
+    const stops = [onForeground(check), stopOnReconnect, () => clearInterval(timer)];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+
+  const watching = useAlertStore(({ alerts }) => alerts.some((alert) => alert.enabled));
+  useEffect(() => {
+    // Alerts that could not be read are no reason to stop the task. If scheduling fails,
+    // Settings shows no run, and the next launch tries again.
+    loadAlerts()
+      .then((read) => (read ? scheduleBackgroundTask(watching) : undefined))
+      .catch(() => undefined);
+  }, [watching]);
+
+  const router = useRouter();
+  useEffect(
+    () =>
+      notifier.onTap(({ id, vehicleId }) => {
+        // A kill may have come between sending it and recording that.
+        void markSent(id);
+        router.push(
+          vehicleId === null
+            ? { pathname: '/matches/[id]', params: { id } }
+            : vehicleHref(vehicleId),
+        );
+      }),
+    [router],
+  );
+}

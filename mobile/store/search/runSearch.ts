@@ -1,0 +1,48 @@
+import { randomUUID } from 'expo-crypto';
+import { currentTime } from '@/services/clock';
+import { isDeviceOffline } from '@/services/connection';
+import { whenInForeground } from '@/services/foreground';
+import { getVehiclePage } from '@/services/repositories/vehicles';
+import { cacheNewSearch } from '@/services/results/vehiclePages';
+import { ApiFailure } from '@/utils/failure';
+import { chargedDay } from '@/utils/limits/quota';
+import { startingFilters, toVehicleQuery } from '@/utils/results/filters';
+import { isPremiumNow } from '@/store/paywall/entitlementStore';
+import { useLocationStore } from '@/store/location/locationStore';
+import { allowanceOn, refuseUnlessPremium, withReservation } from '@/store/limits/searchGate';
+import { recordSearch, type SearchRecord } from './searchStore';
+import { syncUsage } from '@/store/limits/usageCopies';
+
+export type SearchRequest = Pick<SearchRecord, 'kind' | 'criteria'>;
+
+async function fetchAndCommit(request: SearchRequest, signal?: AbortSignal): Promise<string> {
+  const submittedAt = currentTime();
+  const { place, radiusKm } = useLocationStore.getState();
+  const filters = startingFilters(request.criteria, place, radiusKm);
+  const query = toVehicleQuery(request.criteria, filters, place, submittedAt);
+  const page = await getVehiclePage(query, signal);
+
+  const day = chargedDay(submittedAt, currentTime());
+  // An app in the background may be killed before anyone has seen the results.
+  await whenInForeground();
+  // The reply may have corrected the date, or the server's copy of the count may have come in.
+  if (allowanceOn(day) === 0) await refuseUnlessPremium();
+  if (signal?.aborted) throw new ApiFailure('cancelled');
+
+  const id = randomUUID();
+  const counted = !isPremiumNow();
+  cacheNewSearch(id, query, page);
+  const record = { ...request, id, filters, started_at: currentTime(), head_seq: page.head_seq };
+  const saved = recordSearch(record, counted ? day : null);
+  if (counted) void saved.then(() => syncUsage(day));
+  return id;
+}
+
+/**
+ * The one operation behind Search and Yard Inventory. It resolves to the search id, or throws an
+ * `ApiFailure` or `SearchLimitReached`, and then it has cost nothing.
+ */
+export async function runSearch(request: SearchRequest, signal?: AbortSignal): Promise<string> {
+  if (await isDeviceOffline()) throw new ApiFailure('offline');
+  return withReservation(() => fetchAndCommit(request, signal));
+}
