@@ -28,6 +28,7 @@ export {
   string,
   transform,
   trim,
+  tuple,
   unknown,
   uuid,
 } from 'zod/mini';

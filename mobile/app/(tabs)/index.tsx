@@ -11,19 +11,20 @@ import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useSearchForm } from '@/hooks/search/useSearchForm';
 import { fillSearchForm } from '@/store/search/searchFormStore';
-import { ANY_VEHICLE, isBlank, yearRangeError } from '@/utils/search/criteria';
+import { BLANK_CRITERIA, isBlank } from '@/utils/search/criteria';
+import { yearRangeError } from '@/utils/search/vehicleChoice';
 
 export default function SearchTab(): ReactElement {
   const form = useSearchForm();
   const submit = (): void => void form.submit();
-  const yearsReversed = yearRangeError(form.criteria) !== null;
+  const yearsReversed = yearRangeError(form.criteria.vehicles[0]) !== null;
   return (
     <ScreenFrame
       title="Find a donor car"
       scrollRef={form.scrollRef}
       actions={
         !isBlank(form.criteria) && (
-          <ActionButton variant="plain" label="Clear" onPress={() => form.refill(ANY_VEHICLE)} />
+          <ActionButton variant="plain" label="Clear" onPress={() => form.refill(BLANK_CRITERIA)} />
         )
       }
       footer={

@@ -68,13 +68,17 @@ export function AlertEditor({ id, title, initial }: AlertEditorProps): ReactElem
           purpose="alert"
           criteria={criteria}
           onChange={(changed) => setDraft({ name, criteria: changed })}
-          makeError={submitted && criteria.make === null ? 'An alert needs a make.' : null}
+          makeError={
+            submitted && criteria.vehicles[0].make === null ? 'An alert needs a make.' : null
+          }
         />
         <TextField
           label="Name (optional)"
           icon="create-outline"
           placeholder={
-            criteria.make === null ? 'Such as “Project car”' : describeCriteria(criteria)
+            criteria.vehicles[0].make === null
+              ? 'Such as “Project car”'
+              : describeCriteria(criteria)
           }
           maxLength={MAX_ALERT_NAME_LENGTH}
           returnKeyType="done"

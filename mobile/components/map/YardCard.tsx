@@ -14,7 +14,7 @@ import { usePalette } from '@/hooks/ui/usePalette';
 import { useStartSearch } from '@/hooks/search/useStartSearch';
 import { openDirections } from '@/services/location/directions';
 import { useLocationStore } from '@/store/location/locationStore';
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { criteriaFor } from '@/utils/search/criteria';
 import { isWithin, type MapYard } from '@/utils/map/mapYards';
 import { formatDistance } from '@/utils/location/units';
 import { listUpdatedAgo, staleWarning } from '@/utils/vehicle/addedDate';
@@ -116,7 +116,7 @@ export function YardCard({ entry, searchId, onClose }: YardCardProps): ReactElem
           icon="list"
           label="View inventory"
           busy={pending}
-          onPress={() => start({ kind: 'yard', criteria: { ...ANY_VEHICLE, yard_ids: [yard.id] } })}
+          onPress={() => start({ kind: 'yard', criteria: criteriaFor({}, [yard.id]) })}
           style={styles.action}
         />
         <ActionButton

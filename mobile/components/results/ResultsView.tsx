@@ -7,7 +7,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useResults } from '@/hooks/results/useResults';
 import { useYards } from '@/hooks/location/useYards';
 import type { SearchRecord } from '@/store/search/searchStore';
-import { describeCriteria } from '@/utils/search/criteria';
+import { describeCriteria, withoutRelated } from '@/utils/search/criteria';
 import type { ResultFilters } from '@/utils/results/filters';
 import { scopeLine } from '@/utils/results/headline';
 import { FiltersSheet } from './FiltersSheet';
@@ -31,9 +31,7 @@ export function ResultsView({ search, onFilters }: ResultsViewProps): ReactEleme
     <ScreenFrame
       back
       scroll={false}
-      title={
-        kind === 'yard' && yard ? yard.name : describeCriteria({ ...criteria, related: false })
-      }
+      title={kind === 'yard' && yard ? yard.name : describeCriteria(withoutRelated(criteria))}
       subtitle={scopeLine(search, results.active.length, results.filters.sort)}
       actions={
         <GlyphButton icon="options-outline" label="Filters" onPress={() => setSheet('filters')} />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useGenerations } from '@/hooks/search/useGenerations';
-import { changeCriteria, type SearchCriteria } from '@/utils/search/criteria';
+import { criteriaFor, type SearchCriteria } from '@/utils/search/criteria';
+import { changeChoice, type VehicleChoice } from '@/utils/search/vehicleChoice';
 import { describeRelated, relatedModels } from '@/utils/search/generations';
 import { GenerationChips } from './GenerationChips';
 import { NamePicker } from './NamePicker';
@@ -23,16 +24,17 @@ export function CriteriaFields({
   purpose,
   makeError,
 }: CriteriaFieldsProps): ReactElement {
-  const change = (fields: Partial<SearchCriteria>): void =>
-    onChange(changeCriteria(criteria, fields));
-  const generations = useGenerations(criteria.make, criteria.model);
-  const related = relatedModels(generations, criteria);
+  const [choice] = criteria.vehicles;
+  const change = (fields: Partial<VehicleChoice>): void =>
+    onChange(criteriaFor(changeChoice(choice, fields), criteria.yard_ids));
+  const generations = useGenerations(choice.make, choice.model);
+  const related = relatedModels(generations, choice);
   const forAlert = purpose === 'alert';
   return (
     <>
       <NamePicker
         kind="make"
-        value={criteria.make}
+        value={choice.make}
         onChange={(make) => change({ make })}
         required={forAlert}
         outOfStock={forAlert}
@@ -40,16 +42,16 @@ export function CriteriaFields({
       />
       <NamePicker
         kind="model"
-        make={criteria.make}
-        value={criteria.model}
+        make={choice.make}
+        value={choice.model}
         onChange={(model) => change({ model })}
         outOfStock={forAlert}
       />
-      <YearRangePicker years={criteria} onChange={change} />
+      <YearRangePicker years={choice} onChange={change} />
       {generations.length > 0 && (
-        <GenerationChips generations={generations} years={criteria} onChange={change} />
+        <GenerationChips generations={generations} years={choice} onChange={change} />
       )}
-      {(related.length > 0 || criteria.related) && (
+      {(related.length > 0 || choice.related) && (
         <SwitchRow
           label="Include related vehicles"
           detail={
@@ -57,11 +59,14 @@ export function CriteriaFields({
               ? `Same platform: ${related.map(describeRelated).join(', ')}`
               : undefined
           }
-          value={criteria.related}
+          value={choice.related}
           onChange={(value) => change({ related: value })}
         />
       )}
-      <YardPicker yardIds={criteria.yard_ids} onChange={(yard_ids) => change({ yard_ids })} />
+      <YardPicker
+        yardIds={criteria.yard_ids}
+        onChange={(yard_ids) => onChange({ ...criteria, yard_ids })}
+      />
     </>
   );
 }

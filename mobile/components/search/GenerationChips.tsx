@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import type { YearRange } from '@/utils/search/criteria';
+import type { YearRange } from '@/utils/search/vehicleChoice';
 import { coversSameYears, describeGeneration, widerGenerations } from '@/utils/search/generations';
 
 interface GenerationChipsProps {

@@ -5,7 +5,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { PickerField } from '@/components/ui/PickerField';
 import { GAP } from '@/constants/theme';
 import { currentTime } from '@/services/clock';
-import { yearRangeError, type YearRange } from '@/utils/search/criteria';
+import { yearRangeError, type YearRange } from '@/utils/search/vehicleChoice';
 import { yearOptions } from '@/utils/search/formOptions';
 
 interface YearRangePickerProps {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { lastCriteria, useSearchStore } from '@/store/search/searchStore';
-import { ANY_VEHICLE, isBlank, type SearchCriteria } from '@/utils/search/criteria';
+import { BLANK_CRITERIA, isBlank, type SearchCriteria } from '@/utils/search/criteria';
 
 export interface CountedSearch {
   criteria: SearchCriteria;
@@ -17,11 +17,11 @@ export function useCountedSearch(): CountedSearch {
   const id = useSearchStore(({ searches }) => searches.find((one) => one.criteria === last)?.id);
   const [setAside, setSetAside] = useState<SearchCriteria | null>(null);
   if (last === null || isBlank(last)) {
-    return { criteria: ANY_VEHICLE, isAll: true };
+    return { criteria: BLANK_CRITERIA, isAll: true };
   }
   const isAll = last === setAside;
   return {
-    criteria: isAll ? ANY_VEHICLE : last,
+    criteria: isAll ? BLANK_CRITERIA : last,
     isAll,
     id: isAll ? undefined : id,
     toggle: () => setSetAside(isAll ? null : last),

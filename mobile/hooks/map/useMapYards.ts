@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { currentTime } from '@/services/clock';
 import { getYardCounts } from '@/services/repositories/vehicles';
 import {
-  ANY_VEHICLE,
+  BLANK_CRITERIA,
   criteriaKey,
   toVehicleFilter,
   type SearchCriteria,
@@ -48,7 +48,7 @@ export function useMapYards(criteria: SearchCriteria, origin: Point | null): Map
   const offline = useOffline();
   const { byId, known, failure, refresh } = useYards();
   const matching = useCounts(criteria, shown);
-  const totals = useCounts(ANY_VEHICLE, shown);
+  const totals = useCounts(BLANK_CRITERIA, shown);
 
   const refreshYards = useEffectEvent(refresh);
   useEffect(() => {

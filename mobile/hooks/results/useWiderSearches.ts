@@ -56,7 +56,7 @@ export function useWidenings(results: Results): (Widening & { finds: string })[]
   const unit = useDistanceUnit();
   const radiusKm = useLocationStore((state) => state.radiusKm);
   const current = narrowedCriteria(search.criteria, filters);
-  const generations = useGenerations(current.make, current.model);
+  const generations = useGenerations(current.vehicles[0].make, current.vehicles[0].model);
   const ways = (pages.total === 0 ? widenings : likelyWidenings)(current, generations);
   const fresh = (criteria: SearchCriteria): List => ({
     criteria,

@@ -3,12 +3,8 @@ import { useRef, type RefObject } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { fillSearchForm, useSearchFormStore } from '@/store/search/searchFormStore';
 import { useYardStore } from '@/store/location/yardStore';
-import {
-  changeCriteria,
-  withOpenYards,
-  yearRangeError,
-  type SearchCriteria,
-} from '@/utils/search/criteria';
+import { mapChoices, withOpenYards, type SearchCriteria } from '@/utils/search/criteria';
+import { changeChoice, yearRangeError } from '@/utils/search/vehicleChoice';
 import { useStartSearch } from './useStartSearch';
 import { useTypedSearch, type TypedSearch } from './useTypedSearch';
 
@@ -43,7 +39,9 @@ export function useSearchForm(): SearchForm {
 
   const applySuggestion = ({ make, model, year_from, year_to }: Suggestion): void => {
     const current = useSearchFormStore.getState().criteria;
-    refill(changeCriteria(current, { make, model, year_from, year_to }));
+    refill(
+      mapChoices(current, (choice) => changeChoice(choice, { make, model, year_from, year_to })),
+    );
   };
 
   const applyTyped = async (): Promise<boolean> => {
@@ -58,7 +56,8 @@ export function useSearchForm(): SearchForm {
   const submit = async (): Promise<void> => {
     if (!(await applyTyped())) return;
     const submitted = withOpenYards(useSearchFormStore.getState().criteria, yards);
-    if (yearRangeError(submitted) === null) start({ kind: 'search', criteria: submitted });
+    if (yearRangeError(submitted.vehicles[0]) === null)
+      start({ kind: 'search', criteria: submitted });
   };
 
   return {

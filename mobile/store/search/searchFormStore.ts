@@ -1,11 +1,11 @@
 import * as z from '@junkyard/contract/zod';
-import { ANY_VEHICLE, searchCriteriaSchema, type SearchCriteria } from '@/utils/search/criteria';
+import { BLANK_CRITERIA, searchCriteriaSchema, type SearchCriteria } from '@/utils/search/criteria';
 import { createStoredStore } from '@/store/persistence';
 
 export const useSearchFormStore = createStoredStore<{ criteria: SearchCriteria }>({
   key: 'search-form',
   schema: z.object({ criteria: searchCriteriaSchema }),
-  initial: { criteria: ANY_VEHICLE },
+  initial: { criteria: BLANK_CRITERIA },
 });
 
 export function fillSearchForm(criteria: SearchCriteria): void {

@@ -210,7 +210,7 @@ describe('none is missed and none is repeated when', () => {
     // The answer in flight covers this car's place in the order, but not this car.
     await server.addVehicles(YARD_B, [{ ...CIVIC, model: 'PRELUDE' }]);
     await running;
-    expect(storedAlerts()[0].criteria.model).toBe('Prelude');
+    expect(storedAlerts()[0].criteria.vehicles[0].model).toBe('Prelude');
     await expectOnly([CIVIC_AT_A, `1998 Honda Prelude at ${YARD_B}`]);
   });
 

@@ -4,7 +4,7 @@ import { withDraft, withSwitch } from '@/utils/alerts/edits';
 import { criteriaFromLink, newAlertHref } from '@/utils/alerts/link';
 import { applyFindings } from '@/utils/alerts/matches';
 import { NO_ALERTS } from '@/utils/alerts/state';
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { BLANK_CRITERIA, criteriaFor } from '@/utils/search/criteria';
 
 const NOW = Date.parse('2026-06-15T12:00:00Z');
 const YARD_ID = '0b0e8d0c-6f0f-4a57-9d5e-2f6d1c1f7a11';
@@ -12,7 +12,7 @@ const YARD_ID = '0b0e8d0c-6f0f-4a57-9d5e-2f6d1c1f7a11';
 function stateWith(starts: number[]) {
   return starts.reduce((state, seq, index) => {
     const cursor = { position: { dataset_id: 'one', seq }, phone_time: NOW };
-    const draft = { name: `Alert ${index}`, criteria: ANY_VEHICLE };
+    const draft = { name: `Alert ${index}`, criteria: BLANK_CRITERIA };
     return withDraft(state, String(index), draft, { premium: true, now: NOW, cursor });
   }, NO_ALERTS);
 }
@@ -28,16 +28,16 @@ function afterCheck(state, readings) {
 
 describe('a link to the editor', () => {
   it('carries the criteria', () => {
-    const criteria = {
+    const choice = {
       make: 'Chrysler',
       model: 'Town & Country',
       year_from: 1996,
       year_to: 2000,
-      yard_ids: [YARD_ID],
       related: true,
     };
+    const criteria = criteriaFor(choice, [YARD_ID]);
     expect(criteriaFromLink(newAlertHref(criteria).params, NOW)).toEqual(criteria);
-    expect(criteriaFromLink(newAlertHref(ANY_VEHICLE).params, NOW)).toEqual(ANY_VEHICLE);
+    expect(criteriaFromLink(newAlertHref(BLANK_CRITERIA).params, NOW)).toEqual(BLANK_CRITERIA);
   });
 
   it.each([
@@ -47,7 +47,7 @@ describe('a link to the editor', () => {
     { year_from: '1949', year_to: '2028' },
     { yard_ids: 'north,south', related: 'maybe' },
   ])('leaves the fields empty for %j', (params) => {
-    expect(criteriaFromLink(params, NOW)).toEqual(ANY_VEHICLE);
+    expect(criteriaFromLink(params, NOW)).toEqual(BLANK_CRITERIA);
   });
 });
 

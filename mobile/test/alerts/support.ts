@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
+import { criteriaFor } from '@/utils/search/criteria';
 import { press } from '../support/actions';
 import { killApp, launchApp } from '../support/app';
 import { dropTaskDefinitions } from '../support/fakes/backgroundTasks';
@@ -44,7 +45,11 @@ export function allowNotifications() {
 
 /** Saves an alert for Honda Civic 1996–2000, with `change` made to those criteria. */
 export function watch(id: string, change = {}, name = '') {
-  return app().saveAlert(id, { name, criteria: { ...CIVICS, ...change } });
+  const { yard_ids, ...choice } = change;
+  return app().saveAlert(id, {
+    name,
+    criteria: criteriaFor({ ...CIVICS.vehicles[0], ...choice }, yard_ids),
+  });
 }
 
 export async function downgrade() {

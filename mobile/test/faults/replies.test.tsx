@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { BLANK_CRITERIA } from '@/utils/search/criteria';
 import { allowNotifications, openApp, startHeadless, watch } from '../alerts/support';
 import releasedPhone from '../fixtures/phone-1.json';
 import { layOut, SACRAMENTO, storeLocation } from '../map/openMap';
@@ -104,7 +104,7 @@ describe('cut-off, malformed, unanswered and slow replies', () => {
   });
 
   test('to a later page keep the cars above it, and neither skip nor repeat one', async () => {
-    await openResults(ANY_VEHICLE);
+    await openResults(BLANK_CRITERIA);
     const list = await screen.findByTestId('results-list');
     const listed = () => list.props.data.flatMap((row) => row.id ?? []);
     await failThenRecover(

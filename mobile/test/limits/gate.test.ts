@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { AppState, Platform } from 'react-native';
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { criteriaFor } from '@/utils/search/criteria';
 import { never, returnToForeground, setOnline } from '../support/app';
 import { phone } from '../support/fakes/phone';
 import { DAY, HONDAS, HOUR, nextTurn, startProcess, travelTo, withWorld } from './world';
@@ -14,7 +14,7 @@ async function requestsTo(path: string) {
 
 async function aYardInventory() {
   const id = await world.server.addYard({ name: 'Quarry Road', lat: 45, lng: -93 });
-  return { kind: 'yard', criteria: { ...ANY_VEHICLE, yard_ids: [id] } };
+  return { kind: 'yard', criteria: criteriaFor({}, [id]) };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -29,7 +29,7 @@ describe('spending', () => {
   test('a Yard Inventory costs one, and so does a search that finds nothing', async () => {
     const app = await startProcess();
     await app.search(await aYardInventory());
-    await app.search({ ...HONDAS, criteria: { ...ANY_VEHICLE, make: 'Zastava' } });
+    await app.search({ ...HONDAS, criteria: criteriaFor({ make: 'Zastava' }) });
     expect(app.left()).toBe(3);
   });
 
@@ -44,7 +44,7 @@ describe('spending', () => {
   test('when the winner of that race fails, the other gets the search', async () => {
     const app = await startProcess();
     await app.searches(4);
-    const reversed = { ...HONDAS, criteria: { ...ANY_VEHICLE, year_from: 2000, year_to: 1990 } };
+    const reversed = { ...HONDAS, criteria: criteriaFor({ year_from: 2000, year_to: 1990 }) };
     expect(await Promise.all([app.search(reversed), app.search()])).toEqual(['rejected', 'found']);
     expect(app.left()).toBe(0);
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { criteriaFor } from '@/utils/search/criteria';
 import { never, returnToForeground, setOnline } from '../support/app';
 import { phone, resetPhone } from '../support/fakes/phone';
 import { HONDAS, HOUR, startProcess, travelTo, withWorld } from './world';
@@ -171,7 +171,7 @@ const ACTIONS = {
   async addAlerts(taps) {
     const held = heldAlerts().length;
     if (!model.premium && held + taps > 1) model.askStore();
-    const draft = { name: 'Hondas', criteria: { ...ANY_VEHICLE, make: 'Honda' } };
+    const draft = { name: 'Hondas', criteria: criteriaFor({ make: 'Honda' }) };
     await Promise.all(
       Array.from({ length: taps }, () => alertStore().saveAlert(randomUUID(), draft)),
     );

@@ -1,13 +1,13 @@
 import { renderHook } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
 import { AppState } from 'react-native';
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { criteriaFor } from '@/utils/search/criteria';
 import { killApp, never, uninstallApp } from '../support/app';
 import { withStandIn } from '../support/server';
 
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
-export const HONDAS = { kind: 'search', criteria: { ...ANY_VEHICLE, make: 'Honda' } } as const;
+export const HONDAS = { kind: 'search', criteria: criteriaFor({ make: 'Honda' }) } as const;
 
 const realNow = Date.now;
 // Jest's `process` is a copy, and only the real one changes the time zone.

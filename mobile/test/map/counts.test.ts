@@ -2,7 +2,7 @@ import { distanceKm, roundPoint } from '@junkyard/contract';
 import fc from 'fast-check';
 import { getVehiclePage, getYardCounts } from '@/services/repositories/vehicles';
 import { getYards } from '@/services/repositories/yards';
-import { toVehicleFilter } from '@/utils/search/criteria';
+import { criteriaFor, toVehicleFilter } from '@/utils/search/criteria';
 import { toMapYards, tallyRange } from '@/utils/map/mapYards';
 import { startingFilters, toVehicleQuery } from '@/utils/results/filters';
 import { withStandIn } from '../support/server';
@@ -46,7 +46,9 @@ test("the map's count is Results' total for any place, radius and criteria", asy
       yard_ids: fc.oneof(fc.constant([]), fc.subarray(yards.map(({ id }) => id))),
       related: fc.boolean(),
     })
-    .map(({ name: [make, model], ...rest }) => ({ make, model, ...rest }));
+    .map(({ name: [make, model], yard_ids, ...rest }) =>
+      criteriaFor({ make, model, ...rest }, yard_ids),
+    );
 
   let decidedByTheEdge = 0;
   await fc.assert(

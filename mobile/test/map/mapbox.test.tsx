@@ -190,15 +190,7 @@ test.each([
 
 test('the header names the last search and counts it, or all vehicles', async () => {
   await openMapbox();
-  const criteria = {
-    make: 'Honda',
-    model: 'Civic',
-    year_from: 1996,
-    year_to: 2000,
-    yard_ids: [],
-    related: false,
-  };
-  await require('@/store/search/runSearch').runSearch({ kind: 'search', criteria });
+  await require('@/store/search/runSearch').runSearch({ kind: 'search', criteria: CIVICS });
   expect(await screen.findByText('2 yards · 5 matching vehicles in range')).toBeVisible();
   expect(screen.getByText('Honda Civic 1996–2000')).toBeVisible();
   await press('Count all');

@@ -1,8 +1,8 @@
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { criteriaFor } from '@/utils/search/criteria';
 import { NO_FILTERS } from '@/utils/results/filters';
 import { alertCriteria } from '@/utils/results/alertCriteria';
 
-const silverado = { ...ANY_VEHICLE, make: 'Chevrolet', model: 'Silverado', related: true };
+const silverado = criteriaFor({ make: 'Chevrolet', model: 'Silverado', related: true });
 const home = { lat: 45, lng: -93 };
 const yards = [
   { id: 'far', lat: 47, lng: -93 },
@@ -19,5 +19,5 @@ test('an alert from a list watches the yards in its range', () => {
 
 test('an alert from a list that hides related cars does not watch them', () => {
   const filters = { ...NO_FILTERS, hide_related: true };
-  expect(alertCriteria(silverado, filters, null, yards).related).toBe(false);
+  expect(alertCriteria(silverado, filters, null, yards).vehicles[0].related).toBe(false);
 });

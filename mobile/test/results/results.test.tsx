@@ -2,7 +2,7 @@ import { ageBand, DAY_MS, isAgeNew, lastAgeTick, vehicleAge } from '@junkyard/co
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Image } from 'react-native';
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { criteriaFor } from '@/utils/search/criteria';
 import { NO_FILTERS, toVehicleQuery } from '@/utils/results/filters';
 import { addedLabel, AGE_HEADINGS, dateAtYard } from '@/utils/vehicle/addedDate';
 import { dialLink } from '@/utils/vehicle/description';
@@ -49,7 +49,7 @@ test('label, badge, heading and the server agree at any instant', async () => {
       expect(summary.new_count).toBe(within(3).length);
       for (const limit of [1, 7, 30] as const) {
         const filters = { ...NO_FILTERS, added_within_days: limit };
-        const query = toVehicleQuery({ ...ANY_VEHICLE, make: 'Honda' }, filters, null, tick);
+        const query = toVehicleQuery(criteriaFor({ make: 'Honda' }), filters, null, tick);
         expect((await getVehiclePage(query)).items.map(({ id }) => id)).toEqual(within(limit));
         expect(summary.added_within[limit]).toBe(within(limit).length);
       }
@@ -107,7 +107,7 @@ test("a yard's inventory narrows by make and model", async () => {
   const yardId = await server.addYard({ name: 'Corner Lot', lat: 40, lng: -100 });
   const cars = ['Civic', 'Accord'].map((model) => ({ year: 2001, make: 'Honda', model }));
   await server.addVehicles('Corner Lot', [...cars, { year: 2001, make: 'Ford', model: 'Focus' }]);
-  await openResults({ ...ANY_VEHICLE, yard_ids: [yardId] }, 'yard');
+  await openResults(criteriaFor({}, [yardId]), 'yard');
   await screen.findByText('3 vehicles');
   for (const name of ['Choose a make', 'Honda, 2 cars', 'Choose a model', 'Accord, 1 car']) {
     await press(name);
@@ -142,7 +142,7 @@ test("a yard's words stay text, and only an https photo is fetched", async () =>
     yard.name,
     photos.map((image_url) => ({ ...car, image_url })),
   );
-  await openResults({ ...ANY_VEHICLE, yard_ids: [yardId] });
+  await openResults(criteriaFor({}, [yardId]));
   expect(await screen.findAllByText(yard.name)).toHaveLength(3);
   expect(screen.getAllByText('Row <b>7</b>')).toHaveLength(3);
   expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)).toEqual([

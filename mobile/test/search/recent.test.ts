@@ -1,10 +1,10 @@
-import { ANY_VEHICLE } from '@/utils/search/criteria';
+import { criteriaFor } from '@/utils/search/criteria';
 import { recentSearches } from '@/utils/search/recentSearches';
 
 const HOUR = 3_600_000;
 const searches = Array.from({ length: 12 }, (_, age) => ({
   kind: 'search',
-  criteria: { ...ANY_VEHICLE, year_from: 1990 + age },
+  criteria: criteriaFor({ year_from: 1990 + age }),
   started_at: -age * HOUR,
 }));
 

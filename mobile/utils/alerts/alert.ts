@@ -1,11 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import * as z from '@junkyard/contract/zod';
-import {
-  criteriaKey,
-  describeCriteria,
-  searchCriteriaSchema,
-  yearRangeError,
-} from '@/utils/search/criteria';
+import { criteriaKey, describeCriteria, searchCriteriaSchema } from '@/utils/search/criteria';
+import { yearRangeError } from '@/utils/search/vehicleChoice';
 
 export const MAX_ALERT_NAME_LENGTH = 60;
 
@@ -39,8 +35,9 @@ export function alertTitle({ name, criteria }: AlertDraft): string {
 
 /** Why the draft cannot be saved, or null. */
 export function draftError({ criteria }: AlertDraft): string | null {
-  if (criteria.make === null) return 'Choose a make.';
-  return yearRangeError(criteria) === null ? null : 'Check the years.';
+  const [choice] = criteria.vehicles;
+  if (choice.make === null) return 'Choose a make.';
+  return yearRangeError(choice) === null ? null : 'Check the years.';
 }
 
 export function isSameDraft(a: AlertDraft, b: AlertDraft): boolean {

@@ -6,7 +6,7 @@ import {
 } from '@junkyard/contract';
 import type { Href } from 'expo-router';
 import * as z from '@junkyard/contract/zod';
-import { toVehicleFilter, type SearchCriteria } from '@/utils/search/criteria';
+import { criteriaFor, toVehicleFilter, type SearchCriteria } from '@/utils/search/criteria';
 import { lastSearchYear } from '@/utils/search/formOptions';
 
 /** The Alert Editor, filled in with `criteria`. */
@@ -32,12 +32,12 @@ export function criteriaFromLink(params: Record<string, unknown>, now: number): 
   const year = z.int().check(z.gte(FIRST_SEARCH_YEAR), z.lte(lastSearchYear(now)));
   const yearParam = z.catch(z.nullable(z.pipe(z.coerce.number(), year)), null);
   const make = nameParam.parse(params.make);
-  return {
+  const choice = {
     make,
     model: make === null ? null : nameParam.parse(params.model),
     year_from: yearParam.parse(params.year_from),
     year_to: yearParam.parse(params.year_to),
-    yard_ids: yardIdsParam.parse(params.yard_ids),
     related: params.related === 'true',
   };
+  return criteriaFor(choice, yardIdsParam.parse(params.yard_ids));
 }

@@ -1,5 +1,5 @@
 import { isInRange, MAX_YARD_IDS, type Point, type Yard } from '@junkyard/contract';
-import type { SearchCriteria } from '@/utils/search/criteria';
+import { withoutRelated, type SearchCriteria } from '@/utils/search/criteria';
 import { withDistances } from '@/utils/search/formOptions';
 import { narrowedCriteria, type ResultFilters } from './filters';
 
@@ -11,8 +11,8 @@ export function alertCriteria(
   activeYards: readonly Yard[],
 ): SearchCriteria {
   const chosen = filters.yard_ids.length > 0 ? filters.yard_ids : submitted.yard_ids;
-  const related = submitted.related && !filters.hide_related;
-  const criteria = { ...narrowedCriteria(submitted, filters), yard_ids: chosen, related };
+  const narrowed = { ...narrowedCriteria(submitted, filters), yard_ids: chosen };
+  const criteria = filters.hide_related ? withoutRelated(narrowed) : narrowed;
   const maxKm = filters.max_distance;
   if (place === null || maxKm === null) return criteria;
   const inRange = withDistances(activeYards, place)

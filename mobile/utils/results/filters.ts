@@ -6,7 +6,7 @@ import {
   type VehicleQuery,
 } from '@junkyard/contract';
 import * as z from '@junkyard/contract/zod';
-import { toVehicleFilter, type SearchCriteria } from '@/utils/search/criteria';
+import { mapChoices, toVehicleFilter, type SearchCriteria } from '@/utils/search/criteria';
 
 /** The free narrowing of a submitted search. It never reaches outside the criteria. */
 export const resultFiltersSchema = z.object({
@@ -45,11 +45,11 @@ export function startingFilters(
 
 /** The submitted criteria, with the make and model that a yard's inventory was narrowed to. */
 export function narrowedCriteria(criteria: SearchCriteria, filters: ResultFilters): SearchCriteria {
-  return {
-    ...criteria,
-    make: criteria.make ?? filters.make,
-    model: criteria.model ?? filters.model,
-  };
+  return mapChoices(criteria, (choice) => ({
+    ...choice,
+    make: choice.make ?? filters.make,
+    model: choice.model ?? filters.model,
+  }));
 }
 
 /** Whether a link's value names a yard that the search took in. */

@@ -35,7 +35,7 @@ export function scopeLine(
   // Under a filter, "All yards" may no longer be true.
   const scopeHolds = criteria.yard_ids.length > 0 || filterCount === 0;
   return [
-    criteria.related && 'With related',
+    criteria.vehicles.some(({ related }) => related) && 'With related',
     scopeHolds && scope,
     filterCount > 0 && countOf(filterCount, 'filter'),
     sort === 'newest' ? 'newest first' : 'nearest first',

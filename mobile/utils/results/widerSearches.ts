@@ -1,5 +1,6 @@
 import { relatedWithin, type Generation } from '@junkyard/contract';
-import { describeYears, type SearchCriteria } from '@/utils/search/criteria';
+import { criteriaFor, type SearchCriteria } from '@/utils/search/criteria';
+import { describeYears } from '@/utils/search/vehicleChoice';
 import { NO_FILTERS, type ResultFilters } from './filters';
 import type { ActiveFilter } from './filterChips';
 
@@ -30,7 +31,8 @@ function wholeGenerations(
   criteria: SearchCriteria,
   generations: readonly Generation[],
 ): Widening | null {
-  const { year_from, year_to } = criteria;
+  const [choice] = criteria.vehicles;
+  const { year_from, year_to } = choice;
   const touched = generations.filter(
     (each) => each.year_from <= (year_to ?? Infinity) && each.year_to >= (year_from ?? -Infinity),
   );
@@ -44,7 +46,7 @@ function wholeGenerations(
   return {
     label: touched.length === 1 ? 'The whole generation' : 'The whole generations',
     detail: `${describeYears(years)} · ${names}`,
-    criteria: { ...criteria, ...years },
+    criteria: criteriaFor({ ...choice, ...years }, criteria.yard_ids),
   };
 }
 
@@ -53,11 +55,12 @@ function withRelated(
   generations: readonly Generation[],
   label: string,
 ): Widening | null {
-  const related = relatedWithin(generations, criteria.year_from, criteria.year_to);
-  if (criteria.related || related.length === 0) return null;
+  const [choice] = criteria.vehicles;
+  const related = relatedWithin(generations, choice.year_from, choice.year_to);
+  if (choice.related || related.length === 0) return null;
   const names = [...new Set(related.map(({ make, model }) => `${make} ${model}`))].join(', ');
-  const detail = [describeYears(criteria), `with ${names}`].filter(Boolean).join(' · ');
-  return { label, detail, criteria: { ...criteria, related: true } };
+  const detail = [describeYears(choice), `with ${names}`].filter(Boolean).join(' · ');
+  return { label, detail, criteria: criteriaFor({ ...choice, related: true }, criteria.yard_ids) };
 }
 
 /** The wider searches whose cars are likely to share parts. */
@@ -78,6 +81,7 @@ export function widenings(
   criteria: SearchCriteria,
   generations: readonly Generation[],
 ): Widening[] {
+  const [choice] = criteria.vehicles;
   const candidates: (Widening | false)[] = [
     criteria.yard_ids.length > 0 && {
       label: 'Other yards',
@@ -85,10 +89,10 @@ export function widenings(
       criteria: { ...criteria, yard_ids: [] },
     },
     ...likelyWidenings(criteria, generations),
-    describeYears(criteria) !== null && {
+    describeYears(choice) !== null && {
       label: 'Any year',
       detail: 'Other years may share few parts',
-      criteria: { ...criteria, year_from: null, year_to: null },
+      criteria: criteriaFor({ ...choice, year_from: null, year_to: null }, criteria.yard_ids),
     },
   ];
   return candidates.filter((widening) => widening !== false);

@@ -1,5 +1,5 @@
 import { relatedWithin, type Generation, type RelatedModel } from '@junkyard/contract';
-import { describeYears, type YearRange } from './criteria';
+import { describeYears, type YearRange } from './vehicleChoice';
 
 /** "1996–2000 · 6th generation". */
 export function describeGeneration(generation: Generation): string {

@@ -1,5 +1,5 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
-import { describeCriteria, type SearchCriteria } from '@/utils/search/criteria';
+import { describeCriteria, withoutRelated, type SearchCriteria } from '@/utils/search/criteria';
 import { vehicleTitle } from '@/utils/wording';
 import { dateAtYard } from './addedDate';
 
@@ -17,7 +17,7 @@ export function matchLabel({ match, model }: Vehicle): string | null {
 /** Why a search shows a car that is not an exact match. It never says that a part fits. */
 export function matchReason(vehicle: Vehicle, criteria: SearchCriteria): string | null {
   if (vehicle.match === 'related') {
-    const searched = describeCriteria({ ...criteria, related: false });
+    const searched = describeCriteria(withoutRelated(criteria));
     return (
       `You searched for ${searched}. The ${vehicleTitle(vehicle)} is built on the same ` +
       'platform. Parts can still differ, so compare part numbers before you pull one.'
@@ -26,7 +26,7 @@ export function matchReason(vehicle: Vehicle, criteria: SearchCriteria): string 
   if (vehicle.match === 'family') {
     return (
       `The yard does not say which ${vehicle.model} this is, so it may or may not be the ` +
-      `${criteria.model} that you searched for. Check the badge or the VIN.`
+      `${criteria.vehicles[0].model} that you searched for. Check the badge or the VIN.`
     );
   }
   return null;
