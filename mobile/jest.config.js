@@ -7,6 +7,8 @@ const UNTRANSPILED = [
   '@gorhom',
   '@rnmapbox',
   '@shopify/flash-list',
+  'd3-',
+  'internmap',
 ];
 
 function project(platform) {
