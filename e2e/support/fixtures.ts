@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { startStandIn } from '../../server/test/support/standInProcess';
 import { steadyDay } from './seedDay';
+import { tapLikeAPerson } from './taps';
 
 type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 type Running = { day: string; standIn: StandIn };
@@ -42,6 +43,7 @@ export const test = base.extend<{ server: StandIn }, { sample: boolean; running:
       const isOurs = ['127.0.0.1', 'localhost'].includes(hostname);
       if (protocol.startsWith('http') && !isOurs) faults.push(`Request to ${hostname}`);
     });
+    await tapLikeAPerson(page);
     await use(page);
     expect(faults).toEqual([]);
   },

@@ -85,6 +85,8 @@ export const CORNER = { tag: 6, control: 10, card: 14, sheet: 20, pill: 999 } as
 
 export const MIN_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 720;
+export const WIDE_WINDOW = 1000;
+export const SIDE_BAR_WIDTH = 200;
 
 /** Phones scale text by themselves. A browser does so only for sizes in rem. */
 function scalable(px: number): number {

@@ -7,7 +7,7 @@ import { exchange } from './transport';
 interface ApiCall<Reply> {
   path: string;
   schema: z.ZodMiniType<Reply>;
-  method?: 'GET' | 'PUT';
+  method?: 'GET' | 'POST' | 'PUT';
   params?: Record<string, string>;
   body?: unknown;
   signal?: AbortSignal;

@@ -25,6 +25,7 @@ function StepButton({ command, unit }: StepButtonProps): ReactElement {
     <GlyphButton
       icon={widens ? 'add' : 'remove'}
       label={widens ? 'Increase radius' : 'Decrease radius'}
+      repeatable
       disabled={atEnd}
       onPress={() => adjustRadius(command, unit)}
       style={{ backgroundColor: usePalette().brandTint }}

@@ -2,6 +2,7 @@ import { useRef, type CSSProperties, type PointerEvent, type ReactElement } from
 import { CORNER, MIN_TARGET } from '@/constants/theme';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useRadiusEffect } from '@/hooks/location/useRadiusEffect';
+import { isSecondTap } from '@/services/taps';
 import { restRadius, useLiveRadius } from '@/store/location/liveRadius';
 import { radiusScale } from '@/utils/location/radiusSteps';
 import type { DistanceUnit } from '@/utils/location/units';
@@ -36,7 +37,7 @@ export function RadiusTrack({ unit }: { unit: DistanceUnit }): ReactElement {
     slideToStop(share * (scale.stopsKm.length - 1), scale);
   };
   const hold = (event: PointerEvent): void => {
-    if (event.button !== 0) return;
+    if (event.button !== 0 || isSecondTap(event)) return;
     // Spares the page the mouse events that would repeat each move.
     event.preventDefault();
     event.currentTarget.setPointerCapture(event.pointerId);

@@ -21,6 +21,7 @@ export function MapButton({ slot, margins, ...button }: MapButtonProps): ReactEl
   return (
     <GlyphButton
       {...button}
+      repeatable
       style={[
         styles.button,
         { bottom, backgroundColor: palette.card, borderColor: palette.mapBorder },

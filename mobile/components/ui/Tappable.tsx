@@ -9,11 +9,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TARGET } from '@/constants/theme';
+import { isSecondTap } from '@/services/taps';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<View>;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  /** Takes every tap of a quick series, as a stepper does. Other controls take only the first. */
+  repeatable?: boolean;
 }
 
 /** Anything that can be tapped: a 44 px target that dims while pressed. A button by default. */
@@ -21,6 +24,7 @@ export function Tappable({
   role = 'button',
   style,
   onPress,
+  repeatable = false,
   ...props
 }: TappableProps): ReactElement {
   // A browser presses only real buttons with the space bar.
@@ -34,7 +38,9 @@ export function Tappable({
       {...props}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (repeatable || !isSecondTap(event)) onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -5,6 +5,7 @@ import { callApi } from '@/services/http';
 type PlaceQuery = { q: string } | { near: Point } | { around: Point };
 
 export async function getPlaces(query: PlaceQuery, signal?: AbortSignal): Promise<Place[]> {
-  const params = toQueryParams(query);
-  return (await callApi({ path: '/geocode', params, schema: placeListSchema, signal })).items;
+  // In the body, since a proxy logs addresses.
+  const request = { method: 'POST', path: '/geocode', body: toQueryParams(query) } as const;
+  return (await callApi({ ...request, schema: placeListSchema, signal })).items;
 }

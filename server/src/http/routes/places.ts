@@ -7,7 +7,7 @@ import type { Routes } from '../routeContext';
 
 const placeQuery = z
   .strictObject({
-    q: typedText.optional().describe('A town or a postcode'),
+    q: typedText.optional().describe('A town, an address, or a ZIP or postal code'),
     near: point.optional().describe('lat,lng: the town that names this position'),
     around: point.optional().describe('lat,lng: the towns that label a map centred here'),
   })
@@ -45,6 +45,18 @@ export const placeRoutes: Routes = (app, { inventory }, done) => {
       },
     },
     ({ query }) => ({ items: findPlaces(query) }),
+  );
+
+  app.post(
+    '/geocode',
+    {
+      schema: {
+        summary: 'Find places, with the question kept out of the address and so out of logs',
+        body: placeQuery,
+        response: { 200: placeListSchema },
+      },
+    },
+    ({ body }) => ({ items: findPlaces(body) }),
   );
   done();
 };
