@@ -3,7 +3,7 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { loadCatalogue } from '../src/catalogue';
-import { storedEntries } from '../src/catalogue/storedNames';
+import { storedEntries } from '../src/catalogue/searching/storedNames';
 import { generationsOf } from '../src/generations';
 import { includesYear } from '../src/generations/yearSpan';
 

@@ -1,21 +1,21 @@
 import type { NameCount } from '@junkyard/contract';
-import { aliasRewriter, checkAlias, resolveQuery, type Alias } from './aliases';
-import { catalogueData } from './data';
-import { UNKNOWN_NAME, type Make, type YearSpan } from './entries';
-import { listingMemo } from './listingMemo';
-import { createMatcher, type NameMatcher } from './matcher';
-import { compareNames, countMakes, countModels, type StockCount } from './pickers';
-import { resolveNames, type Resolution } from './resolver';
-import { joinNames } from './storedNames';
+import { aliasRewriter, checkAlias, resolveQuery, type Alias } from './resolving/aliases';
+import { catalogueData } from './data/loaded';
+import { UNKNOWN_NAME, type Make, type YearSpan } from './data/entries';
+import { listingMemo } from './resolving/listingMemo';
+import { createMatcher, type NameMatcher } from './searching/matcher';
+import { compareNames, countMakes, countModels, type ModelCount } from './searching/pickers';
+import { resolveNames, type Resolution } from './resolving/resolver';
+import { joinNames } from './searching/storedNames';
 import { makesOfVin, withHiddenModel, yearOfVin } from './vin';
 
-export { AliasError, type Alias } from './aliases';
+export { AliasError, type Alias } from './resolving/aliases';
 export { foldColor } from './colors';
-export type { NameMatcher } from './matcher';
-export type { StockCount } from './pickers';
-export { nameKey } from './tokens';
-export { catalogueVersion } from './version';
-export { cleanVin, decodeVin } from './vin';
+export type { NameMatcher } from './searching/matcher';
+export type { ModelCount, ModelCount as StockCount } from './searching/pickers';
+export { nameKey } from './text/tokens';
+export { catalogueVersion } from './data/version';
+export { cleanVin, makesOfVin, yearOfVin } from './vin';
 
 type Text = string | null | undefined;
 
@@ -59,9 +59,9 @@ export interface Catalogue {
   matcher(make?: Text, model?: Text): NameMatcher;
   makes(): string[];
   models(make: string): CatalogueModel[];
-  /** The makes in stock (with `all`, the catalogue's too), each with what a search finds. */
-  countMakes(stock: readonly StockCount[], all?: boolean): NameCount[];
-  countModels(make: string, stock: readonly StockCount[], all?: boolean): NameCount[];
+  /** The listed makes (with `all`, the catalogue's too), each with what a search finds. */
+  countMakes(inventory: readonly ModelCount[], all?: boolean): NameCount[];
+  countModels(make: string, inventory: readonly ModelCount[], all?: boolean): NameCount[];
   /** The alias with its target in the catalogue's names. Throws an `AliasError`. */
   checkAlias(alias: Alias): Alias;
 }
@@ -120,9 +120,9 @@ export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
         .makes.flatMap(({ models }) => models)
         .map(({ name, family, years }) => ({ name, family: family?.name ?? null, years }))
         .sort((a, b) => compareNames(a.name, b.name)),
-    countMakes: (stock, all = false) => countMakes(stock, all, matcher),
-    countModels: (make, stock, all = false) =>
-      countModels({ name: make, entries: query(make, null).makes }, stock, all, matcher),
+    countMakes: (inventory, all = false) => countMakes(inventory, all, matcher),
+    countModels: (make, inventory, all = false) =>
+      countModels({ name: make, entries: query(make, null).makes }, inventory, all, matcher),
     checkAlias,
   };
 }

@@ -1,6 +1,6 @@
-import { catalogueData } from './data';
-import { fitsYear, type Make, type Model } from './entries';
-import { nameKey } from './tokens';
+import { catalogueData } from './data/loaded';
+import { fitsYear, type Make, type Model } from './data/entries';
+import { nameKey } from './text/tokens';
 
 const FULL_VIN = /^[A-HJ-NPR-Z\d]{17}$/;
 /** What a spreadsheet leaves of a long serial: 1.23457E+16. */
@@ -57,14 +57,4 @@ export function yearOfVin(vin: string | null): number | null {
   const late = early + YEAR_CODES.length;
   const isLate = /[A-Z]/.test(vin.charAt(6)) && late <= new Date().getUTCFullYear() + 1;
   return isLate ? late : early;
-}
-
-/** The make is null where several share the maker code. */
-export function decodeVin(text: string | null | undefined): {
-  make: string | null;
-  year: number | null;
-} {
-  const vin = cleanVin(text);
-  const [make, another] = makesOfVin(vin);
-  return { make: make && !another ? make.name : null, year: yearOfVin(vin) };
 }

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { readDataFile } from '../catalogue/dataFile';
+import { readDataFile } from '../catalogue/data/dataFile';
 import { DATA_FOLDER } from '../paths';
 import { yearSpanSchema } from './yearSpan';
 

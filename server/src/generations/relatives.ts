@@ -16,10 +16,10 @@ function representatives(subject: Lineage, era: Era, members: Lineage[]): Lineag
     return subject.family !== null && subject.hasOwnEntry ? described : [];
   }
   const subjectClass = loadClass(subject);
-  const twins = members.filter(
+  const ofSameClass = members.filter(
     (member) => subjectClass && loadClass(member) === subjectClass && wasSoldIn(member, era.years),
   );
-  if (twins.length > 0) return twins;
+  if (ofSameClass.length > 0) return ofSameClass;
   return [...members.filter((member) => member.family === null), ...described];
 }
 

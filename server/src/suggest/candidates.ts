@@ -1,4 +1,4 @@
-import type { Make, Model } from '../catalogue/entries';
+import type { Make, Model } from '../catalogue/data/entries';
 import { GUESS_COST, type Mention } from './mentions';
 import type { StockOf } from './stock';
 import type { Word } from './words';

@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 import type { Catalogue } from '../catalogue';
-import { lowest, type Make, type Model } from '../catalogue/entries';
-import { storedEntries } from '../catalogue/storedNames';
-import { isNumber } from '../catalogue/tokens';
+import { lowest, type Make, type Model } from '../catalogue/data/entries';
+import { storedEntries } from '../catalogue/searching/storedNames';
+import { isNumber } from '../catalogue/text/tokens';
 import { keyOf, namesStartingWith, type TypedName } from './names';
 import type { StockOf } from './stock';
 import { bitsOf, splitWords, textOf, type Word } from './words';

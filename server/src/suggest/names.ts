@@ -1,7 +1,8 @@
-import { catalogueData, once } from '../catalogue/data';
-import type { Make, Model } from '../catalogue/entries';
-import { Origin, spellingsOf } from '../catalogue/spellings';
-import { joinTokens, tokenize } from '../catalogue/tokens';
+import { once } from '../once';
+import { catalogueData } from '../catalogue/data/loaded';
+import type { Make, Model } from '../catalogue/data/entries';
+import { Origin, spellingsOf } from '../catalogue/text/spellings';
+import { joinTokens, tokenize } from '../catalogue/text/tokens';
 
 /** One way to type a make or, with `model`, one of its models. */
 export interface TypedName {

@@ -1,6 +1,6 @@
 import type { StockCount } from '../catalogue';
-import type { Make, Model } from '../catalogue/entries';
-import { storedEntries } from '../catalogue/storedNames';
+import type { Make, Model } from '../catalogue/data/entries';
+import { storedEntries } from '../catalogue/searching/storedNames';
 
 /** How many listed cars there are of a make, a family or a model. */
 export type StockOf = (entry: Make | Model) => number;

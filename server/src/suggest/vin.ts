@@ -1,7 +1,7 @@
 import { MAX_TYPED_LENGTH, type Suggestion } from '@junkyard/contract';
 import { cleanVin, type StockCount } from '../catalogue';
-import { yearsOff } from '../catalogue/entries';
-import { storedEntries } from '../catalogue/storedNames';
+import { yearsOff } from '../catalogue/data/entries';
+import { storedEntries } from '../catalogue/searching/storedNames';
 import { makesOfVin, yearOfVin } from '../catalogue/vin';
 import { toSuggestion } from './label';
 import { ANY_YEAR, searchYears } from './years';

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { loadCatalogue } from '../../src/catalogue';
-import { catalogueData } from '../../src/catalogue/data';
-import { readMakeFiles } from '../../src/catalogue/makeFiles';
+import { catalogueData } from '../../src/catalogue/data/loaded';
+import { readMakeFiles } from '../../src/catalogue/data/makeFiles';
 
 const catalogue = loadCatalogue();
 const models = catalogueData().makes.flatMap((make) => make.models);

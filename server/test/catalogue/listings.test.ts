@@ -77,7 +77,7 @@ const KINDS = {
     ['FORD', 'F150 RANGER', 1978, 'Ford|F-150'],
     ['FORD', 'ECONOLINE 250', 2000, 'Ford|E-250'],
   ],
-  twins: [
+  'several models in one entry': [
     ['CHEVROLET', 'S10/S15/SONOMA', 1995, 'Chevrolet|S-10'],
     ['GMC', 'S10/S15/SONOMA', 1995, 'GMC|Sonoma'],
     ['', 'S10/S15/SONOMA', 1995, 'Chevrolet / GMC|S-10 / Sonoma'],

@@ -89,7 +89,7 @@ describe('a search', () => {
 });
 
 describe('the pickers', () => {
-  const stock = [
+  const inventory = [
     { make: 'Dodge', model: 'Ram 1500', count: 4 },
     { make: 'Dodge', model: 'Ram', count: 2 },
     { make: 'Ram', model: '2500', count: 1 },
@@ -100,17 +100,17 @@ describe('the pickers', () => {
   ];
   const asText = (names) => names.map(({ name, count }) => `${name} ${count}`);
 
-  it('count each make as a search for it does', () => {
-    expect(asText(catalogue.countMakes(stock))).toEqual([
+  it('count each make as a search for it does, with names as listed last', () => {
+    expect(asText(catalogue.countMakes(inventory))).toEqual([
       'Dodge 63',
       'Plymouth 8',
-      'POLARIS 64',
       'Ram 7',
+      'POLARIS 64',
     ]);
   });
 
   it("count a variant with its family's cars, and one name once", () => {
-    expect(asText(catalogue.countModels('dodge', stock))).toEqual([
+    expect(asText(catalogue.countModels('dodge', inventory))).toEqual([
       'Neon 8',
       'Ram 7',
       'Ram 1500 6',
@@ -119,9 +119,24 @@ describe('the pickers', () => {
     ]);
   });
 
-  it('offer what is out of stock only when asked', () => {
-    expect(catalogue.countMakes(stock, true)).toContainEqual({ name: 'Saab', count: 0 });
-    expect(catalogue.countModels('Dodge', stock, true)).toContainEqual({ name: 'Viper', count: 0 });
+  it('offer what no yard lists only when asked', () => {
+    expect(asText(catalogue.countMakes(inventory, true))).toContain('Saab 0');
+    expect(asText(catalogue.countModels('Dodge', inventory, true))).toContain('Viper 0');
+  });
+
+  it("mark the names that are in a yard's own words, and give the others their aliases", () => {
+    const makes = catalogue.countMakes(inventory, true);
+    expect(makes.filter(({ in_catalogue }) => !in_catalogue)).toEqual([
+      { name: 'POLARIS', count: 64, in_catalogue: false, aliases: [] },
+    ]);
+    expect(makes.find(({ aliases }) => aliases.includes('Chevy')).name).toBe('Chevrolet');
+    expect(makes.find(({ aliases }) => aliases.includes('VW')).name).toBe('Volkswagen');
+    const hondas = catalogue.countModels(
+      'Honda',
+      [{ make: 'Honda', model: '626', count: 1 }],
+      true,
+    );
+    expect(hondas.at(-1)).toMatchObject({ name: '626', in_catalogue: false });
   });
 });
 

@@ -1,6 +1,6 @@
 import { resolveNames, type Resolution } from './resolver';
-import { joinNames } from './storedNames';
-import { isPlaceholder, nameKey } from './tokens';
+import { joinNames } from '../searching/storedNames';
+import { isPlaceholder, nameKey } from '../text/tokens';
 
 /** An operator's word on what a yard's spelling means. */
 export interface Alias {

@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import { MAX_NAME_LENGTH } from '@junkyard/contract';
-import { chooseModel, chooseTwin, type Clues } from './choose';
-import { once } from './data';
-import type { Make, Model } from './entries';
-import { readPeeled, readText, type Reading, type ReadText } from './readings';
-import { isPlaceholder, joinTokens, tokenize } from './tokens';
+import { chooseModel, chooseAlternatives, type Clues } from './choose';
+import { once } from '../../once';
+import type { Make, Model } from '../data/entries';
+import { findInCode, parseText, type Candidate, type ParsedText } from './candidates';
+import { isPlaceholder, joinTokens, tokenize } from '../text/tokens';
 
 /** What a make and a model, as someone wrote them, turn out to be. */
 export interface Resolution {
@@ -20,25 +20,25 @@ export interface Resolution {
 }
 
 interface Parsed extends Pick<Resolution, 'makes' | 'makeText' | 'modelText'> {
-  readings: Reading[];
-  twinParts: Reading[][];
-  peeled: () => Reading[];
+  candidates: Candidate[];
+  alternatives: Candidate[][];
+  inCode: () => Candidate[];
 }
 
-/** A large chain's whole stock has a few thousand distinct names. */
+/** A large chain's whole inventory has a few thousand distinct names. */
 const parsedNames = new LRUCache<string, Parsed>({ max: 30_000 });
 
-/** A slash parts twins, except after a lone letter: C/K, R/T, P/U. */
-const TWIN_SEPARATOR = /(?<!\b[a-z])\/|\bor\b/i;
+/** A slash parts alternatives, except after a lone letter: C/K, R/T, P/U. */
+const ALTERNATIVE_SEPARATOR = /(?<!\b[a-z])\/|\bor\b/i;
 const LEADING_YEAR = /^\s*(?:19|20)\d\d\s+(?=\p{L})/u;
-const MAX_TWIN_PARTS = 6;
+const MAX_LISTED_ALTERNATIVES = 6;
 
 function tidy(text: string): string {
   return isPlaceholder(text) ? '' : text.trim().replace(/\s+/g, ' ');
 }
 
 /** The model column without the words that turned out to be the make. */
-function withoutMake(modelText: string, { rest }: ReadText): string {
+function withoutMake(modelText: string, { rest }: ParsedText): string {
   const words = modelText.split(' ');
   const wanted = joinTokens(rest);
   if (!wanted) return '';
@@ -52,17 +52,17 @@ function parse(make: string, model: string, vinMakes: readonly Make[]): Parsed {
   const makeText = tidy(make);
   const listedModel = tidy(model.replace(LEADING_YEAR, makeText ? '$&' : ''));
   const makeColumn = tokenize(makeText);
-  const whole = readText(makeColumn, tokenize(listedModel), vinMakes);
-  const { makes, readings } = whole;
-  const [first = '', ...later] = listedModel.split(TWIN_SEPARATOR, MAX_TWIN_PARTS);
+  const whole = parseText(makeColumn, tokenize(listedModel), vinMakes);
+  const { makes, candidates } = whole;
+  const [first = '', ...later] = listedModel.split(ALTERNATIVE_SEPARATOR, MAX_LISTED_ALTERNATIVES);
   // In FORD TAURUS/SABLE the make stands once, for every part.
   const sharedMake = makeColumn.length ? makeColumn : tokenize(makes.map((m) => m.name).join(' '));
-  const twinParts = later.length
-    ? [first, ...later].map((part) => readText(sharedMake, tokenize(part), vinMakes).readings)
+  const alternatives = later.length
+    ? [first, ...later].map((part) => parseText(sharedMake, tokenize(part), vinMakes).candidates)
     : [];
-  const peeled = once(() => readPeeled(whole, vinMakes));
+  const inCode = once(() => findInCode(whole, vinMakes));
   const modelText = makes.length ? withoutMake(listedModel, whole) : listedModel;
-  return { makes, makeText, modelText, readings, twinParts, peeled };
+  return { makes, makeText, modelText, candidates, alternatives, inCode };
 }
 
 /** No longer than a query may be, so that a name kept as listed can always be searched for. */
@@ -79,10 +79,10 @@ export function resolveNames(listedMake: string, listedModel: string, clues: Clu
     parsed = parse(make, model, clues.vinMakes);
     parsedNames.set(key, parsed);
   }
-  const { makes, makeText, modelText, readings, twinParts, peeled } = parsed;
+  const { makes, makeText, modelText, candidates, alternatives, inCode } = parsed;
   const choice =
-    chooseTwin(twinParts, makes, clues) ??
-    chooseModel(readings, clues) ??
-    chooseModel(peeled(), clues);
+    chooseAlternatives(alternatives, makes, clues) ??
+    chooseModel(candidates, clues) ??
+    chooseModel(inCode(), clues);
   return { makes, makeText, modelText, models: choice?.models ?? [], trim: choice?.trim ?? null };
 }

@@ -1,10 +1,10 @@
-import { fitsYear, lowest, unique, yearsOff, type Make, type Model } from './entries';
-import { Doubt } from './fit';
-import { Ground, type Reading } from './readings';
-import { Origin } from './spellings';
+import { fitsYear, lowest, unique, yearsOff, type Make, type Model } from '../data/entries';
+import { Fuzziness } from '../text/spellingMatch';
+import { MakeSource, type Candidate } from './candidates';
+import { Origin } from '../text/spellings';
 
 interface Choice {
-  /** More than one when the text covers twins, and nothing tells which this car is. */
+  /** More than one when the text covers several models, and nothing tells which this car is. */
   models: Model[];
   trim: string | null;
 }
@@ -14,7 +14,7 @@ export interface Clues {
   vinMakes: readonly Make[];
 }
 
-const MAX_TWINS = 4;
+const MAX_ALTERNATIVES = 4;
 
 /** How far the year is from this car under any of its makes. */
 function offUnderAnyMake(model: Model, year: number | null): number {
@@ -22,15 +22,15 @@ function offUnderAnyMake(model: Model, year: number | null): number {
 }
 
 /** A name spelt out stands even against the year, which may be the typo. A guess does not. */
-function isPlausible({ isGuess, model }: Reading, year: number | null): boolean {
+function isPlausible({ isGuess, model }: Candidate, year: number | null): boolean {
   return !isGuess || offUnderAnyMake(model, year) <= 1;
 }
 
-function bestReadings(readings: readonly Reading[], { year, vinMakes }: Clues): Reading[] {
-  const ranks: ((reading: Reading) => number)[] = [
+function bestCandidates(candidates: readonly Candidate[], { year, vinMakes }: Clues): Candidate[] {
+  const ranks: ((candidate: Candidate) => number)[] = [
     ({ weight }) => -weight,
-    ({ doubt }) => doubt,
-    ({ ground }) => ground,
+    ({ fuzziness }) => fuzziness,
+    ({ makeSource }) => makeSource,
     ({ model }) => Number(offUnderAnyMake(model, year) > 1),
     ({ used }) => -used.length,
     ({ isInOrder }) => Number(!isInOrder),
@@ -39,18 +39,18 @@ function bestReadings(readings: readonly Reading[], { year, vinMakes }: Clues): 
     ({ model }) => Number(model.make.rare),
     ({ origin }) => origin,
   ];
-  const plausible = readings.filter((reading) => isPlausible(reading, year));
+  const plausible = candidates.filter((candidate) => isPlausible(candidate, year));
   return ranks.reduce((best, rank) => (best.length > 1 ? lowest(best, rank) : best), plausible);
 }
 
-/** Null when the best readings are different cars that only happen to look alike. */
-function agreedModels(best: readonly Reading[]): Model[] | null {
+/** Null when the best candidates are different cars that only happen to look alike. */
+function agreedModels(best: readonly Candidate[]): Model[] | null {
   const models = unique(best.map(({ model }) => model));
   const [first] = best;
   if (!first) return null;
   if (models.every((model) => first.model.same.has(model))) return models;
   const isOneName = best.every(({ key }) => key === first.key);
-  if (first.doubt === Doubt.exact || isOneName) return models;
+  if (first.fuzziness === Fuzziness.exact || isOneName) return models;
   const families = unique(models.map((model) => model.family ?? model));
   return families.length === 1 ? families : null;
 }
@@ -65,7 +65,7 @@ function settle(model: Model, year: number | null): Model {
 }
 
 /** Leaves out a model that another in the list already covers. */
-function distinctCars(models: readonly Model[]): Model[] {
+function distinctModels(models: readonly Model[]): Model[] {
   return models.filter(
     (model, index) =>
       !(model.family && models.includes(model.family)) &&
@@ -74,26 +74,26 @@ function distinctCars(models: readonly Model[]): Model[] {
 }
 
 /** A 1995 "Silverado" is a C/K, and its owner still searches for a Silverado. */
-function namedForTrim(readings: readonly Reading[], winner: Reading): Model[] {
+function namedForTrim(candidates: readonly Candidate[], winner: Candidate): Model[] {
   if (winner.origin !== Origin.nickname) return [];
-  return readings
+  return candidates
     .filter(
       ({ model, origin }) =>
         model.wasTrim && origin !== Origin.nickname && model.make === winner.model.make,
     )
-    .filter(({ weight, doubt }) => weight === winner.weight && doubt === winner.doubt)
+    .filter(({ weight, fuzziness }) => weight === winner.weight && fuzziness === winner.fuzziness)
     .map(({ model }) => model);
 }
 
 /** With no make and no VIN, 1500 or LS could be anyone's. */
 function isAnyonesName(
-  winner: Reading,
-  readings: readonly Reading[],
+  winner: Candidate,
+  candidates: readonly Candidate[],
   year: number | null,
 ): boolean {
-  if (!winner.isVague || winner.ground !== Ground.none) return false;
+  if (!winner.isVague || winner.makeSource !== MakeSource.none) return false;
   const off = offUnderAnyMake(winner.model, year);
-  return readings.some(
+  return candidates.some(
     ({ key, model }) =>
       key === winner.key &&
       model.make !== winner.model.make &&
@@ -102,23 +102,23 @@ function isAnyonesName(
   );
 }
 
-export function chooseModel(readings: readonly Reading[], clues: Clues): Choice | null {
-  const best = bestReadings(readings, clues);
+export function chooseModel(candidates: readonly Candidate[], clues: Clues): Choice | null {
+  const best = bestCandidates(candidates, clues);
   const agreed = agreedModels(best);
   const [winner] = best;
-  if (!agreed || !winner || isAnyonesName(winner, readings, clues.year)) return null;
+  if (!agreed || !winner || isAnyonesName(winner, candidates, clues.year)) return null;
   const settled = agreed.map((model) => settle(model, clues.year));
-  const models = distinctCars([...settled, ...namedForTrim(readings, winner)]);
-  return models.length > MAX_TWINS ? null : { models, trim: winner.trim };
+  const models = distinctModels([...settled, ...namedForTrim(candidates, winner)]);
+  return models.length > MAX_ALTERNATIVES ? null : { models, trim: winner.trim };
 }
 
 /** For one entry that names several cars, as S10/S15/SONOMA does. Null if it names fewer. */
-export function chooseTwin(
-  parts: readonly (readonly Reading[])[],
+export function chooseAlternatives(
+  parts: readonly (readonly Candidate[])[],
   listedMakes: readonly Make[],
   clues: Clues,
 ): Choice | null {
-  const choices = parts.flatMap((readings) => chooseModel(readings, clues) ?? []);
+  const choices = parts.flatMap((candidates) => chooseModel(candidates, clues) ?? []);
   if (choices.length < 2) return null;
   const ranks: ((model: Model) => number)[] = [
     (model) => Number(!listedMakes.includes(model.make)),
@@ -126,6 +126,6 @@ export function chooseTwin(
     (model) => Number(!fitsYear(model, clues.year)),
   ];
   const named = choices.flatMap(({ models }) => models);
-  const models = distinctCars(ranks.reduce((best, rank) => lowest(best, rank), named));
-  return models.length > MAX_TWINS ? null : { models, trim: null };
+  const models = distinctModels(ranks.reduce((best, rank) => lowest(best, rank), named));
+  return models.length > MAX_ALTERNATIVES ? null : { models, trim: null };
 }

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@junkyard/contract';
-import { vocabulary } from './data';
+import { vocabulary } from '../data/loaded';
 
 /** A run of letters or of digits: `F250SD` is three. */
 export interface Token {

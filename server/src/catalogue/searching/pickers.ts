@@ -1,10 +1,10 @@
 import type { NameCount } from '@junkyard/contract';
-import { catalogueData } from './data';
-import type { Make, Model } from './entries';
+import { catalogueData } from '../data/loaded';
+import type { Make, Model } from '../data/entries';
 import { makeFinds, readStored, type NameMatcher } from './matcher';
 
-/** How many cars are stored under one make and model. */
-export interface StockCount {
+/** How many vehicles are stored under one make and model. */
+export interface ModelCount {
   make: string;
   model: string;
   count: number;
@@ -18,7 +18,7 @@ export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 function countNames(
   known: readonly (Make | Model)[],
   asListed: Iterable<string>,
-  stock: readonly StockCount[],
+  inventory: readonly ModelCount[],
   matcherOf: (name: string) => NameMatcher,
 ): NameCount[] {
   const aliases = new Map(known.map(({ name, also }) => [name, also]));
@@ -26,7 +26,8 @@ function countNames(
   return [...[...aliases.keys()].sort(compareNames), ...others.sort(compareNames)].map((name) => {
     const matches = matcherOf(name);
     let count = 0;
-    for (const cars of stock) if (matches(cars.make, cars.model)) count += cars.count;
+    for (const vehicles of inventory)
+      if (matches(vehicles.make, vehicles.model)) count += vehicles.count;
     return {
       name,
       count,
@@ -37,31 +38,31 @@ function countNames(
 }
 
 export function countMakes(
-  stock: readonly StockCount[],
+  inventory: readonly ModelCount[],
   all: boolean,
   matcherOf: MatcherOf,
 ): NameCount[] {
   const known = all ? [...catalogueData().makes] : [];
   const asListed = new Map<string, string>();
-  for (const { make, model } of stock) {
+  for (const { make, model } of inventory) {
     const { makes, makeKey } = readStored(make, model);
     known.push(...makes);
     if (!makes.length && !asListed.has(makeKey)) asListed.set(makeKey, make);
   }
-  return countNames(known, asListed.values(), stock, (name) => matcherOf(name));
+  return countNames(known, asListed.values(), inventory, (name) => matcherOf(name));
 }
 
 export function countModels(
   make: { name: string; entries: readonly Make[] },
-  stock: readonly StockCount[],
+  inventory: readonly ModelCount[],
   all: boolean,
   matcherOf: MatcherOf,
 ): NameCount[] {
   const isOwn = matcherOf(make.name);
   const known = all ? make.entries.flatMap(({ models }) => models) : [];
   const asListed = new Map<string, string>();
-  for (const cars of stock.filter((each) => isOwn(each.make, each.model))) {
-    const stored = readStored(cars.make, cars.model);
+  for (const vehicles of inventory.filter((each) => isOwn(each.make, each.model))) {
+    const stored = readStored(vehicles.make, vehicles.model);
     for (const model of stored.models) {
       const own = [model, ...model.same].find((same) => make.entries.includes(same.make));
       const isIncluded = make.entries.some((each) => makeFinds(each, { ...stored, makes: [] }));
@@ -69,8 +70,8 @@ export function countModels(
       if (shown) known.push(shown, shown.family ?? shown);
     }
     if (!stored.models.length && !asListed.has(stored.modelKey)) {
-      asListed.set(stored.modelKey, cars.model);
+      asListed.set(stored.modelKey, vehicles.model);
     }
   }
-  return countNames(known, asListed.values(), stock, (name) => matcherOf(make.name, name));
+  return countNames(known, asListed.values(), inventory, (name) => matcherOf(make.name, name));
 }

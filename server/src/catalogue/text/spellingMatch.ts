@@ -1,18 +1,18 @@
-import { vocabulary } from './data';
-import { abbreviates, misspells, shortens } from './likeness';
+import { vocabulary } from '../data/loaded';
+import { abbreviates, misspells, shortens } from './similarity';
 import type { Spelling } from './spellings';
 import { isNumber, joinTokens, type Token } from './tokens';
 
 /** How far a text is from a spelling, best first. */
-export const Doubt = { exact: 0, shortened: 1, misspelt: 2, unfinished: 3 } as const;
-export type Doubt = (typeof Doubt)[keyof typeof Doubt];
+export const Fuzziness = { exact: 0, shortened: 1, misspelt: 2, unfinished: 3 } as const;
+export type Fuzziness = (typeof Fuzziness)[keyof typeof Fuzziness];
 
 /** The tokens that one spelling explains. */
-export interface Fit {
+export interface SpellingMatch {
   used: readonly Token[];
   /** A truck series before the name, as in K1500 TAHOE. */
   code: readonly Token[];
-  doubt: Doubt;
+  fuzziness: Fuzziness;
   isInOrder: boolean;
 }
 
@@ -23,7 +23,7 @@ interface Run {
 
 const YEAR = /^(19[2-9]|20[0-4])\d$/;
 const SERIES_CODE = /^[CGKRV]?\d{2,4}$/;
-const NO_FITS: readonly Fit[] = [];
+const NO_MATCHES: readonly SpellingMatch[] = [];
 
 function countLetters(text: string): number {
   return text.replace(/\d/g, '').length;
@@ -46,45 +46,46 @@ function hasKnownSuffix(text: string, key: string): boolean {
   return [synonyms, bodies, fillers, trims].some((words) => words.has(suffix));
 }
 
-function doubtOfRun({ text, used }: Run, { key, words }: Spelling): Doubt | null {
-  if (text === key) return Doubt.exact;
+function fuzzinessOfRun({ text, used }: Run, { key, words }: Spelling): Fuzziness | null {
+  if (text === key) return Fuzziness.exact;
   if (text[0] !== key[0] || used.every((token) => token.kind !== 'name')) return null;
   // A trim stands for itself: the SPORT of EXPLR SPORT is not the start of SPORT TRAC.
   const last = used.at(-1);
   if (!last || (last.kind === 'trim' && last.text !== words.at(-1))) return null;
   if (!isEnoughToGuess(text)) {
-    return countLetters(text) === 3 && key.startsWith(text) ? Doubt.unfinished : null;
+    return countLetters(text) === 3 && key.startsWith(text) ? Fuzziness.unfinished : null;
   }
-  if (abbreviates(text, words)) return Doubt.shortened;
-  if (used.length === 1 && hasKnownSuffix(text, key)) return Doubt.shortened;
+  if (abbreviates(text, words)) return Fuzziness.shortened;
+  if (used.length === 1 && hasKnownSuffix(text, key)) return Fuzziness.shortened;
   // A short word after a name is a trim or another model, and no slip: TRAVERSE Z, PRIUS X.
-  if ((last.text.length > 2 || isNumber(last.text)) && misspells(text, key)) return Doubt.misspelt;
+  if ((last.text.length > 2 || isNumber(last.text)) && misspells(text, key))
+    return Fuzziness.misspelt;
   for (let count = 1; count < words.length; count++) {
-    if (abbreviates(text, words.slice(0, count))) return Doubt.unfinished;
+    if (abbreviates(text, words.slice(0, count))) return Fuzziness.unfinished;
   }
   return null;
 }
 
 /** The spelling's words in any order, with other words between: CHEROKEE GRAND, RAM 1500 VAN. */
-function fitScattered(
+function matchScattered(
   tokens: readonly Token[],
   { words, key }: Spelling,
-): Omit<Fit, 'code'> | null {
+): Omit<SpellingMatch, 'code'> | null {
   const used: Token[] = [];
-  let doubt: Doubt = Doubt.exact;
+  let fuzziness: Fuzziness = Fuzziness.exact;
   for (const word of words) {
     const free = tokens.filter((token) => !used.includes(token));
     const token =
       free.find(({ text }) => text === word) ??
       free.find(({ text, kind }) => kind === 'name' && text.length > 1 && shortens(text, word));
     if (!token) return null;
-    if (token.text !== word) doubt = Doubt.shortened;
+    if (token.text !== word) fuzziness = Fuzziness.shortened;
     used.push(token);
   }
   // The 400E and the E400 are twenty years apart.
   const isEnough =
-    doubt === Doubt.exact ? countLetters(key) > 1 : isEnoughToGuess(joinTokens(used));
-  return isEnough ? { used, doubt, isInOrder: false } : null;
+    fuzziness === Fuzziness.exact ? countLetters(key) > 1 : isEnoughToGuess(joinTokens(used));
+  return isEnough ? { used, fuzziness, isInOrder: false } : null;
 }
 
 /** Two words swapped and run together: CHERGRAND. */
@@ -100,7 +101,9 @@ function leadingCode(tokens: readonly Token[]): readonly Token[] {
 }
 
 /** Prepares the tokens once, and gives every way in which a spelling fits them. */
-export function fitter(tokens: readonly Token[]): (spelling: Spelling) => readonly Fit[] {
+export function spellingMatcher(
+  tokens: readonly Token[],
+): (spelling: Spelling) => readonly SpellingMatch[] {
   const firstName = tokens.findIndex((token) => !mayPrecedeName(token));
   const lead = firstName < 0 ? tokens : tokens.slice(0, firstName);
   const code = leadingCode(tokens.slice(lead.length));
@@ -113,29 +116,29 @@ export function fitter(tokens: readonly Token[]): (spelling: Spelling) => readon
     }),
   );
 
-  /** Null if what stands before the fit rules it out: GL 450 is no 450. */
-  const place = (fit: Omit<Fit, 'code'>, { key }: Spelling): Fit | null => {
-    const start = tokens.findIndex((token) => fit.used.includes(token));
+  /** Null if what stands before the match rules it out: GL 450 is no 450. */
+  const place = (match: Omit<SpellingMatch, 'code'>, { key }: Spelling): SpellingMatch | null => {
+    const start = tokens.findIndex((token) => match.used.includes(token));
     if (start >= starts.length) return null;
     const before = tokens.slice(0, start);
     const skipped = code.filter((token) => before.includes(token));
     if (skipped.length && countLetters(key) < 4) return null;
     if (isNumber(key) && before.some(({ kind }) => kind === 'trim')) return null;
-    return { ...fit, code: skipped };
+    return { ...match, code: skipped };
   };
 
   return (spelling) => {
-    if (!letters.has(spelling.key.charAt(0))) return NO_FITS;
-    const fits: Omit<Fit, 'code'>[] = [];
+    if (!letters.has(spelling.key.charAt(0))) return NO_MATCHES;
+    const matches: Omit<SpellingMatch, 'code'>[] = [];
     for (const run of runs) {
-      const doubt = doubtOfRun(run, spelling);
-      if (doubt !== null) fits.push({ used: run.used, doubt, isInOrder: true });
+      const fuzziness = fuzzinessOfRun(run, spelling);
+      if (fuzziness !== null) matches.push({ used: run.used, fuzziness, isInOrder: true });
       else if (isSwapped(run, spelling)) {
-        fits.push({ used: run.used, doubt: Doubt.misspelt, isInOrder: false });
+        matches.push({ used: run.used, fuzziness: Fuzziness.misspelt, isInOrder: false });
       }
     }
-    const scattered = spelling.words.length > 1 ? fitScattered(tokens, spelling) : null;
-    if (scattered) fits.push(scattered);
-    return fits.flatMap((fit) => place(fit, spelling) ?? []);
+    const scattered = spelling.words.length > 1 ? matchScattered(tokens, spelling) : null;
+    if (scattered) matches.push(scattered);
+    return matches.flatMap((match) => place(match, spelling) ?? []);
   };
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { once } from './data';
+import { once } from '../../once';
 import { CATALOGUE_FOLDER } from './dataFile';
 
 /** Raise it with any change to the code that gives some listing another name. */

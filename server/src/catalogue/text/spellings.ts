@@ -1,4 +1,4 @@
-import type { Make, Model } from './entries';
+import type { Make, Model } from '../data/entries';
 import { isNumber, joinTokens, tokenize } from './tokens';
 
 /** Where a spelling comes from, best first. */

@@ -1,7 +1,8 @@
-import { catalogueData, once } from './data';
-import { lowest, unique, type Make } from './entries';
-import { misspells, shortens } from './likeness';
-import { joinTokens, nameKey, type Token } from './tokens';
+import { once } from '../../once';
+import { catalogueData } from '../data/loaded';
+import { lowest, unique, type Make } from '../data/entries';
+import { misspells, shortens } from '../text/similarity';
+import { joinTokens, nameKey, type Token } from '../text/tokens';
 
 interface FoundMake {
   make: Make;

@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
-import { UNKNOWN_NAME, type Make, type Model } from './entries';
-import type { Resolution } from './resolver';
+import { UNKNOWN_NAME, type Make, type Model } from '../data/entries';
+import type { Resolution } from '../resolving/resolver';
 import { storedEntries } from './storedNames';
-import { nameKey } from './tokens';
+import { nameKey } from '../text/tokens';
 
 /** `family`: the yard's words cover the car that was asked for, and others too. */
 type NameMatch = 'exact' | 'family' | null;

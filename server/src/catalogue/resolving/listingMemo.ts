@@ -1,13 +1,13 @@
-import { entryOf } from '../collections';
+import { entryOf } from '../../collections';
 import type { Clues } from './choose';
 
-/** A large chain's whole stock has some ten thousand. */
+/** A large chain's whole inventory has some ten thousand. */
 const MOST_ANSWERS = 100_000;
 
 type Memo<Answer> = (make: string, model: string, clues: Clues) => Answer;
 
 /**
- * Remembers what each listing resolved to. It is asked once for every row of a load, and maps
+ * Remembers what each listing resolved to. It is asked once for every row of an import, and maps
  * within maps spare it the joining and hashing of a key.
  */
 export function listingMemo<Answer>(resolve: Memo<Answer>): Memo<Answer> {

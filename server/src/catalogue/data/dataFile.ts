@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'yaml';
 import { z } from 'zod';
-import { DATA_FOLDER } from '../paths';
+import { DATA_FOLDER } from '../../paths';
 
 export const CATALOGUE_FOLDER = join(DATA_FOLDER, 'catalogue');
 

@@ -1,14 +1,9 @@
 import { join } from 'node:path';
 import { z } from 'zod';
 import { COLOR_NAMES } from '@junkyard/contract';
+import { once } from '../../once';
 import { CATALOGUE_FOLDER, readDataFile, spacedListSchema } from './dataFile';
 import { readMakeFiles } from './makeFiles';
-
-/** Commands that never look at a name should not pay for reading the files. */
-export function once<Value>(create: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= create());
-}
 
 const wordSetSchema = spacedListSchema.transform((words) => new Set(words));
 

@@ -1,0 +1,5 @@
+/** Commands that never look at a name should not pay for candidate the files. */
+export function once<Value>(create: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= create());
+}
