@@ -1,5 +1,6 @@
 import * as z from '@junkyard/contract/zod';
 import { COLOR_NAMES } from './colors';
+import { countSchema } from './common';
 
 export const BODY_STYLES = [
   'Sedan',
@@ -63,9 +64,37 @@ export function mapAttributes<Result>(
   return Object.fromEntries(entries) as Record<AttributeName, Result>;
 }
 
+/** One field of a reply for each attribute, typed by `Fields`. */
+function attributeShape<Fields extends Partial<Record<AttributeName, unknown>>>(
+  toSchema: (value: z.ZodMiniType) => z.ZodMiniType,
+): { [Name in keyof Fields]-?: z.ZodMiniType<Fields[Name]> } {
+  return mapAttributes((name) => toSchema(ATTRIBUTES[name].schema)) as never;
+}
+
+/** What an earlier release stored lacks the newer attributes, so each has a default. */
+export const attributeFields = attributeShape<Attributes>((value) =>
+  z._default(z.nullable(value), null),
+);
+
 export const attributeFiltersSchema = z.object(
-  mapAttributes((name) => z.optional(z.array(ATTRIBUTES[name].schema))),
+  attributeShape((value) => z.optional(z.array(value))),
 ) as z.ZodMiniType<AttributeFilters>;
+
+/** For each attribute, its values in order with their counts, and then the unknown as null. */
+export type AttributeCounts = {
+  [Name in AttributeName]: { value: Attributes[Name]; count: number }[];
+};
+export const attributeCountsSchema = z.object(
+  attributeShape<AttributeCounts>((value) =>
+    z._default(z.array(z.object({ value: z.nullable(value), count: countSchema })), []),
+  ),
+);
+
+/** The reply of `/attributes`: for each attribute, the values that a vehicle comes in. */
+export type AttributeOptions = { [Name in AttributeName]: AttributeValue<Name>[] };
+export const attributeOptionsSchema = z.object(
+  attributeShape<AttributeOptions>((value) => z._default(z.array(value), [])),
+);
 
 export function formatAttribute<Name extends AttributeName>(
   name: Name,

@@ -1,4 +1,5 @@
 import * as z from '@junkyard/contract/zod';
+import { attributeCountsSchema, attributeFields, mapAttributes } from './attributes';
 import { COLOR_NAMES } from './colors';
 import { countSchema, instantSchema, listOf } from './common';
 
@@ -9,7 +10,8 @@ export const vehicleSchema = z.object({
   model: z.string(),
   year: z.int(),
   trim: z.nullable(z.string()),
-  color: z.nullable(z.string()),
+  ...attributeFields,
+  from_vin: z._default(z.array(z.string()), []).check(z.describe('The fields that the VIN gave')),
   vin: z.nullable(z.string()),
   row_label: z.nullable(z.string()),
   added_at: instantSchema.check(
@@ -26,8 +28,11 @@ export const vehicleSchema = z.object({
   added_source: z
     .enum(['yard', 'first_seen', 'unknown'])
     .check(z.describe('Where `added_at` comes from')),
-  is_arrival: z.boolean().check(z.describe("False for the stock of a yard's first load")),
-  seq: countSchema.check(z.describe('Rises in the order in which cars were committed')),
+  is_arrival: z.boolean().check(z.describe("False for the vehicles of a yard's first import")),
+  seq: countSchema.check(z.describe('Rises in the order in which vehicles were committed')),
+  arrival_seq: z
+    ._default(countSchema, 0)
+    .check(z.describe('The `seq` of its arrival or latest correction. It stays when it returns')),
   match: z
     .optional(z.enum(['family', 'related']))
     .check(
@@ -39,19 +44,11 @@ export const vehicleSchema = z.object({
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
-export const vehiclePageSchema = z.extend(listOf(vehicleSchema), {
-  total: countSchema,
-  next_page: z.nullable(z.string()),
-  head_seq: countSchema.check(
-    z.describe('The highest `seq` committed when the first page was read'),
-  ),
-});
-export type VehiclePage = z.infer<typeof vehiclePageSchema>;
-
 export const yardCountSchema = z.object({
   yard_id: z.uuid(),
   count: countSchema,
   new_count: countSchema,
+  by_vehicle: z._default(z.array(countSchema), []).check(z.describe('For each entry of `any_of`')),
 });
 export type YardCount = z.infer<typeof yardCountSchema>;
 export const yardCountListSchema = listOf(yardCountSchema);
@@ -72,6 +69,32 @@ export const vehicleSummarySchema = z.object({
     .check(z.describe('Totals for each choice of days, without `added_since`')),
   colors: z
     .array(z.object({ name: z.enum(COLOR_NAMES), count: countSchema }))
-    .check(z.describe('Totals for each colour in stock, without `color`')),
+    .check(z.describe('Totals for each known color, without `color`')),
+  attributes: z
+    ._default(attributeCountsSchema, () => mapAttributes(() => []))
+    .check(
+      z.describe("Totals for each value, without that attribute's own filter. Null is unknown"),
+    ),
+  unknown_count: z
+    ._default(countSchema, 0)
+    .check(z.describe('The vehicles that `or_unknown=true` would add, or has added')),
+  leaving_count: z
+    ._default(countSchema, 0)
+    .check(z.describe("How many of the total have reached their yard's `leaving_after_days`")),
+  vehicles: z
+    ._default(z.array(z.object({ count: countSchema, unseen_count: countSchema })), [])
+    .check(z.describe('For each entry of `any_of`')),
 });
 export type VehicleSummary = z.infer<typeof vehicleSummarySchema>;
+
+export const vehiclePageSchema = z.extend(listOf(vehicleSchema), {
+  total: countSchema,
+  next_page: z.nullable(z.string()),
+  head_seq: countSchema.check(
+    z.describe('The highest `seq` committed when the first page was read'),
+  ),
+  summary: z
+    .optional(vehicleSummarySchema)
+    .check(z.describe('On a first page, with `summary=true`')),
+});
+export type VehiclePage = z.infer<typeof vehiclePageSchema>;

@@ -1,34 +1,37 @@
-import type { ColorName } from './colors';
+import type { AttributeName, AttributeValue } from './attributes';
 import type { Point } from './distance';
 
-/** Which cars: shared by `/vehicles`, `/vehicles/counts` and `/vehicles/summary`. */
-export interface VehicleFilter {
+/** For each attribute that is filtered, one value or several. An empty list is no filter. */
+export type AttributeQuery = {
+  [Name in AttributeName]?: AttributeValue<Name> | readonly AttributeValue<Name>[];
+};
+
+/** What a vehicle is, apart from where and when. It is also one entry of `any_of`. */
+export interface ChoiceQuery extends AttributeQuery {
   make?: string;
   model?: string;
   year_from?: number;
   year_to?: number;
+  related?: boolean;
+  vin_prefix?: string;
+  /** The attribute filters beside it also pass a vehicle for which the attribute is unknown. */
+  or_unknown?: boolean;
+}
+
+/** Which vehicles: shared by `/vehicles`, `/vehicles/counts` and `/vehicles/summary`. */
+export interface VehicleFilter extends ChoiceQuery {
+  /** In place of make, model, years and `related`. The other filters apply to every entry. */
+  any_of?: readonly ChoiceQuery[];
   /** Absent means every yard; an empty list means none. */
   yard_ids?: readonly string[];
-  color?: ColorName;
-  related?: boolean;
   /** An ISO instant, inclusive. */
   added_since?: string;
   near?: Point;
   within_km?: number;
 }
 
-export type VehicleSort = 'newest' | 'distance';
-
-export interface VehicleQuery extends VehicleFilter {
-  sort?: VehicleSort;
-  page?: string;
-  /** Arrivals only, oldest first. */
-  after_seq?: number;
-  /** Arrivals only, oldest first. */
-  first_seen_since?: string;
-  /** These cars only, removed ones included. */
-  ids?: readonly string[];
-}
+export const VEHICLE_SORTS = ['newest', 'distance', 'row', 'oldest', 'leaving', 'year'] as const;
+export type VehicleSort = (typeof VEHICLE_SORTS)[number];
 
 export interface CountQuery extends VehicleFilter {
   /** The instant that ages are measured from, so counts agree with the caller's labels. */
@@ -36,20 +39,52 @@ export interface CountQuery extends VehicleFilter {
 }
 
 export interface SummaryQuery extends CountQuery {
-  seen_seq?: number;
+  /** With `any_of` it may be a list, one for each entry, with null for one never seen. */
+  seen_seq?: number | readonly (number | null)[];
 }
 
-type QueryValue = string | number | boolean | readonly string[] | Point | undefined;
+export interface VehicleQuery extends SummaryQuery {
+  sort?: VehicleSort;
+  page?: string;
+  /** Adds the summary to a first page. Only that reads `now` and `seen_seq`. */
+  summary?: boolean;
+  /** Arrivals only, oldest first. */
+  after_seq?: number;
+  /** Arrivals only, oldest first. */
+  first_seen_since?: string;
+  /** These vehicles only, removed ones included. */
+  ids?: readonly string[];
+}
 
-/** The wire form of a query: lists and points are joined with commas. */
+type Scalar = string | number | boolean;
+type QueryValue = Scalar | readonly (Scalar | null)[] | readonly ChoiceQuery[] | Point | undefined;
+
+function toParam(name: string, value: NonNullable<QueryValue>): string {
+  if (typeof value !== 'object') return String(value);
+  if ('lat' in value) return `${value.lat},${value.lng}`;
+  if (name === 'any_of') return JSON.stringify((value as ChoiceQuery[]).map(toQueryParams));
+  return (value as Scalar[]).join(',');
+}
+
+/** The wire form of a query: `any_of` is JSON, and other lists and points are joined with commas. */
 export function toQueryParams<Query extends Partial<Record<keyof Query, QueryValue>>>(
   query: Query,
 ): Record<string, string> {
   const params: Record<string, string> = {};
   for (const [name, value] of Object.entries<QueryValue>(query)) {
-    if (value === undefined) continue;
-    if (typeof value !== 'object') params[name] = String(value);
-    else params[name] = 'lat' in value ? `${value.lat},${value.lng}` : value.join(',');
+    if (value !== undefined) params[name] = toParam(name, value);
   }
   return params;
+}
+
+/** Carries `near`, since proxies log addresses and not headers. */
+export const NEAR_HEADER = 'Junkyard-Near';
+
+/** A query of a `/vehicles` route as it is sent, with the position kept out of the address. */
+export function toVehicleRequest(query: VehicleQuery): {
+  params: Record<string, string>;
+  headers: Record<string, string>;
+} {
+  const { near, ...params } = toQueryParams(query);
+  return { params, headers: near === undefined ? {} : { [NEAR_HEADER]: near } };
 }

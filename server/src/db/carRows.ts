@@ -1,3 +1,4 @@
+import type { ColorName } from '@junkyard/contract';
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { Tables, VehicleTable } from './tables';
 
@@ -33,7 +34,7 @@ const FORMATS = {
   model: words,
   year: plain(Number),
   trim: detail,
-  color: detail,
+  color: orNull(plain((text) => text as ColorName)),
   vin: detail,
   row_label: detail,
   stock_number: detail,

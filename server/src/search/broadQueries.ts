@@ -29,7 +29,7 @@ const makeAtYards = remembered((view, filter: Pick<VehicleFilter, 'make'>) =>
 
 export function countMatches(
   view: InventoryView,
-  query: VehicleFilter & { sort?: string; now?: string; seen_seq?: number },
+  query: VehicleFilter & { sort?: string; now?: string; seen_seq?: unknown },
   { yards }: Selection,
   plan: Plan,
 ): number {

@@ -41,7 +41,10 @@ export function countByYard(view: InventoryView, query: CountQuery): Buffer {
     : writeCounts(view, { newSince: newSince(query), ...query });
 }
 
-export function summarise(view: InventoryView, query: SummaryQuery): VehicleSummary {
+export function summarise(
+  view: InventoryView,
+  query: SummaryQuery & { seen_seq?: number },
+): Partial<VehicleSummary> {
   const { stock } = view;
   const now = nowOf(query);
   const selection = select(view, query);

@@ -95,7 +95,7 @@ export function select(view: InventoryView, query: SelectingQuery): Selection {
     modelYears: named?.modelYears,
     inexact: named?.inexact,
     years: hasYears && !isNamed ? yearRange(query) : undefined,
-    color: color && colorCode(color),
+    color: color && colorCode(String(color)),
     yards: selectYards(view.stock, query),
     addedSince: added_since === undefined ? undefined : Date.parse(added_since),
     arrivals: wantsArrivals

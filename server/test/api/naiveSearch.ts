@@ -60,6 +60,8 @@ export async function naiveSearch(db: Database) {
       first_seen_at: row.first_seen_at.toISOString(),
       is_arrival: row.is_arrival,
       removed_at: null,
+      from_vin: [],
+      arrival_seq: 0,
     }));
 
   function find(query: VehicleQuery): Vehicle[] {

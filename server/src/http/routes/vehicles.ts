@@ -1,5 +1,7 @@
 import {
   MAX_VEHICLE_IDS,
+  NEAR_HEADER,
+  type VehicleSummary,
   vehiclePageSchema,
   vehicleSummarySchema,
   yardCountListSchema,
@@ -10,7 +12,7 @@ import { countByYard, summarise } from '../../search/counts';
 import { readCursor } from '../../search/cursor';
 import { lookupPage } from '../../search/lookup';
 import { findPage } from '../../search/page';
-import { idList, instant, vehicleFilter, wholeNumber } from '../parameters';
+import { flag, idList, instant, vehicleFilter, wholeNumber } from '../parameters';
 import type { Routes } from '../routeContext';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
@@ -28,6 +30,9 @@ const pageQuery = vehicleFilter
     after_seq: wholeNumber.optional().describe('Arrivals after this `seq`, oldest first'),
     first_seen_since: instant.optional().describe('Arrivals from this instant, oldest first'),
     ids: idList(MAX_VEHICLE_IDS).optional(),
+    summary: flag.optional(),
+    now: instant.optional(),
+    seen_seq: wholeNumber.optional(),
   })
   .refine(({ sort, near }) => sort !== 'distance' || near !== undefined, {
     path: ['sort'],
@@ -45,6 +50,13 @@ const countQuery = vehicleFilter.safeExtend({
 const summaryQuery = countQuery.safeExtend({ seen_seq: wholeNumber.optional() });
 
 export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
+  app.addHook('preValidation', (request, _reply, next) => {
+    const near = request.headers[NEAR_HEADER.toLowerCase()];
+    const query = request.query as Record<string, unknown>;
+    if (near !== undefined && !query.ids) request.query = { near, ...query };
+    next();
+  });
+
   // Two of these replies are written from ready-made JSON, and so go untyped.
   app.get<{ Reply: Buffer }>(
     '/vehicles',
@@ -56,9 +68,15 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
       },
     },
     async (request, reply) => {
-      const { ids, ...query } = request.query as z.infer<typeof pageQuery>;
+      const { ids, summary, now, seen_seq, ...query } = request.query as z.infer<typeof pageQuery>;
       reply.type(JSON_TYPE);
-      if (!ids) return findPage(await inventory(), query);
+      if (!ids) {
+        const view = await inventory();
+        const page = findPage(view, query);
+        if (!summary || query.page) return page;
+        const counts = JSON.stringify(summarise(view, { ...query, now, seen_seq }));
+        return Buffer.concat([page.subarray(0, -1), Buffer.from(`,"summary":${counts}}`)]);
+      }
       const found = await readCarsById(db, ids);
       return lookupPage(await inventory(), ids, found);
     },
@@ -88,7 +106,7 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
         response: { 200: vehicleSummarySchema },
       },
     },
-    async ({ query }) => summarise(await inventory(), query),
+    async ({ query }) => summarise(await inventory(), query) as VehicleSummary,
   );
   done();
 };
