@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useId, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CORNER, GAP, type Palette } from '@/constants/theme';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { AppText } from './AppText';
@@ -21,6 +21,8 @@ const LOOKS = {
 
 interface ActionButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
+  /** A small second line, such as what the button costs. */
+  note?: string;
   icon?: GlyphName;
   variant?: keyof typeof LOOKS;
   size?: 'regular' | 'large';
@@ -30,6 +32,7 @@ interface ActionButtonProps extends Omit<TappableProps, 'children'> {
 
 export function ActionButton({
   label,
+  note,
   icon,
   variant = 'filled',
   size = 'regular',
@@ -41,9 +44,11 @@ export function ActionButton({
   const palette = usePalette();
   const { text, fill, edge }: ButtonLook = LOOKS[variant];
   const large = size === 'large';
+  const noteId = useId();
   return (
     <Tappable
       aria-label={label}
+      {...(note && { accessibilityHint: note, 'aria-describedby': noteId })}
       aria-busy={busy}
       {...props}
       onPress={busy ? () => undefined : onPress}
@@ -61,9 +66,16 @@ export function ActionButton({
       ) : (
         icon && <Glyph name={icon} size={large ? 20 : 18} color={text} />
       )}
-      <AppText variant={large ? 'cardTitle' : 'strong'} color={text} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.words}>
+        <AppText variant={large ? 'cardTitle' : 'strong'} color={text} style={styles.label}>
+          {label}
+        </AppText>
+        {note && (
+          <AppText id={noteId} variant="small" color={text} style={styles.label}>
+            {note}
+          </AppText>
+        )}
+      </View>
     </Tappable>
   );
 }
@@ -81,5 +93,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 52, paddingHorizontal: GAP.xl },
   plain: { paddingHorizontal: GAP.sm },
-  label: { flexShrink: 1, textAlign: 'center' },
+  words: { flexShrink: 1 },
+  label: { textAlign: 'center' },
 });

@@ -2,6 +2,7 @@ import { distanceKm, KM_PER_MILE } from '@junkyard/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, NativeModules, Platform } from 'react-native';
 import { phone } from '../support/fakes/phone';
+import { CIVICS } from '../support/seed';
 import { withStandIn } from '../support/server';
 import { press } from '../support/actions';
 import { layOut, openMap, SACRAMENTO, storeLocation } from './openMap';
