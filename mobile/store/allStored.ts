@@ -3,6 +3,7 @@
 import '@/store/alerts/alertStore';
 import '@/store/paywall/entitlementStore';
 import '@/store/location/locationStore';
+import '@/store/myCars/myCarStore';
 import '@/store/search/nameStore';
 import '@/store/saved/bookmarkStore';
 import '@/store/search/searchFormStore';

@@ -8,6 +8,8 @@ import { PickerField } from '@/components/ui/PickerField';
 import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
 import { useYards } from '@/hooks/location/useYards';
 import { useLocationStore } from '@/store/location/locationStore';
+import { yardName } from '@/utils/location/yardName';
+import { countOf } from '@/utils/wording';
 import { nameYardScope } from '@/utils/search/criteria';
 import { withDistances } from '@/utils/search/formOptions';
 import { formatDistance } from '@/utils/location/units';
@@ -18,6 +20,8 @@ interface YardPickerProps {
   onChange: (yardIds: string[]) => void;
   /** Offers only these, when there are any. */
   among?: readonly string[];
+  /** How many vehicles each yard holds, by its id. */
+  counts?: Readonly<Record<string, number>>;
 }
 
 export function YardPicker(props: YardPickerProps): ReactElement {
@@ -41,27 +45,40 @@ function YardSheet({
   yardIds,
   onChange,
   among = [],
+  counts,
   onClose,
 }: YardPickerProps & { onClose: () => void }): ReactElement {
-  const { active, known, failure, refresh } = useYards();
+  const { active, byId, known, failure, refresh } = useYards();
   const { place, radiusKm } = useLocationStore();
   const unit = useDistanceUnit();
   const isOffered = (yard: Yard): boolean => among.length === 0 || among.includes(yard.id);
   const yards = withDistances(active.filter(isOffered), place);
   const inRange = yards.filter(({ km }) => km !== null && isInRange(km, radiusKm));
   const full = yardIds.length >= MAX_YARD_IDS;
-  const options = yards.map(({ yard, km }) => ({
+  // A closed yard has a line only to be unticked, and keeps it until the sheet closes.
+  const [chosenAtFirst] = useState(yardIds);
+  const closed = chosenAtFirst
+    .filter((id) => !byId[id]?.active)
+    .map((id) => ({
+      value: id,
+      label: byId[id] ? yardName(byId[id]) : 'Unknown yard',
+      note: 'Closed',
+    }));
+  const open = yards.map(({ yard, km }) => ({
     value: yard.id,
-    label: yard.name,
-    detail: [yard.chain, yard.address].filter(Boolean).join(' · '),
-    note: km === null ? undefined : formatDistance(km, unit),
+    label: yardName(yard),
+    detail: yard.address,
+    note:
+      [counts && countOf(counts[yard.id] ?? 0, 'car'), km !== null && formatDistance(km, unit)]
+        .filter(Boolean)
+        .join(' · ') || undefined,
     disabled: full && !yardIds.includes(yard.id),
   }));
   return (
     <OptionSheet
       title="Yards"
       multiple
-      options={known ? options : undefined}
+      options={known ? [...closed, ...open] : undefined}
       isSelected={(id) => yardIds.includes(id)}
       onPick={(id) =>
         onChange(yardIds.includes(id) ? yardIds.filter((each) => each !== id) : [...yardIds, id])

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GAP } from '@/constants/theme';
 import { filterOptions, type PickerOption } from '@/utils/ui/options';
+import { AppText } from './AppText';
 import { FailureView } from './FailureView';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
@@ -85,16 +86,23 @@ export function OptionSheet<Value>({
         contentContainerStyle={styles.list}
         keyExtractor={(option) => String(option.value)}
         ListEmptyComponent={placeholder}
-        renderItem={({ item }) => (
-          <OptionRow
-            role={multiple ? 'checkbox' : 'radio'}
-            label={item.label}
-            detail={item.detail}
-            note={item.note}
-            disabled={item.disabled}
-            selected={isSelected(item.value)}
-            onPress={() => pick(item)}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {item.heading !== undefined && item.heading !== shown[index - 1]?.heading && (
+              <AppText variant="label" color="inkMuted" style={styles.heading}>
+                {item.heading}
+              </AppText>
+            )}
+            <OptionRow
+              role={multiple ? 'checkbox' : 'radio'}
+              label={item.label}
+              detail={item.detail}
+              note={item.note}
+              disabled={item.disabled}
+              selected={isSelected(item.value)}
+              onPress={() => pick(item)}
+            />
+          </>
         )}
       />
     </Sheet>
@@ -103,5 +111,6 @@ export function OptionSheet<Value>({
 
 const styles = StyleSheet.create({
   tools: { gap: GAP.xs, paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
+  heading: { paddingTop: GAP.xl, paddingBottom: GAP.sm },
   list: { paddingHorizontal: GAP.lg, paddingBottom: GAP.xxl },
 });

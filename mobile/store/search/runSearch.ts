@@ -13,12 +13,15 @@ import { allowanceOn, refuseUnlessPremium, withReservation } from '@/store/limit
 import { recordSearch, type SearchRecord } from './searchStore';
 import { syncUsage } from '@/store/limits/usageCopies';
 
-export type SearchRequest = Pick<SearchRecord, 'kind' | 'criteria'>;
+export interface SearchRequest extends Pick<SearchRecord, 'kind' | 'criteria'> {
+  /** What the user has already set, in place of the starting filters. */
+  filters?: Partial<SearchRecord['filters']>;
+}
 
 async function fetchAndCommit(request: SearchRequest, signal?: AbortSignal): Promise<string> {
   const submittedAt = currentTime();
   const { place, radiusKm } = useLocationStore.getState();
-  const filters = startingFilters(request.criteria, place, radiusKm);
+  const filters = { ...startingFilters(request.criteria, place, radiusKm), ...request.filters };
   const query = toVehicleQuery(request.criteria, filters, place, submittedAt);
   const page = await getVehiclePage(query, signal);
 

@@ -1,49 +1,70 @@
 import * as z from '@junkyard/contract/zod';
-import { criteriaKey, searchCriteriaSchema, type SearchCriteria } from '@/utils/search/criteria';
+import { searchCriteriaSchema, type SearchCriteria } from '@/utils/search/criteria';
 import { dailyCountsSchema, withOneMore } from '@/utils/limits/quota';
 import { resultFiltersSchema, type ResultFilters } from '@/utils/results/filters';
+import { lastSearchOf } from '@/utils/search/recentSearches';
+import { useMyCarStore } from '@/store/myCars/myCarStore';
 import { createStoredStore } from '@/store/persistence';
 
 const KEPT_SEARCHES = 50;
 
-const searchRecordSchema = z.object({
-  id: z.string(),
-  /** `yard` is a Yard Inventory: its criteria name one yard and nothing else. */
-  kind: z.enum(['search', 'yard']),
-  criteria: searchCriteriaSchema,
-  filters: resultFiltersSchema,
-  started_at: z.number(),
-  head_seq: z.number(),
-  /** The `head_seq` of the previous run of the same criteria. */
-  seen_seq: z.nullable(z.number()),
-});
+/** In format 1, a search had one vehicle and one `seen_seq`. */
+function upgradeRecord(stored: unknown): unknown {
+  const earlier = z.object({ seen_seq: z.nullable(z.number()) }).safeParse(stored).data;
+  return earlier ? { seen_seqs: [earlier.seen_seq], ...(stored as object) } : stored;
+}
+
+const searchRecordSchema = z.pipe(
+  z.transform(upgradeRecord),
+  z.object({
+    id: z.string(),
+    /** `yard` is a Yard Inventory: its criteria name one yard and nothing else. */
+    kind: z.enum(['search', 'yard']),
+    criteria: searchCriteriaSchema,
+    filters: resultFiltersSchema,
+    started_at: z.number(),
+    head_seq: z.number(),
+    seen_seq: z.nullable(z.number()),
+    /** For each vehicle, the `head_seq` of the last search for it; null for its first. */
+    seen_seqs: z.array(z.nullable(z.number())),
+  }),
+);
 export type SearchRecord = z.infer<typeof searchRecordSchema>;
 
 const searchStateSchema = z.object({
   /** The searches that succeeded, latest first. */
   searches: z.array(searchRecordSchema),
   spent: dailyCountsSchema,
+  /** The search from the form whose results were last on screen. */
+  shown_id: z._default(z.nullable(z.string()), null),
 });
+type SearchState = z.infer<typeof searchStateSchema>;
 
-export const useSearchStore = createStoredStore<z.infer<typeof searchStateSchema>>({
+export const useSearchStore = createStoredStore<SearchState>({
   key: 'searches',
   label: 'recent searches',
   schema: searchStateSchema,
-  initial: { searches: [], spent: {} },
+  initial: { searches: [], spent: {}, shown_id: null },
 });
 
 /** A search and its charge are saved in one write, so a kill keeps both or neither. */
 export function recordSearch(
-  record: Omit<SearchRecord, 'seen_seq'>,
+  record: Omit<SearchRecord, 'seen_seq' | 'seen_seqs'>,
   dayToCharge: string | null,
 ): Promise<boolean> {
-  const key = criteriaKey(record.criteria);
-  return useSearchStore.update(({ searches, spent }) => {
-    const previous = searches.find((search) => criteriaKey(search.criteria) === key);
-    const latest = { ...record, seen_seq: previous?.head_seq ?? null };
+  const { vehicles, yard_ids } = record.criteria;
+  const { cars } = useMyCarStore.getState();
+  return useSearchStore.update(({ searches, spent, shown_id }) => {
+    const seen_seqs = vehicles.map(
+      (choice) => lastSearchOf(searches, choice, yard_ids)?.head_seq ?? null,
+    );
+    const all = [{ ...record, seen_seq: seen_seqs[0] ?? null, seen_seqs }, ...searches];
+    // However long ago one of My cars was searched, its arrivals count from then.
+    const lastOfMyCars = cars.map(({ choice }) => lastSearchOf(all, choice, []));
     return {
-      searches: [latest, ...searches].slice(0, KEPT_SEARCHES),
+      searches: all.filter((each, age) => age < KEPT_SEARCHES || lastOfMyCars.includes(each)),
       spent: dayToCharge === null ? spent : withOneMore(spent, dayToCharge),
+      shown_id: record.kind === 'search' ? record.id : shown_id,
     };
   });
 }
@@ -54,7 +75,17 @@ export function setSearchFilters(id: string, filters: ResultFilters): void {
   }));
 }
 
-/** The criteria of the last successful search from the form, which the map counts. */
-export function lastCriteria({ searches }: { searches: SearchRecord[] }): SearchCriteria | null {
-  return searches.find((search) => search.kind === 'search')?.criteria ?? null;
+export function markSearchShown(id: string): void {
+  if (useSearchStore.getState().shown_id === id) return;
+  void useSearchStore.update(() => ({ shown_id: id }));
+}
+
+/** What the map counts: the search from the form that was last run or reopened. */
+export function countedSearch({ searches, shown_id }: SearchState): SearchRecord | null {
+  const fromForm = searches.filter(({ kind }) => kind === 'search');
+  return fromForm.find(({ id }) => id === shown_id) ?? fromForm[0] ?? null;
+}
+
+export function lastCriteria(state: SearchState): SearchCriteria | null {
+  return countedSearch(state)?.criteria ?? null;
 }

@@ -25,7 +25,7 @@ test('the pickers find only the cars asked for, and a recent search fills them a
   await press('Back');
   await pick('Make', 'Ford');
   await field('Model: Any model');
-  await press(/^Honda Civic 1998–2000/);
+  await press(/^1998–2000 Honda Civic/);
   expect(await field('Model: Civic')).toBeOnTheScreen();
 });
 

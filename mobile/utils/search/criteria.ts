@@ -1,9 +1,11 @@
 import type { VehicleFilter, Yard } from '@junkyard/contract';
 import * as z from '@junkyard/contract/zod';
+import { yardName } from '@/utils/location/yardName';
 import { countOf } from '@/utils/wording';
 import {
   ANY_VEHICLE,
   choiceFilter,
+  choiceKey,
   describeChoice,
   vehicleChoiceSchema,
   type VehicleChoice,
@@ -47,17 +49,19 @@ export function mapChoices(
 }
 
 export function toVehicleFilter({ vehicles, yard_ids }: SearchCriteria): VehicleFilter {
-  return { ...choiceFilter(vehicles[0]), yard_ids: yard_ids.length > 0 ? yard_ids : undefined };
+  const choices =
+    vehicles.length === 1 ? choiceFilter(vehicles[0]) : { any_of: vehicles.map(choiceFilter) };
+  return { ...choices, yard_ids: yard_ids.length > 0 ? yard_ids : undefined };
 }
 
 /** Equal for criteria that ask for the same vehicles. */
-export function criteriaKey(criteria: SearchCriteria): string {
-  return JSON.stringify(toVehicleFilter({ ...criteria, yard_ids: [...criteria.yard_ids].sort() }));
+export function criteriaKey({ vehicles, yard_ids }: SearchCriteria): string {
+  return JSON.stringify([vehicles.map(choiceKey).sort(), [...yard_ids].sort()]);
 }
 
 /** It leaves out the yards. */
 export function describeCriteria({ vehicles }: SearchCriteria): string {
-  return vehicles.map(describeChoice).join(', ');
+  return vehicles.map(describeChoice).join(' + ');
 }
 
 export function withoutRelated(criteria: SearchCriteria): SearchCriteria {
@@ -71,14 +75,15 @@ export function describeYardScope(yardIds: readonly string[]): string {
 /** As `describeYardScope`, but a single yard goes by its name. */
 export function nameYardScope(yardIds: readonly string[], yards: Record<string, Yard>): string {
   const [onlyId = '', ...others] = yardIds;
-  return (others.length === 0 ? yards[onlyId]?.name : undefined) ?? describeYardScope(yardIds);
+  const only = others.length === 0 ? yards[onlyId] : undefined;
+  return only ? yardName(only) : describeYardScope(yardIds);
 }
 
 export function isBlank(criteria: SearchCriteria): boolean {
   return criteriaKey(criteria) === criteriaKey(BLANK_CRITERIA);
 }
 
-/** Drops the yards that have closed, which no picker shows. With no yards known it drops none. */
+/** Drops the yards that have closed. With no yards known it drops none. */
 export function withOpenYards(
   criteria: SearchCriteria,
   yards: Record<string, Yard>,

@@ -17,9 +17,11 @@ export function nameOptions(
 ): PickerOption<string | null>[] {
   const listed = names
     .filter(({ name, count }) => outOfStock || count > 0 || name === chosen)
-    .map(({ name, count }) => ({
+    .map(({ name, count, aliases, in_catalogue }) => ({
       value: name,
       label: name,
+      aliases,
+      heading: in_catalogue ? undefined : 'Other, as listed',
       note: count > 0 ? countOf(count, 'car') : 'None now',
     }));
   return anyLabel === null ? listed : [{ value: null, label: anyLabel }, ...listed];
@@ -35,7 +37,11 @@ export function yearOptions(now: number): PickerOption<number | null>[] {
   const years = Array.from({ length: lastYear - FIRST_SEARCH_YEAR + 1 }, (_, i) => lastYear - i);
   return [
     { value: null, label: 'Any year' },
-    ...years.map((year) => ({ value: year, label: String(year) })),
+    ...years.map((year) => ({
+      value: year,
+      label: String(year),
+      aliases: [String(year).slice(2)],
+    })),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@junkyard/contract';
 import { FREE_SEARCHES_PER_DAY } from '@/constants/limits';
 import { criteriaKey, isBlank, type SearchCriteria } from './criteria';
+import { choiceKey, type VehicleChoice } from './vehicleChoice';
 
 const SHOWN = 5;
 /** 24 hours span two days' allowances. */
@@ -34,4 +35,19 @@ export function recentSearches<Search extends PastSearch>(
   return [...latest.values()]
     .filter((search, index) => index < SHOWN || isSearchOpen(search, now))
     .slice(0, MOST_SHOWN);
+}
+
+/** The latest search that took in this vehicle at all of these yards, alone or among others. */
+export function lastSearchOf<Search extends PastSearch>(
+  searches: readonly Search[],
+  choice: VehicleChoice,
+  yardIds: readonly string[],
+): Search | undefined {
+  const key = choiceKey(choice);
+  const covers = (searched: readonly string[]): boolean =>
+    searched.length === 0 || (yardIds.length > 0 && yardIds.every((id) => searched.includes(id)));
+  return searches.find(
+    ({ criteria }) =>
+      covers(criteria.yard_ids) && criteria.vehicles.some((each) => choiceKey(each) === key),
+  );
 }

@@ -4,6 +4,10 @@ export interface PickerOption<Value> {
   detail?: string;
   note?: string;
   disabled?: boolean;
+  /** Other text that finds it, such as "Chevy" or "00". */
+  aliases?: readonly string[];
+  /** Options that share a heading stand under it, after those without one. */
+  heading?: string;
 }
 
 /** "CR-V", "cr v" and "crv" are the same, and so are "Montréal" and "montreal". */
@@ -14,16 +18,24 @@ function folded(text: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
-/** The options that hold `text`: an equal label first, then those that start with it. */
+/** The options that hold `text`: an equal name first, then those that start with it. */
 export function filterOptions<Value>(
   options: readonly PickerOption<Value>[],
   text: string,
 ): readonly PickerOption<Value>[] {
   const wanted = folded(text);
-  if (wanted === '') return options;
-  const rank = ({ label }: PickerOption<Value>): number =>
-    Number(folded(label) !== wanted) + Number(!folded(label).startsWith(wanted));
-  return options
-    .filter(({ label, detail = '' }) => folded(label + detail).includes(wanted))
-    .sort((a, b) => rank(a) - rank(b));
+  const ranked = options.map((option) => {
+    const { label, aliases = [], detail = '' } = option;
+    const names = [label, ...aliases].map(folded);
+    const rank = [
+      wanted === '' || names.includes(wanted),
+      names.some((name) => name.startsWith(wanted)),
+      folded(label + detail).includes(wanted),
+    ].indexOf(true);
+    return { option, rank, section: Number(option.heading !== undefined) };
+  });
+  return ranked
+    .filter(({ rank }) => rank >= 0)
+    .sort((a, b) => a.section - b.section || a.rank - b.rank)
+    .map(({ option }) => option);
 }
