@@ -1,4 +1,4 @@
-export const DAY_MS = 86_400_000;
+import { DAY_MS, startOfDayAgo } from './calendar';
 
 /** A car is "New" up to and including this age. */
 export const NEW_FOR_DAYS = 3;
@@ -15,17 +15,33 @@ export function ageInDays(since: number, now: number): number {
   return Math.max(0, Math.floor((now - since) / DAY_MS));
 }
 
-/** The earliest instant whose `ageInDays` is at most `days`: the `added_since` of that filter. */
-export function earliestWithin(days: number, now: number): number {
-  return now - (days + 1) * DAY_MS + 1;
+/**
+ * The `added_since` that finds the vehicles of at most `days`, at yards in these zones. One instant
+ * serves them all, since `added_at` is a midnight. With no zone, a day is 24 hours.
+ */
+export function earliestWithin(
+  days: number,
+  now: number,
+  timezones: readonly string[] = [],
+): number {
+  const elapsed = now - (days + 1) * DAY_MS + 1;
+  if (timezones.length === 0) return elapsed;
+  return Math.min(...timezones.map((zone) => startOfDayAgo(days, now, zone) ?? elapsed));
 }
 
-/** A car's age, or null when nobody knows the day it came in. */
+/**
+ * A vehicle's age in days of its yard's calendar, which summer time makes 23 or 25 hours long.
+ * Null when nobody knows the day it came in.
+ */
 export function vehicleAge(
   vehicle: { added_at: string; added_known: boolean },
   now: number,
+  timezone?: string,
 ): number | null {
-  return vehicle.added_known ? ageInDays(Date.parse(vehicle.added_at), now) : null;
+  if (!vehicle.added_known) return null;
+  const added = Date.parse(vehicle.added_at);
+  const today = timezone === undefined ? null : startOfDayAgo(0, now, timezone);
+  return today === null ? ageInDays(added, now) : Math.max(0, Math.round((today - added) / DAY_MS));
 }
 
 export function isAgeWithin(age: number | null, days: number): boolean {
@@ -36,28 +52,20 @@ export function isAgeNew(age: number | null): boolean {
   return isAgeWithin(age, NEW_FOR_DAYS);
 }
 
-/** Each band ends where the "New" badge or a choice of the added-within filter does. */
+/** Up to a month, each band ends where the "New" badge or an added-within choice does. */
 const AGE_BANDS = [
   ['today', 0],
   ['new', NEW_FOR_DAYS],
   ['week', ADDED_WITHIN_DAYS[1]],
   ['month', ADDED_WITHIN_DAYS[2]],
+  ['twoMonths', 60],
+  ['threeMonths', 90],
   ['older', Infinity],
 ] as const;
 export type AgeBand = (typeof AGE_BANDS)[number][0] | 'unknown';
 
 export function ageBand(age: number | null): AgeBand {
   return AGE_BANDS.find(([, days]) => isAgeWithin(age, days))?.[0] ?? 'unknown';
-}
-
-export const QUARTER_HOUR_MS = 900_000;
-
-/**
- * `now`, moved back to a quarter hour. Every zone's day starts on one, so no car's age differs
- * between the two, and what is counted for this instant holds until the next.
- */
-export function lastAgeTick(now: number): number {
-  return Math.floor(now / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
 }
 
 /** A yard that was never loaded has no cars to doubt, so it is not stale. */

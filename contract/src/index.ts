@@ -1,6 +1,7 @@
 export * from './account';
 export * from './age';
 export * from './attributes';
+export { DAY_MS, lastAgeTick, QUARTER_HOUR_MS } from './calendar';
 export * from './catalogue';
 export * from './colors';
 export * from './common';

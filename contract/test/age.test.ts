@@ -29,7 +29,10 @@ describe('boundaries', () => {
     [7, 'week', false, [7, 30]],
     [8, 'month', false, [30]],
     [30, 'month', false, [30]],
-    [31, 'older', false, []],
+    [31, 'twoMonths', false, []],
+    [60, 'twoMonths', false, []],
+    [61, 'threeMonths', false, []],
+    [91, 'older', false, []],
   ])('day %i is in band %s from its first to its last millisecond', (days, band, isNew, within) => {
     for (const offset of [0, DAY_MS - 1]) {
       const now = at(added) + days * DAY_MS + offset;
@@ -55,17 +58,39 @@ describe('boundaries', () => {
   });
 });
 
-describe('clock changes count elapsed time', () => {
-  it('turns one day old at 01:00 after the 23-hour day', () => {
-    const car = carOf('2025-03-09T00:00:00-05:00');
-    expect(vehicleAge(car, at('2025-03-10T00:59:59-04:00'))).toBe(0);
-    expect(vehicleAge(car, at('2025-03-10T01:00:00-04:00'))).toBe(1);
+describe('across a change of the clocks', () => {
+  const NEW_YORK = 'America/New_York';
+
+  it.each([
+    ['2025-03-09T00:00:00-05:00', '2025-03-10T00:00:00-04:00', 1],
+    ['2025-11-02T00:00:00-04:00', '2025-11-03T00:00:00-05:00', 1],
+    ['2025-01-15T00:00:00-05:00', '2025-07-01T00:00:00-04:00', 167],
+  ])('a vehicle of %s has its birthday at %s', (added, midnight, age) => {
+    expect(vehicleAge(carOf(added), at(midnight) - 1, NEW_YORK)).toBe(age - 1);
+    expect(vehicleAge(carOf(added), at(midnight), NEW_YORK)).toBe(age);
   });
 
-  it('turns one day old at 23:00 on the 25-hour day', () => {
-    const car = carOf('2025-11-02T00:00:00-04:00');
-    expect(vehicleAge(car, at('2025-11-02T22:59:59-05:00'))).toBe(0);
-    expect(vehicleAge(car, at('2025-11-02T23:00:00-05:00'))).toBe(1);
+  it('counts hours in a zone that the device does not know', () => {
+    const now = at('2025-06-03T12:00:00Z');
+    expect(vehicleAge(carOf('2025-06-01T05:00:00Z'), now, 'America/New_Town')).toBe(2);
+    expect(earliestWithin(7, now, ['America/New_Town'])).toBe(earliestWithin(7, now));
+  });
+
+  it('finds by one instant what the labels say, in zones that change together', () => {
+    const zones = [NEW_YORK, 'America/Denver', 'America/Los_Angeles', 'America/St_Johns'];
+    const changes = fc.constantFrom(at('2025-03-09'), at('2025-11-02'));
+    const cases = fc.tuple(changes, fc.constantFrom(...zones), fc.nat(9), fc.nat(9), fc.nat(9));
+    const nearMidnight = fc.integer({ min: -3 * 3_600_000, max: 3 * 3_600_000 });
+    fc.assert(
+      fc.property(cases, nearMidnight, ([change, zone, since, age, limit], offset) => {
+        const midnight = DateTime.fromMillis(change, { zone }).plus({ days: since }).startOf('day');
+        const now = midnight.toMillis() + offset;
+        const added = DateTime.fromMillis(now, { zone }).minus({ days: age }).startOf('day');
+        expect(vehicleAge(carOf(added.toISO()), now, zone)).toBe(age);
+        expect(added.toMillis() >= earliestWithin(limit, now, zones)).toBe(age <= limit);
+      }),
+      { seed: 5, numRuns: 3000 },
+    );
   });
 });
 

@@ -16,8 +16,8 @@ export function vehicleTitle(vehicle: { year: number; make: string; model: strin
   return `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
 }
 
-/** "31 January 2024", in the phone's zone unless another is given. */
+/** "January 31, 2024" or as the device writes dates, in its zone unless another is given. */
 export function dateInWords(time: number, timeZone?: string): string {
   const parts = { day: 'numeric', month: 'long', year: 'numeric' } as const;
-  return new Intl.DateTimeFormat('en-GB', { ...parts, timeZone }).format(time);
+  return new Intl.DateTimeFormat(undefined, { ...parts, timeZone }).format(time);
 }

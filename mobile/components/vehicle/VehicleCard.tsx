@@ -11,7 +11,9 @@ import { GAP, textWidth } from '@/constants/theme';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useYardDistance } from '@/hooks/location/useYardDistance';
 import { addedLabel, staleWarning } from '@/utils/vehicle/addedDate';
-import { hasLeftYard, matchLabel, rowName } from '@/utils/vehicle/description';
+import { hasLeftYard, rowName } from '@/utils/vehicle/description';
+import { fitMarks } from '@/utils/vehicle/fit';
+import type { VehicleChoice } from '@/utils/search/vehicleChoice';
 import { vehicleHref } from '@/utils/vehicle/link';
 import { vehicleTitle } from '@/utils/wording';
 import { IconFact } from './IconFact';
@@ -26,6 +28,8 @@ interface VehicleCardProps extends Pick<
   now: number;
   /** The search that found the car, for its details. */
   searchId?: string;
+  /** What was asked for, so that the card can say which part of it is not known. */
+  choice?: VehicleChoice;
   /** It arrived since the same search was last run. */
   unseen?: boolean;
   /** Overrides what the car and its yard say. */
@@ -40,6 +44,7 @@ export const VehicleCard = memo(function VehicleCard({
   yard,
   now,
   searchId,
+  choice,
   unseen = false,
   listed = !hasLeftYard(vehicle, yard),
   action = <BookmarkButton inList vehicle={vehicle} />,
@@ -55,7 +60,7 @@ export const VehicleCard = memo(function VehicleCard({
     looks: [vehicle.color, vehicle.trim, vehicle.engine].filter(Boolean).join(' · '),
     yard: yard?.name,
     gone: listed ? null : 'No longer listed',
-    match: matchLabel(vehicle),
+    match: fitMarks(vehicle, choice).join(' · ') || null,
     unseen: unseen ? 'Since your last search' : null,
     added: addedLabel(age),
     row: vehicle.row_label && rowName(vehicle.row_label),

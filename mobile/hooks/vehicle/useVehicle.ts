@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getVehiclesById } from '@/services/repositories/vehicles';
 import { findListedVehicle } from '@/services/results/vehiclePages';
-import { useBookmarkStore } from '@/store/saved/bookmarkStore';
 import { hasLeftYard } from '@/utils/vehicle/description';
 import { useYards } from '@/hooks/location/useYards';
+import { useBookmark } from '@/hooks/saved/useBookmark';
 
 interface VehicleView {
   vehicle: Vehicle | undefined;
@@ -21,7 +21,7 @@ interface VehicleView {
 export function useVehicle(id: string, searchId: string | undefined): VehicleView {
   const yards = useYards();
   const inList = useMemo(() => findListedVehicle(searchId, id), [searchId, id]);
-  const bookmark = useBookmarkStore(({ saved }) => saved.find((each) => each.vehicle_id === id));
+  const bookmark = useBookmark(id);
   const { data, error, isFetchedAfterMount, refetch } = useQuery({
     queryKey: ['vehicle', id],
     queryFn: async ({ signal }) => {
@@ -32,8 +32,8 @@ export function useVehicle(id: string, searchId: string | undefined): VehicleVie
     refetchOnReconnect: true,
     refetchOnWindowFocus: true,
   });
-  const known = data ?? inList ?? bookmark?.snapshot.vehicle;
-  const yard = known && (yards.byId[known.yard_id] ?? bookmark?.snapshot.yard ?? undefined);
+  const known = data ?? inList ?? bookmark?.vehicle;
+  const yard = known && (yards.byId[known.yard_id] ?? bookmark?.yard ?? undefined);
   // A cached record or list may be older than the bookmark's last check.
   const isConfirmed = isFetchedAfterMount && error === null;
   const markedGone = !isConfirmed && bookmark?.listed === false;

@@ -13,6 +13,7 @@ import {
   type YardCount,
 } from '@junkyard/contract';
 import { callApi } from '@/services/http';
+import { announceFetched } from '@/services/saved/fetchedVehicles';
 
 /** A phone would load any address, a local file's included, so the server's word is not enough. */
 function withSafePhoto(vehicle: Vehicle): Vehicle {
@@ -27,7 +28,9 @@ export async function getVehiclePage(
 ): Promise<VehiclePage> {
   const params = toQueryParams(query);
   const page = await callApi({ path: '/vehicles', params, schema: vehiclePageSchema, signal });
-  return { ...page, items: page.items.map(withSafePhoto) };
+  const items = page.items.map(withSafePhoto);
+  announceFetched(items);
+  return { ...page, items };
 }
 
 /** Those of `ids` that the server knows, removed cars included. */

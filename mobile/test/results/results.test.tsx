@@ -29,7 +29,9 @@ test('label, badge, heading and the server agree at any instant', async () => {
     '1 to 3 days ago': 3,
     '4 to 7 days ago': 7,
     '8 to 30 days ago': 30,
-    'Over 30 days ago': 9999,
+    '31 to 60 days ago': 60,
+    '61 to 90 days ago': 90,
+    'Over 90 days ago': 9999,
   };
   await fc.assert(
     fc.asyncProperty(edges, days, offsets, async (edge, day, offset) => {
@@ -151,11 +153,11 @@ test("a yard's words stay text, and only an https photo is fetched", async () =>
 });
 
 test.each([
-  ['2024-01-31T10:00:00Z', 'Pacific/Honolulu', '31 January 2024'],
-  ['2024-01-31T05:00:00Z', 'America/New_York', '31 January 2024'],
-  ['2024-01-31T05:00:00Z', 'Pacific/Honolulu', '30 January 2024'],
+  ['2024-01-31T10:00:00Z', 'Pacific/Honolulu', 'January 31, 2024'],
+  ['2024-01-31T05:00:00Z', 'America/New_York', 'January 31, 2024'],
+  ['2024-01-31T05:00:00Z', 'Pacific/Honolulu', 'January 30, 2024'],
   // An older phone does not know a zone that was named after it was made.
-  ['2024-01-31T07:00:00Z', 'America/New_Town', '31 January 2024'],
+  ['2024-01-31T07:00:00Z', 'America/New_Town', 'January 31, 2024'],
 ])('%s in %s is %s', (instant, timezone, date) => {
   expect(dateAtYard(instant, { timezone })).toBe(date);
 });

@@ -1,11 +1,4 @@
-import {
-  ageInDays,
-  DAY_MS,
-  isYardStale,
-  type AgeBand,
-  type Vehicle,
-  type Yard,
-} from '@junkyard/contract';
+import { DAY_MS, type AgeBand, type Vehicle, type Yard } from '@junkyard/contract';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { dateInWords } from '@/utils/wording';
 
@@ -15,7 +8,9 @@ export const AGE_HEADINGS: Record<AgeBand, string> = {
   new: '1 to 3 days ago',
   week: '4 to 7 days ago',
   month: '8 to 30 days ago',
-  older: 'Over 30 days ago',
+  twoMonths: '31 to 60 days ago',
+  threeMonths: '61 to 90 days ago',
+  older: 'Over 90 days ago',
   unknown: 'Date unknown',
 };
 
@@ -36,7 +31,7 @@ export function addedLabel(age: number | null): string {
   return age === null ? AGE_HEADINGS.unknown : `Added ${daysAgo(age)}`;
 }
 
-/** "31 January 2024" for the start of that day, on the yard's calendar wherever the phone is. */
+/** "January 31, 2024" for the start of that day, on the yard's calendar wherever the phone is. */
 export function dateAtYard(dayStart: string, yard: Pick<Yard, 'timezone'>): string {
   try {
     return dateInWords(Date.parse(dayStart), yard.timezone);
@@ -46,16 +41,4 @@ export function dateAtYard(dayStart: string, yard: Pick<Yard, 'timezone'>): stri
   }
 }
 
-type Freshness = Pick<Yard, 'inventory_updated_at'>;
-
-/** "2 days ago"; null for a yard that was never loaded. */
-export function listUpdatedAgo(yard: Freshness, now: number): string | null {
-  if (yard.inventory_updated_at === null) return null;
-  const age = ageInDays(Date.parse(yard.inventory_updated_at), now);
-  // A load has a time of day, so last night's is under a day old and yet not "today".
-  return age === 0 ? 'less than a day ago' : daysAgo(age);
-}
-
-export function staleWarning(yard: Freshness, now: number): string | null {
-  return isYardStale(yard, now) ? `Yard list last updated ${listUpdatedAgo(yard, now)}` : null;
-}
+export { listUpdatedAgo, listWarning as staleWarning } from './yardStatus';
