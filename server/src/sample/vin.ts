@@ -1,20 +1,73 @@
-import { below, cycle, oneOf, seeded, type Chance } from './chance';
+import { readAttributeWords } from '../attributes';
+import { entryOf } from '../collections';
+import type { DecodedVin } from '../vin';
+import { decodeDesign } from '../vin/design';
+import type { Body } from '../vin/facts';
+import { exampleVinStarts } from '../vin/lineup';
+import { checkDigit, FIRST_VIN_YEAR, yearCode } from '../vin/standard';
+import { below, oneOf, seeded, weighted, type Chance } from './chance';
 
-const FIRST_STANDARD_YEAR = 1981;
-const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
+export { checkDigit };
 const LETTERS = 'ABCDEFGHJKLMNPRSTUVWXYZ';
-const LETTER_VALUES = '12345678123457923456789';
 const DIGITS = '0123456789';
-const CHECK_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 
-/** The ninth character, which the other sixteen decide. */
-export function checkDigit(vin: string): string {
-  let sum = 0;
-  CHECK_WEIGHTS.forEach((weight, position) => {
-    const character = vin.charAt(position);
-    sum += weight * Number(LETTER_VALUES[LETTERS.indexOf(character)] ?? character);
+interface SampleVehicle {
+  make: string;
+  model: string;
+  year: number;
+  /** Such as "5.3L V8". The VIN agrees with it, where the model came with that engine. */
+  engine?: string;
+}
+
+interface Design {
+  start: string;
+  decoded: DecodedVin;
+}
+
+/** Of a model's bodies, how common each is beside the usual one. */
+const BODY_SHARES: Partial<Record<Body, number>> = { Coupe: 0.3, Wagon: 0.2, Convertible: 0.1 };
+
+function agreesWith(engine: string, decoded: DecodedVin): boolean {
+  const { engine_liters, cylinders, fuel = 'Gasoline' } = readAttributeWords(engine);
+  return (
+    decoded.engine_liters === engine_liters &&
+    (decoded.cylinders ?? cylinders) === cylinders &&
+    (decoded.fuel ?? fuel) === fuel
+  );
+}
+
+/** Null when the table has no such vehicle. */
+function designDrawer(vehicle: SampleVehicle): ((chance: Chance) => Design) | null {
+  const { make, model, year, engine } = vehicle;
+  const designs = exampleVinStarts(make, model, year).flatMap((start) => {
+    const decoded = decodeDesign(start, year);
+    return decoded ? [{ start, decoded }] : [];
   });
-  return cycle(`${DIGITS}X`, sum);
+  const agreeing = designs.filter(({ decoded }) => engine && agreesWith(engine, decoded));
+  const choices = agreeing.length > 0 ? agreeing : designs;
+  if (choices.length === 0) return null;
+  return weighted(
+    choices.map((design) => {
+      const { body, fuel } = design.decoded;
+      const isUsualFuel = fuel === null || fuel === 'Gasoline';
+      return [design, isUsualFuel ? ((body && BODY_SHARES[body]) ?? 1) : 0.1] as const;
+    }),
+  );
+}
+
+const drawers = new Map<string, ReturnType<typeof designDrawer>>();
+
+/** A valid VIN that decodes to this vehicle. Before 1981, or for an unknown one, a short serial. */
+export function sampleBuild(
+  vehicle: SampleVehicle,
+  chance: Chance,
+): { vin: string; decoded: DecodedVin | null } {
+  const { make, model, year, engine } = vehicle;
+  const draw = entryOf(drawers, `${make} ${model} ${year} ${engine}`, () => designDrawer(vehicle));
+  const serial = String(100_000 + below(chance, 900_000));
+  if (!draw) return { vin: `${year % 10}${oneOf(chance, LETTERS)}${serial}`, decoded: null };
+  const { start, decoded } = draw(chance);
+  return { vin: start.slice(0, 8) + checkDigit(start + serial) + start.slice(9) + serial, decoded };
 }
 
 interface Build {
@@ -30,10 +83,10 @@ export function sampleVin({ prefix, year, design }: Build, chance: Chance): stri
   const pattern = seeded(design);
   const line = oneOf(pattern, LETTERS) + oneOf(pattern, LETTERS) + oneOf(pattern, DIGITS);
   const serial = oneOf(chance, LETTERS) + String(100_000 + below(chance, 900_000));
-  if (year < FIRST_STANDARD_YEAR) return `${year % 10}${line}${serial}`;
+  if (year < FIRST_VIN_YEAR) return `${year % 10}${line}${serial}`;
   // Year codes repeat after 30 years; from 2010 a letter in seventh place tells them apart.
   const body = oneOf(pattern, year < 2010 ? DIGITS : LETTERS) + oneOf(pattern, LETTERS);
   const head = prefix + line + body;
-  const tail = cycle(YEAR_CODES, year - 1980) + serial;
+  const tail = yearCode(year) + serial;
   return head + checkDigit(`${head}0${tail}`) + tail;
 }

@@ -1,0 +1,68 @@
+import { roundLiters, type Body, type KnownAttributes } from '../../src/vin/facts';
+import type { PatternFacts } from '../../src/vin/patterns';
+import { engineCodeIn, factsOfCode } from './engineCodes';
+import type { Filing, Vpic } from './vpic';
+
+/** An incomplete vehicle or a bare "truck" has no body here: its model's decides. */
+const BODY_CLASSES: [RegExp, Body][] = [
+  [/^Convertible|^Roadster/, 'Convertible'],
+  [/^Minivan/, 'Minivan'],
+  [/^Coupe/, 'Coupe'],
+  [/^Hatchback/, 'Hatchback'],
+  [/^Sport Utility Vehicle|^Crossover/, 'SUV'],
+  [/^(Cargo )?Van/, 'Van'],
+  [/^Sedan|^Limousine/, 'Sedan'],
+  [/^Wagon/, 'Wagon'],
+  [/^Pickup|^Sport Utility Truck/, 'Pickup'],
+];
+
+const HYBRID = /\b(?:hybrid|[FP]?HEV)\b/i;
+const SEVERAL = /[/,;&(]|\b(?:or|and|non)\b/i;
+const SHORT_NAME = /^[A-Z\d][\w.+-]*(?: [A-Z\d][\w.+-]*)?$/;
+const NO_TRIM =
+  /\b(?:base|std|standard|all|level|lev\d|grade|package|pkg|line|class|series|model|price|ton|cab|door|\d ?dr|sedan|coupe|wagon|hatchback|convertible|van|cargo|[24AFR]WD|4x[24]|[SUL]*LEV\d?|canada|fleet|export|styleside|flareside|low|high|mid|middle|w)\b/i;
+const MAX_TRIM_LENGTH = 16;
+
+function trimOf({ trim = '' }: Filing): string | undefined {
+  const isName = trim.length <= MAX_TRIM_LENGTH && SHORT_NAME.test(trim) && !NO_TRIM.test(trim);
+  return isName ? trim : undefined;
+}
+
+function litersOf({ liters, cc, engine = '' }: Filing): number | undefined {
+  const written = /\b(\d\.\d) ?L\b/i.exec(engine)?.[1];
+  // The two columns are sometimes mixed up.
+  const sizes = [liters, cc, written].map(Number).map((size) => (size > 100 ? size / 1000 : size));
+  const size = sizes.find((each) => each >= 0.5 && each <= 9);
+  return size && roundLiters(size);
+}
+
+function fuelOf(filing: Filing): KnownAttributes['fuel'] {
+  const { fuel = '', secondFuel = '', engine = '', engineNotes = '', series, trim, model } = filing;
+  const names = [series, trim, model, engine].filter((name) => name && !SEVERAL.test(name));
+  const isElectric = [fuel, secondFuel].map((each) => each === 'Electric');
+  const hasBoth = isElectric.includes(true) && /Gasoline/.test(fuel + secondFuel);
+  const isMild = /mild|MHEV|48 ?V|non-?hybrid/i.test(engine + engineNotes);
+  if (!isMild && (hasBoth || HYBRID.test([...names, engineNotes].join(' ')))) return 'Hybrid';
+  if (fuel === 'Diesel' || /\b(?:diesel|TDI|duramax)\b/i.test(engine)) return 'Diesel';
+  if (/Gasoline|Flexible|E85/.test(fuel)) return 'Gasoline';
+  if (!fuel && /\bdiesel\b/i.test(engineNotes)) return 'Diesel';
+  return fuel === 'Electric' ? fuel : undefined;
+}
+
+/** vPIC's words for one pattern as attribute values. What cannot be read is undefined. */
+export function filedFacts(own: Filing, make: string, engines: Vpic['engines']): PatternFacts {
+  const engine_code = engineCodeIn(own.engine ?? '', make);
+  const { liters, cc, cylinders, fuel } = (engine_code && engines.get(engine_code)) || {};
+  const ofEngine = { liters, cc, cylinders, fuel };
+  const ofCode = engine_code ? factsOfCode(engine_code, make) : {};
+  const doors = Number(own.doors);
+  return {
+    trim: trimOf(own),
+    body: BODY_CLASSES.find(([name]) => name.test(own.body ?? ''))?.[1],
+    doors: doors >= 2 && doors <= 5 ? doors : undefined,
+    engine_liters: litersOf(own) ?? ofCode.engine_liters ?? litersOf(ofEngine),
+    cylinders: ofCode.cylinders ?? (Number(own.cylinders ?? cylinders) || undefined),
+    engine_code,
+    fuel: ofCode.fuel ?? fuelOf(own) ?? fuelOf(ofEngine),
+  };
+}

@@ -1,0 +1,2 @@
+export { listingAttributes } from './listing';
+export { findAttributeWords, readAttributeWords } from './words';

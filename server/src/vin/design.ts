@@ -1,0 +1,107 @@
+import {
+  isPossibleEngine,
+  type Body,
+  type DecodedVin,
+  type KnownAttributes,
+  type VinAttributes,
+} from './facts';
+import { closeness, makerOf, schemasOf, type PatternFacts } from './patterns';
+import { rangeOf, ruledFacts } from './rules';
+
+/** What vPIC may mean by a body, when the model was never built as the one that it names. */
+const LIKE_BODIES: Partial<Record<Body, Body[]>> = {
+  Wagon: ['Hatchback', 'SUV'],
+  Hatchback: ['Wagon', 'Coupe'],
+  Coupe: ['Hatchback'],
+  SUV: ['Wagon', 'Hatchback'],
+  Van: ['Minivan'],
+};
+const USUAL_DOORS: Partial<Record<Body, number>> = { Sedan: 4, Coupe: 2, Convertible: 2 };
+
+/** More than any pattern's closeness. */
+const OWN_SCHEMA_BONUS = 100;
+
+/**
+ * The facts of each pattern that the VIN matches, the most trusted first. A maker code has schemas
+ * for several models, which give one character different meanings: the model's own schema leads.
+ */
+export function matchingFacts(vin: string, year: number): PatternFacts[] {
+  const matches = schemasOf(vin, year).flatMap((schema) => {
+    const found = [];
+    for (const { keys, facts } of schema) {
+      const score = closeness(keys, vin);
+      if (score >= 0) found.push({ facts, score, schema });
+    }
+    return found;
+  });
+  matches.sort((a, b) => b.score - a.score);
+  const model = matches.find(({ facts }) => facts.model)?.facts.model;
+  const own = matches.filter(({ facts }) => facts.model === model).map(({ schema }) => schema);
+  for (const match of matches) if (own.includes(match.schema)) match.score += OWN_SCHEMA_BONUS;
+  return matches.sort((a, b) => b.score - a.score).map(({ facts }) => facts);
+}
+
+function firstOf<Name extends keyof PatternFacts>(
+  sources: PatternFacts[],
+  name: Name,
+): NonNullable<PatternFacts[Name]> | null {
+  return sources.find((facts) => facts[name] !== undefined)?.[name] ?? null;
+}
+
+function bodyOf(sources: PatternFacts[], bodies: Body[]): Pick<VinAttributes, 'body' | 'doors'> {
+  const doors = firstOf(sources, 'doors');
+  const filed = firstOf(sources, 'body');
+  const named = filed === 'Sedan' && doors === 2 ? 'Coupe' : filed;
+  const meanings = named ? [named, ...(LIKE_BODIES[named] ?? [])] : [];
+  const meant = bodies.length ? meanings.find((body) => bodies.includes(body)) : named;
+  const body = meant ?? (bodies.length === 1 ? bodies[0] : null) ?? null;
+  const usualDoors = body && USUAL_DOORS[body];
+  // A few coupes have small rear doors, but no sedan has other than four.
+  return { body, doors: (body === 'Sedan' ? usualDoors : (doors ?? usualDoors)) ?? null };
+}
+
+type Engine = Pick<VinAttributes, 'engine_liters' | 'cylinders' | 'engine_code' | 'fuel'>;
+
+/** A pattern that gives a size which the model never had is about another engine altogether. */
+function engineOf(sources: PatternFacts[], sizes: number[], ruled: KnownAttributes): Engine {
+  const filedSizes = sources.flatMap((facts) => facts.engine_liters ?? []);
+  const liters =
+    ruled.engine_liters ??
+    filedSizes.find((size) => !sizes.length || sizes.includes(size)) ??
+    (sizes.length === 1 ? sizes[0] : null) ??
+    null;
+  const agreeing = [ruled, ...sources].filter(
+    (facts) => (facts.engine_liters ?? liters) === liters,
+  );
+  const counts = agreeing.flatMap((facts) => facts.cylinders ?? []);
+  const filedFuel = firstOf(agreeing, 'fuel');
+  const isHybrid = filedFuel !== 'Diesel' && agreeing.some(({ fuel }) => fuel === 'Hybrid');
+  const hasMotorToo = filedFuel === 'Electric' && liters !== null;
+  return {
+    engine_liters: liters,
+    cylinders: counts.find((count) => isPossibleEngine(liters, count)) ?? null,
+    engine_code: firstOf(agreeing, 'engine_code'),
+    fuel: ruled.fuel ?? (isHybrid || hasMotorToo ? 'Hybrid' : filedFuel),
+  };
+}
+
+/** What a VIN's first 8 to 11 characters say in one model year, or null if vPIC has no pattern. */
+export function decodeDesign(vin: string, year: number): DecodedVin | null {
+  const sources = matchingFacts(vin, year);
+  if (sources.length === 0) return null;
+  const [onlyMake = null, otherMake] = makerOf(vin)?.makes ?? [];
+  const make = firstOf(sources, 'make') ?? (otherMake ? null : onlyMake);
+  const filedModel = firstOf(sources, 'model');
+  const ruled = ruledFacts(vin, { make, model: filedModel, year });
+  const model = ruled.model ?? filedModel;
+  const range = rangeOf(make, model);
+  return {
+    make,
+    model,
+    year,
+    trim: firstOf(sources, 'trim'),
+    ...bodyOf(sources, ruled.body ? [ruled.body] : range.bodies),
+    ...engineOf(sources, range.sizes, ruled),
+    drive: range.drive ?? ruled.drive ?? null,
+  };
+}

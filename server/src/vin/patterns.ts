@@ -1,0 +1,71 @@
+import { LRUCache } from 'lru-cache';
+import { once } from '../once';
+import type { KnownAttributes } from './facts';
+import { readBuiltFile } from './files';
+
+export type PatternFacts = KnownAttributes & { make?: string; model?: string; trim?: string };
+
+/** `keys` describes a VIN from its fourth character: `*` is any, and `[ABC]` one of those. */
+export interface Pattern {
+  keys: string;
+  facts: PatternFacts;
+}
+
+export interface Maker {
+  makes: string[];
+  schemas: [schema: number, yearFrom: number, yearTo: number][];
+}
+
+export interface PatternTable {
+  /** By a VIN's first three characters. */
+  makers: Record<string, Maker>;
+  facts: PatternFacts[];
+  /** A schema is a maker's filing: its patterns as `keys:index of facts`, joined with spaces. */
+  schemas: string[];
+}
+
+export const MAKER_CODE_LENGTH = 3;
+
+const table = once(() => readBuiltFile<PatternTable>('patterns'));
+
+const parsedSchemas = new LRUCache<number, Pattern[]>({
+  maxSize: 100_000,
+  sizeCalculation: (patterns) => patterns.length,
+  memoMethod(schema) {
+    const { schemas, facts } = table();
+    return (schemas[schema] ?? '').split(' ').map((entry) => {
+      const [keys = '', index] = entry.split(':');
+      return { keys, facts: facts[Number(index)] ?? {} };
+    });
+  },
+});
+
+export function makerOf(vin: string): Maker | undefined {
+  return table().makers[vin.slice(0, MAKER_CODE_LENGTH)];
+}
+
+/** The patterns of each schema that the VIN's maker filed for that year. */
+export function schemasOf(vin: string, year: number): Pattern[][] {
+  return (makerOf(vin)?.schemas ?? [])
+    .filter(([, from, to]) => from <= year && year <= to)
+    .map(([schema]) => parsedSchemas.memo(schema));
+}
+
+/** How closely the keys describe the VIN, or -1 if they don't. What a short VIN lacks matches. */
+export function closeness(keys: string, vin: string): number {
+  let score = 0;
+  for (let at = 0, position = MAKER_CODE_LENGTH; at < keys.length; at++, position++) {
+    const key = keys[at];
+    const character = vin[position];
+    if (character === undefined) break;
+    if (key === '[') {
+      const end = keys.indexOf(']', at);
+      const found = keys.indexOf(character, at);
+      if (found < 0 || found > end) return -1;
+      score += 1 + 1 / (end - at);
+      at = end;
+    } else if (key === character) score += 1.5;
+    else if (key !== '*') return -1;
+  }
+  return score;
+}
