@@ -1,62 +1,50 @@
 import type { ReactElement } from 'react';
-import { SearchesLeftBadge } from '@/components/limits/SearchesLeftBadge';
 import { LocationBar } from '@/components/location/LocationBar';
-import { CriteriaFields } from '@/components/search/CriteriaFields';
+import { MyCarChips } from '@/components/myCars/MyCarChips';
 import { RecentSearches } from '@/components/search/RecentSearches';
+import { SearchFooter } from '@/components/search/SearchFooter';
+import { SearchVehicles } from '@/components/search/SearchVehicles';
 import { TypedSearchField } from '@/components/search/TypedSearchField';
+import { YardPicker } from '@/components/search/YardPicker';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
-import { FailureView } from '@/components/ui/FailureView';
 import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useSearchForm } from '@/hooks/search/useSearchForm';
-import { fillSearchForm } from '@/store/search/searchFormStore';
+import { changeSearchForm, fillSearchForm } from '@/store/search/searchFormStore';
 import { BLANK_CRITERIA, isBlank } from '@/utils/search/criteria';
-import { yearRangeError } from '@/utils/search/vehicleChoice';
 
 export default function SearchTab(): ReactElement {
   const form = useSearchForm();
-  const submit = (): void => void form.submit();
-  const yearsReversed = yearRangeError(form.criteria.vehicles[0]) !== null;
+  const { criteria } = form;
   return (
     <ScreenFrame
       title="Find a donor car"
       scrollRef={form.scrollRef}
       actions={
-        !isBlank(form.criteria) && (
-          <ActionButton variant="plain" label="Clear" onPress={() => form.refill(BLANK_CRITERIA)} />
+        !isBlank(criteria) && (
+          <ActionButton
+            variant="plain"
+            label="Clear"
+            onPress={() => fillSearchForm(BLANK_CRITERIA)}
+          />
         )
       }
-      footer={
-        <>
-          {form.failure ? <FailureView compact failure={form.failure} onRetry={submit} /> : null}
-          {yearsReversed && (
-            <AppText variant="label" color="dangerText">
-              Check the years.
-            </AppText>
-          )}
-          <SearchesLeftBadge />
-          <ActionButton
-            size="large"
-            icon="search"
-            label="Search"
-            busy={form.pending}
-            disabled={yearsReversed}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<SearchFooter form={form} />}
     >
+      <MyCarChips
+        vehicles={criteria.vehicles}
+        onChange={(vehicles) => fillSearchForm({ vehicles })}
+      />
       <LocationBar />
       <Panel>
-        <TypedSearchField
-          typed={form.typed}
-          onPick={form.applySuggestion}
-          onEnter={() => void form.applyTyped()}
+        <TypedSearchField typed={form.typed} placeholder="98 civic, 99-06 silverado" />
+        <SearchVehicles form={form} />
+        <YardPicker
+          yardIds={criteria.yard_ids}
+          onChange={(yard_ids) => changeSearchForm({ yard_ids })}
         />
-        <CriteriaFields purpose="search" criteria={form.criteria} onChange={fillSearchForm} />
       </Panel>
-      <RecentSearches onPick={form.refill} />
+      <RecentSearches onPick={fillSearchForm} />
     </ScreenFrame>
   );
 }

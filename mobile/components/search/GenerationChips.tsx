@@ -5,7 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { YearRange } from '@/utils/search/vehicleChoice';
-import { coversSameYears, describeGeneration, widerGenerations } from '@/utils/search/generations';
+import {
+  coversSameYears,
+  describeGeneration,
+  nearestGenerations,
+  widerGenerations,
+} from '@/utils/search/generations';
 
 interface GenerationChipsProps {
   generations: readonly Generation[];
@@ -13,30 +18,28 @@ interface GenerationChipsProps {
   onChange: (years: YearRange) => void;
 }
 
-/** The model's generations. Those that hold the chosen years lead, so they need no scrolling. */
+/** The model's generations; for a single year, only its own. */
 export function GenerationChips({
   generations,
   years,
   onChange,
 }: GenerationChipsProps): ReactElement {
   const wider = widerGenerations(generations, years);
-  const isChosen = (generation: Generation): boolean => coversSameYears(generation, years);
-  const leading = [...generations.filter(isChosen), ...wider];
-  const ordered = [...leading, ...generations.filter((each) => !leading.includes(each))];
+  const ordered = nearestGenerations(wider.length > 0 ? wider : generations, years);
   const label = wider.length > 0 ? `Widen ${years.year_from} to its generation` : 'Generations';
   return (
     <View>
       <AppText variant="label" color="inkSoft">
         {label}
       </AppText>
-      <ChipRow label={label} role="radiogroup" leadKey={leading[0]?.year_from}>
+      <ChipRow label={label} role="radiogroup" leadKey={ordered[0]?.year_from}>
         {ordered.map((generation) => (
           <Chip
             key={describeGeneration(generation)}
             role="radio"
             label={describeGeneration(generation)}
             icon={wider.includes(generation) ? 'resize-outline' : undefined}
-            selected={isChosen(generation)}
+            selected={coversSameYears(generation, years)}
             onPress={() =>
               onChange({ year_from: generation.year_from, year_to: generation.year_to })
             }

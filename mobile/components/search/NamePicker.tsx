@@ -11,12 +11,11 @@ interface NamePickerProps {
   value: string | null;
   onChange: (name: string | null) => void;
   required?: boolean;
-  outOfStock: boolean;
+  withUnlisted: boolean;
   error?: string | null;
 }
 
-const ONLY_IN_STOCK =
-  'This list holds only what is in a yard now. An alert can watch for the rest.';
+const ONLY_LISTED = 'This list holds only what is in a yard now. An alert can watch for the rest.';
 
 export function NamePicker({
   kind,
@@ -24,7 +23,7 @@ export function NamePicker({
   value,
   onChange,
   required,
-  outOfStock,
+  withUnlisted,
   error,
 }: NamePickerProps): ReactElement {
   const [open, setOpen] = useState(false);
@@ -49,8 +48,8 @@ export function NamePicker({
       {open && (
         <OptionSheet
           title={label}
-          options={names && nameOptions(names, anyLabel, value, outOfStock)}
-          emptyDetail={outOfStock ? undefined : ONLY_IN_STOCK}
+          options={names && nameOptions(names, anyLabel, value, withUnlisted)}
+          emptyDetail={withUnlisted ? undefined : ONLY_LISTED}
           isSelected={(name) => name === value}
           onPick={onChange}
           onClose={() => setOpen(false)}

@@ -8,8 +8,11 @@ import { GAP, textWidth } from '@/constants/theme';
 import { useNow } from '@/hooks/shell/useNow';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useYards } from '@/hooks/location/useYards';
+import { useMyCarStore } from '@/store/myCars/myCarStore';
 import { useSearchStore } from '@/store/search/searchStore';
-import { describeCriteria, nameYardScope, type SearchCriteria } from '@/utils/search/criteria';
+import { nameYardScope, type SearchCriteria } from '@/utils/search/criteria';
+import { describeChoice } from '@/utils/search/vehicleChoice';
+import { findMyCar } from '@/utils/myCars/myCar';
 import { isSearchOpen, recentSearches } from '@/utils/search/recentSearches';
 
 interface RecentSearchesProps {
@@ -22,13 +25,16 @@ export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement | 
   const now = useNow();
   const { byId } = useYards();
   const searches = useSearchStore((state) => state.searches);
+  const myCars = useMyCarStore((state) => state.cars);
   const recent = recentSearches(searches, now);
   if (recent.length === 0) return null;
   return (
     <Panel title="Recent searches">
       <View>
         {recent.map((search) => {
-          const cars = describeCriteria(search.criteria);
+          const cars = search.criteria.vehicles
+            .map((choice) => findMyCar(myCars, choice)?.name || describeChoice(choice))
+            .join(' + ');
           const scope = nameYardScope(search.criteria.yard_ids, byId);
           return (
             <View key={search.id} style={[styles.line, { borderTopColor: hairline }]}>

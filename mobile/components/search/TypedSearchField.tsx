@@ -1,27 +1,27 @@
-import { MAX_TYPED_LENGTH, type Suggestion } from '@junkyard/contract';
+import { MAX_TYPED_LENGTH } from '@junkyard/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { FailureView } from '@/components/ui/FailureView';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import type { TypedSearch } from '@/hooks/search/useTypedSearch';
+import { SuggestionList } from './SuggestionList';
 
 interface TypedSearchFieldProps {
   typed: TypedSearch;
-  onPick: (suggestion: Suggestion) => void;
-  onEnter: () => void;
+  placeholder: string;
 }
 
 const NOT_UNDERSTOOD = 'No vehicle goes by that name. Check it, or clear it and use the pickers.';
 
-export function TypedSearchField({ typed, onPick, onEnter }: TypedSearchFieldProps): ReactElement {
-  const { text, setText, suggestions, failure, retry } = typed;
+export function TypedSearchField({ typed, placeholder }: TypedSearchFieldProps): ReactElement {
+  const { text, setText, suggestions, failure, retry, asking, unused } = typed;
   return (
     <>
       <TextField
         label="Type a car or paste a VIN"
         icon="search-outline"
-        placeholder="98 civic, 99-06 silverado"
+        placeholder={placeholder}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -29,21 +29,27 @@ export function TypedSearchField({ typed, onPick, onEnter }: TypedSearchFieldPro
         maxLength={MAX_TYPED_LENGTH}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={onEnter}
+        onSubmitEditing={() => void typed.settle()}
         error={suggestions?.length === 0 ? NOT_UNDERSTOOD : null}
       />
       {failure && <FailureView compact failure={failure} onRetry={retry} />}
+      {unused.length > 0 && (
+        <AppText aria-live="polite" variant="note" color="cautionText">
+          {unused.join('\n')}
+        </AppText>
+      )}
       {suggestions && suggestions.length > 0 && (
-        <View role="group" aria-label="Suggestions" aria-live="polite">
-          {suggestions.map((suggestion) => (
-            <OptionRow
-              key={suggestion.label}
-              icon="car-outline"
-              label={suggestion.label}
-              onPress={() => onPick(suggestion)}
+        <>
+          {asking && (
+            <Notice
+              tone="caution"
+              icon="help-circle-outline"
+              title="Which did you mean?"
+              text="Choose one below, or change the words."
             />
-          ))}
-        </View>
+          )}
+          <SuggestionList suggestions={suggestions} form={typed.form} onTake={typed.take} />
+        </>
       )}
     </>
   );

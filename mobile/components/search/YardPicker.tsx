@@ -9,6 +9,7 @@ import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
 import { useYards } from '@/hooks/location/useYards';
 import { useLocationStore } from '@/store/location/locationStore';
 import { yardName } from '@/utils/location/yardName';
+import { toggled } from '@/utils/ui/options';
 import { countOf } from '@/utils/wording';
 import { nameYardScope } from '@/utils/search/criteria';
 import { withDistances } from '@/utils/search/formOptions';
@@ -20,7 +21,7 @@ interface YardPickerProps {
   onChange: (yardIds: string[]) => void;
   /** Offers only these, when there are any. */
   among?: readonly string[];
-  /** How many vehicles each yard holds, by its id. */
+  /** The matches by yard id. A yard that is not among them is not offered. */
   counts?: Readonly<Record<string, number>>;
 }
 
@@ -51,12 +52,14 @@ function YardSheet({
   const { active, byId, known, failure, refresh } = useYards();
   const { place, radiusKm } = useLocationStore();
   const unit = useDistanceUnit();
-  const isOffered = (yard: Yard): boolean => among.length === 0 || among.includes(yard.id);
+  // A closed or empty yard has a line only to be unticked, and keeps it until the sheet closes.
+  const [chosenAtFirst] = useState(yardIds);
+  const isOffered = (yard: Yard): boolean =>
+    (among.length === 0 || among.includes(yard.id)) &&
+    (!counts || yard.id in counts || chosenAtFirst.includes(yard.id));
   const yards = withDistances(active.filter(isOffered), place);
   const inRange = yards.filter(({ km }) => km !== null && isInRange(km, radiusKm));
   const full = yardIds.length >= MAX_YARD_IDS;
-  // A closed yard has a line only to be unticked, and keeps it until the sheet closes.
-  const [chosenAtFirst] = useState(yardIds);
   const closed = chosenAtFirst
     .filter((id) => !byId[id]?.active)
     .map((id) => ({
@@ -80,9 +83,7 @@ function YardSheet({
       multiple
       options={known ? [...closed, ...open] : undefined}
       isSelected={(id) => yardIds.includes(id)}
-      onPick={(id) =>
-        onChange(yardIds.includes(id) ? yardIds.filter((each) => each !== id) : [...yardIds, id])
-      }
+      onPick={(id) => onChange(toggled(yardIds, id))}
       onClose={onClose}
       failure={failure}
       onRetry={refresh}

@@ -9,6 +9,8 @@ import { Tappable, type TappableProps } from './Tappable';
 interface OptionRowProps extends Omit<TappableProps, 'children'> {
   label: string;
   detail?: string;
+  /** Under the detail, what the user should know before choosing it. */
+  caution?: string;
   /** At the right, such as a count or a distance. */
   note?: string;
   icon?: GlyphName;
@@ -20,6 +22,7 @@ interface OptionRowProps extends Omit<TappableProps, 'children'> {
 export function OptionRow({
   label,
   detail,
+  caution,
   note,
   icon,
   selected,
@@ -30,7 +33,7 @@ export function OptionRow({
   const mark = props.role === 'checkbox' ? box : selected && 'checkmark-circle';
   return (
     <Tappable
-      aria-label={[label, detail, note].filter(Boolean).join(', ')}
+      aria-label={[label, detail, caution, note].filter(Boolean).join(', ')}
       aria-checked={selected}
       {...props}
       style={[styles.row, { borderTopColor: usePalette().hairline }, style]}
@@ -44,6 +47,11 @@ export function OptionRow({
           {detail ? (
             <AppText variant="small" color="inkMuted">
               {detail}
+            </AppText>
+          ) : null}
+          {caution ? (
+            <AppText variant="small" color="cautionText">
+              {caution}
             </AppText>
           ) : null}
         </View>

@@ -14,6 +14,8 @@ interface OptionSheetProps<Value> {
   title: string;
   /** Undefined while they load, or after a failure. */
   options: readonly PickerOption<Value>[] | undefined;
+  /** Makes an option of the typed text itself, to lead the list. */
+  optionFromText?: (text: string) => PickerOption<Value> | null;
   isSelected: (value: Value) => boolean;
   /** A sheet for one choice closes after it; one for `multiple` stays open. */
   onPick: (value: Value) => void;
@@ -32,6 +34,7 @@ interface OptionSheetProps<Value> {
 export function OptionSheet<Value>({
   title,
   options,
+  optionFromText,
   isSelected,
   onPick,
   onClose,
@@ -43,7 +46,9 @@ export function OptionSheet<Value>({
   children,
 }: OptionSheetProps<Value>): ReactElement {
   const [text, setText] = useState('');
-  const shown = filterOptions(options ?? [], text);
+  const found = filterOptions(options ?? [], text);
+  const typed = optionFromText?.(text);
+  const shown = typed ? [typed, ...found.filter(({ value }) => value !== typed.value)] : found;
 
   const pick = (option: PickerOption<Value> | undefined): void => {
     if (!option || option.disabled) return;

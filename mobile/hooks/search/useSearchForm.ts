@@ -1,72 +1,100 @@
-import type { Suggestion } from '@junkyard/contract';
-import { useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
-import { fillSearchForm, useSearchFormStore } from '@/store/search/searchFormStore';
+import { keepVehicle } from '@/hooks/myCars/keepVehicle';
+import { showToast } from '@/services/toast';
 import { useYardStore } from '@/store/location/yardStore';
-import { mapChoices, withOpenYards, type SearchCriteria } from '@/utils/search/criteria';
-import { changeChoice, yearRangeError } from '@/utils/search/vehicleChoice';
+import {
+  changeSearchForm,
+  onSearchFormFilled,
+  useSearchFormStore,
+} from '@/store/search/searchFormStore';
+import { withOpenYards, type SearchCriteria } from '@/utils/search/criteria';
+import {
+  distinctVehicles,
+  hasRoomForVehicle,
+  replaceVehicle,
+  type VehicleChoices,
+} from '@/utils/search/formVehicles';
+import { ANY_VEHICLE, yearRangeError } from '@/utils/search/vehicleChoice';
 import { useStartSearch } from './useStartSearch';
 import { useTypedSearch, type TypedSearch } from './useTypedSearch';
 
-interface SearchForm {
+export interface SearchForm {
   criteria: SearchCriteria;
   typed: TypedSearch;
   scrollRef: RefObject<ScrollView | null>;
-  /** Replaces every field, the typed one too, and scrolls up to show them. */
-  refill: (criteria: SearchCriteria) => void;
-  applySuggestion: (suggestion: Suggestion) => void;
-  /** Fills the fields from the typed text. Resolves to false when it names no vehicle. */
-  applyTyped: () => Promise<boolean>;
-  submit: () => Promise<void>;
+  /** Shows the fields of one vehicle among several, or of none. */
+  openVehicle: (index: number | null) => void;
+  addVehicle: () => void;
+  removeVehicle: (index: number) => void;
+  keepOpenVehicle: () => void;
+  yearsReversed: boolean;
+  submit: () => void;
   pending: boolean;
   failure: unknown;
 }
 
+const hasReversedYears = (vehicles: VehicleChoices): boolean =>
+  vehicles.some((choice) => yearRangeError(choice) !== null);
+
 export function useSearchForm(): SearchForm {
   const yards = useYardStore((state) => state.yards);
   const stored = useSearchFormStore((form) => form.criteria);
-  const typed = useTypedSearch();
+  const { vehicles } = stored;
+  const [opened, openVehicle] = useState<number | null>(null);
+  const openIndex = vehicles.length === 1 ? 0 : opened;
+  const typed = useTypedSearch({ vehicles, openIndex }, (changed) => {
+    changeSearchForm({ vehicles: changed });
+    if (changed.length !== vehicles.length) openVehicle(null);
+  });
   const { start, pending, failure } = useStartSearch();
   const scrollRef = useRef<ScrollView>(null);
   const showTop = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
 
-  const refill = (next: SearchCriteria): void => {
-    fillSearchForm(next);
+  const startOver = useEffectEvent(() => {
     typed.setText('');
+    openVehicle(null);
     Keyboard.dismiss();
     showTop();
-  };
+  });
+  useEffect(() => onSearchFormFilled(() => startOver()), []);
 
-  const applySuggestion = ({ make, model, year_from, year_to }: Suggestion): void => {
-    const current = useSearchFormStore.getState().criteria;
-    refill(
-      mapChoices(current, (choice) => changeChoice(choice, { make, model, year_from, year_to })),
-    );
-  };
+  // Text left in the box is what the user means, so each action waits for it to fill the fields.
+  const afterText = (action: (settled: VehicleChoices, unused: string[]) => void) => (): void =>
+    void typed
+      .settle()
+      .then((settled) => (settled ? action(settled.vehicles, settled.unused) : showTop()));
 
-  const applyTyped = async (): Promise<boolean> => {
-    if (typed.text.trim() === '') return true;
-    const best = await typed.best();
-    if (best) applySuggestion(best);
-    else showTop();
-    return best !== undefined;
-  };
+  const submit = afterText((settled, unused) => {
+    if (hasReversedYears(settled)) return;
+    changeSearchForm({ vehicles: distinctVehicles(settled) });
+    openVehicle(null);
+    if (unused.length > 0) showToast(unused.join('. '));
+    start({
+      kind: 'search',
+      criteria: withOpenYards(useSearchFormStore.getState().criteria, yards),
+    });
+  });
 
-  // Text left in the field is what the user means; the old fields would waste a search.
-  const submit = async (): Promise<void> => {
-    if (!(await applyTyped())) return;
-    const submitted = withOpenYards(useSearchFormStore.getState().criteria, yards);
-    if (yearRangeError(submitted.vehicles[0]) === null)
-      start({ kind: 'search', criteria: submitted });
-  };
+  const addVehicle = afterText((settled) => {
+    if (!hasRoomForVehicle(settled)) return;
+    const chosen = distinctVehicles(settled);
+    changeSearchForm({ vehicles: [...chosen, ANY_VEHICLE] });
+    openVehicle(chosen.length);
+  });
 
   return {
     criteria: withOpenYards(stored, yards),
     typed,
     scrollRef,
-    refill,
-    applySuggestion,
-    applyTyped,
+    openVehicle,
+    addVehicle,
+    removeVehicle(index) {
+      changeSearchForm({ vehicles: replaceVehicle(vehicles, index) });
+      openVehicle(null);
+    },
+    keepOpenVehicle: afterText((settled) => keepVehicle(settled[openIndex ?? 0] ?? settled[0])),
+    yearsReversed: hasReversedYears(vehicles),
     submit,
     pending: pending || typed.reading,
     failure,

@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { router, useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { onForeground } from '@/services/foreground';
 import { runSearch, type SearchRequest } from '@/store/search/runSearch';
 import { SearchLimitReached } from '@/store/limits/searchGate';
 import { criteriaKey } from '@/utils/search/criteria';
@@ -34,10 +36,15 @@ export function useStartSearch(): SearchStarter {
     attempt.current?.control.abort();
     attempt.current = null;
     setPending(false);
+    setFailure(null);
   }, []);
 
   // Leaving the screen cancels a search under way. It also ends one that has opened its results.
   useFocusEffect(useCallback(() => endAttempt, [endAttempt]));
+
+  // A failure is out of date once the connection or the app is back. The user searches again.
+  useEffect(() => onlineManager.subscribe((online) => online && setFailure(null)), []);
+  useEffect(() => onForeground(() => setFailure(null)), []);
 
   const start = (request: SearchRequest): void => {
     const key = `${request.kind} ${criteriaKey(request.criteria)}`;
@@ -48,7 +55,6 @@ export function useStartSearch(): SearchStarter {
     attempt.current = current;
     lastRequest.current = request;
     setPending(true);
-    setFailure(null);
     runSearch(request, current.control.signal).then(
       (id) => {
         current.answered = true;

@@ -1,8 +1,11 @@
 import {
+  attributeOptionsSchema,
   generationListSchema,
   nameListSchema,
   suggestionListSchema,
   toQueryParams,
+  type AttributeOptions,
+  type ChoiceQuery,
   type Generation,
   type NameCount,
   type Suggestion,
@@ -10,7 +13,7 @@ import {
 import { callApi } from '@/services/http';
 
 export interface NameScope {
-  /** Also the catalogue's names that are out of stock. */
+  /** Also the catalogue's names that no yard has now. */
   all?: boolean;
   yard_ids?: readonly string[];
 }
@@ -30,4 +33,9 @@ export async function getSuggestions(q: string, signal?: AbortSignal): Promise<S
 export async function getGenerations(make: string, model: string): Promise<Generation[]> {
   const params = { make, model };
   return (await callApi({ path: '/generations', params, schema: generationListSchema })).items;
+}
+
+export function getAttributeOptions(vehicle: ChoiceQuery): Promise<AttributeOptions> {
+  const params = toQueryParams(vehicle);
+  return callApi({ path: '/attributes', params, schema: attributeOptionsSchema });
 }

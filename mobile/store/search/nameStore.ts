@@ -3,7 +3,7 @@ import * as z from '@junkyard/contract/zod';
 import { getNames } from '@/services/repositories/catalogue';
 import { createStoredStore } from '@/store/persistence';
 
-/** The makes under '', and each make's models under its name. Out-of-stock names count 0. */
+/** The makes under '', and each make's models under its name. A name that no yard has counts 0. */
 type NameLists = Record<string, NameCount[]>;
 
 export const useNameStore = createStoredStore<{ lists: NameLists }>({

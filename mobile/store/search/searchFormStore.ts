@@ -8,6 +8,19 @@ export const useSearchFormStore = createStoredStore<{ criteria: SearchCriteria }
   initial: { criteria: BLANK_CRITERIA },
 });
 
-export function fillSearchForm(criteria: SearchCriteria): void {
-  void useSearchFormStore.update(() => ({ criteria }));
+const fillListeners = new Set<() => void>();
+
+export function changeSearchForm(change: Partial<SearchCriteria>): void {
+  void useSearchFormStore.update(({ criteria }) => ({ criteria: { ...criteria, ...change } }));
+}
+
+/** Starts the form over with these criteria, so that it drops its typed text and shows its top. */
+export function fillSearchForm(criteria: Partial<SearchCriteria>): void {
+  changeSearchForm(criteria);
+  fillListeners.forEach((listener) => listener());
+}
+
+export function onSearchFormFilled(listener: () => void): () => void {
+  fillListeners.add(listener);
+  return () => fillListeners.delete(listener);
 }

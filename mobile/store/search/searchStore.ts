@@ -47,17 +47,22 @@ export const useSearchStore = createStoredStore<SearchState>({
   initial: { searches: [], spent: {}, shown_id: null },
 });
 
+/** What `seen_seqs` will be for the next search with these criteria. */
+export function seenSeqs(
+  { vehicles, yard_ids }: SearchCriteria,
+  searches: readonly SearchRecord[] = useSearchStore.getState().searches,
+): (number | null)[] {
+  return vehicles.map((choice) => lastSearchOf(searches, choice, yard_ids)?.head_seq ?? null);
+}
+
 /** A search and its charge are saved in one write, so a kill keeps both or neither. */
 export function recordSearch(
   record: Omit<SearchRecord, 'seen_seq' | 'seen_seqs'>,
   dayToCharge: string | null,
 ): Promise<boolean> {
-  const { vehicles, yard_ids } = record.criteria;
   const { cars } = useMyCarStore.getState();
   return useSearchStore.update(({ searches, spent, shown_id }) => {
-    const seen_seqs = vehicles.map(
-      (choice) => lastSearchOf(searches, choice, yard_ids)?.head_seq ?? null,
-    );
+    const seen_seqs = seenSeqs(record.criteria, searches);
     const all = [{ ...record, seen_seq: seen_seqs[0] ?? null, seen_seqs }, ...searches];
     // However long ago one of My cars was searched, its arrivals count from then.
     const lastOfMyCars = cars.map(({ choice }) => lastSearchOf(all, choice, []));

@@ -1,5 +1,6 @@
 import * as z from '@junkyard/contract/zod';
 import {
+  ANY_VEHICLE,
   choiceKey,
   describeChoice,
   isAnyVehicle,
@@ -9,6 +10,7 @@ import {
 } from '@/utils/search/vehicleChoice';
 
 export const MAX_MY_CARS = 20;
+export const MY_CARS_FULL = `My cars holds up to ${MAX_MY_CARS}. Remove one first.`;
 export const MAX_MY_CAR_NAME_LENGTH = 40;
 
 /** A vehicle choice that the user keeps. It holds no counts, which would be a free alert. */
@@ -37,7 +39,14 @@ export function myCarError(car: MyCar, cars: readonly MyCar[]): string | null {
   if (isAnyVehicle(car.choice)) return 'Choose a make, a year or an engine.';
   if (yearRangeError(car.choice) !== null) return 'Check the years.';
   if (same) return `You already keep this car, as “${myCarTitle(same)}”.`;
-  return others.length < MAX_MY_CARS
-    ? null
-    : `My cars holds up to ${MAX_MY_CARS}. Remove one first.`;
+  return others.length < MAX_MY_CARS ? null : MY_CARS_FULL;
+}
+
+/** Anyone can write a link, so one that holds no vehicle choice gives a blank one. */
+export function choiceFromLink(json = ''): VehicleChoice {
+  try {
+    return vehicleChoiceSchema.parse(JSON.parse(json));
+  } catch {
+    return ANY_VEHICLE;
+  }
 }

@@ -8,15 +8,15 @@ import {
 import type { PickerOption } from '@/utils/ui/options';
 import { countOf } from '@/utils/wording';
 
-/** "Any" first. Out-of-stock names are left out, unless asked for or already chosen. */
+/** "Any" first. Names that no yard has now are left out, unless asked for or already chosen. */
 export function nameOptions(
   names: readonly NameCount[],
   anyLabel: string | null,
   chosen: string | null,
-  outOfStock: boolean,
+  withUnlisted: boolean,
 ): PickerOption<string | null>[] {
   const listed = names
-    .filter(({ name, count }) => outOfStock || count > 0 || name === chosen)
+    .filter(({ name, count }) => withUnlisted || count > 0 || name === chosen)
     .map(({ name, count, aliases, in_catalogue }) => ({
       value: name,
       label: name,

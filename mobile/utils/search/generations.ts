@@ -1,9 +1,14 @@
 import { relatedWithin, type Generation, type RelatedModel } from '@junkyard/contract';
 import { describeYears, type YearRange } from './vehicleChoice';
 
-/** "1996–2000 · 6th generation". */
+/** "1996–2000 · EK · 6th generation". */
 export function describeGeneration(generation: Generation): string {
-  return `${describeYears(generation)} · ${generation.label}`;
+  const {
+    label,
+    codes: [code],
+  } = generation;
+  const unsaid = code !== undefined && !label.toLowerCase().includes(code.toLowerCase());
+  return [describeYears(generation), unsaid && code, label].filter(Boolean).join(' · ');
 }
 
 export function coversSameYears(a: YearRange, b: YearRange): boolean {
@@ -22,26 +27,38 @@ export function widerGenerations(
   );
 }
 
+/** Those nearest to the chosen years come first, so that they need no scrolling. */
+export function nearestGenerations(
+  generations: readonly Generation[],
+  years: YearRange,
+): Generation[] {
+  const from = years.year_from ?? years.year_to;
+  const to = years.year_to ?? years.year_from;
+  const distance = ({ year_from, year_to }: Generation): number =>
+    from === null || to === null ? 0 : Math.abs(year_from - from) + Math.abs(year_to - to);
+  return [...generations].sort((a, b) => distance(a) - distance(b));
+}
+
 /** The related models for these years, with the touching ranges of each model joined. */
 export function relatedModels(
   generations: readonly Generation[],
   years: YearRange,
 ): RelatedModel[] {
   const joined: RelatedModel[] = [];
-  const pieces = relatedWithin(generations, years.year_from, years.year_to);
-  for (const piece of pieces.sort((a, b) => a.year_from - b.year_from)) {
+  const ranges = relatedWithin(generations, years.year_from, years.year_to);
+  for (const range of ranges.sort((a, b) => a.year_from - b.year_from)) {
     const earlier = joined.find(
       (each) =>
-        each.make === piece.make &&
-        each.model === piece.model &&
-        each.year_to + 1 >= piece.year_from,
+        each.make === range.make &&
+        each.model === range.model &&
+        each.year_to + 1 >= range.year_from,
     );
-    if (earlier) earlier.year_to = Math.max(earlier.year_to, piece.year_to);
-    else joined.push(piece);
+    if (earlier) earlier.year_to = Math.max(earlier.year_to, range.year_to);
+    else joined.push(range);
   }
   return joined;
 }
 
 export function describeRelated(related: RelatedModel): string {
-  return `${related.make} ${related.model} ${describeYears(related)}`;
+  return `${describeYears(related)} ${related.make} ${related.model}`;
 }

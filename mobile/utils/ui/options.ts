@@ -39,3 +39,8 @@ export function filterOptions<Value>(
     .sort((a, b) => a.section - b.section || a.rank - b.rank)
     .map(({ option }) => option);
 }
+
+/** The chosen values after a tap on one option. */
+export function toggled<Value>(chosen: readonly Value[], value: Value): Value[] {
+  return chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value];
+}

@@ -1,0 +1,71 @@
+import { MAX_CHOICES } from '@junkyard/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Panel } from '@/components/ui/Panel';
+import { GAP } from '@/constants/theme';
+import { showToast } from '@/services/toast';
+import { useMyCarStore } from '@/store/myCars/myCarStore';
+import { myCarTitle, type MyCar } from '@/utils/myCars/myCar';
+import { isTicked, searchGroups, toggleMyCar } from '@/utils/myCars/ticking';
+import { distinctVehicles, type VehicleChoices } from '@/utils/search/formVehicles';
+
+interface MyCarChipsProps {
+  vehicles: VehicleChoices;
+  onChange: (vehicles: VehicleChoices) => void;
+}
+
+/** They fill the form, and only Search spends. Draws nothing until a car is kept. */
+export function MyCarChips({ vehicles, onChange }: MyCarChipsProps): ReactElement | null {
+  const cars = useMyCarStore((state) => state.cars);
+  if (cars.length === 0) return null;
+  const groups = searchGroups(cars);
+  const toggle = (car: MyCar): void => {
+    const changed = toggleMyCar(vehicles, car, cars);
+    if (changed.length <= MAX_CHOICES) onChange(changed);
+    else showToast(`One search holds up to ${MAX_CHOICES} vehicles. Take one out first.`);
+  };
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.header}>
+        <AppText variant="section" heading={2}>
+          My cars
+        </AppText>
+        <ActionButton
+          variant="plain"
+          label="Edit"
+          aria-label="Edit My cars"
+          onPress={() => router.push('/my-cars')}
+        />
+      </View>
+      {groups.map((group) => (
+        <ChipRow key={group.label} label={group.label} wrap={groups.length === 1}>
+          {group.cars.length > 1 && (
+            <Chip
+              icon="checkmark-done"
+              label={group.label}
+              onPress={() => onChange(distinctVehicles(group.cars.map(({ choice }) => choice)))}
+            />
+          )}
+          {group.cars.map((car) => (
+            <Chip
+              key={car.id}
+              label={myCarTitle(car)}
+              selected={isTicked(vehicles, car)}
+              onPress={() => toggle(car)}
+            />
+          ))}
+        </ChipRow>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 0, paddingTop: 0, paddingBottom: GAP.sm },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

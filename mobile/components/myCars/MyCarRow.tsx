@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Panel } from '@/components/ui/Panel';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import { Tappable } from '@/components/ui/Tappable';
+import { GAP } from '@/constants/theme';
+import { removeMyCarWithUndo } from '@/store/myCars/myCarStore';
+import { myCarTitle, type MyCar } from '@/utils/myCars/myCar';
+import { describeChoice, describeDetails, nameChoice } from '@/utils/search/vehicleChoice';
+
+interface MyCarRowProps {
+  car: MyCar;
+}
+
+export function MyCarRow({ car }: MyCarRowProps): ReactElement {
+  const { id, name, choice } = car;
+  const detail = name ? describeChoice(choice) : describeDetails(choice).join(' · ');
+  const remove = (): void => removeMyCarWithUndo(car);
+  return (
+    <SwipeRow onRemove={remove}>
+      <Panel style={styles.row}>
+        <Tappable
+          aria-label={`Edit ${myCarTitle(car)}`}
+          onPress={() => router.push(`/my-cars/${id}`)}
+          style={styles.words}
+        >
+          <AppText variant="cardTitle">{name || nameChoice(choice)}</AppText>
+          {detail !== '' && (
+            <AppText variant="note" color="inkMuted">
+              {detail}
+            </AppText>
+          )}
+        </Tappable>
+        <GlyphButton
+          icon="trash-outline"
+          color="inkMuted"
+          label={`Remove ${myCarTitle(car)}`}
+          onPress={remove}
+        />
+      </Panel>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingRight: GAP.xs },
+  words: { flex: 1, justifyContent: 'center', padding: GAP.md },
+});

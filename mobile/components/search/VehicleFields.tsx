@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import type { VehicleChoice } from '@/utils/search/vehicleChoice';
+import { AttributeSection } from './AttributeSection';
+import { GenerationFields } from './GenerationFields';
+import { NamePicker } from './NamePicker';
+import { YearRangePicker } from './YearRangePicker';
+
+interface VehicleFieldsProps {
+  choice: VehicleChoice;
+  /** Apply it with `changeChoice`. */
+  onChange: (change: Partial<VehicleChoice>) => void;
+  /** An alert needs a make. All but a search may name a vehicle that no yard has now. */
+  purpose: 'search' | 'alert' | 'myCar';
+  makeError?: string | null;
+}
+
+/** The fields of one vehicle, for Search, an alert and My cars. Put them in a `Panel`. */
+export function VehicleFields({
+  choice,
+  onChange,
+  purpose,
+  makeError,
+}: VehicleFieldsProps): ReactElement {
+  const withUnlisted = purpose !== 'search';
+  return (
+    <>
+      <NamePicker
+        kind="make"
+        value={choice.make}
+        onChange={(make) => onChange({ make })}
+        required={purpose === 'alert'}
+        withUnlisted={withUnlisted}
+        error={makeError}
+      />
+      <NamePicker
+        kind="model"
+        make={choice.make}
+        value={choice.model}
+        onChange={(model) => onChange({ model })}
+        withUnlisted={withUnlisted}
+      />
+      <YearRangePicker years={choice} onChange={onChange} />
+      <GenerationFields choice={choice} onChange={onChange} />
+      <AttributeSection choice={choice} onChange={onChange} />
+    </>
+  );
+}
