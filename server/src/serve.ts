@@ -6,6 +6,7 @@ import type { Database } from './db/tables';
 import { embeddedUpkeep } from './db/upkeep';
 import { forgetOldUsage } from './db/usage';
 import { buildApp } from './http/app';
+import { rederiveInventory } from './inventory';
 import { ensureOperatorToken } from './operatorToken';
 import { WEB_FOLDER } from './paths';
 import { STOP_SIGNALS } from './processes';
@@ -84,6 +85,11 @@ export async function serve(options: ServeOptions): Promise<RunningServer> {
   const db = await openDatabase({ url: settings.databaseUrl, folder: dataFolder });
   let app: FastifyInstance;
   try {
+    await rederiveInventory(db, (yards) =>
+      console.log(
+        `Bringing the stored cars up to this release's names and details: ${yards} yards.`,
+      ),
+    );
     if (sample) await addSample(db);
     const operatorToken = await ensureOperatorToken(dataFolder);
     app = await buildApp({ ...settings, db, operatorToken, webFolder: WEB_FOLDER });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openDatabase, type DatabaseLocation } from '../src/db/open';
-import { loadSnapshot } from '../src/inventory';
+import { importSnapshot } from '../src/inventory';
 import { car } from './inventory/yardUnderTest';
 import { openApi } from './support/api';
 import { describeWithPostgres, newPostgresUrl } from './support/databases';
@@ -41,7 +41,7 @@ function opensEachFormat(store: (dump: string) => Promise<DatabaseLocation>) {
       expect((await api.get('/yards')).items).toHaveLength(2);
 
       const listings = [car({ stock_number: 'BP110' })];
-      await loadSnapshot(db, civics.items[0].yard_id, { listings, force: true });
+      await importSnapshot(db, civics.items[0].yard_id, { listings, force: true });
       expect((await api.page({ after_seq: civics.head_seq })).items).toMatchObject([
         { stock_number: 'BP110' },
       ]);

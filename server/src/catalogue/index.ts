@@ -9,7 +9,8 @@ import { resolveNames, type Resolution } from './resolving/resolver';
 import { joinNames } from './searching/storedNames';
 import { makesOfVin, withHiddenModel, yearOfVin } from './vin';
 
-export { AliasError, type Alias } from './resolving/aliases';
+export { UNKNOWN_NAME } from './data/entries';
+export { AliasError, aliasRewriter, type Alias } from './resolving/aliases';
 export { foldColor } from './colors';
 export type { NameMatcher } from './searching/matcher';
 export type { ModelCount, ModelCount as StockCount } from './searching/pickers';

@@ -1,10 +1,11 @@
-import type { Vehicle } from '@junkyard/contract';
+import type { Attributes, Vehicle } from '@junkyard/contract';
 import type { Kysely } from 'kysely';
+import type { VinAttributes } from '../vin';
 
 export interface InventoryStateTable {
   dataset_id: string;
   sample: boolean;
-  /** Rises by one with every committed change to yards, cars or names. */
+  /** Rises by one with every committed change to yards, vehicles or names. */
   version: number;
   head_seq: number;
   /** The version that last changed the aliases. */
@@ -39,12 +40,12 @@ export interface YardTable {
   /** Why the last attempt failed; null when it was accepted. */
   last_refusal: string | null;
   /** How many snapshots were accepted. */
-  load_count: number;
-  /** The inventory version that last changed this yard or any of its cars. */
+  import_count: number;
+  /** The inventory version that last changed this yard or any of its vehicles. */
   version: number;
 }
 
-export interface VehicleTable {
+export interface VehicleTable extends Attributes, VinAttributes {
   /** The row's key, given when it is first stored. The public `seq` is the greatest of the three. */
   seq: number;
   /** Given when it last returned to its yard's list. */
@@ -60,18 +61,10 @@ export interface VehicleTable {
   model: string;
   year: number;
   trim: string | null;
-  color: string | null;
-  body: string | null;
-  doors: number | null;
-  cylinders: number | null;
-  engine_liters: number | null;
-  engine_code: string | null;
-  fuel: string | null;
-  drive: string | null;
   /** The fields that the VIN gave, joined with commas. */
   from_vin: string | null;
   /** The yard's own words for its attributes, by name. The color is stored only as folded. */
-  listed_attributes: Record<string, string> | null;
+  listed_attributes: Partial<Record<keyof VinAttributes, string>> | null;
   vin: string | null;
   row_label: string | null;
   stock_number: string | null;
@@ -83,13 +76,14 @@ export interface VehicleTable {
   first_seen_at: Date;
   is_arrival: boolean;
   removed_at: Date | null;
-  /** The yard's `load_count` after the snapshot that removed it. */
-  removed_in_load: number | null;
+  /** The yard's `import_count` after the snapshot that removed it. */
+  removed_in_import: number | null;
   /** True when that snapshot was accepted only because the operator forced it. */
   removed_by_force: boolean | null;
-  /** The dates it had before each correction, kept by a trigger so that paging holds still. */
-  earlier_dates: { until: number; added_ms: number | null }[] | null;
-  /** A hash of the listing that last described it, so that a reload can skip it unread. */
+  /** The date, row and year it had before each correction, kept by a trigger so that paging holds still. */
+  earlier_dates:
+    { until: number; added_ms: number | null; row_label?: string | null; year?: number }[] | null;
+  /** A hash of the listing that last described it, so that the next import can skip it unread. */
   fingerprint: string;
   /** The inventory version that last changed this row. */
   version: number;

@@ -1,117 +1,113 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql, type Kysely } from 'kysely';
-import { loadCatalogue, nameKey, type Alias, type Catalogue } from '../catalogue';
-import type { Database, InventoryStateTable, Tables, VehicleTable } from '../db/tables';
-import { nameCar } from './car';
-import { changeInventory, touchYards, writeVehicles, type Change } from './change';
+import { sql } from 'kysely';
+import { AliasError, aliasRewriter, loadCatalogue, nameKey, type Alias } from '../catalogue';
+import type { Database } from '../db/tables';
+import { changeInventory, touchYards, type Change } from './change';
+import { readAliases } from './currentCatalogue';
+import { isCorrected } from './plan';
 import { Refusal } from './records';
+import { rederiveVehicles } from './rederive';
 
 type Spelling = Pick<Alias, 'listedMake' | 'listedModel'>;
 
-export function readAliases(db: Kysely<Tables>): Promise<Alias[]> {
-  return db
-    .selectFrom('aliases')
-    .select(['listed_make as listedMake', 'listed_model as listedModel', 'make', 'model'])
-    .orderBy(sql`listed_make, listed_model`)
-    .execute();
+/** As the index `vehicles_by_spelling` has it. */
+const SPELLING = sql`((listed_make || chr(9) || listed_model) collate "C")`;
+
+/** Each different make and model that yards have listed, found by skipping through the index. */
+async function readSpellings({ trx }: Change): Promise<string[]> {
+  const { rows } = await sql<{ spellings: string | null }>`
+    with recursive found (spelling) as (
+      select min(${SPELLING}) from vehicles
+      union all
+      select (select min(${SPELLING}) from vehicles where ${SPELLING} > spelling)
+      from found where spelling is not null)
+    select string_agg(spelling, chr(10)) as spellings from found`.execute(trx);
+  return rows[0]?.spellings?.split('\n') ?? [];
 }
 
-let latest: { key: string; catalogue: Catalogue } | undefined;
-
-/** The catalogue with the operator's aliases, built again only when they change. */
-export async function currentCatalogue(
-  db: Kysely<Tables>,
-  state: Pick<InventoryStateTable, 'dataset_id' | 'alias_version'>,
-): Promise<Catalogue> {
-  const key = state.alias_version === 0 ? '' : `${state.dataset_id}/${state.alias_version}`;
-  if (latest?.key === key) return latest.catalogue;
-  const catalogue = loadCatalogue(await readAliases(db));
-  latest = { key, catalogue };
-  return catalogue;
+/** Renames the vehicles of the spellings whose meaning changes. Counts the listed ones. */
+async function renameVehicles(change: Change, before: Alias[], after: Alias[]): Promise<number> {
+  const [meant, means] = [aliasRewriter(before), aliasRewriter(after)];
+  const spellings = (await readSpellings(change)).filter((spelling) => {
+    const [make = '', model = ''] = spelling.split('\t');
+    return meant(make, model).join('\t') !== means(make, model).join('\t');
+  });
+  const yardIds = new Set<string>();
+  let renamed = 0;
+  const condition = sql`${SPELLING} = any(${spellings}::text[])`;
+  await rederiveVehicles(change, condition, loadCatalogue(after), (revision) => {
+    yardIds.add(revision.after.yard_id);
+    if (revision.after.removed_at === null && isCorrected(revision)) renamed++;
+  });
+  await touchYards(change, [...yardIds]);
+  return renamed;
 }
 
-/** Gives stored cars the names that the aliases now lead to. Counts the listed ones that change. */
-async function renameCars(change: Change): Promise<number> {
-  const { trx, state } = change;
-  state.alias_version = state.version;
-  const catalogue = loadCatalogue(await readAliases(trx));
-  let count = 0;
-  // Yard by yard, to keep each statement short.
-  for (const { id } of await trx.selectFrom('yards').select('id').execute()) {
-    await nextTurn();
-    const { rows } = await sql<{ cars: string | null }>`
-      select json_agg(car)::text as cars from (
-        select seq, listed_make, listed_model, listed_trim, year, vin, make, model, "trim"
-        from vehicles where yard_id = ${id}) car`.execute(trx);
-    const seqs = (JSON.parse(rows[0]?.cars ?? '[]') as VehicleTable[])
-      .filter((car) => {
-        const { make, model, trim } = nameCar(car, catalogue);
-        return make !== car.make || model !== car.model || trim !== car.trim;
-      })
-      .map(({ seq }) => seq);
-    if (seqs.length === 0) continue;
-    const cars = await trx
-      .selectFrom('vehicles')
-      .selectAll()
-      .where(sql<boolean>`seq = any(${seqs}::bigint[])`)
-      .execute();
-    await writeVehicles(
-      change,
-      cars.map((car) => ({ ...car, ...nameCar(car, catalogue) })),
-    );
-    await touchYards(change, [id]);
-    count += cars.filter(({ removed_at }) => removed_at === null).length;
+/** A spelling is the same in any case or spacing. */
+const keyOf = ({ listedMake, listedModel }: Spelling): string =>
+  `${nameKey(listedMake)}\t${nameKey(listedModel)}`;
+
+/** Stores what `edit` makes of the aliases, and applies it to the vehicles already stored. */
+function editAliases<Result>(
+  db: Database,
+  edit: (aliases: Map<string, Alias>) => Result,
+  dryRun?: boolean,
+): Promise<Result & { renamed: number }> {
+  const save = async (change: Change): Promise<Result & { renamed: number }> => {
+    const { trx, state } = change;
+    const before = await readAliases(trx);
+    const aliases = new Map(before.map((alias) => [keyOf(alias), alias]));
+    const result = edit(aliases);
+    await trx.deleteFrom('aliases').execute();
+    await sql`
+      insert into aliases (listed_make, listed_model, make, model)
+      select * from json_to_recordset(${JSON.stringify([...aliases.values()])}::text::json)
+        as alias ("listedMake" text, "listedModel" text, make text, model text)`.execute(trx);
+    state.alias_version = state.version;
+    return { ...result, renamed: await renameVehicles(change, before, await readAliases(trx)) };
+  };
+  return changeInventory(db, save, dryRun);
+}
+
+function checked(alias: Alias, place = ''): Alias {
+  try {
+    return loadCatalogue().checkAlias(alias);
+  } catch (error) {
+    throw error instanceof AliasError ? new Refusal(place + error.message) : error;
   }
-  return count;
-}
-
-/** Deletes the alias for a spelling, in whatever case or spacing it was given. */
-async function forget({ trx }: Change, spelling: Spelling): Promise<Alias | undefined> {
-  const known = (await readAliases(trx)).find(
-    ({ listedMake, listedModel }) =>
-      nameKey(listedMake) === nameKey(spelling.listedMake) &&
-      nameKey(listedModel) === nameKey(spelling.listedModel),
-  );
-  if (!known) return undefined;
-  await trx
-    .deleteFrom('aliases')
-    .where('listed_make', '=', known.listedMake)
-    .where('listed_model', '=', known.listedModel)
-    .execute();
-  return known;
 }
 
 export interface AliasResult {
   alias: Alias;
-  /** Listed cars that got another name. */
+  /** Listed vehicles that got another name. */
   renamed: number;
 }
 
-function checked(alias: Alias): Alias {
-  try {
-    return loadCatalogue().checkAlias(alias);
-  } catch (error) {
-    throw new Refusal((error as Error).message);
-  }
+export interface AliasesResult {
+  items: Alias[];
+  renamed: number;
 }
 
-/** Adds or replaces an alias, and applies it to the cars already loaded. */
+/** Adds or replaces aliases, all or none. */
+export async function saveAliases(
+  db: Database,
+  wanted: readonly Alias[],
+  dryRun?: boolean,
+): Promise<AliasesResult> {
+  const items = wanted.map((alias, index) => checked(alias, `alias ${index + 1}: `));
+  const add = (aliases: Map<string, Alias>): { items: Alias[] } => {
+    for (const alias of items) aliases.set(keyOf(alias), alias);
+    return { items };
+  };
+  return editAliases(db, add, dryRun);
+}
+
 export async function saveAlias(
   db: Database,
   wanted: Alias,
   dryRun?: boolean,
 ): Promise<AliasResult> {
   const alias = checked(wanted);
-  const save = async (change: Change): Promise<AliasResult> => {
-    const { listedMake, listedModel, make, model } = alias;
-    await forget(change, alias);
-    await change.trx
-      .insertInto('aliases')
-      .values({ listed_make: listedMake, listed_model: listedModel, make, model })
-      .execute();
-    return { alias, renamed: await renameCars(change) };
-  };
-  return changeInventory(db, save, dryRun);
+  return { alias, renamed: (await saveAliases(db, [alias], dryRun)).renamed };
 }
 
 export function removeAlias(
@@ -119,10 +115,11 @@ export function removeAlias(
   spelling: Spelling,
   dryRun?: boolean,
 ): Promise<AliasResult> {
-  const remove = async (change: Change): Promise<AliasResult> => {
-    const alias = await forget(change, spelling);
+  const remove = (aliases: Map<string, Alias>): { alias: Alias } => {
+    const alias = aliases.get(keyOf(spelling));
     if (!alias) throw new Refusal('there is no alias for that spelling');
-    return { alias, renamed: await renameCars(change) };
+    aliases.delete(keyOf(spelling));
+    return { alias };
   };
-  return changeInventory(db, remove, dryRun);
+  return editAliases(db, remove, dryRun);
 }

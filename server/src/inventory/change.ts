@@ -1,6 +1,7 @@
 import { sql, type Transaction } from 'kysely';
+import { chunksOf } from '../collections';
 import type { Database, InventoryStateTable, Tables, VehicleTable, YardTable } from '../db/tables';
-import { DETAILS } from './car';
+import { DERIVED_COLUMNS, LISTED_COLUMNS } from './vehicle';
 
 /** One transaction on the inventory, holding the lock that orders all of them. */
 export interface Change {
@@ -36,11 +37,11 @@ export async function changeInventory<Result>(
   });
 }
 
-/** More than any load can use, so the numbers never run ahead of the clock. */
+/** More than any import can use, so the numbers never run ahead of the clock. */
 const SEQS_PER_MS = 100;
 
 /**
- * Numbers a new car. The numbers keep up with the clock, so a database restored from an old backup
+ * Numbers an arrival. The numbers keep up with the clock, so a database restored from an old backup
  * gives none that an alert has already passed.
  */
 export function nextSeq({ state, stamp }: Change): number {
@@ -61,46 +62,46 @@ export async function touchYards(
 }
 
 const CHANGEABLE_COLUMNS = [
-  'listed_make',
-  'listed_model',
-  'make',
-  'model',
-  'year',
-  'trim',
-  ...DETAILS,
+  ...LISTED_COLUMNS,
+  ...DERIVED_COLUMNS,
+  'relisted_seq',
+  'corrected_seq',
   'added_at',
   'added_source',
   'removed_at',
-  'removed_in_load',
+  'removed_in_import',
+  'removed_by_force',
   'fingerprint',
   'version',
 ] as const satisfies (keyof VehicleTable)[];
 const ASSIGNMENTS = sql.raw(CHANGEABLE_COLUMNS.map((c) => `"${c}" = excluded."${c}"`).join(', '));
 
-/** The embedded database holds the event loop for a whole statement, so each is kept short. */
 const ROWS_PER_STATEMENT = 500;
 
-export async function writeVehicles({ trx, state }: Change, rows: VehicleTable[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows
-      .slice(start, start + ROWS_PER_STATEMENT)
-      .map((row) => ({ ...row, version: state.version }));
+/** The rows are made a batch at a time, so that a large yard's are never all in memory. */
+export async function writeVehicles<Item>(
+  { trx, state }: Change,
+  items: readonly Item[],
+  rowOf: (item: Item) => VehicleTable,
+): Promise<void> {
+  for (const batch of chunksOf(items, ROWS_PER_STATEMENT)) {
+    const rows = batch.map((item) => ({ ...rowOf(item), version: state.version }));
     await sql`
       insert into vehicles
-      select * from json_populate_recordset(null::vehicles, ${JSON.stringify(batch)}::text::json)
+      select * from json_populate_recordset(null::vehicles, ${JSON.stringify(rows)}::text::json)
       on conflict (seq) do update set ${ASSIGNMENTS}`.execute(trx);
   }
 }
 
 export async function removeVehicles(
   { trx, state }: Change,
-  cars: readonly Pick<VehicleTable, 'seq'>[],
-  removal: Pick<VehicleTable, 'removed_at' | 'removed_in_load'>,
+  vehicles: readonly Pick<VehicleTable, 'seq'>[],
+  removal: Pick<VehicleTable, 'removed_at' | 'removed_in_import' | 'removed_by_force'>,
 ): Promise<void> {
-  if (cars.length === 0) return;
+  if (vehicles.length === 0) return;
   await trx
     .updateTable('vehicles')
     .set({ ...removal, version: state.version })
-    .where(sql<boolean>`seq = any(${cars.map(({ seq }) => seq)}::bigint[])`)
+    .where(sql<boolean>`seq = any(${vehicles.map(({ seq }) => seq)}::bigint[])`)
     .execute();
 }

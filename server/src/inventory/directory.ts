@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isYardStale } from '@junkyard/contract';
+import { isYardStale, unchangedDays } from '@junkyard/contract';
 import type { Database } from '../db/tables';
 
 export interface YardEntry {
@@ -10,11 +10,21 @@ export interface YardEntry {
   timezone: string;
   active: boolean;
   inventory_updated_at: string | null;
+  inventory_changed_at: string | null;
+  typical_stay_days: number | null;
+  leaving_after_days: number | null;
+  /** The feed or file of its last attempt. */
+  feed: string | null;
+  last_attempt_at: string | null;
+  /** Null when the last attempt was accepted. */
+  last_refusal: string | null;
 }
 
 export interface YardStatus extends YardEntry {
   cars: number;
   stale: boolean;
+  /** Null unless its list is frozen. */
+  unchanged_days: number | null;
 }
 
 export interface YardDirectory<Entry> {
@@ -29,13 +39,22 @@ export async function isSample(db: Database): Promise<boolean> {
 export async function listYards(db: Database): Promise<YardDirectory<YardEntry>> {
   const yards = await db
     .selectFrom('yards')
-    .select(['id', 'code', 'name', 'chain', 'timezone', 'active', 'inventory_updated_at'])
+    .select(['id', 'code', 'name', 'chain', 'timezone', 'active'])
+    .select([
+      'inventory_updated_at',
+      'inventory_changed_at',
+      'typical_stay_days',
+      'leaving_after_days',
+    ])
+    .select(['feed', 'last_attempt_at', 'last_refusal'])
     .orderBy('name')
     .orderBy('code')
     .execute();
   const items = yards.map((yard) => ({
     ...yard,
     inventory_updated_at: yard.inventory_updated_at?.toISOString() ?? null,
+    inventory_changed_at: yard.inventory_changed_at?.toISOString() ?? null,
+    last_attempt_at: yard.last_attempt_at?.toISOString() ?? null,
   }));
   return { sample: await isSample(db), items };
 }
@@ -52,7 +71,12 @@ export async function yardStatuses(db: Database, now: number): Promise<YardDirec
       .where('yard_id', '=', yard.id)
       .where('removed_at', 'is', null)
       .executeTakeFirstOrThrow();
-    statuses.push({ ...yard, cars: Number(cars), stale: yard.active && isYardStale(yard, now) });
+    statuses.push({
+      ...yard,
+      cars: Number(cars),
+      stale: yard.active && isYardStale(yard, now),
+      unchanged_days: yard.active ? unchangedDays(yard, now) : null,
+    });
   }
   return { sample, items: statuses };
 }

@@ -1,4 +1,5 @@
-export { currentCatalogue } from './aliases';
+export { currentCatalogue } from './currentCatalogue';
 export { Refusal, type Listing, type YardRecord } from './records';
-export { loadSnapshot } from './snapshot';
+export { rederiveInventory } from './rederive';
+export { importSnapshot, importSnapshot as loadSnapshot } from './snapshot';
 export { upsertYards } from './yards';

@@ -1,11 +1,19 @@
-import { latitudeSchema, longitudeSchema, MAX_NAME_LENGTH } from '@junkyard/contract';
+import {
+  latitudeSchema,
+  longitudeSchema,
+  mapAttributes,
+  MAX_NAME_LENGTH,
+} from '@junkyard/contract';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
-export const MAX_CARS_PER_YARD = 50_000;
+export const MAX_VEHICLES_PER_YARD = 50_000;
+export const MAX_CARS_PER_YARD = MAX_VEHICLES_PER_YARD;
+export const MAX_ALIASES_PER_FILE = 5_000;
 export const MAX_YARDS_PER_FILE = 5_000;
 export const MAX_TEXT_LENGTH = 300;
 export const MAX_LINK_LENGTH = 2_000;
+const MAX_REASON_LENGTH = 1_000;
 /** Yard software writes 1900 and 1901 for a year that nobody knows. */
 export const FIRST_MODEL_YEAR = 1902;
 const LAST_MODEL_YEAR = 2200;
@@ -25,16 +33,18 @@ const ofOurTime = z.regex(/^(?:19|2\d)\d\d-/, 'must be in the years 1900 to 2999
 const day = z.iso.date().check(ofOurTime);
 const instant = z.iso.datetime({ offset: true }).check(ofOurTime);
 
-/** One car in a yard's own words. What the yard left blank is absent. */
+/** One vehicle in a yard's own words. What the yard left blank is absent. */
 export const listingSchema = z.object({
   year: z.int().min(FIRST_MODEL_YEAR).max(LAST_MODEL_YEAR),
   make: name.nullish(),
   model: name.nullish(),
   trim: text.nullish(),
-  color: text.nullish(),
+  ...mapAttributes(() => text.nullish()),
   body: text.nullish(),
   doors: text.nullish(),
   cylinders: text.nullish(),
+  engine_liters: text.nullish(),
+  engine_code: text.nullish(),
   fuel: text.nullish(),
   drive: text.nullish(),
   vin: text.nullish(),
@@ -48,7 +58,7 @@ export const listingSchema = z.object({
 });
 export type Listing = z.infer<typeof listingSchema>;
 
-/** What is left of a row that could not be read: enough to keep its car from being removed. */
+/** What is left of a row that could not be read: enough to keep its vehicle from being removed. */
 const unreadRowSchema = z.object({
   cells: z.array(z.string()),
   stock_number: z.string().nullish(),
@@ -59,16 +69,30 @@ const unreadRowSchema = z.object({
 export type UnreadRow = z.infer<typeof unreadRowSchema>;
 
 export const snapshotSchema = z.object({
-  listings: z.array(listingSchema).max(MAX_CARS_PER_YARD),
-  unread: z.array(unreadRowSchema).max(MAX_CARS_PER_YARD).optional(),
+  listings: z.array(listingSchema).max(MAX_VEHICLES_PER_YARD),
+  unread: z.array(unreadRowSchema).max(MAX_VEHICLES_PER_YARD).optional(),
   /** Rows with a missing or mistyped yard, which may be this one. */
-  strays: z.array(unreadRowSchema).max(MAX_CARS_PER_YARD).optional(),
+  strays: z.array(unreadRowSchema).max(MAX_VEHICLES_PER_YARD).optional(),
   /** An instant, or a day of the yard's calendar. Now by default. */
   as_of: z.union([day, instant]).optional(),
+  /** The feed or file that it came from. */
+  feed: text.optional(),
   force: z.boolean().optional(),
   dry_run: z.boolean().optional(),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
+
+/** An import that failed before it reached the inventory. */
+export const failedAttemptSchema = z.object({
+  yard_ids: z.array(z.uuid()).max(MAX_YARDS_PER_FILE),
+  feed: text.optional(),
+  // It may quote a yard's page, so it is tidied rather than refused.
+  reason: z
+    .string()
+    .min(1)
+    .transform((reason) => reason.slice(0, MAX_REASON_LENGTH).replace(/[\p{Cc}\p{Cs}]+/gu, ' ')),
+});
+export type FailedAttempt = z.infer<typeof failedAttemptSchema>;
 
 export const yardRecordSchema = z
   .object({

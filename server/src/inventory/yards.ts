@@ -35,7 +35,7 @@ function yardFinder(
       if (namesakes.length > 1) throw new Refusal('several yards have this name; give its code');
       return namesakes[0];
     }
-    // A yard that was loaded without a code takes the code of the record nearest to it.
+    // A yard that was added without a code takes the code of the record nearest to it.
     const takesCode = (yard: YardTable): boolean =>
       yard.code === null &&
       distanceKm(yard, record) <= FURTHEST_MOVE_KM &&
@@ -77,7 +77,7 @@ const NEVER_IMPORTED = {
   feed: null,
   last_attempt_at: null,
   last_refusal: null,
-  load_count: 0,
+  import_count: 0,
   version: 0,
 };
 
@@ -120,7 +120,7 @@ async function saveYard(
   if (columns.every((column) => yard[column] === stored[column])) return 'unchanged';
   await trx.updateTable('yards').set(row).where('id', '=', yard.id).execute();
   if (yard.timezone !== stored.timezone) {
-    // Each car keeps its calendar day, which now starts at another instant.
+    // Each vehicle keeps its calendar day, which now starts at another instant.
     await trx
       .updateTable('vehicles')
       .set({

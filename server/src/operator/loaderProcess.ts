@@ -1,5 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import type { LoadResult } from '../inventory/snapshot';
+import type { ImportResult } from '../inventory/snapshot';
 import { LOADER_MODULE } from '../paths';
 import type { SnapshotReceiver } from './receiveSnapshot';
 
@@ -14,7 +14,7 @@ export interface LoadRequest {
 
 /** What the server needs of an error to answer and log it. */
 export type LoadFailure = Error & { code?: string; statusCode?: number };
-export type LoadReply = { id: number } & ({ result: LoadResult } | { failure: LoadFailure });
+export type LoadReply = { id: number } & ({ result: ImportResult } | { failure: LoadFailure });
 
 /** Loads snapshots in a process of their own, so that no search waits for one. */
 export class LoaderProcess {

@@ -1,13 +1,17 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
 import type { Database } from '../db/tables';
-import { HttpError } from '../http/errors';
+import { recordFailure } from '../inventory/attempts';
 import { isSample } from '../inventory/directory';
 import { Refusal, snapshotSchema, type Snapshot } from '../inventory/records';
-import { loadSnapshot, type LoadResult } from '../inventory/snapshot';
+import { importSnapshot, type ImportResult } from '../inventory/snapshot';
 
-/** Loads a yard from a request's body, a `Snapshot` in JSON. */
-export type SnapshotReceiver = (yardId: string, body: Buffer) => Promise<LoadResult>;
+/** Imports a yard from a request's body, a `Snapshot` in JSON. */
+export type SnapshotReceiver = (yardId: string, body: Buffer) => Promise<ImportResult>;
+
+class InvalidSnapshot extends Error {
+  readonly statusCode = 400;
+}
 
 const compiledSnapshot = z.compile(snapshotSchema);
 
@@ -16,14 +20,14 @@ function readSnapshot(body: Buffer): Snapshot {
   try {
     given = JSON.parse(body.toString());
   } catch {
-    throw new HttpError(400, 'body: is not valid JSON');
+    throw new InvalidSnapshot('body: is not valid JSON');
   }
   const { data, error } = compiledSnapshot.safeParse(given);
   if (data) return data;
   const { path: [field = 'body', index, ...rest] = [], message } = error.issues[0] ?? {};
   const isListing = field === 'listings' && typeof index === 'number';
   const place = isListing ? `listing ${index + 1}, ${rest.join()}` : String(field);
-  throw new HttpError(400, `${place}: ${message}`);
+  throw new InvalidSnapshot(`${place}: ${message}`);
 }
 
 export function receiveInto(db: Database): SnapshotReceiver {
@@ -31,6 +35,13 @@ export function receiveInto(db: Database): SnapshotReceiver {
     const snapshot = readSnapshot(body);
     await nextTurn();
     if (await isSample(db)) throw new Refusal('it is a sample yard, and takes no real cars');
-    return loadSnapshot(db, yardId, snapshot);
+    try {
+      return await importSnapshot(db, yardId, snapshot);
+    } catch (error) {
+      if (error instanceof Refusal && !snapshot.dry_run) {
+        await recordFailure(db, { yard_ids: [yardId], reason: error.message, feed: snapshot.feed });
+      }
+      throw error;
+    }
   };
 }

@@ -3,9 +3,17 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Database } from '../db/tables';
 import { upsertYards } from '../inventory';
-import { readAliases, removeAlias, saveAlias } from '../inventory/aliases';
+import { removeAlias, saveAlias, saveAliases } from '../inventory/aliases';
+import { recordFailure } from '../inventory/attempts';
+import { readAliases } from '../inventory/currentCatalogue';
 import { listYards, yardStatuses } from '../inventory/directory';
-import { aliasSchema, MAX_YARDS_PER_FILE, yardRecordSchema } from '../inventory/records';
+import {
+  aliasSchema,
+  failedAttemptSchema,
+  MAX_ALIASES_PER_FILE,
+  MAX_YARDS_PER_FILE,
+  yardRecordSchema,
+} from '../inventory/records';
 import { LoaderProcess } from './loaderProcess';
 import { receiveInto } from './receiveSnapshot';
 
@@ -17,6 +25,8 @@ const yardsBody = z.object({
   force: z.boolean().optional(),
   ...dryRun,
 });
+
+const aliasesBody = z.object({ items: z.array(aliasSchema).max(MAX_ALIASES_PER_FILE), ...dryRun });
 
 interface OperatorContext {
   db: Database;
@@ -64,6 +74,16 @@ export function operatorRoutes(
   }));
 
   app.register(snapshotRoute, { db, databaseUrl });
+
+  app.post('/attempts', { schema: { body: failedAttemptSchema } }, async ({ body }) => {
+    await recordFailure(db, body);
+    const { items } = await listYards(db);
+    return { items: items.filter(({ id }) => body.yard_ids.includes(id)) };
+  });
+
+  app.post('/aliases', { bodyLimit, schema: { body: aliasesBody } }, ({ body }) =>
+    saveAliases(db, body.items, body.dry_run),
+  );
 
   app.get('/aliases', async () => ({ items: await readAliases(db) }));
 

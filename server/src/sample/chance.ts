@@ -9,7 +9,7 @@ function scramble(value: number): number {
 
 const GOLDEN_STEP = 0x9e3779b9;
 
-/** The same seeds always give the same numbers, so any car can be made without the others. */
+/** The same seeds always give the same numbers, so any vehicle can be made without the others. */
 export function seeded(...seeds: number[]): Chance {
   let state = 0;
   for (const seed of seeds) state = scramble(state + seed + GOLDEN_STEP);

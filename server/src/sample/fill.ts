@@ -1,8 +1,10 @@
 import { DAY_MS } from '@junkyard/contract';
 import type { Database } from '../db/tables';
-import { loadSnapshot, Refusal, upsertYards } from '../inventory';
-import { dayIn } from '../inventory/loadTime';
-import { sampleStock } from './stock';
+import { importSnapshot, Refusal, upsertYards } from '../inventory';
+import { isSample } from '../inventory/directory';
+import { dayIn } from '../inventory/importTime';
+import { writeHistory } from './history';
+import { sampleSnapshot } from './inventory';
 import { sampleYards } from './yards';
 
 interface FillOptions {
@@ -22,28 +24,29 @@ async function bringUpToDate(
   const records = yards.map(({ record }) => record);
   await upsertYards(db, records, { sample: true, force: true });
 
-  const stored = await db
-    .selectFrom('yards')
-    .select(['id', 'code', 'timezone', 'inventory_updated_at'])
-    .execute();
+  const stored = await db.selectFrom('yards').selectAll().execute();
   let outcome: FillOutcome = 'current';
   for (const yard of yards) {
     const row = stored.find(({ code }) => code === yard.record.code);
     if (!row) return 'has-real-yards';
-    const { id, timezone, inventory_updated_at: lastLoad } = row;
+    const { id, timezone, inventory_updated_at: lastImport, inventory_changed_at } = row;
     const at = new Date(now.getTime() - yard.daysBehind * DAY_MS);
-    const day = dayIn(at, timezone);
-    if (lastLoad && dayIn(lastLoad, timezone) >= day) continue;
-    const listings = sampleStock(yard, { cars: cars / yardCount, day });
-    await loadSnapshot(db, id, { listings, as_of: at.toISOString(), force: true });
-    outcome = lastLoad ? 'refreshed' : 'filled';
+    if (!lastImport) {
+      await writeHistory(db, { ...yard, id }, { cars: cars / yardCount, at });
+      outcome = 'filled';
+    } else if (dayIn(lastImport, timezone) < dayIn(at, timezone)) {
+      const day = dayIn((yard.isFrozen && inventory_changed_at) || at, timezone);
+      const listings = sampleSnapshot(yard, { cars: cars / yardCount, day });
+      await importSnapshot(db, id, { listings, as_of: at.toISOString(), force: true });
+      outcome = 'refreshed';
+    }
   }
-  return outcome;
+  return (await isSample(db)) ? outcome : 'has-real-yards';
 }
 
 /**
- * Gives a database the sample's stock as of `now`: all of it the first time, and from then on
- * the cars that came and went since. A database with a real yard is left as it is.
+ * Gives a database the sample's inventory as of `now`: all of it the first time, and from then on
+ * the vehicles that came and went since. A database with a real yard is left as it is.
  */
 export async function fillWithSample(
   db: Database,
@@ -52,7 +55,7 @@ export async function fillWithSample(
   try {
     return await bringUpToDate(db, options);
   } catch (error) {
-    // Forced writes are refused only for real yards, which may also arrive between two loads.
+    // Forced writes are refused only for real yards, which may also arrive between two imports.
     if (error instanceof Refusal) return 'has-real-yards';
     throw error;
   }

@@ -1,3 +1,3 @@
 export { fillWithSample } from './fill';
-export { sampleStock } from './stock';
+export { sampleSnapshot, sampleSnapshot as sampleStock } from './inventory';
 export { sampleYards } from './yards';

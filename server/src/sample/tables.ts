@@ -16,17 +16,16 @@ const townSchema = z.object({
 });
 
 /** A model over the years in which it had these engines. A blank is a fact left unlisted. */
-const carKindSchema = z.object({
+const vehicleKindSchema = z.object({
   make: z.string(),
   model: z.string(),
   years: yearSpanSchema,
   weight: z.coerce.number().positive(),
-  vin_prefix: z.string(),
   engines: choices,
   trims: choices,
   yard_wording: z.string(),
 });
-export type CarKind = z.infer<typeof carKindSchema>;
+export type VehicleKind = z.infer<typeof vehicleKindSchema>;
 
 function readTable<Row>(name: string, schema: z.ZodType<Row>): Row[] {
   const text = readFileSync(join(DATA_FOLDER, 'sample', name), 'utf8');
@@ -35,4 +34,4 @@ function readTable<Row>(name: string, schema: z.ZodType<Row>): Row[] {
 
 /** Neighbours come together, so even a few yards have others in range. */
 export const TOWNS = readTable('towns.csv', townSchema);
-export const CAR_KINDS = readTable('cars.csv', carKindSchema);
+export const VEHICLE_KINDS = readTable('cars.csv', vehicleKindSchema);

@@ -4,12 +4,10 @@ import type { DecodedVin } from '../vin';
 import { decodeDesign } from '../vin/design';
 import type { Body } from '../vin/facts';
 import { exampleVinStarts } from '../vin/lineup';
-import { checkDigit, FIRST_VIN_YEAR, yearCode } from '../vin/standard';
-import { below, oneOf, seeded, weighted, type Chance } from './chance';
+import { checkDigit } from '../vin/standard';
+import { below, oneOf, weighted, type Chance } from './chance';
 
-export { checkDigit };
 const LETTERS = 'ABCDEFGHJKLMNPRSTUVWXYZ';
-const DIGITS = '0123456789';
 
 interface SampleVehicle {
   make: string;
@@ -68,25 +66,4 @@ export function sampleBuild(
   if (!draw) return { vin: `${year % 10}${oneOf(chance, LETTERS)}${serial}`, decoded: null };
   const { start, decoded } = draw(chance);
   return { vin: start.slice(0, 8) + checkDigit(start + serial) + start.slice(9) + serial, decoded };
-}
-
-interface Build {
-  /** The maker's three characters. */
-  prefix: string;
-  year: number;
-  /** Cars with the same number share the characters that describe model and engine. */
-  design: number;
-}
-
-/** A VIN with the right maker code, year code and check digit; before 1981, a short serial. */
-export function sampleVin({ prefix, year, design }: Build, chance: Chance): string {
-  const pattern = seeded(design);
-  const line = oneOf(pattern, LETTERS) + oneOf(pattern, LETTERS) + oneOf(pattern, DIGITS);
-  const serial = oneOf(chance, LETTERS) + String(100_000 + below(chance, 900_000));
-  if (year < FIRST_VIN_YEAR) return `${year % 10}${line}${serial}`;
-  // Year codes repeat after 30 years; from 2010 a letter in seventh place tells them apart.
-  const body = oneOf(pattern, year < 2010 ? DIGITS : LETTERS) + oneOf(pattern, LETTERS);
-  const head = prefix + line + body;
-  const tail = yearCode(year) + serial;
-  return head + checkDigit(`${head}0${tail}`) + tail;
 }

@@ -4,13 +4,17 @@ import { below, cycle, oneOf, seeded } from './chance';
 import { TOWNS } from './tables';
 
 export interface SampleYard {
-  /** Seeds everything about the yard and its cars. */
+  /** Seeds everything about the yard and its vehicles. */
   index: number;
   record: YardRecord;
-  /** Its stock against that of an average yard. */
+  /** Its inventory against that of an average yard. */
   size: number;
   /** How many days ago it last published its list. */
   daysBehind: number;
+  /** It publishes the same list every day. */
+  isFrozen: boolean;
+  /** How many days it usually keeps a vehicle. */
+  stay: number;
 }
 
 // The two lengths share no factor, so their pairs repeat only after 31 x 23 yards.
@@ -35,7 +39,10 @@ const HOURS = [
 
 /** They average 1 over each run of six yards. */
 const SIZES = [1.2, 0.8, 1.5, 0.5, 1.1, 0.9];
+/** Real yards keep a vehicle for one to four months. */
+const STAYS = [58, 44, 75, 62, 105, 36, 68];
 const STALE_EVERY = 17;
+const FROZEN_INDEX = 2;
 const SCATTER_DEGREES = 0.03;
 
 function sampleYard(index: number): SampleYard {
@@ -47,6 +54,8 @@ function sampleYard(index: number): SampleYard {
     index,
     size: cycle(SIZES, index),
     daysBehind: index % STALE_EVERY === 3 ? 4 + below(chance, 8) : 0,
+    isFrozen: index === FROZEN_INDEX,
+    stay: cycle(STAYS, index),
     record: {
       code,
       name: `${cycle(ADJECTIVES, index)} ${cycle(ANIMALS, index)} ${cycle(TRADES, index)}`,

@@ -108,7 +108,6 @@ it('brings back a numbered car at any time, as the same car and no arrival', asy
   expect(await yard.load(withStock)).toMatchObject({ added: 0, relisted: 1 });
   expect((await yard.listed())[0]).toMatchObject({
     id: before[0].id,
-    seq: before[0].seq,
     is_arrival: false,
   });
 });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
 import { saveAlias } from '../../src/inventory/aliases';
 import { changeInventory } from '../../src/inventory/change';
-import { loadTime } from '../../src/inventory/loadTime';
+import { importTime } from '../../src/inventory/importTime';
 import {
   describeWithPostgres,
   freshEmbedded,
@@ -32,7 +32,7 @@ describe('the guard', () => {
       await expect(yard.load(listings, options)).rejects.toThrow(reason);
       expect([await yard.row(), await yard.all()]).toEqual(before);
       await yard.load(listings, { ...options, force: true });
-      expect((await yard.row()).load_count).toBe(2);
+      expect((await yard.row()).import_count).toBe(2);
     },
   );
 
@@ -47,10 +47,10 @@ describe('the guard', () => {
   });
 });
 
-describe('the time of a load', () => {
+describe('the time of an import', () => {
   const now = new Date('2026-03-10T02:00:00Z');
   const at = (asOf: string | undefined, timezone: string, last?: string) =>
-    loadTime(
+    importTime(
       asOf,
       { timezone, inventory_updated_at: last ? new Date(last) : null },
       now,

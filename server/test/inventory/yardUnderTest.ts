@@ -1,5 +1,5 @@
 import type { Database } from '../../src/db/tables';
-import { loadSnapshot, upsertYards, type Listing, type YardRecord } from '../../src/inventory';
+import { importSnapshot, upsertYards, type Listing, type YardRecord } from '../../src/inventory';
 import type { Snapshot } from '../../src/inventory/records';
 
 export const BOISE = { name: 'Pine Hollow', lat: 43.6, lng: -116.2 };
@@ -31,6 +31,6 @@ export async function newYard(db: Database, record: Partial<YardRecord> = {}) {
     ids: async () => (await listed()).map((one) => one.id),
     row: () => db.selectFrom('yards').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
     load: (listings: Listing[], options: Partial<Snapshot> = {}) =>
-      loadSnapshot(db, id, { listings, as_of: nextDay(), ...options }),
+      importSnapshot(db, id, { listings, as_of: nextDay(), ...options }),
   };
 }

@@ -1,7 +1,9 @@
 import { DAY_MS } from '@junkyard/contract';
 import { DateTime } from 'luxon';
 import type { Database } from '../../src/db/tables';
-import { loadSnapshot, upsertYards, type Listing, type YardRecord } from '../../src/inventory';
+import { importSnapshot, upsertYards, type Listing, type YardRecord } from '../../src/inventory';
+import { changeInventory, touchYards } from '../../src/inventory/change';
+import type { Stays } from '../../src/inventory/stays/learn';
 
 /** A listing whose date may be given as an age, which is then what the app shows for it. */
 export type SeedCar = Listing & { age?: number };
@@ -29,6 +31,19 @@ function car(
   return { stock_number, year, make, model, color, row_label, age, ...more };
 }
 
+/** Made-up serials on real codes. R1 is a 1.6 L coupe, and the other vehicles have no VIN. */
+const VINS = {
+  civicSedan1997: { vin: '2HGEJ6670VH045678' },
+  civicHatchback1998: { vin: '2HGEJ6344WH056789' },
+  civicSedan2000: { vin: '1HGEJ6675YL023456' },
+  civicCoupe2004: { vin: '1HGEM22914L034567' },
+  silverado53With2wd: { vin: '1GCEC14T01Z189012' },
+  silverado53With4wd: { vin: '2GCEK19T931167890' },
+  sierra48With2wd: { vin: '1GTEC14VX5Z178901' },
+  sierra53With4wd: { vin: '1GTEK19T63E190123' },
+  f150With4wd: { vin: '1FTPW14594K201234' },
+};
+
 const FILLER_MODELS = [
   ['Ford', 'Taurus'],
   ['Toyota', 'Camry'],
@@ -46,8 +61,12 @@ const filler = Array.from({ length: 120 }, (_, index) => {
 interface SeedYard {
   yard: YardRecord;
   cars: SeedCar[];
-  /** How many days ago its list was loaded. */
+  /** How many days ago its list was imported. */
   listAge?: number;
+  /** How many days before that the same list was first imported. */
+  frozenFor?: number;
+  /** As if learned from a history. */
+  stays?: Stays;
 }
 
 const PACIFIC = 'America/Los_Angeles';
@@ -55,7 +74,7 @@ const PACIFIC = 'America/Los_Angeles';
 /** Fictional yards. Distances are from Sacramento, CA (38.582, -121.494). */
 const SEED: SeedYard[] = [
   {
-    // 5 mi, 126 cars
+    // 5 mi, 126 cars, of which R3 and 80 of the filler may leave soon
     yard: {
       name: 'River Bend Auto Salvage',
       chain: 'River Bend',
@@ -67,17 +86,18 @@ const SEED: SeedYard[] = [
       hours: 'Daily 8:00–17:00',
       website: 'https://riverbend.example',
     },
+    stays: { typical_stay_days: 35, leaving_after_days: 28 },
     cars: [
       car('R1', 1998, 'HONDA', 'CIVIC', 'Red', '12', 0, {
         trim: 'EX',
-        vin: '1HGEJ8145WL012345',
+        vin: '1HGEJ814XWL012345',
         engine: '1.6L I4',
         transmission: 'Manual',
       }),
-      car('R2', 2000, 'HONDA', 'CIVIC', 'Silver', '14', 3),
+      car('R2', 2000, 'HONDA', 'CIVIC', 'Silver', '14', 3, VINS.civicSedan2000),
       car('R3', 1996, 'HONDA', 'CIVIC', 'Green', '15', 30),
-      car('R4', 2004, 'HONDA', 'CIVIC', 'Blue', '16', 7),
-      car('R5', 2003, 'CHEVROLET', 'SILVERADO 1500', 'White', '31', 4),
+      car('R4', 2004, 'HONDA', 'CIVIC', 'Blue', '16', 7, VINS.civicCoupe2004),
+      car('R5', 2003, 'CHEVROLET', 'SILVERADO 1500', 'White', '31', 4, VINS.silverado53With4wd),
       car('R6', 1999, 'HONDA', 'ACCORD', 'Gold', '18', 12),
       ...filler,
     ],
@@ -92,9 +112,9 @@ const SEED: SeedYard[] = [
       timezone: PACIFIC,
     },
     cars: [
-      car('O1', 1997, 'Honda', 'Civic', 'Black', '3', 1),
+      car('O1', 1997, 'Honda', 'Civic', 'Black', '3', 1, VINS.civicSedan1997),
       car('O2', 1999, 'Honda', 'Civic', 'Red', '4', 4),
-      car('O3', 2005, 'GMC', 'Sierra 1500', 'Grey', '27', 2),
+      car('O3', 2005, 'GMC', 'Sierra 1500', 'Grey', '27', 2, VINS.sierra48With2wd),
       car('O4', 1992, 'Mazda', 'Miata', 'Red', '8', 9),
     ],
   },
@@ -108,7 +128,7 @@ const SEED: SeedYard[] = [
       timezone: PACIFIC,
     },
     cars: [
-      car('T1', 1998, 'Honda', 'Civic', 'White', 'A2', 7),
+      car('T1', 1998, 'Honda', 'Civic', 'White', 'A2', 7, VINS.civicHatchback1998),
       car('T2', 1995, 'Mazda', 'MX-5 Miata', 'Blue', 'A5', 31),
       car('T3', 2006, 'Toyota', 'Corolla', 'Beige', 'B1', 5),
     ],
@@ -123,9 +143,9 @@ const SEED: SeedYard[] = [
       timezone: PACIFIC,
     },
     cars: [
-      car('K1', 2001, 'Chevy', 'Silverado 1500', 'Red', 'T1', 6),
-      car('K2', 2003, 'GMC', 'Sierra 1500', 'Black', 'T2', 10),
-      car('K3', 2004, 'Ford', 'F-150', 'Blue', 'T4', 2),
+      car('K1', 2001, 'Chevy', 'Silverado 1500', 'Red', 'T1', 6, VINS.silverado53With2wd),
+      car('K2', 2003, 'GMC', 'Sierra 1500', 'Black', 'T2', 10, VINS.sierra53With4wd),
+      car('K3', 2004, 'Ford', 'F-150', 'Blue', 'T4', 2, VINS.f150With4wd),
     ],
   },
   {
@@ -144,8 +164,9 @@ const SEED: SeedYard[] = [
     ],
   },
   {
-    // 1,790 mi, 3 cars, of which the yard gives no dates
+    // 1,790 mi, 3 cars, of which the yard gives no dates, on a list that is frozen
     yard: { name: 'Lakeside U-Pull', lat: 41.85, lng: -87.65, timezone: 'America/Chicago' },
+    frozenFor: 12,
     cars: [
       car('L1', 2000, 'Honda', 'Civic', 'Grey', '7'),
       car('L2', 1948, 'Ford', 'F-1', 'Brown', '1'),
@@ -169,12 +190,14 @@ const SEED: SeedYard[] = [
 ];
 
 export async function loadSeed(db: Database, sample: boolean) {
-  for (const { yard, cars, listAge = 0 } of SEED) {
+  for (const { yard, cars, listAge = 0, frozenFor, stays } of SEED) {
     const [outcome] = await upsertYards(db, [yard], { sample });
     if (outcome.outcome === 'refused') throw new Error(outcome.reason);
-    await loadSnapshot(db, outcome.id, {
-      listings: cars.map((one) => dated(one, yard.timezone ?? PACIFIC)),
-      as_of: new Date(Date.now() - listAge * DAY_MS).toISOString(),
-    });
+    const listings = cars.map((one) => dated(one, yard.timezone ?? PACIFIC));
+    for (const age of frozenFor ? [listAge + frozenFor, listAge] : [listAge]) {
+      const as_of = new Date(Date.now() - age * DAY_MS).toISOString();
+      await importSnapshot(db, outcome.id, { listings, as_of });
+    }
+    if (stays) await changeInventory(db, (change) => touchYards(change, [outcome.id], stays));
   }
 }

@@ -1,11 +1,9 @@
 import type { Listing } from '../inventory';
 import { below, cycle, oneOf, weighted, type Chance } from './chance';
-import { CAR_KINDS, type CarKind } from './tables';
-import { sampleVin } from './vin';
+import { VEHICLE_KINDS, type VehicleKind } from './tables';
+import { sampleBuild } from './vin';
 
-const drawKind = weighted(
-  CAR_KINDS.map((kind, number) => [{ kind, number }, kind.weight] as const),
-);
+const drawKind = weighted(VEHICLE_KINDS.map((kind) => [kind, kind.weight] as const));
 
 const drawPaint = weighted(
   Object.entries({
@@ -30,8 +28,8 @@ const drawPaint = weighted(
 
 const SHORT_MAKES: Record<string, string> = { Chevrolet: 'CHEVY', Volkswagen: 'VW' };
 
-/** Yards differ in how they write the same car. */
-const WORDINGS: ((kind: CarKind) => Pick<Listing, 'make' | 'model'>)[] = [
+/** Yards differ in how they write the same vehicle. */
+const WORDINGS: ((kind: VehicleKind) => Pick<Listing, 'make' | 'model'>)[] = [
   ({ make, model }) => ({ make: make.toUpperCase(), model: model.toUpperCase() }),
   ({ make, model, yard_wording }) => ({
     make: SHORT_MAKES[make] ?? make.toUpperCase(),
@@ -40,7 +38,7 @@ const WORDINGS: ((kind: CarKind) => Pick<Listing, 'make' | 'model'>)[] = [
   ({ make, model }) => ({ make, model }),
 ];
 
-/** Yards keep each maker's cars together, and number the sections in hundreds. */
+/** Yards keep each maker's vehicles together, and number the sections in hundreds. */
 const SECTIONS = [
   ['Buick', 'Cadillac', 'Chevrolet', 'GMC', 'Oldsmobile', 'Pontiac', 'Saturn'],
   ['Ford', 'Lincoln', 'Mercury'],
@@ -53,24 +51,29 @@ function rowOf(make: string, chance: Chance): string {
   return String(100 * (section + 2) + 1 + below(chance, ROWS_PER_SECTION));
 }
 
-/** One car, in the words of the yard with this index. */
-export function sampleCar(yardIndex: number, chance: Chance): Listing {
-  const { kind, number } = drawKind(chance);
+/** One vehicle, in the words of the yard with this index. */
+export function sampleListing(yardIndex: number, chance: Chance): Listing {
+  const kind = drawKind(chance);
   const { year_from, year_to } = kind.years;
   const year = year_from + below(chance, year_to - year_from + 1);
-  const engineNumber = below(chance, kind.engines.length);
-  const design = number * 10 + engineNumber;
+  const engine = oneOf(chance, kind.engines);
+  const { vin, decoded } = sampleBuild(
+    { make: kind.make, model: kind.model, year, engine },
+    chance,
+  );
+  // Where the VIN tells, the yard lists nothing that could contradict it.
+  const fitsVin = !decoded?.engine_liters || decoded.engine_liters === parseFloat(engine);
   const listsDrivetrain = yardIndex % 4 !== 2;
   const { make, model } = cycle(WORDINGS, yardIndex)(kind);
   return {
     year,
     make,
     model,
-    trim: chance() < 0.6 ? oneOf(chance, kind.trims) : null,
+    trim: chance() < 0.6 && !decoded?.trim ? oneOf(chance, kind.trims) : null,
     color: drawPaint(chance),
-    vin: chance() < 0.98 ? sampleVin({ prefix: kind.vin_prefix, year, design }, chance) : null,
+    vin: chance() < 0.98 ? vin : null,
     row_label: rowOf(kind.make, chance),
-    engine: listsDrivetrain ? cycle(kind.engines, engineNumber) : null,
+    engine: listsDrivetrain && fitsVin ? engine : null,
     transmission: listsDrivetrain ? transmissionOf(kind, chance) : null,
   };
 }
@@ -82,6 +85,6 @@ const OFTEN_MANUAL = new Set(
     .concat('MX-5 Miata', 'RX-7'),
 );
 
-function transmissionOf({ model }: CarKind, chance: Chance): string {
+function transmissionOf({ model }: VehicleKind, chance: Chance): string {
   return OFTEN_MANUAL.has(model) && chance() < 0.3 ? 'Manual' : 'Automatic';
 }
