@@ -33,7 +33,7 @@ Chevrolet, GMC, Buick, Cadillac, Pontiac, Oldsmobile, Saturn, Geo:
   - { models: 'CTS, STS', years: 1981-2004, 2WD: . }
   - { models: Corvette, years: 1981-2023, 2WD: . }
   - { vin: '[1-3]G[BCDKNTY]', years: 2019-2030, at: 5, 2WD: '[W8]', 4WD: '[DY9U]' }
-  - { vin: '[1-5]G[5A-EHJKNTY]', years: 1981-2009, at: 5, 2WD: '[CGPRS]', 4WD: '[KTV]' }
+  - { vin: '[1-5]G[58A-EHJKNTY]', years: 1981-2009, at: 5, 2WD: '[CGPRS]', 4WD: '[KTV]' }
   - { vin: '[1-3]G[BCDKNTY]', years: 2010-2030, at: 5, 2WD: '[CS135]', 4WD: '[KT246]' }
   - { vin: '[12]G[1-4]', years: 1981-1986, 2WD: . }
 Oldsmobile:
@@ -57,7 +57,7 @@ Ford, Mercury, Lincoln, Mazda:
   - { models: Explorer, years: 2000-2010, at: 6, 2WD: '6', 4WD: '[78]' }
   - { models: Explorer, years: 2011-2030, at: 6, 2WD: '7', 4WD: '8' }
   - { models: 'Mountaineer, Aviator', years: 1997-2010, at: 6, 2WD: '52|[36]', 4WD: '5[45]|[478]' }
-  - { models: 'Expedition, Navigator', at: 7, 2WD: '[3579FHK]', 4WD: '[0468GJM]' }
+  - { models: 'Expedition, Navigator', at: 7, 2WD: '[3579FHK]', 4WD: '[0468AGJM]' }
   - { models: Excursion, at: 7, 2WD: '[024]', 4WD: '[135]' }
   - { models: Escape, years: 2001-2002, at: 6, 2WD: '0[13]', 4WD: '0[24]' }
   - { models: Escape, at: 6, 2WD: '0|4|95', 4WD: '[59]' }
@@ -66,7 +66,7 @@ Ford, Mercury, Lincoln, Mazda:
   - { models: Tribute, at: 6, 2WD: '[04]', 4WD: '[59]' }
   - { models: Edge, at: 6, 2WD: '3', 4WD: '4' }
   - { models: Flex, at: 6, 2WD: '5', 4WD: '6' }
-  - { models: EcoSport, at: 6, 2WD: '3', 4WD: '6' }
+  - { models: EcoSport, at: 4, 2WD: '3', 4WD: '6' }
   - { models: 'MKX, Nautilus', at: 6, 2WD: '6', 4WD: '8' }
   - { models: MKC, at: 7, 2WD: C, 4WD: D }
   - { models: MKS, years: 2010-2016, at: 7, 2WD: D, 4WD: '[EF]' }
@@ -95,7 +95,7 @@ Dodge, Ram, Chrysler, Plymouth:
   - { models: Aspen, at: 5, 2WD: X, 4WD: W }
   - { models: Nitro, at: 5, 2WD: T, 4WD: U }
   - { models: Journey, at: 5, 2WD: G|DC, 4WD: H|DD }
-  - { models: Ramcharger, at: 5, 2WD: '[DE]', 4WD: '[MW]' }
+  - { models: 'Ramcharger, D-Series, D/W', at: 5, 2WD: '[DE]', 4WD: '[MW]' }
   - { models: Pacifica, years: 2004-2008, at: 5, 2WD: M, 4WD: F }
   - { models: Pacifica, at: 6, 2WD: '1', 4WD: '3' }
   - models: Caravan, Grand Caravan, Town & Country, Voyager, Grand Voyager
@@ -114,7 +114,7 @@ Dodge, Ram, Chrysler, Plymouth:
   - { models: 'Avenger, Sebring, Crossfire, LHS, Cirrus, Breeze, LeBaron, New Yorker', 2WD: . }
   - { models: '200, Challenger', years: 2008-2014, 2WD: . }
 Jeep:
-  - { models: 'CJ, Grand Wagoneer, Gladiator', 4WD: . }
+  - { models: 'CJ, CJ-5, CJ-7, CJ-8, J-Series, Grand Wagoneer, Gladiator', 4WD: . }
   - { models: Wrangler, years: 2007-2010, at: 5, 2WD: B }
   - { models: Wrangler, 4WD: . }
   - { models: 'Cherokee, Comanche', years: 1989-2001, at: 5, 2WD: T, 4WD: '[FJN]' }
@@ -150,7 +150,7 @@ Scion:
 Honda, Acura:
   - { models: CR-V, years: 1997-2001, at: 6, 2WD: '2', 4WD: '1' }
   - { models: CR-V, years: 2002-2022, at: 6, 2WD: '[136]|5.', 4WD: '[247]' }
-  - { models: 'Element, Crosstour, Accord Crosstour', at: 6, 2WD: '1', 4WD: '2' }
+  - { models: 'Element, Crosstour', at: 6, 2WD: '1', 4WD: '2' }
   - { models: Pilot, years: 2003-2022, at: 6, 2WD: '[235]', 4WD: '[146]' }
   - { models: HR-V, years: 2016-2022, at: 6, 2WD: '5', 4WD: '6' }
   - { models: Ridgeline, at: 6, 2WD: '2', 4WD: '[13]' }
@@ -197,6 +197,7 @@ Mitsubishi:
 Suzuki:
   - { models: 'Sidekick, Vitara, Grand Vitara', at: 5, 2WD: '[CEY]', 4WD: '[ADX]' }
   - { models: XL-7, years: 2001-2006, at: 5, 2WD: Y, 4WD: X }
+  - { models: XL-7, years: 2007-2009, at: 5, 2WD: B, 4WD: A }
   - { models: SX4, at: 5, 2WD: '[AC]', 4WD: B }
   - { models: Kizashi, at: 5, 2WD: E, 4WD: F }
   - { models: Aerio, at: 5, 2WD: '[AC]', 4WD: '[BD]' }
@@ -224,14 +225,16 @@ Hyundai, Kia:
 BMW:
   - { models: X5, years: 2000-2013, 4WD: . }
   - { models: X3, years: 2004-2014, 4WD: . }
+  - { models: X6, years: 2008-2014, 4WD: . }
   - { models: X4, 4WD: . }
   - { models: 'Z3, Z4', 2WD: . }
 Mercedes-Benz:
-  - { models: M-Class, years: 1998-2008, 4WD: . }
-  - { models: 'CLK-Class, SLK-Class', 2WD: . }
+  - { vin: '4JG[ABC]B', years: 1998-2007, 4WD: . }
+
 Volvo:
   - { models: 'S40, V50, S60, V70', years: 2001-2009, at: 5, 2WD: '[SW]', 4WD: '[HJZ]' }
   - { models: XC90, years: 2003-2009, at: 5, 2WD: '[NY]', 4WD: '[MTZ]' }
+  - { models: 'XC60, XC70, XC90', years: 2010-2014, at: 8, 2WD: '[LY]', 4WD: '[TZ]' }
   - { models: XC70, years: 2003-2010, 4WD: . }
 Land Rover:
   - { 4WD: . }

@@ -17,17 +17,41 @@ const CODE_FORMS: [makes: RegExp, code: RegExp][] = [
 ];
 
 /** The one engine code in a text. A hybrid's motors follow a plus sign. */
-export function engineCodeIn(text: string, make: string): string | undefined {
+export function engineCodeIn(text: string, make: string, liters?: number): string | undefined {
   const form = CODE_FORMS.find(([makes]) => makes.test(make))?.[1];
   const tidy = text
     .toUpperCase()
     .replace(/\+.*/, '')
-    .replace(/^I(?=[A-Z]Z-)/, '1')
+    .replace(/^I(?=[A-Z]Z\b)/, '1')
+    .replace(/-FF$/, '-FE')
     .replace(/\b(O?M) (?=\d{3})/, '$1');
   const [code, another] = new Set(form ? tidy.match(form) : []);
-  return another ? undefined : code;
+  // Nissan's codes hold the size too, but there it is the code that vPIC has wrong.
+  const size = /Nissan|Infiniti/.test(make) && Number(code?.replace(/\D/g, '')) / 10;
+  return another || (size && liters && size !== liters) ? undefined : code;
 }
 
+/** Toyota's engine families by liters. Where vPIC's size and code disagree, the code is right. */
+const TOYOTA_FAMILIES = {
+  1.5: '1NZ 3E 5E 3A',
+  1.6: '4A',
+  1.8: '7A 1ZZ 2ZZ 2ZR',
+  2: '3S 2S 1AZ 3Y',
+  2.2: '5S 4Y',
+  2.4: '2AZ 22R 2RZ 2TZ',
+  2.5: '2AR 2VZ 4GR',
+  2.7: '3RZ 2TR 1AR',
+  3: '1MZ 3VZ 2JZ 7M 3GR',
+  3.3: '3MZ',
+  3.4: '5VZ',
+  3.5: '2GR',
+  4: '1GR 1UZ',
+  4.3: '3UZ',
+  4.5: '1FZ',
+  4.6: '1UR',
+  4.7: '2UZ',
+  5.7: '3UR',
+};
 const HONDA_CYLINDERS: Record<string, number> = { C: 6, J: 6, G: 5 };
 const HONDA_HYBRID_LITERS: Record<string, number> = { ECA: 1, LDA: 1.3, LEA: 1.5, LEB: 1.5 };
 
@@ -42,5 +66,12 @@ export function factsOfCode(code: string, make: string): KnownAttributes {
   }
   const [, cylinders, size] = (make === 'Volvo' && /^B(\d)(\d\d)\d/.exec(code)) || [];
   if (cylinders) return { engine_liters: Number(size) / 10, cylinders: Number(cylinders) };
-  return /-FX[ES]$/.test(code) ? { fuel: 'Hybrid' } : {};
+  if (!/Toyota|Lexus|Scion/.test(make)) return {};
+  const [family = ''] = code.split('-');
+  const [liters] =
+    Object.entries(TOYOTA_FAMILIES).find(([, all]) => all.split(' ').includes(family)) ?? [];
+  return {
+    engine_liters: Number(liters) || undefined,
+    fuel: /-FX[ES]$/.test(code) ? 'Hybrid' : undefined,
+  };
 }

@@ -1,15 +1,21 @@
 import { entryOf } from '../../src/collections';
-import { decodeDesign, matchingFacts } from '../../src/vin/design';
-import { VIN_ATTRIBUTE_NAMES, type DecodedVin } from '../../src/vin/facts';
+import { decodeDesign } from '../../src/vin/design';
+import { VIN_ATTRIBUTE_NAMES, type DecodedVin, type VinAttributes } from '../../src/vin/facts';
 import { mergeOffers, type ExampleTable, type Lineup } from '../../src/vin/lineup';
-import { schemasOf, type PatternFacts, type PatternTable } from '../../src/vin/patterns';
+import {
+  schemasOf,
+  type PatternFacts,
+  type PatternTable,
+  type Schema,
+} from '../../src/vin/patterns';
 import { rangeOf } from '../../src/vin/rules';
 import { FIRST_VIN_YEAR, yearCode } from '../../src/vin/standard';
 import { oneOf, seeded, type Chance } from '../../src/sample/chance';
+import { includesYear } from '../../src/generations/yearSpan';
 import { intersect, toMask, type Mask } from './keys';
 import { wasBuilt } from './modelNames';
 
-const VARIED = ['engine_liters', 'body', 'doors', 'engine_code', 'trim'] as const;
+const VARIED = ['engine_liters', 'body', 'doors', 'series', 'engine_code', 'trim'] as const;
 const DRAWS_PER_MODEL_PATTERN = 6;
 const DRAWS_PER_CHOICE = 2;
 
@@ -22,21 +28,25 @@ interface Choice {
   facts: PatternFacts;
 }
 
-/** Makers file one list of engines and bodies for all their models. Keeps what this one had. */
-function suits({ engine_liters, body }: PatternFacts, { make, model }: PatternFacts): boolean {
-  const { sizes, bodies } = rangeOf(make ?? null, model ?? null);
-  const isCarBody = body === 'Coupe' || body === 'Convertible';
-  return (
-    (!engine_liters || sizes.length === 0 || sizes.includes(engine_liters)) &&
-    (!isCarBody || bodies.length === 0 || bodies.includes(body) || bodies.includes('Hatchback'))
-  );
+/** Makers file one list of engines and bodies for all their models. Tests for this model's. */
+function rangeTest(make: string, model: string, year: number) {
+  const { sizes, bodies, years } = rangeOf(make, model);
+  const isAmong = (
+    value: string | number | null | undefined,
+    all: (string | number)[],
+  ): boolean => {
+    const span = value && years.get(value);
+    return (
+      !value || all.length === 0 || (all.includes(value) && (!span || includesYear(span, year)))
+    );
+  };
+  return ({ engine_liters, body }: Partial<VinAttributes>): boolean =>
+    isAmong(engine_liters, sizes) && isAmong(body, bodies);
 }
 
 /** Masks within a model's that go through each of its engines, bodies and trims. */
 function variations(model: Choice, schema: Choice[], chance: Chance): Mask[] {
-  const fitting = schema.filter(
-    ({ mask, facts }) => suits(facts, model.facts) && intersect(model.mask, mask),
-  );
+  const fitting = schema.filter(({ mask }) => intersect(model.mask, mask));
   const choices = VARIED.map((name) => fitting.filter(({ facts }) => facts[name]));
   const most = Math.max(...choices.slice(0, 2).map((list) => list.length));
   return Array.from({ length: DRAWS_PER_MODEL_PATTERN + DRAWS_PER_CHOICE * most }, (_, draw) =>
@@ -58,25 +68,41 @@ function vinStart(makerCode: string, mask: Mask, year: number, chance: Chance): 
 
 function* examplesOf(makerCode: string, year: number): Generator<Example> {
   const chance = seeded(year, parseInt(makerCode, 36));
-  for (const patterns of schemasOf(makerCode, year)) {
-    const schema = patterns.map(({ keys, facts }) => ({ mask: toMask(keys) ?? [], facts }));
-    for (const model of schema) {
+  const schemas = schemasOf(makerCode, year);
+  const choicesOf = ({ patterns }: Schema): Choice[] =>
+    patterns.map(({ keys, facts }) => ({ mask: toMask(keys) ?? [], facts }));
+  const shared = schemas.filter(({ isShared }) => isShared).flatMap(choicesOf);
+  for (const own of schemas.map(choicesOf)) {
+    for (const model of own) {
       const { make, model: name } = model.facts;
       if (!make || !name || !wasBuilt(make, name, year)) continue;
-      for (const mask of variations(model, schema, chance)) {
+      const suits = rangeTest(make, name, year);
+      const choices = [...own, ...shared].filter(({ facts }) =>
+        suits({ engine_liters: facts.engine_liters }),
+      );
+      for (const mask of variations(model, choices, chance)) {
         const start = vinStart(makerCode, mask, year, chance);
         const decoded = decodeDesign(start, year);
-        const isMeant = matchingFacts(start, year).find((facts) => facts.model)?.model === name;
-        if (decoded && isMeant) yield { start, decoded };
+        if (decoded?.make !== make || !decoded.model || !wasBuilt(make, decoded.model, year))
+          continue;
+        if (rangeTest(make, decoded.model, year)(decoded)) yield { start, decoded };
       }
     }
   }
 }
 
+/** A drawn VIN may fall between the patterns. Those that say less than the others are dropped. */
+function fullest(examples: Example[]): Example[] {
+  return (['engine_liters', 'body'] as const).reduce((kept, name) => {
+    const telling = kept.filter(({ decoded }) => decoded[name] !== null);
+    return telling.length > 0 ? telling : kept;
+  }, examples);
+}
+
 function lineupsOf(years: Map<number, Map<string, Example>>): Lineup[] {
   const runs: Lineup[] = [];
   for (const [year, examples] of [...years].sort(([a], [b]) => a - b)) {
-    const designs = [...examples.values()].map(({ decoded }) => decoded);
+    const designs = fullest([...examples.values()]).map(({ decoded }) => decoded);
     const offered = mergeOffers(designs);
     if (designs.some(({ drive }) => !drive)) offered.drive = ['2WD', '4WD'];
     const last = runs.at(-1);
@@ -113,7 +139,9 @@ export function buildExamples({ makers }: PatternTable): {
   const examples: ExampleTable = {};
   for (const [name, years] of models) {
     for (const [year, builds] of years) {
-      (examples[name] ??= {})[year] = [...builds.values()].map(({ start }) => start).join(' ');
+      (examples[name] ??= {})[year] = fullest([...builds.values()])
+        .map(({ start }) => start)
+        .join(' ');
     }
   }
   return { examples, lineups: [...models.values()].flatMap(lineupsOf) };

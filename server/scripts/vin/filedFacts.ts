@@ -16,16 +16,30 @@ const BODY_CLASSES: [RegExp, Body][] = [
   [/^Pickup|^Sport Utility Truck/, 'Pickup'],
 ];
 
+export const SERIES_BY_PAYLOAD = {
+  1500: /\b1\/2 ton|\b1500\b/i,
+  2500: /\b3\/4 ton|\b2500\b/i,
+  3500: /(?<!\/)\b1 ton|\b3500\b/i,
+};
+
 const HYBRID = /\b(?:hybrid|[FP]?HEV)\b/i;
 const SEVERAL = /[/,;&(]|\b(?:or|and|non)\b/i;
-const SHORT_NAME = /^[A-Z\d][\w.+-]*(?: [A-Z\d][\w.+-]*)?$/;
+const SHORT_NAME = /^(?![\d.]+$|[A-Z]?\d{3})[A-Z\d][\w.+-]*(?: [A-Z\d][\w.+-]*)?$/;
 const NO_TRIM =
-  /\b(?:base|std|standard|all|level|lev\d|grade|package|pkg|line|class|series|model|price|ton|cab|door|\d ?dr|sedan|coupe|wagon|hatchback|convertible|van|cargo|[24AFR]WD|4x[24]|[SUL]*LEV\d?|canada|fleet|export|styleside|flareside|low|high|mid|middle|w)\b/i;
+  /\b(?:base|std|standard|all|level|lev\d|grade|package|pkg|line|class|series|model|price|ton|cab|door|\d ?dr|sedan|coupe|wagon|hatchback|convertible|van|cargo|[24AFR]WD|4x[24]|[SUL]*LEV\d?|canada|fleet|export|project|hybrid|hev|ffv|tdi|styleside|flareside|low|high|mid|middle|w)\b/i;
+/** Hyundai and Kia file their projects' code names as trims. */
+const PROJECT_CODE = /^(?!(?:GLS?|GT|GS|SE|SEL|LX|EX|SX|LE)$)[A-Z]{2,3}$|^Medium$|^Top$/;
+const NO_TRIM_BY_MAKE: Record<string, RegExp> = { Hyundai: PROJECT_CODE, Kia: PROJECT_CODE };
 const MAX_TRIM_LENGTH = 16;
 
-function trimOf({ trim = '' }: Filing): string | undefined {
+function trimOf({ trim = '' }: Filing, make: string): string | undefined {
   const isName = trim.length <= MAX_TRIM_LENGTH && SHORT_NAME.test(trim) && !NO_TRIM.test(trim);
-  return isName ? trim : undefined;
+  return isName && !NO_TRIM_BY_MAKE[make]?.test(trim) ? trim : undefined;
+}
+
+function seriesOf({ series = '' }: Filing): string | undefined {
+  const [only, another] = Object.entries(SERIES_BY_PAYLOAD).filter(([, form]) => form.test(series));
+  return another ? undefined : only?.[0];
 }
 
 function litersOf({ liters, cc, engine = '' }: Filing): number | undefined {
@@ -43,7 +57,7 @@ function fuelOf(filing: Filing): KnownAttributes['fuel'] {
   const hasBoth = isElectric.includes(true) && /Gasoline/.test(fuel + secondFuel);
   const isMild = /mild|MHEV|48 ?V|non-?hybrid/i.test(engine + engineNotes);
   if (!isMild && (hasBoth || HYBRID.test([...names, engineNotes].join(' ')))) return 'Hybrid';
-  if (fuel === 'Diesel' || /\b(?:diesel|TDI|duramax)\b/i.test(engine)) return 'Diesel';
+  if (fuel === 'Diesel' || (!fuel && /\b(?:diesel|TDI|duramax)\b/i.test(engine))) return 'Diesel';
   if (/Gasoline|Flexible|E85/.test(fuel)) return 'Gasoline';
   if (!fuel && /\bdiesel\b/i.test(engineNotes)) return 'Diesel';
   return fuel === 'Electric' ? fuel : undefined;
@@ -51,16 +65,17 @@ function fuelOf(filing: Filing): KnownAttributes['fuel'] {
 
 /** vPIC's words for one pattern as attribute values. What cannot be read is undefined. */
 export function filedFacts(own: Filing, make: string, engines: Vpic['engines']): PatternFacts {
-  const engine_code = engineCodeIn(own.engine ?? '', make);
+  const engine_code = engineCodeIn(own.engine ?? '', make, litersOf(own));
   const { liters, cc, cylinders, fuel } = (engine_code && engines.get(engine_code)) || {};
   const ofEngine = { liters, cc, cylinders, fuel };
   const ofCode = engine_code ? factsOfCode(engine_code, make) : {};
   const doors = Number(own.doors);
   return {
-    trim: trimOf(own),
+    trim: trimOf(own, make),
+    series: seriesOf(own),
     body: BODY_CLASSES.find(([name]) => name.test(own.body ?? ''))?.[1],
     doors: doors >= 2 && doors <= 5 ? doors : undefined,
-    engine_liters: litersOf(own) ?? ofCode.engine_liters ?? litersOf(ofEngine),
+    engine_liters: ofCode.engine_liters ?? litersOf(own) ?? litersOf(ofEngine),
     cylinders: ofCode.cylinders ?? (Number(own.cylinders ?? cylinders) || undefined),
     engine_code,
     fuel: ofCode.fuel ?? fuelOf(own) ?? fuelOf(ofEngine),

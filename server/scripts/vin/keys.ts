@@ -1,12 +1,16 @@
+import { entryOf } from '../../src/collections';
 import { VIN_CHARACTERS } from '../../src/vin/standard';
 
 /** The characters allowed in each of a VIN's places 4 to 11. */
 export type Mask = string[];
 
 const MASK_LENGTH = 8;
+const masks = new Map<string, Mask | null>();
 
 /** Null for keys that need the serial number. The bar in vPIC's keys is the check digit's place. */
-export function toMask(keys: string): Mask | null {
+export const toMask = (keys: string): Mask | null => entryOf(masks, keys, () => readKeys(keys));
+
+function readKeys(keys: string): Mask | null {
   const places = (keys.toUpperCase().match(/\[[^\]]*\]|./g) ?? []).map((key) => {
     if ('*|#'.includes(key)) return VIN_CHARACTERS;
     const allowed = key.length === 1 ? `[${key.replace(/\W/, '_')}]` : key;

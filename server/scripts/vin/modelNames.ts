@@ -9,19 +9,19 @@ const resolved = new Map<string, string | null>();
 
 /** vPIC's names that the catalogue reads differently, or not at all. */
 const RENAMED: Record<string, string> = {
-  'GMT-400': 'C/K',
-  'Caravan/Grand Caravan': 'Caravan',
-  'Corolla Matrix': 'Matrix',
-  'Jimmy Utility': 'Jimmy',
+  'Chevrolet GMT-400': 'C/K',
+  'GMC GMT-400': 'Sierra',
+  'GMC C/K Pickup': 'Sierra',
+  'Dodge Caravan/Grand Caravan': 'Caravan',
+  'Toyota Corolla Matrix': 'Matrix',
+  'GMC Jimmy Utility': 'Jimmy',
+  'GMC S15 Utility': 'S-15 Jimmy',
+  'Chevrolet G-Series': 'G-Series Van',
+  'Isuzu Rodeo/Amigo': 'Rodeo',
 };
-const PAYLOADS: [RegExp, string][] = [
-  [/\b1\/2 ton/i, '1500'],
-  [/\b3\/4 ton/i, '2500'],
-  [/(?<!\/)\b1 ton/i, '3500'],
-];
 
-export function catalogueMake({ make = '' }: Filing): string | undefined {
-  return knownMakes.get(make.toUpperCase());
+export function catalogueMake({ make = '', model = '' }: Filing): string | undefined {
+  return knownMakes.get(model.startsWith('Scion') ? 'SCION' : make.toUpperCase());
 }
 
 function entryFor(make: string, model: string) {
@@ -31,17 +31,20 @@ function entryFor(make: string, model: string) {
 /** The catalogue's name for one of vPIC's models, or null if it has no single one. */
 export function catalogueModel(make: string, model: string, year: number): string | null {
   return entryOf(resolved, `${make}\t${model}\t${year}`, () => {
-    const found = catalogue.resolveListing({ make, model: RENAMED[model] ?? model, year });
+    const found = catalogue.resolveListing({
+      make,
+      model: RENAMED[`${make} ${model}`] ?? model,
+      year,
+    });
     return found.make === make && entryFor(make, found.model) ? found.model : null;
   });
 }
 
-/** The variant of a model that a series or a trim names: a Silverado of "1/2 ton" is a 1500. */
+/** The variant of a model that a series or a trim names: an ES "330" is an ES 330. */
 export function variantOf(make: string, model: string, text: string, year: number): string | null {
-  const payloads = PAYLOADS.filter(([ton]) => ton.test(text)).map(([, series]) => series);
-  const named = (payloads.length > 0 ? payloads : text.split(/[/,]/)).map(
-    (part) => catalogueModel(make, `${model} ${part}`, year) ?? model,
-  );
+  const named = text
+    .split(/[/,]/)
+    .map((part) => catalogueModel(make, `${model} ${part}`, year) ?? model);
   const [variant = model, another] = new Set(named);
   return !another && entryFor(make, variant)?.family === model ? variant : null;
 }

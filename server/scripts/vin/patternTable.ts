@@ -1,9 +1,10 @@
 import { entryOf, groupBy } from '../../src/collections';
 import type { Maker, PatternFacts, PatternTable } from '../../src/vin/patterns';
-import { filedFacts } from './filedFacts';
+import { fillEngineGaps } from './engineGaps';
+import { filedFacts, SERIES_BY_PAYLOAD } from './filedFacts';
 import { intersect, toKeys, toMask, type Mask } from './keys';
 import { catalogueMake, catalogueModel, hasVariants, variantOf } from './modelNames';
-import type { Filing, Vpic } from './vpic';
+import type { Filing, SchemaUse, Vpic } from './vpic';
 
 interface Filed {
   mask: Mask;
@@ -12,6 +13,12 @@ interface Filed {
 interface Draft {
   mask: Mask;
   facts: PatternFacts;
+}
+
+export interface DraftSchema {
+  make: string;
+  year: number;
+  patterns: Draft[];
 }
 
 /** A model's pattern, after one for each variant that the schema's series and trims name. */
@@ -26,54 +33,77 @@ function modelPatterns({ mask, filing }: Filed, schema: Filed[], year: number): 
       .find(Boolean);
     return both && variant ? [{ mask: both, facts: { make, model: variant } }] : [];
   });
-  return [...variants, { mask, facts: { make, model } }];
+  const bySeries = Object.keys(SERIES_BY_PAYLOAD).flatMap((series) => {
+    const variant = variantOf(make, model, series, year);
+    return variant ? [[series, variant] as const] : [];
+  });
+  const facts = {
+    make,
+    model,
+    variants: bySeries.length > 0 ? Object.fromEntries(bySeries) : undefined,
+  };
+  return [...variants, { mask, facts }];
 }
 
-/** Nothing for a schema with no model of the catalogue, such as a heavy truck's. */
-function schemaPatterns(filings: Map<string, Filing>, year: number, vpic: Vpic): Draft[] {
-  const schema = [...filings].flatMap(([keys, filing]) => {
+/** Null for a schema of other vehicles than the catalogue's, such as heavy trucks. */
+function draftSchema(vpic: Vpic, use: SchemaUse, makerMake?: string): DraftSchema | null {
+  const year = use.yearFrom;
+  const schema = [...(vpic.filings.get(use.schema) ?? [])].flatMap(([keys, filing]) => {
     const mask = toMask(keys);
     return mask ? [{ mask, filing }] : [];
   });
   const models = schema
     .filter(({ filing }) => filing.model)
     .flatMap((filed) => modelPatterns(filed, schema, year));
-  const make = models.find(({ facts }) => facts.model)?.facts.make;
-  if (!make) return [];
+  const make = models.length > 0 ? models.find(({ facts }) => facts.model)?.facts.make : makerMake;
+  if (!make) return null;
   const others = schema.map(({ mask, filing }) => ({
     mask,
     facts: filedFacts(filing, make, vpic.engines),
   }));
-  return [...models, ...others];
+  return { make, year, patterns: [...models, ...others] };
+}
+
+/** A schema with no model is read as its maker's, so those with models go first. */
+function draftSchemas(vpic: Vpic): Map<number, DraftSchema> {
+  const drafts = new Map<number, DraftSchema>();
+  const makes = new Map<string, string>();
+  for (const use of [...vpic.uses, ...vpic.uses]) {
+    const draft = drafts.get(use.schema) ?? draftSchema(vpic, use, makes.get(use.makerCode));
+    if (!draft) continue;
+    drafts.set(use.schema, draft);
+    if (draft.patterns.some(({ facts }) => facts.model)) makes.set(use.makerCode, draft.make);
+  }
+  return drafts;
 }
 
 export function buildPatternTable(vpic: Vpic): PatternTable {
-  const lastYear = Math.max(...vpic.uses.map(({ yearFrom }) => yearFrom));
+  const drafts = draftSchemas(vpic);
+  fillEngineGaps([...drafts.values()]);
+
   const factIndexes = new Map<string, number>();
-  const schemas: string[] = [];
-  const kept = new Map<number, { index: number; makes: string[] }>();
+  const schemaIndexes = new Map<string, number>();
+  const encode = ({ mask, facts }: Draft): string[] => {
+    const text = JSON.stringify(facts);
+    return text === '{}'
+      ? []
+      : [`${toKeys(mask)}:${entryOf(factIndexes, text, () => factIndexes.size)}`];
+  };
 
-  for (const [, uses] of groupBy(vpic.uses, ({ schema }) => String(schema))) {
-    const [{ schema = 0, yearFrom = 0 } = {}] = uses;
-    const drafts = schemaPatterns(vpic.filings.get(schema) ?? new Map(), yearFrom, vpic);
-    const entries = drafts.flatMap(({ mask, facts }) => {
-      const text = JSON.stringify(facts);
-      if (text === '{}') return [];
-      return `${toKeys(mask)}:${entryOf(factIndexes, text, () => factIndexes.size)}`;
-    });
-    if (entries.length === 0) continue;
-    const makes = drafts.flatMap(({ facts }) => facts.make ?? []);
-    kept.set(schema, { index: schemas.push([...new Set(entries)].join(' ')) - 1, makes });
-  }
-
+  const lastYear = Math.max(...vpic.uses.map(({ yearFrom }) => yearFrom));
   const makers: Record<string, Maker> = {};
-  for (const { makerCode, schema, yearFrom, yearTo } of vpic.uses) {
-    const found = kept.get(schema);
-    if (!found) continue;
-    const maker = (makers[makerCode] ??= { makes: [], schemas: [] });
-    maker.makes = [...new Set([...maker.makes, ...found.makes])];
-    maker.schemas.push([found.index, yearFrom, Math.min(yearTo ?? lastYear, lastYear)]);
+  for (const [makerCode, uses] of groupBy(vpic.uses, (use) => use.makerCode)) {
+    const patternsOf = ({ schema }: SchemaUse): Draft[] => drafts.get(schema)?.patterns ?? [];
+    const makes = [...new Set(uses.flatMap(patternsOf).flatMap(({ facts }) => facts.make ?? []))];
+    if (makes.length === 0) continue;
+    const schemas = uses.flatMap((use): Maker['schemas'] => {
+      const text = [...new Set(patternsOf(use).flatMap(encode))].join(' ');
+      if (!text) return [];
+      const index = entryOf(schemaIndexes, text, () => schemaIndexes.size);
+      return [[index, use.yearFrom, Math.min(use.yearTo ?? lastYear, lastYear)]];
+    });
+    makers[makerCode] = { makes, schemas };
   }
   const facts = [...factIndexes.keys()].map((text) => JSON.parse(text) as PatternFacts);
-  return { makers, facts, schemas };
+  return { makers, facts, schemas: [...schemaIndexes.keys()] };
 }

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import { decodeDesign, matchingFacts } from './design';
+import { decodeDesign } from './design';
 import { NO_ATTRIBUTES, type DecodedVin } from './facts';
-import { makerOf } from './patterns';
+import { closeness, makerOf, schemasOf } from './patterns';
 import { codedYears, FIRST_VIN_YEAR, isValidVin, yearCode } from './standard';
 
 const DESCRIPTION_LENGTH = 8;
@@ -71,8 +71,11 @@ export function decodeVinStart(start: string): VinStart | null {
   const designsIn = (year: number): VinStart[] =>
     start.length >= DESCRIPTION_LENGTH
       ? [decodeDesign(start, year) ?? []].flat()
-      : matchingFacts(start, year).map(({ make = null, model = null }) => {
-          return { ...NO_ATTRIBUTES, make, model, year, trim: null };
-        });
+      : schemasOf(start, year)
+          .flatMap(({ patterns }) => patterns)
+          .filter(({ keys, facts }) => facts.model && closeness(keys, start) >= 0)
+          .map(({ facts: { make = null, model = null } }) => {
+            return { ...NO_ATTRIBUTES, make, model, year, trim: null };
+          });
   return commonFacts(years.flatMap(designsIn).filter(({ model }) => model));
 }

@@ -5,7 +5,7 @@ import {
   type KnownAttributes,
   type VinAttributes,
 } from './facts';
-import { closeness, makerOf, schemasOf, type PatternFacts } from './patterns';
+import { closeness, makerOf, schemasOf, type PatternFacts, type Schema } from './patterns';
 import { rangeOf, ruledFacts } from './rules';
 
 /** What vPIC may mean by a body, when the model was never built as the one that it names. */
@@ -18,27 +18,34 @@ const LIKE_BODIES: Partial<Record<Body, Body[]>> = {
 };
 const USUAL_DOORS: Partial<Record<Body, number>> = { Sedan: 4, Coupe: 2, Convertible: 2 };
 
-/** More than any pattern's closeness. */
-const OWN_SCHEMA_BONUS = 100;
-
 /**
  * The facts of each pattern that the VIN matches, the most trusted first. A maker code has schemas
- * for several models, which give one character different meanings: the model's own schema leads.
+ * for several models, which give one character different meanings. So the model's own schemas lead,
+ * the shared ones follow, and those of other models are left out.
  */
 export function matchingFacts(vin: string, year: number): PatternFacts[] {
-  const matches = schemasOf(vin, year).flatMap((schema) => {
-    const found = [];
-    for (const { keys, facts } of schema) {
+  const matches: { facts: PatternFacts; score: number; schema: Schema }[] = [];
+  for (const schema of schemasOf(vin, year)) {
+    for (const { keys, facts } of schema.patterns) {
       const score = closeness(keys, vin);
-      if (score >= 0) found.push({ facts, score, schema });
+      if (score >= 0) matches.push({ facts, score, schema });
     }
-    return found;
-  });
+  }
   matches.sort((a, b) => b.score - a.score);
   const model = matches.find(({ facts }) => facts.model)?.facts.model;
-  const own = matches.filter(({ facts }) => facts.model === model).map(({ schema }) => schema);
-  for (const match of matches) if (own.includes(match.schema)) match.score += OWN_SCHEMA_BONUS;
-  return matches.sort((a, b) => b.score - a.score).map(({ facts }) => facts);
+  const own = matches
+    .filter(({ facts }) => facts.make && facts.model === model)
+    .map(({ schema }) => schema);
+  return [
+    ...matches.filter(({ schema }) => own.includes(schema)),
+    ...matches.filter(({ schema }) => schema.isShared),
+  ].map(({ facts }) => facts);
+}
+
+function modelOf(vin: string, sources: PatternFacts[], make: string | null, year: number) {
+  const { model = null, variants } = sources.find((facts) => facts.model) ?? {};
+  const ruled = ruledFacts(vin, { make, model, year });
+  return ruled.model ?? variants?.[ruled.series ?? firstOf(sources, 'series') ?? ''] ?? model;
 }
 
 function firstOf<Name extends keyof PatternFacts>(
@@ -91,9 +98,8 @@ export function decodeDesign(vin: string, year: number): DecodedVin | null {
   if (sources.length === 0) return null;
   const [onlyMake = null, otherMake] = makerOf(vin)?.makes ?? [];
   const make = firstOf(sources, 'make') ?? (otherMake ? null : onlyMake);
-  const filedModel = firstOf(sources, 'model');
-  const ruled = ruledFacts(vin, { make, model: filedModel, year });
-  const model = ruled.model ?? filedModel;
+  const model = modelOf(vin, sources, make, year);
+  const ruled = ruledFacts(vin, { make, model, year });
   const range = rangeOf(make, model);
   return {
     make,

@@ -3,12 +3,26 @@ import { once } from '../once';
 import type { KnownAttributes } from './facts';
 import { readBuiltFile } from './files';
 
-export type PatternFacts = KnownAttributes & { make?: string; model?: string; trim?: string };
+export interface PatternFacts extends KnownAttributes {
+  make?: string;
+  model?: string;
+  trim?: string;
+  /** A truck's payload class, such as 1500, which is filed apart from its model. */
+  series?: string;
+  /** With a model: its variant's name for each series. */
+  variants?: Record<string, string>;
+}
 
 /** `keys` describes a VIN from its fourth character: `*` is any, and `[ABC]` one of those. */
 export interface Pattern {
   keys: string;
   facts: PatternFacts;
+}
+
+export interface Schema {
+  patterns: Pattern[];
+  /** It names no model, and serves all that the maker built that year. */
+  isShared: boolean;
 }
 
 export interface Maker {
@@ -28,15 +42,16 @@ export const MAKER_CODE_LENGTH = 3;
 
 const table = once(() => readBuiltFile<PatternTable>('patterns'));
 
-const parsedSchemas = new LRUCache<number, Pattern[]>({
+const parsedSchemas = new LRUCache<number, Schema>({
   maxSize: 100_000,
-  sizeCalculation: (patterns) => patterns.length,
-  memoMethod(schema) {
+  sizeCalculation: ({ patterns }) => patterns.length,
+  memoMethod(index) {
     const { schemas, facts } = table();
-    return (schemas[schema] ?? '').split(' ').map((entry) => {
-      const [keys = '', index] = entry.split(':');
-      return { keys, facts: facts[Number(index)] ?? {} };
+    const patterns = (schemas[index] ?? '').split(' ').map((entry) => {
+      const [keys = '', factIndex] = entry.split(':');
+      return { keys, facts: facts[Number(factIndex)] ?? {} };
     });
+    return { patterns, isShared: !patterns.some((pattern) => pattern.facts.make) };
   },
 });
 
@@ -44,8 +59,8 @@ export function makerOf(vin: string): Maker | undefined {
   return table().makers[vin.slice(0, MAKER_CODE_LENGTH)];
 }
 
-/** The patterns of each schema that the VIN's maker filed for that year. */
-export function schemasOf(vin: string, year: number): Pattern[][] {
+/** The schemas that the VIN's maker filed for that year. */
+export function schemasOf(vin: string, year: number): Schema[] {
   return (makerOf(vin)?.schemas ?? [])
     .filter(([, from, to]) => from <= year && year <= to)
     .map(([schema]) => parsedSchemas.memo(schema));

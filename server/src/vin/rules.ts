@@ -5,7 +5,7 @@ import { parse } from 'yaml';
 import { z } from 'zod';
 import { entryOf } from '../collections';
 import { once } from '../once';
-import { includesYear, yearSpanSchema } from '../generations/yearSpan';
+import { includesYear, yearSpanSchema, type YearSpan } from '../generations/yearSpan';
 import type { Body, KnownAttributes } from './facts';
 import { VIN_FOLDER } from './files';
 
@@ -17,17 +17,28 @@ export interface ModelRange {
   bodies: Body[];
   sizes: number[];
   drive: KnownAttributes['drive'];
+  /** For the bodies and sizes that it had only in some years. */
+  years: Map<string | number, YearSpan>;
 }
+
+const rangeWordSchema = z.tuple([
+  z.enum([...BODY_STYLES, ...DRIVES]).or(numberSchema),
+  yearSpanSchema.optional(),
+]);
 
 const rangeSchema = z
   .string()
-  .transform((text) => text.split(' '))
-  .pipe(z.array(z.enum([...BODY_STYLES, ...DRIVES]).or(numberSchema)))
-  .transform((words): ModelRange => ({
-    bodies: BODY_STYLES.filter((body) => words.includes(body)),
-    sizes: words.filter((word) => typeof word === 'number'),
-    drive: DRIVES.find((drive) => words.includes(drive)),
-  }));
+  .transform((text) => text.split(' ').map((word) => word.split('@')))
+  .pipe(z.array(z.any().pipe(rangeWordSchema)))
+  .transform((entries): ModelRange => {
+    const words = entries.map(([word]) => word);
+    return {
+      bodies: BODY_STYLES.filter((body) => words.includes(body)),
+      sizes: words.filter((word) => typeof word === 'number'),
+      drive: DRIVES.find((drive) => words.includes(drive)),
+      years: new Map(entries.flatMap(([word, years]) => (years ? [[word, years]] : []))),
+    };
+  });
 
 const scopeShape = {
   models: namesSchema.optional(),
@@ -40,6 +51,7 @@ const correctionSchema = z
   .strictObject({
     ...scopeShape,
     model: z.string().optional(),
+    series: z.string().optional(),
     body: z.enum(BODY_STYLES).optional(),
     engine_liters: numberSchema.optional(),
     cylinders: numberSchema.optional(),
@@ -66,7 +78,7 @@ const driveSchema = z
     })),
   );
 
-type RuleFacts = KnownAttributes & { model?: string };
+type RuleFacts = KnownAttributes & { model?: string; series?: string };
 type Rule = z.infer<typeof correctionSchema>[number];
 
 /** Each file is keyed by lists of makes. Gives every make with each value that it is under. */
@@ -104,7 +116,7 @@ function broaderNames(model: string | null): string[] {
   return words.map((_, dropped) => words.slice(0, words.length - dropped).join(' '));
 }
 
-const ANY_RANGE: ModelRange = { bodies: [], sizes: [], drive: undefined };
+const ANY_RANGE: ModelRange = { bodies: [], sizes: [], drive: undefined, years: new Map() };
 
 export function rangeOf(make: string | null, model: string | null): ModelRange {
   const known = broaderNames(model).map((name) => ranges().get(`${make} ${name}`));
