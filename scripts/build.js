@@ -1,12 +1,15 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildServer } from './buildServer.js';
 import { buildZod } from './buildZod.js';
 import { compressAssets } from './compressAssets.js';
-import { ROOT, run } from './run.js';
+import { changedAt, ROOT, run } from './run.js';
 
-const isMade = ['places.json', 'empty-database.tgz'].every((name) =>
-  existsSync(join(ROOT, 'server/data/generated', name)),
+const isMade = [
+  ['places.json', 'buildPlaces.ts'],
+  ['empty-database.tgz', 'buildEmptyDatabase.ts'],
+].every(
+  ([file, script]) =>
+    changedAt(`server/data/generated/${file}`) >= changedAt(`server/scripts/${script}`),
 );
 if (!isMade) run('npm run build:data');
 await buildServer('server/dist');

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { spawnSync } from 'node:child_process';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -26,3 +27,7 @@ export function run(command, folder = '.') {
   });
   if (status !== 0) process.exit(status ?? 1);
 }
+
+/** @param {string} file */
+export const changedAt = (file) =>
+  statSync(join(ROOT, file), { throwIfNoEntry: false })?.mtimeMs ?? 0;

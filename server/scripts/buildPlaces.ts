@@ -49,6 +49,7 @@ function toGazetteer(towns: Town[], postcodes: Postcode[]): Gazetteer {
     ...towns.flatMap((town, row) => [...keysOf(town)].map((key) => ({ key, row }))),
     ...postcodes.map(({ code }, at) => ({ key: code.toLowerCase(), row: towns.length + at })),
   ].sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
+  const timeZones = [...new Set(towns.flatMap(({ timeZone }) => timeZone ?? []))];
   return {
     credit: CREDIT,
     names: places.map(({ name }) => name),
@@ -56,6 +57,8 @@ function toGazetteer(towns: Town[], postcodes: Postcode[]): Gazetteer {
     lats: places.map((place) => roundPoint(place).lat),
     lngs: places.map((place) => roundPoint(place).lng),
     populations: towns.map(({ population }) => population),
+    timeZones,
+    townZones: towns.map(({ timeZone }) => timeZones.indexOf(timeZone ?? '')),
     keys: entries.map(({ key }) => key),
     keyRows: entries.map(({ row }) => row),
   };

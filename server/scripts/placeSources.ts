@@ -14,6 +14,7 @@ export interface NamedPoint extends Point {
 export interface Town extends NamedPoint {
   population: number;
   aliases: string[];
+  timeZone?: string;
 }
 
 export interface Postcode extends NamedPoint {
@@ -92,7 +93,9 @@ export function readTowns(): Town[] {
     // A district often carries its whole city's population. It stays findable, but ranks last.
     const population = kind === 'PPLX' ? 0 : Number(cells[14]);
     const point = { lat: Number(lat), lng: Number(lng) };
-    return [{ name, region, ...point, population, aliases: aliases.split(',') }];
+    return [
+      { name, region, ...point, population, aliases: aliases.split(','), timeZone: cells[17] },
+    ];
   });
 }
 

@@ -3,6 +3,7 @@ import type { Gazetteer } from './gazetteer';
 
 const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 const NEARBY_KM = 100;
+const SAME_ZONE_KM = 15;
 const HAMLET_POPULATION = 100;
 
 /** A map needs names at every scale, so each of these distances gets its own largest towns. */
@@ -39,6 +40,17 @@ export function nearestTownRow(gazetteer: Gazetteer, point: Point): number | und
     if (score < bestScore) [best, bestScore] = [row, score];
   }
   return best;
+}
+
+/** The time zone of the nearest town, if one is close enough to speak for the point. */
+export function nearbyTimeZone(gazetteer: Gazetteer, point: Point): string | undefined {
+  const squaredKm = measureFrom(gazetteer, point);
+  let nearestZone = -1;
+  let nearest = SAME_ZONE_KM * SAME_ZONE_KM;
+  gazetteer.townZones.forEach((zone, row) => {
+    if (zone >= 0 && squaredKm(row) < nearest) [nearestZone, nearest] = [zone, squaredKm(row)];
+  });
+  return gazetteer.timeZones[nearestZone];
 }
 
 export function landmarkRows(gazetteer: Gazetteer, point: Point): number[] {

@@ -17,6 +17,9 @@ export interface Gazetteer {
   lngs: number[];
   /** One for each town, and so also the number of towns. */
   populations: number[];
+  timeZones: string[];
+  /** For each town, its place in `timeZones`, or -1 where the source gives none. */
+  townZones: number[];
   /** Name keys and postcodes, sorted. */
   keys: string[];
   /** The row of the place that each key names. */

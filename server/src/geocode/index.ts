@@ -1,5 +1,6 @@
 import type { Place, Point } from '@junkyard/contract';
-import { landmarkRows, nearestTownRow } from './byPoint';
+import coarseZoneAt from '@photostructure/tz-lookup';
+import { landmarkRows, nearbyTimeZone, nearestTownRow } from './byPoint';
 import { findPlaces } from './byText';
 import { GAZETTEER_FILE, placeAt, readGazetteer, type Gazetteer } from './gazetteer';
 
@@ -23,4 +24,9 @@ export function nearestPlace(point: Point): Place | undefined {
 /** The towns that label a map centred on a point, at any zoom, largest first. */
 export function placesAround(point: Point): Place[] {
   return landmarkRows(gazetteer(), point).map((row) => placeAt(gazetteer(), row));
+}
+
+/** The world map of zones is too coarse near their borders, so a town nearby has the last word. */
+export function timeZoneAt(point: Point): string {
+  return nearbyTimeZone(gazetteer(), point) ?? coarseZoneAt(point.lat, point.lng);
 }

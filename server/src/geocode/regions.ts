@@ -68,3 +68,5 @@ export const REGION_NAMES: Readonly<Record<string, string>> = {
   WY: 'Wyoming',
   YT: 'Yukon',
 };
+
+export const CANADIAN_REGIONS = 'AB BC MB NB NL NS NT NU ON PE QC SK YT'.split(' ');

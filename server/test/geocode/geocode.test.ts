@@ -1,7 +1,7 @@
 import { distanceKm, placeSchema } from '@junkyard/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { geocode, nearestPlace, placesAround } from '../../src/geocode';
+import { geocode, nearestPlace, placesAround, timeZoneAt } from '../../src/geocode';
 import { readGazetteer } from '../../src/geocode/gazetteer';
 import { fuzzing } from '../support/fuzzing';
 
@@ -42,6 +42,21 @@ describe('typed places', () => {
     ['winston salem', 'Winston-Salem, NC'],
     ['portland maine', 'Portland, ME'],
     ['texas', 'Houston, TX'],
+    ['California', 'Los Angeles, CA'],
+    ['Michigan', 'Detroit, MI'],
+    ['Washington', 'Washington, DC'],
+    ['California, MD', 'California, MD'],
+    ['Richmond, Canada', 'Richmond, BC'],
+    ['Ontario, Canada', 'Toronto, ON'],
+    ['Vancouver, USA', 'Vancouver, WA'],
+    ['Pheonix', 'Phoenix, AZ'],
+    ['Tuscon', 'Tucson, AZ'],
+    ['Tuscon AZ', 'Tucson, AZ'],
+    ['Cihcago', 'Chicago, IL'],
+    ['915 I St, West Sacramento, CA', 'West Sacramento, CA'],
+    ['2985 160th Street West Rosemount Minnesota', 'Rosemount, MN'],
+    ['12 Denver Ave Apt 4, Boise', 'Boise, ID'],
+    ['100 Queen St W, Toronto, Ontario, Canada', 'Toronto, ON'],
   ])('reads %j as %s', (typed, label) => {
     expect(geocode(typed)[0]?.label).toBe(label);
   });
@@ -69,10 +84,17 @@ describe('typed places', () => {
     expect(labelsOf(geocode('st louis')).filter((label) => !label.includes('Louis'))).toEqual([]);
   });
 
-  it.each(['', '   ', 'xyzzyq', '00000', 'Z9Z 9Z9', 'H0H 0H0', 'Paris, France', 'Sacramento, TX'])(
-    'finds nothing for %j',
-    (typed) => expect(geocode(typed)).toEqual([]),
-  );
+  it.each([
+    '',
+    '   ',
+    'xyzzyq',
+    '00000',
+    'Z9Z 9Z9',
+    'H0H 0H0',
+    'Paris, France',
+    '123 Main St',
+    'Sacramento, TX',
+  ])('finds nothing for %j', (typed) => expect(geocode(typed)).toEqual([]));
 
   it('answers any text with a short list of distinct, valid places', () => {
     const text = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z0-9 ,]{0,8}$/));
@@ -103,6 +125,15 @@ describe('positions', () => {
     expect(labels).toEqual(expect.arrayContaining(['Elk Grove, CA', 'Stockton, CA', 'Reno, NV']));
     expect(labels.length).toBeLessThan(200);
   });
+});
+
+it.each([
+  ['Yuma', 32.69, -114.62, 'America/Phoenix'],
+  ['Williston', 48.15, -103.62, 'America/Chicago'],
+  ['Sacramento', 38.58, -121.49, 'America/Los_Angeles'],
+  ['Paris', 48.86, 2.35, 'Europe/Paris'],
+])('knows the time zone of %s', (_name, lat, lng, zone) => {
+  expect(timeZoneAt({ lat, lng })).toBe(zone);
 });
 
 it('says how to make a missing index', () => {
