@@ -1,18 +1,25 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP } from '@/constants/theme';
 import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
 import { usePalette } from '@/hooks/ui/usePalette';
-import { PANEL_HEIGHT, type SheetPanelProps } from './StillPanel';
+import { isSecondTap } from '@/services/taps';
 
-const SNAP_POINTS = [PANEL_HEIGHT];
+export interface SheetPanelProps {
+  onClose: () => void;
+  style: StyleProp<Pick<ViewStyle, 'backgroundColor' | 'borderTopLeftRadius'>>;
+  children: ReactNode;
+}
+
+const SNAP_POINTS = ['92%'];
 
 // A browser scrolls any hidden overflow to reach the focus, which starts below the screen.
 // There `detached` takes away the library's own, and a clip, which cannot scroll, stands in for it.
@@ -20,10 +27,18 @@ const IS_BROWSER = Platform.OS === 'web';
 const CLIP = { overflow: 'clip' } as unknown as ViewStyle;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const sheet = useBottomSheet();
+  // Not a Pressable, which would take the modal's first focus.
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View
+      aria-hidden
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => isSecondTap(event) || sheet.close()}
+    >
       <BottomSheetBackdrop
         {...props}
+        pressBehavior="none"
         accessibilityRole={null}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
