@@ -5,7 +5,7 @@ test.beforeEach(({ page }) => page.goto('/'));
 
 test('the radius says how many yards it takes in, before a search is spent', async ({ page }) => {
   await button(page, /^Set your location/).click();
-  await page.getByLabel('City or postcode').fill('modesto, ca');
+  await page.getByLabel('City, ZIP or postal code').fill('modesto, ca');
   await button(page, 'Modesto, CA').click();
   await expect(shown(page, '2 yards in range')).toBeVisible();
   await page.getByRole('slider').press('PageDown');

@@ -64,7 +64,10 @@ test('the outline map names towns, pans and zooms, and a change of unit keeps th
   page,
 }) => {
   await openMapAt(page, 'Sacramento, CA', 25);
-  await expect(header(page)).toContainText('The street map is unavailable');
+  await expect(header(page)).not.toContainText('unavailable');
+  await expect(
+    page.getByTestId('outline-map').getByText('Sacramento', { exact: true }),
+  ).toBeVisible();
   await expect(page.getByTestId('outline-map').getByText('Elk Grove')).toBeVisible();
   const circle = page.getByTestId('radius-circle');
   const before = await circle.boundingBox();
@@ -83,9 +86,9 @@ test('the outline map names towns, pans and zooms, and a change of unit keeps th
   expect((await circle.boundingBox()).width / before.width).toBeCloseTo(0.5, 1);
 
   await button(page, 'Change location: Sacramento, CA').click();
-  await page.getByRole('radio', { name: 'Kilometres' }).click();
+  await page.getByRole('radio', { name: 'Kilometers' }).click();
   await button(page, 'Done').click();
-  await expect(slider(page)).toHaveAttribute('aria-valuetext', '40 kilometres');
+  await expect(slider(page)).toHaveAttribute('aria-valuetext', '40 kilometers');
 });
 
 test('a link opens on its yard, after Retry if the server was out of reach', async ({

@@ -24,7 +24,8 @@ test("a yard's card opens the matches that its pin counts, at no cost", async ({
   await button(page, 'Show 2 matches').click();
   await expect(cards(page)).toHaveText([/1997 Honda.*Oak Hollow/, /1999 Honda.*Oak Hollow/]);
   await button(page, 'Back').click();
-  await expect(shown(page, /Inventory uses 1 search.*4\/5/)).toBeVisible();
+  await expect(button(page, 'View inventory')).toContainText('Uses 1 search · 4 left');
+  await expect(button(page, 'Back to car')).toHaveCount(0);
   await button(page, 'Count all').click();
   await expect(pin(page, 'Oak Hollow Pick-a-Part, 4 matches')).toBeVisible();
   await expect(button(page, /^Show \d+ match/)).toHaveCount(0);
@@ -88,4 +89,37 @@ test('a link cannot lead outside the yards that were searched', async ({ page, s
     await page.goto(`${inventory}?yard=${yard}`);
     await expect(cards(page)).toHaveCount(4);
   }
+});
+
+test("a yard's cost is on its button, in view on a small phone, and is paid once", async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openOakHollow(page);
+  await expect(button(page, 'View inventory')).toBeInViewport({ ratio: 1 });
+  await button(page, 'View inventory').click();
+  await expect(cards(page)).toHaveCount(4);
+  await button(page, 'Back').click();
+  await button(page, 'Reopen inventory').click();
+  await expect(cards(page)).toHaveCount(4);
+
+  await page.goto(`/map?yard=${await server.addYard({ name: 'Bare', lat: 38, lng: -121 })}`);
+  await expect(button(page, 'View inventory')).toBeDisabled();
+  await openTab(page, 'Search');
+  await expect(shown(page, 'Searches left today: 3/5')).toBeVisible();
+});
+
+test("the header's count opens those cars for free, and follows a reopened search", async ({
+  page,
+}) => {
+  await button(page, 'Back').click();
+  await searchFor(page, '92 miata');
+  await button(page, 'Back').click();
+  await button(page, /^Reopen .*Civic/).click();
+  await expect(cards(page)).toHaveCount(5);
+  await button(page, 'Back').click();
+  await openTab(page, 'Map');
+  await button(page, /^2 yards · 5 matching vehicles in range.*Free/).click();
+  await expect(cards(page)).toHaveCount(5);
 });

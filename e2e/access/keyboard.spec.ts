@@ -51,8 +51,8 @@ test('keys search with the pickers, bookmark a car, remove it and undo', async (
   await keyPress(page.getByRole('checkbox', { name: /^Oak Hollow/ }), 'Space');
   await keyPress(button(page, 'Done'));
   await keyPress(button(page, 'Search'));
-  await expect(heading(page, 'Mazda MX-5 Miata 1997 or older')).toBeFocused();
-  await expect(page).toHaveTitle('Mazda MX-5 Miata 1997 or older · Junkyard Parts Search');
+  await expect(heading(page, '1997 or older Mazda MX-5 Miata')).toBeFocused();
+  await expect(page).toHaveTitle('1997 or older Mazda MX-5 Miata · Junkyard Parts Search');
 
   await keyPress(cards(page));
   await keyPress(button(page, 'Bookmark this car'));
@@ -72,7 +72,7 @@ test('keys search with the pickers, bookmark a car, remove it and undo', async (
 
 test('keys set the location and radius, type a search, filter and sort', async ({ page }) => {
   await keyPress(button(page, /^Set your location/));
-  await keyIn(page.getByLabel('City or postcode'), 'sacramento, ca');
+  await keyIn(page.getByLabel('City, ZIP or postal code'), 'sacramento, ca');
   await keyPress(slider(page), 'PageUp');
   await keyPress(button(page, 'Done'));
   await expect(button(page, 'Change location: Sacramento, CA, 90 mi radius')).toBeFocused();
@@ -93,7 +93,7 @@ test('keys set the location and radius, type a search, filter and sort', async (
 test('keys choose a yard and open its inventory', async ({ page }) => {
   await keyPress(tab(page, 'Map'));
   await keyPress(button(page, 'Enter a place'));
-  await keyIn(page.getByLabel('City or postcode'), 'sacramento, ca');
+  await keyIn(page.getByLabel('City, ZIP or postal code'), 'sacramento, ca');
   await keyPress(slider(page), 'PageDown');
   await expect(header(page)).toContainText('2 yards');
   await keyPress(button(page, /^River Bend/));
@@ -124,7 +124,7 @@ test('keys create, edit, switch and delete an alert', async ({ page }) => {
 
 test('keys change the settings, and buy and restore Premium', async ({ page }) => {
   await keyPress(tab(page, 'Settings'));
-  for (const choice of ['Kilometres', 'Dark']) {
+  for (const choice of ['Kilometers', 'Dark']) {
     await keyPress(radio(page, choice), 'Space');
     await expect(radio(page, choice)).toBeChecked();
   }

@@ -3,7 +3,7 @@ import type { Tours } from './stage';
 
 export const LOCATION_TOURS: Tours = {
   async 'the location'({ page, server, scene }) {
-    const field = page.getByLabel('City or postcode');
+    const field = page.getByLabel('City, ZIP or postal code');
     await page.goto('/');
     await button(page, /^Set your location/).click();
     await scene('location, none', button(page, 'Use my location'));

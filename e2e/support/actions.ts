@@ -32,6 +32,9 @@ export async function pick(page: Page, label: string, option: string) {
 
 /** Runs a search such as "96-00 civic" from the Search tab, and waits for its results. */
 export async function searchFor(page: Page, text: string) {
+  // Text changes only the fields that it names.
+  await typedField(page).waitFor();
+  if (await button(page, 'Clear').isVisible()) await button(page, 'Clear').click();
   await typedField(page).fill(text);
   await button(page, 'Search').click();
   await expect(page).toHaveURL(/\/results\//);
@@ -52,7 +55,7 @@ export async function setLocation(page: Page, place: string) {
   await button(page, /^Set your location/)
     .last()
     .click();
-  await page.getByLabel('City or postcode').fill(place.toLowerCase());
+  await page.getByLabel('City, ZIP or postal code').fill(place.toLowerCase());
   await button(page, place).click();
   await page
     .getByRole('dialog', { name: 'Location' })

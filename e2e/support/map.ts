@@ -8,7 +8,7 @@ export const slider = (page: Page) => page.getByRole('slider', { name: 'Search r
 export async function openMapAt(page: Page, place: string, miles?: 25) {
   await page.goto('/map');
   await button(page, 'Enter a place').click();
-  await page.getByLabel('City or postcode').fill(place.toLowerCase());
+  await page.getByLabel('City, ZIP or postal code').fill(place.toLowerCase());
   await page.getByRole('button', { name: place, exact: true }).click();
   await expect(slider(page)).toHaveAttribute('aria-valuetext', '50 miles');
   if (miles) await slider(page).press('PageDown');

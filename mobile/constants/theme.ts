@@ -26,6 +26,7 @@ const light = {
   mapWater: '#D5E6F2',
   mapLand: '#F7F9FA',
   mapBorder: '#B4C1C9',
+  mapRange: 'rgba(13, 49, 80, 0.06)',
 };
 
 export type Palette = typeof light;
@@ -56,6 +57,7 @@ const dark: Palette = {
   mapWater: '#06111F',
   mapLand: '#12243A',
   mapBorder: '#35506C',
+  mapRange: 'rgba(108, 178, 238, 0.08)',
 };
 
 export const PALETTES = { light, dark };

@@ -3,6 +3,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocateDevice } from '@/hooks/location/useLocateDevice';
+import { usePlaceFinding } from '@/hooks/location/usePlaceFinding';
 import type { PositionFailure } from '@/services/location/devicePosition';
 import { setPlace, useLocationStore } from '@/store/location/locationStore';
 import { CurrentPlace } from './CurrentPlace';
@@ -29,15 +30,15 @@ export function LocationSheet({
     locator.clearFailure();
     if (closeWhenSet) onClose();
   };
+  const finder = usePlaceFinding((picked) => {
+    setPlace({ ...picked, mode: 'manual' });
+    finish();
+  });
+  // Text left in the field is the place that the user means.
+  const done = (): void => (finder.text.trim() === '' ? onClose() : finder.submit(onClose));
   return (
-    <Sheet title="Location" onClose={onClose}>
-      <PlaceFinder
-        autoFocus={closeWhenSet === true || locator.failure !== null}
-        onPick={(picked) => {
-          setPlace({ ...picked, mode: 'manual' });
-          finish();
-        }}
-      >
+    <Sheet title="Location" onClose={onClose} onDone={done}>
+      <PlaceFinder autoFocus={closeWhenSet === true || locator.failure !== null} finder={finder}>
         {locator.failure && <PositionNotice failure={locator.failure} />}
         <ActionButton
           variant={place ? 'outlined' : 'filled'}

@@ -1,34 +1,25 @@
-import { MAX_TYPED_LENGTH, type Place } from '@junkyard/contract';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { MAX_TYPED_LENGTH } from '@junkyard/contract';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FailureView } from '@/components/ui/FailureView';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { StatusView } from '@/components/ui/StatusView';
 import { TextField } from '@/components/ui/TextField';
-import { usePlaceSuggestions } from '@/hooks/location/usePlaceSuggestions';
+import type { PlaceFinding } from '@/hooks/location/usePlaceFinding';
 
 /** A browser scrolls the whole page to a field that takes the focus while still below the screen. */
 const SHEET_OPENING_MS = 450;
 
 interface PlaceFinderProps {
   autoFocus: boolean;
-  onPick: (place: Place) => void;
+  finder: PlaceFinding;
   /** Shown below the field until there are suggestions to show. */
   children: ReactNode;
 }
 
-export function PlaceFinder({ autoFocus, onPick, children }: PlaceFinderProps): ReactElement {
-  const [text, setText] = useState('');
-  const [submitted, setSubmitted] = useState(false);
-  const { status, places, failure, retry } = usePlaceSuggestions(text);
+export function PlaceFinder({ autoFocus, finder, children }: PlaceFinderProps): ReactElement {
+  const { text, setText, submit, pick, status, places, failure, retry } = finder;
 
   const field = useRef<TextInput>(null);
   useEffect(() => {
@@ -37,33 +28,15 @@ export function PlaceFinder({ autoFocus, onPick, children }: PlaceFinderProps): 
     return () => clearTimeout(timer);
   }, [autoFocus]);
 
-  const pick = (place: Place): void => {
-    Keyboard.dismiss();
-    setText('');
-    onPick(place);
-  };
-
-  // Return takes the best place for the whole text, so it waits for that answer.
-  const takeBest = useEffectEvent(() => {
-    setSubmitted(false);
-    if (places[0]) pick(places[0]);
-  });
-  useEffect(() => {
-    if (submitted && status !== 'searching') takeBest();
-  }, [submitted, status]);
-
   return (
     <>
       <TextField
-        label="City or postcode"
+        label="City, ZIP or postal code"
         icon="search"
         placeholder="Such as Sacramento or 95814"
         value={text}
-        onChangeText={(typed) => {
-          setSubmitted(false);
-          setText(typed);
-        }}
-        onSubmitEditing={() => setSubmitted(true)}
+        onChangeText={setText}
+        onSubmitEditing={() => submit()}
         ref={field}
         autoCorrect={false}
         autoCapitalize="words"
@@ -76,7 +49,7 @@ export function PlaceFinder({ autoFocus, onPick, children }: PlaceFinderProps): 
         <StatusView
           icon="location-outline"
           title="Place not found"
-          detail="Check the spelling, or try a ZIP code, a Canadian postcode or a larger town nearby."
+          detail="Check the spelling, or try a ZIP or postal code, or a larger town nearby."
         />
       )}
       {status === 'searching' && places.length === 0 && (

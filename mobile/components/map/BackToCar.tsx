@@ -1,17 +1,17 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { use, type ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { CoveredScreenContext } from '@/hooks/shell/useCoveredScreen';
 
 /** "Show on map" opens the tabs over a car's details, and a tab has no Back of its own. */
 export function BackToCar(): ReactElement | null {
-  const [isOverCar, setIsOverCar] = useState(false);
-  useFocusEffect(useCallback(() => setIsOverCar(router.canDismiss()), []));
-  if (!isOverCar) return null;
+  const covered = use(CoveredScreenContext);
+  if (covered === undefined) return null;
   return (
     <ActionButton
       variant="plain"
       icon="arrow-back"
-      label="Back to car"
+      label={covered === 'vehicle/[id]' ? 'Back to car' : 'Back'}
       onPress={() => router.dismiss()}
     />
   );

@@ -53,7 +53,7 @@ function useStyleDeadline(styleURL: string, onFailure: () => void): () => void {
 }
 
 export function MapboxCanvas(props: CanvasProps): ReactElement {
-  const { stock, origin, frame, margins, selectedIds, onPress, onFailure } = props;
+  const { entries, origin, frame, margins, selectedIds, onPress, onFailure } = props;
   const styleURL = String(useScheme() === 'dark' ? StyleURL.Dark : StyleURL.Light);
   const onStyleLoaded = useStyleDeadline(styleURL, onFailure);
   const still = useMotionReduced();
@@ -95,7 +95,7 @@ export function MapboxCanvas(props: CanvasProps): ReactElement {
       onMapLoadingError={() => hasLoaded.current || onFailure()}
     >
       <Camera ref={camera} defaultSettings={stop} maxZoomLevel={MAX_ZOOM} />
-      <Pins stock={stock} selectedIds={selectedIds} onPress={onPress} />
+      <Pins entries={entries} selectedIds={selectedIds} onPress={onPress} />
       {origin && <Range origin={origin} />}
     </MapView>
   );
@@ -114,7 +114,7 @@ function Range({ origin }: { origin: Point }): ReactElement {
         <FillLayer
           id="radius-fill"
           belowLayerID={LOWEST_PIN_LAYER}
-          style={{ fillColor: palette.brandText, fillOpacity: 0.08 }}
+          style={{ fillColor: palette.mapRange }}
         />
         <LineLayer
           id="radius-edge"
@@ -134,13 +134,13 @@ function Range({ origin }: { origin: Point }): ReactElement {
 }
 
 const Pins = memo(function Pins({
-  stock,
+  entries,
   selectedIds,
   onPress,
-}: Pick<CanvasProps, 'stock' | 'selectedIds' | 'onPress'>) {
+}: Pick<CanvasProps, 'entries' | 'selectedIds' | 'onPress'>) {
   const styles = pinStyles(usePalette());
   const source = useRef<ShapeSource>(null);
-  const reachKm = useLiveRadius(({ km }) => reachWithin(stock, km));
+  const reachKm = useLiveRadius(({ km }) => reachWithin(entries, km));
 
   const pressPin = async (pin: Feature): Promise<void> => {
     const size: unknown = pin.properties?.point_count;
@@ -149,14 +149,14 @@ const Pins = memo(function Pins({
         ? ((await source.current?.getClusterLeaves(pin, size, 0)) as FeatureCollection).features
         : [pin];
     const ids = new Set(leaves.map(({ properties }): unknown => properties?.yard_id));
-    onPress(stock.filter(({ yard }) => ids.has(yard.id)));
+    onPress(entries.filter(({ yard }) => ids.has(yard.id)));
   };
 
   return (
     <ShapeSource
       ref={source}
       id="yards"
-      shape={pinFeatures(stock, reachKm, selectedIds)}
+      shape={pinFeatures(entries, reachKm, selectedIds)}
       cluster
       clusterRadius={PIN_SPACING}
       // Clustered at every zoom, so that no pin ever hides another on the same spot.

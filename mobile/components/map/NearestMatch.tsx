@@ -11,20 +11,24 @@ import { radiusReaching } from '@/utils/location/radiusSteps';
 import { formatDistance } from '@/utils/location/units';
 
 interface NearestMatchProps {
-  stock: readonly MapYard[];
+  entries: readonly MapYard[];
   onOpen: (entry: MapYard) => void;
 }
 
 /** With no match in range: how far the nearest one is, and one tap to reach it. */
-export function NearestMatch({ stock, onOpen }: NearestMatchProps): ReactElement | null {
+export function NearestMatch({ entries, onOpen }: NearestMatchProps): ReactElement | null {
   const unit = useDistanceUnit();
-  const nearest = useTrailingRadius((km) => nearestMatchBeyond(stock, km));
+  const nearest = useTrailingRadius((km) => nearestMatchBeyond(entries, km));
   const radiusKm = useLocationStore((state) => state.radiusKm);
+  const isLimited = entries.some(({ matching }) => matching === null);
 
-  if (stock.length > 0 && stock.every(({ matching }) => matching === 0)) {
+  if (entries.length > 0 && entries.every(({ matching }) => !matching)) {
+    const text = isLimited
+      ? 'No match at the yards that you chose. The others were not searched.'
+      : 'No yard has a match right now, at any distance.';
     return (
       <View style={styles.notice}>
-        <Notice tone="neutral" text="No yard has a match right now, at any distance." />
+        <Notice tone="neutral" text={text} />
       </View>
     );
   }
@@ -38,7 +42,7 @@ export function NearestMatch({ stock, onOpen }: NearestMatchProps): ReactElement
     <View style={styles.notice}>
       <Notice
         icon="resize"
-        text={`The nearest match is ${describeBeyond(nearest.km, radiusKm, unit)} away.`}
+        text={`The nearest match${isLimited ? ' at your chosen yards' : ''} is ${describeBeyond(nearest.km, radiusKm, unit)} away.`}
         action={action}
       />
     </View>

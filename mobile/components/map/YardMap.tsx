@@ -17,12 +17,12 @@ export function YardMap(): ReactElement {
   useLocationLifecycle();
   const place = useLocationStore((state) => state.place);
   const search = useCountedSearch();
-  const { stock, recounting, failure, retry } = useMapYards(search.criteria, place);
-  const { frame, selectedIds, pressPin, openYard, showRange } = useMapFocus(stock);
+  const { entries, recounting, failure, retry } = useMapYards(search.criteria, place);
+  const { frame, selectedIds, pressPin, openYard, showRange } = useMapFocus(entries);
   const { Canvas, onFailure, ...engine } = useMapEngine();
 
   const header = { title: 'Map', actions: <BackToCar /> };
-  if (!stock) return <ScreenFrame {...header} loading failure={failure} onRetry={retry} />;
+  if (!entries) return <ScreenFrame {...header} loading failure={failure} onRetry={retry} />;
   return (
     <ScreenFrame {...header} scroll={false} wide>
       {failure && <FailureView compact failure={failure} onRetry={retry} />}
@@ -30,7 +30,7 @@ export function YardMap(): ReactElement {
         subject={selectedIds}
         header={
           <RangeHeader
-            stock={stock}
+            entries={entries}
             hasRange={place !== null}
             recounting={recounting}
             search={search}
@@ -41,7 +41,7 @@ export function YardMap(): ReactElement {
           Canvas && (
             <>
               <Canvas
-                stock={stock}
+                entries={entries}
                 origin={place}
                 frame={frame}
                 margins={margins}
@@ -61,9 +61,10 @@ export function YardMap(): ReactElement {
         }
         panel={
           <YardPanel
-            stock={stock}
+            entries={entries}
             place={place}
-            searchId={recounting ? undefined : search.id}
+            searchId={recounting ? undefined : search.openId}
+            onRefresh={retry}
             selectedIds={selectedIds}
             pressPin={pressPin}
             openYard={openYard}

@@ -10,17 +10,18 @@ import { YardCard } from './YardCard';
 import { YardList } from './YardList';
 
 interface YardPanelProps extends Pick<MapFocus, 'selectedIds' | 'pressPin' | 'openYard'> {
-  stock: readonly MapYard[];
+  entries: readonly MapYard[];
   place: UserPlace | null;
   searchId: string | undefined;
+  onRefresh: () => void;
 }
 
 /** The slider and the list, or over them the cards of the yards that are open. */
 export const YardPanel = memo(function YardPanel(props: YardPanelProps) {
-  const { stock, place, searchId, selectedIds, pressPin, openYard } = props;
+  const { entries, place, searchId, selectedIds, pressPin, openYard, onRefresh } = props;
   const open = useMemo(
-    () => stock.filter(({ yard }) => selectedIds.includes(yard.id)),
-    [stock, selectedIds],
+    () => entries.filter(({ yard }) => selectedIds.includes(yard.id)),
+    [entries, selectedIds],
   );
   if (open.length > 0) {
     return (
@@ -43,7 +44,12 @@ export const YardPanel = memo(function YardPanel(props: YardPanelProps) {
     <>
       <RangeControls place={place} />
       <View role="group" aria-label={place ? 'Yards by distance' : 'Yards'} style={styles.list}>
-        <YardList key={`${place?.lat} ${place?.lng}`} stock={stock} onOpen={openYard} />
+        <YardList
+          key={`${place?.lat} ${place?.lng}`}
+          entries={entries}
+          onOpen={openYard}
+          onRefresh={onRefresh}
+        />
       </View>
     </>
   );

@@ -8,6 +8,7 @@ import { usePalette } from '@/hooks/ui/usePalette';
 import { useTrailingRadius } from '@/hooks/location/useTrailingRadius';
 import { isWithin, matchesOf, shortCount, type MapYard } from '@/utils/map/mapYards';
 import { formatDistance, type DistanceUnit } from '@/utils/location/units';
+import { yardName } from '@/utils/location/yardName';
 import { formatCount } from '@/utils/wording';
 
 interface YardRowProps {
@@ -20,11 +21,13 @@ interface YardRowProps {
 export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowProps) {
   const palette = usePalette();
   const inRange = useTrailingRadius((km) => isWithin(entry, km));
-  const { yard, km, matching, fresh } = entry;
+  const { yard, km, matching, newCount } = entry;
   const where = km === null ? yard.address : formatDistance(km, unit);
-  const detail = [where, !inRange && 'out of range'].filter(Boolean).join(' · ');
-  const news = fresh > 0 ? `${formatCount(fresh)} new` : null;
-  const name = `${yard.name}, ${[detail, news].filter(Boolean).join(' · ')}, ${matchesOf(matching)}`;
+  const detail = [where, !inRange && 'out of range', matching === null && 'not searched']
+    .filter(Boolean)
+    .join(' · ');
+  const news = newCount > 0 ? `${formatCount(newCount)} new` : null;
+  const name = `${yardName(yard)}, ${[detail, news].filter(Boolean).join(' · ')}, ${matchesOf(matching)}`;
   return (
     <Tappable
       // A browser names it by its content, which matches however much of the row is in view.
@@ -35,7 +38,7 @@ export const YardRow = memo(function YardRow({ entry, unit, onOpen }: YardRowPro
       <Glyph name="chevron-forward" size={16} />
       <View style={styles.words}>
         <AppText variant="strong" color={inRange ? 'ink' : 'inkSoft'}>
-          {yard.name}
+          {yardName(yard)}
         </AppText>
         <AppText variant="note" color="inkMuted">
           {detail}

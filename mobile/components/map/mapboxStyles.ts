@@ -10,12 +10,15 @@ export const CLUSTER_SUMS = {
   inside: sumOf('inside'),
   matching: sumOf('matching'),
   matching_inside: sumOf('matching_inside'),
+  searched: sumOf('searched'),
+  searched_inside: sumOf('searched_inside'),
   selected: sumOf('selected'),
 };
 
 const IN_RANGE = ['>', ['get', 'inside'], 0] as const;
 const IS_SELECTED = ['>', ['get', 'selected'], 0] as const;
 const COUNT = ['case', IN_RANGE, ['get', 'matching_inside'], ['get', 'matching']] as const;
+const SEARCHED = ['case', IN_RANGE, ['get', 'searched_inside'], ['get', 'searched']] as const;
 
 const inUnitsOf = (size: number, letter: string) =>
   ['concat', ['to-string', ['/', ['round', ['/', COUNT, size / 10]], 10]], letter] as const;
@@ -53,7 +56,7 @@ export function pinStyles(palette: Palette): PinStyles {
     stack: { ...pin, circleTranslate: [4, -4] },
     halo: { circleRadius: ['case', IS_SELECTED, 26, 0], circleColor: palette.highlight },
     count: {
-      textField: SHORT_COUNT,
+      textField: ['case', ['>', SEARCHED, 0], SHORT_COUNT, '–'],
       textFont: ['DIN Pro Bold', 'Arial Unicode MS Bold'],
       textSize: ['case', IN_RANGE, 13, 11],
       textColor: ['case', IN_RANGE, palette.onBrand, palette.inkSoft],

@@ -6,29 +6,29 @@ import { loadMapbox, loadOutlineMap } from './loadCanvas';
 export interface MapEngine {
   /** Null while its code loads. */
   Canvas: ComponentType<CanvasProps> | null;
-  /** Why Mapbox is not the one drawing, once that is known. */
+  /** What has failed to draw. */
   banner: string | null;
   onFailure: () => void;
-  /** Present when the failure may pass. */
-  retry?: () => void;
+  retry: () => void;
 }
 
-type Engine = Pick<MapEngine, 'Canvas' | 'banner'> & { canRetry?: boolean };
+type Engine = Pick<MapEngine, 'Canvas' | 'banner'>;
 
 async function loadEngine(tilesFailed: boolean): Promise<Engine> {
-  const mapbox = tilesFailed ? null : await loadMapbox().catch(() => null);
-  if (mapbox) return { Canvas: mapbox, banner: null };
+  // Null where no street map is expected, as in a browser. That is no failure.
+  const mapbox = tilesFailed ? 'failed' : await loadMapbox().catch(() => 'failed' as const);
+  if (mapbox && mapbox !== 'failed') return { Canvas: mapbox, banner: null };
   try {
-    const banner = 'The street map is unavailable. Showing outlines.';
-    return { Canvas: await loadOutlineMap(), banner, canRetry: tilesFailed };
+    const banner = mapbox && 'The street map is unavailable. Showing outlines.';
+    return { Canvas: await loadOutlineMap(), banner };
   } catch {
-    return { Canvas: null, banner: 'The map is unavailable. Use the list.', canRetry: true };
+    return { Canvas: null, banner: 'The map is unavailable. Use the list.' };
   }
 }
 
 /** Mapbox where it can run, else the outline map. Neither is loaded before it is needed. */
 export function useMapEngine(): MapEngine {
-  const [{ Canvas, banner, canRetry }, setEngine] = useState<Engine>({
+  const [{ Canvas, banner }, setEngine] = useState<Engine>({
     Canvas: null,
     banner: null,
   });
@@ -45,6 +45,6 @@ export function useMapEngine(): MapEngine {
     Canvas,
     banner,
     onFailure: useCallback(() => load(true), [load]),
-    retry: canRetry ? () => load(false) : undefined,
+    retry: () => load(false),
   };
 }

@@ -5,7 +5,7 @@ import { changeSettings } from '@/store/settings/settingsStore';
 
 const UNITS = [
   { value: 'mi', label: 'Miles' },
-  { value: 'km', label: 'Kilometres' },
+  { value: 'km', label: 'Kilometers' },
 ] as const;
 
 export function UnitChoice(): ReactElement {

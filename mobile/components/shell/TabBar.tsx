@@ -2,18 +2,11 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { usePalette } from '@/hooks/ui/usePalette';
-
-const APP_TABS = [
-  { route: 'index', label: 'Search', icon: 'search' },
-  { route: 'map', label: 'Map', icon: 'map' },
-  { route: 'saved', label: 'Saved', icon: 'bookmark' },
-  { route: 'alerts', label: 'Alerts', icon: 'notifications' },
-  { route: 'settings', label: 'Settings', icon: 'settings' },
-] as const satisfies readonly { route: string; label: string; icon: GlyphName }[];
+import { APP_TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const palette = usePalette();

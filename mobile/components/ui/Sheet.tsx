@@ -11,6 +11,8 @@ import { SheetPanel } from './gestures';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** When Done has more to do than close. */
+  onDone?: () => void;
   /** Beside Done, such as a Reset button. */
   action?: ReactNode;
   footer?: ReactNode;
@@ -26,6 +28,7 @@ interface SheetProps {
 export function Sheet({
   title,
   onClose,
+  onDone = onClose,
   action,
   footer,
   scroll = true,
@@ -55,7 +58,7 @@ export function Sheet({
                 {title}
               </AppText>
               {action}
-              <ActionButton variant="plain" label="Done" onPress={onClose} />
+              <ActionButton variant="plain" label="Done" onPress={onDone} />
             </View>
             {scroll ? (
               <ScrollView

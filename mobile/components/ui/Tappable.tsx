@@ -43,9 +43,9 @@ export function Tappable({
       }}
       style={({ pressed }) => [
         styles.target,
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
     />
   );

@@ -4,7 +4,7 @@ import { getPlaces } from '@/services/repositories/places';
 import { useDebounced } from '@/hooks/ui/useDebounced';
 
 const TYPING_PAUSE_MS = 150;
-/** Shorter text may be the start of a postcode, so finding nothing for it says nothing yet. */
+/** Shorter text may be the start of a ZIP code, so finding nothing for it says nothing yet. */
 const MIN_LENGTH = 3;
 
 export interface PlaceSuggestions {
@@ -15,7 +15,7 @@ export interface PlaceSuggestions {
   retry: () => void;
 }
 
-export function usePlaceSuggestions(typed: string): PlaceSuggestions {
+export function usePlaceSuggestions(typed: string, isWhole: boolean): PlaceSuggestions {
   const text = typed.trim();
   const q = useDebounced(text, TYPING_PAUSE_MS);
   const { data, error, isFetching, refetch } = useQuery({
@@ -28,11 +28,11 @@ export function usePlaceSuggestions(typed: string): PlaceSuggestions {
   const places = text.length > 1 && q.length > 1 ? (data ?? []) : [];
 
   const statusOf = (): PlaceSuggestions['status'] => {
-    if (text.length <= 1) return 'idle';
+    if (text.length <= 1) return isWhole && text !== '' ? 'notFound' : 'idle';
     if (q !== text || isFetching) return 'searching';
     if (error) return 'failed';
     if (places.length > 0) return 'found';
-    return text.length < MIN_LENGTH ? 'idle' : 'notFound';
+    return text.length < MIN_LENGTH && !isWhole ? 'idle' : 'notFound';
   };
   return { status: statusOf(), places, failure: error, retry: () => void refetch() };
 }

@@ -1,29 +1,26 @@
 import { useState } from 'react';
-import { lastCriteria, useSearchStore } from '@/store/search/searchStore';
+import { useNow } from '@/hooks/shell/useNow';
+import { countedSearch, useSearchStore } from '@/store/search/searchStore';
 import { BLANK_CRITERIA, isBlank, type SearchCriteria } from '@/utils/search/criteria';
+import { openSearchFor } from '@/utils/map/openSearches';
 
 export interface CountedSearch {
   criteria: SearchCriteria;
   isAll: boolean;
-  /** The search that is counted; absent for all vehicles. */
-  id?: string;
+  /** A search for these criteria that is paid for and still open. */
+  openId?: string;
   /** Between the last search and all vehicles; absent when they are the same. */
   toggle?: () => void;
 }
 
-/** What the map counts: the last search, unless the user has set that very search aside. */
+/** What the map counts: the search last on screen, unless the user has set that very one aside. */
 export function useCountedSearch(): CountedSearch {
-  const last = useSearchStore(lastCriteria);
-  const id = useSearchStore(({ searches }) => searches.find((one) => one.criteria === last)?.id);
+  const now = useNow();
+  const last = useSearchStore((state) => countedSearch(state)?.criteria ?? BLANK_CRITERIA);
   const [setAside, setSetAside] = useState<SearchCriteria | null>(null);
-  if (last === null || isBlank(last)) {
-    return { criteria: BLANK_CRITERIA, isAll: true };
-  }
-  const isAll = last === setAside;
-  return {
-    criteria: isAll ? BLANK_CRITERIA : last,
-    isAll,
-    id: isAll ? undefined : id,
-    toggle: () => setSetAside(isAll ? null : last),
-  };
+  const isAll = isBlank(last) || last === setAside;
+  const criteria = isAll ? BLANK_CRITERIA : last;
+  const openId = useSearchStore(({ searches }) => openSearchFor(searches, criteria, now)?.id);
+  const toggle = isBlank(last) ? undefined : () => setSetAside(isAll ? null : last);
+  return { criteria, isAll, openId, toggle };
 }

@@ -7,20 +7,20 @@ import { useMapFrame, type FrameStore } from './useMapFrame';
 
 const AROUND_A_YARD_KM = 20;
 const WITH_THE_USER_KM = 160;
-const CLOSEST_KM = 4;
+const CLOSEST_KM = 8;
 
 export interface MapFocus {
   frame: FrameStore;
   selectedIds: readonly string[];
   /** Opens the yards of a pin, or zooms in on them if that would part them. None closes them. */
-  pressPin: (stock: readonly MapYard[]) => void;
+  pressPin: (entries: readonly MapYard[]) => void;
   /** Opens a yard from the list, and brings it into view. */
   openYard: (entry: MapYard) => void;
   showRange: () => void;
 }
 
 /** Which yards are open and what the map shows. `/map?yard=ID` opens on that yard. */
-export function useMapFocus(stock: readonly MapYard[] | null): MapFocus {
+export function useMapFocus(entries: readonly MapYard[] | null): MapFocus {
   const { frame, show, showRange } = useMapFrame();
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   const linkedId = useLocalSearchParams<{ yard?: string }>().yard;
@@ -54,12 +54,12 @@ export function useMapFocus(stock: readonly MapYard[] | null): MapFocus {
   );
 
   const followLink = useEffectEvent(() => {
-    const linked = stock?.find(({ yard }) => yard.id === linkedId)?.yard;
+    const linked = entries?.find(({ yard }) => yard.id === linkedId)?.yard;
     setSelectedIds(linked ? [linked.id] : []);
     if (linked) show(boundsAround(linked, AROUND_A_YARD_KM));
     else showToast('That yard is no longer on the map');
   });
-  const isLoaded = stock !== null;
+  const isLoaded = entries !== null;
   useEffect(() => {
     if (linkedId && isLoaded) followLink();
   }, [linkedId, isLoaded]);

@@ -34,7 +34,8 @@ function createFrame(): MapFrame {
 }
 
 function followSlider(frame: FrameStore): () => void {
-  return useLiveRadius.subscribe(({ km }) => {
+  return useLiveRadius.subscribe(({ km }, before) => {
+    if (km === before.km) return;
     const framed = frame.getState().radiusKm;
     const next = framedRadius(framed ?? km, km);
     if (next !== framed) frame.setState(aroundPlace(next));

@@ -1,7 +1,12 @@
 import type { Point, YardCount } from '@junkyard/contract';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { currentTime } from '@/services/clock';
 import { getYardCounts } from '@/services/repositories/vehicles';
 import {
@@ -19,7 +24,7 @@ const OFFLINE = new ApiFailure('offline');
 
 interface MapYards {
   /** Null until the yards and their counts have come. */
-  stock: MapYard[] | null;
+  entries: MapYard[] | null;
   /** The counts are still those of the criteria before. */
   recounting: boolean;
   failure: Error | null;
@@ -55,20 +60,26 @@ export function useMapYards(criteria: SearchCriteria, origin: Point | null): Map
     if (shown) refreshYards();
   }, [shown]);
 
-  const stock = useMemo(() => {
+  const { yard_ids } = criteria;
+  const entries = useMemo(() => {
     if (!known || !matching.data || !totals.data) return null;
     const active = Object.values(byId).filter((yard) => yard.active);
-    return toMapYards(active, matching.data, totals.data, origin);
-  }, [byId, known, matching.data, totals.data, origin]);
+    return toMapYards(active, matching.data, totals.data, origin, yard_ids);
+  }, [byId, known, matching.data, totals.data, origin, yard_ids]);
+
+  const client = useQueryClient();
+  const retry = useCallback(() => {
+    refresh();
+    void client.refetchQueries(
+      { queryKey: ['yardCounts'], type: 'active' },
+      { cancelRefetch: false },
+    );
+  }, [client, refresh]);
 
   return {
-    stock,
+    entries,
     recounting: matching.isPlaceholderData,
     failure: offline ? OFFLINE : (matching.error ?? totals.error ?? failure),
-    retry: () => {
-      refresh();
-      void matching.refetch({ cancelRefetch: false });
-      void totals.refetch({ cancelRefetch: false });
-    },
+    retry,
   };
 }

@@ -6,7 +6,8 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import { Platform, type View } from 'react-native';
+import type { View } from 'react-native';
+import { stretch } from '@/services/map/restyle';
 import {
   fitViewport,
   isMoveWithin,
@@ -96,18 +97,6 @@ function createCamera(start: Viewport, onChange: (views: Views) => void): Outlin
       glideTo(movedViewport(from, zoomMove(from, factor, focus)), animated);
     },
   };
-}
-
-/** Set on the node itself, since a render at every frame would cost more than the move. */
-function stretch(node: View | null, { x, y, scale }: Move): void {
-  if (!node) return;
-  if (Platform.OS === 'web') {
-    (node as unknown as HTMLElement).style.transform = `translate(${x}px, ${y}px) scale(${scale})`;
-  } else {
-    node.setNativeProps({
-      style: { transform: [{ translateX: x }, { translateY: y }, { scale }] },
-    });
-  }
 }
 
 interface CameraRig {

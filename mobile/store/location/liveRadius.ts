@@ -7,7 +7,10 @@ const REST_MS = 350;
  * The radius under the user's finger. It becomes the stored radius once it rests, so a drag
  * redraws only what follows it live, and neither writes to storage nor reloads a list.
  */
-export const useLiveRadius = create(() => ({ km: useLocationStore.getState().radiusKm }));
+export const useLiveRadius = create(() => ({
+  km: useLocationStore.getState().radiusKm,
+  isSliding: false,
+}));
 
 let restTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -16,7 +19,7 @@ useLocationStore.subscribe(({ radiusKm }, before) => {
 });
 
 export function slideRadius(km: number): void {
-  useLiveRadius.setState({ km });
+  useLiveRadius.setState({ km, isSliding: true });
   clearTimeout(restTimer);
   // Not left to the end of the drag: a screen reader moves the slider without one.
   restTimer = setTimeout(restRadius, REST_MS);
@@ -27,4 +30,5 @@ export function restRadius(): void {
   clearTimeout(restTimer);
   restTimer = undefined;
   setRadius(useLiveRadius.getState().km);
+  useLiveRadius.setState({ isSliding: false });
 }

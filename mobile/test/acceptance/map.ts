@@ -22,8 +22,10 @@ function spotOf(element) {
 function circleMiles(pin: RegExp, pinMiles: number) {
   const centre = spotOf(screen.getByTestId('origin-dot', HIDDEN_TOO));
   const fromCentre = ({ x, y }) => Math.hypot(x - centre.x, y - centre.y);
-  const outline = screen.getByTestId('radius-circle', HIDDEN_TOO).props.d;
-  const [x, y] = outline.match(/-?[\d.]+/g).map(Number);
+  // While the slider moves it is a round view, and at rest an outline.
+  const { d, style } = screen.getByTestId('radius-circle', HIDDEN_TOO).props;
+  const { left, top, width } = StyleSheet.flatten(style) ?? {};
+  const [x, y] = d ? d.match(/-?[\d.]+/g).map(Number) : [left + width / 2, top];
   return (pinMiles * fromCentre({ x, y })) / fromCentre(spotOf(screen.getByLabelText(pin)));
 }
 

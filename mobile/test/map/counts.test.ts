@@ -59,7 +59,7 @@ test("the map's count is Results' total for any place, radius and criteria", asy
       anyCriteria,
       async (place, anyKm, edgeYard, criteria) => {
         const counts = await getYardCounts(toVehicleFilter(criteria));
-        const stock = toMapYards(yards, counts, [], place);
+        const entries = toMapYards(yards, counts, [], place);
         const edgeKm = distanceKm(place, edgeYard);
         const totals = [];
         for (const km of [anyKm, edgeKm, edgeKm - 1e-6]) {
@@ -67,7 +67,7 @@ test("the map's count is Results' total for any place, radius and criteria", asy
           const { total } = await getVehiclePage(
             toVehicleQuery(criteria, filters, place, Date.now()),
           );
-          expect(tallyRange(stock, km).matching).toBe(total);
+          expect(tallyRange(entries, km).matching).toBe(total);
           totals.push(total);
         }
         const onTheEdge = counts.find(({ yard_id }) => yard_id === edgeYard.id)?.count ?? 0;

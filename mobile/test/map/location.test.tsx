@@ -8,7 +8,7 @@ import { openMap, SACRAMENTO, storeLocation } from './openMap';
 
 const server = withStandIn();
 const type = async (text) =>
-  fireEvent.changeText(await screen.findByLabelText('City or postcode'), text);
+  fireEvent.changeText(await screen.findByLabelText('City, ZIP or postal code'), text);
 
 test('a position is rounded, named for its town and stored', async () => {
   await openMap();
@@ -16,8 +16,11 @@ test('a position is rounded, named for its town and stored', async () => {
   await press('Use my location');
   expect(await screen.findByText('Near Sacramento, CA')).toBeVisible();
   expect(screen.getByText('2 yards · 130 matching vehicles in range')).toBeVisible();
-  const sent = (await server.requests()).map(({ query }) => query.near).filter(Boolean);
-  expect(sent).toEqual(['38.561,-121.471']);
+  const requests = await server.requests();
+  expect(requests.map(({ body }) => body?.near).filter(Boolean)).toEqual([
+    { lat: 38.561, lng: -121.471 },
+  ]);
+  expect(JSON.stringify(requests.map(({ query }) => query))).not.toContain('38.5');
   await waitFor(() => expect(phone.storage.get('location')).toContain('"lat":38.561,'));
 });
 
@@ -104,6 +107,19 @@ test('typing tells an unknown place from a failed lookup, and Return takes the b
   expect(await screen.findByRole('button', { name: 'Portland, ME' })).toBeVisible();
 
   await type('reno');
-  fireEvent(screen.getByLabelText('City or postcode'), 'submitEditing');
+  fireEvent(screen.getByLabelText('City, ZIP or postal code'), 'submitEditing');
   expect(await screen.findByRole('button', { name: 'Change location: Reno, NV' })).toBeVisible();
+});
+
+test('Done takes a place that was only typed, and stays open when there is none', async () => {
+  await openMap();
+  await press('Enter a place');
+  await type('xq');
+  await press('Done');
+  expect(await screen.findByText('Place not found')).toBeVisible();
+  await type('95814');
+  await press('Done');
+  await screen.findByRole('button', { name: 'Change location: Sacramento, CA 95814' });
+  expect(screen.queryByLabelText('City, ZIP or postal code')).toBeNull();
+  expect(JSON.stringify((await server.requests()).map(({ query }) => query))).not.toContain('958');
 });

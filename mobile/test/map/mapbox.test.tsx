@@ -100,7 +100,7 @@ test('draws a true circle, the user and counted pins, which follow the slider un
   expect(await server.requests()).toHaveLength(asked);
 });
 
-test('a screen reader steps the radius, in the dark style and in kilometres', async () => {
+test('a screen reader steps the radius, in the dark style and in kilometers', async () => {
   phone.region = 'CA';
   phone.storage.set(
     'settings',
@@ -109,7 +109,7 @@ test('a screen reader steps the radius, in the dark style and in kilometres', as
   await openMapbox();
   expect(propsOf('mapbox').styleURL).toBe('dark-style');
   const slider = screen.getByLabelText('Search radius');
-  expect(slider).toHaveAccessibilityValue({ min: 8, max: 402, now: 40, text: '40 kilometres' });
+  expect(slider).toHaveAccessibilityValue({ min: 8, max: 402, now: 40, text: '40 kilometers' });
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(slider).toHaveAccessibilityValue({ now: 45 });
   await waitFor(() => expect(phone.storage.get('location')).toContain('"radiusKm":45'));
@@ -184,8 +184,8 @@ test.each([
 ])('without %s, Mapbox is left alone and the outline map stands in', async (_, takeAway) => {
   takeAway();
   await openMap();
-  expect(await screen.findByText(BANNER)).toBeVisible();
-  expect(screen.getByTestId('outline-map')).toBeVisible();
+  expect(await screen.findByTestId('outline-map')).toBeVisible();
+  expect(screen.queryByText(BANNER)).toBeNull();
   expect(mockNative.calls).toEqual([]);
 });
 
@@ -193,7 +193,7 @@ test('the header names the last search and counts it, or all vehicles', async ()
   await openMapbox();
   await require('@/store/search/runSearch').runSearch({ kind: 'search', criteria: CIVICS });
   expect(await screen.findByText('2 yards · 5 matching vehicles in range')).toBeVisible();
-  expect(screen.getByText('Honda Civic 1996–2000')).toBeVisible();
+  expect(screen.getByText('1996–2000 Honda Civic')).toBeVisible();
   await press('Count all');
   expect(await screen.findByText('2 yards · 130 matching vehicles in range')).toBeVisible();
 });

@@ -2,11 +2,19 @@ import { distanceKm, KM_PER_MILE } from '@junkyard/contract';
 import fc from 'fast-check';
 import { clusterYards, PIN_SPACING } from '@/utils/map/clusters';
 import { boundsAround, CONTINENT, framedRadius, ringAround } from '@/utils/map/geography';
-import { placeLabels } from '@/utils/map/townLabels';
+import { describeSurroundings, labelCenter, placeLabels } from '@/utils/map/labels';
 import { pathData, toTrace } from '@/utils/map/tracing';
-import { fitViewport, movedViewport, toScreen, toWorld, zoomMove } from '@/utils/map/viewport';
+import {
+  circleBox,
+  fitViewport,
+  movedViewport,
+  toScreen,
+  toWorld,
+  zoomMove,
+} from '@/utils/map/viewport';
 import { describeTally, pinFace, shortCount, toMapYards, tallyRange } from '@/utils/map/mapYards';
 import { radiusReaching, radiusScale } from '@/utils/location/radiusSteps';
+import { yardName } from '@/utils/location/yardName';
 import { formatDistance } from '@/utils/location/units';
 
 const SIZE = { width: 390, height: 400 };
@@ -66,17 +74,17 @@ test('pins keep apart, hold each yard once, and in range add up to the header', 
     fc.property(fc.array(nearby, { maxLength: 80, size: 'max' }), anyRadius, (spots, km) => {
       const yards = spots.map((spot, at) => ({ ...spot, id: `${at}` }));
       const counts = yards.map(({ id, count }) => ({ yard_id: id, count, new_count: 0 }));
-      const stock = toMapYards(yards, counts, counts, SACRAMENTO);
+      const entries = toMapYards(yards, counts, counts, SACRAMENTO);
       const view = fitViewport(boundsAround(SACRAMENTO, 450), SIZE, MARGINS);
-      const pins = clusterYards(stock, view, 0);
+      const pins = clusterYards(entries, view, 0);
 
-      const held = pins.flatMap((pin) => pin.stock.map(({ yard }) => yard.id));
+      const held = pins.flatMap((pin) => pin.entries.map(({ yard }) => yard.id));
       expect(held.sort()).toEqual(yards.map(({ id }) => id).sort());
       const touches = (a, b) => a !== b && Math.hypot(a.x - b.x, a.y - b.y) < PIN_SPACING;
       expect(pins.filter((a) => pins.some((b) => touches(a, b)))).toEqual([]);
-      const inside = pins.map((pin) => pinFace(pin.stock, km)).filter(({ inRange }) => inRange);
+      const inside = pins.map((pin) => pinFace(pin.entries, km)).filter(({ inRange }) => inRange);
       expect(inside.reduce((sum, { count }) => sum + count, 0)).toBe(
-        tallyRange(stock, km).matching,
+        tallyRange(entries, km).matching,
       );
     }),
     SEEDED,
@@ -111,6 +119,52 @@ test('where town names would collide, the larger town is named', () => {
   ];
   const view = fitViewport(CONTINENT, { width: 900, height: 600 }, MARGINS);
   expect(placeLabels(towns, view, []).map(({ name }) => name)).toEqual(['Sacramento', 'Chicago']);
+});
+
+test('the round view that follows the slider is within a pixel of the true radius', () => {
+  fc.assert(
+    fc.property(anyPlace, anyRadius, (center, km) => {
+      const view = fitViewport(boundsAround(center, km), SIZE, MARGINS);
+      const { left, top, width } = circleBox(view, center, km);
+      for (const [lng, lat] of ringAround(center, km)) {
+        const { x, y } = toScreen(view, toWorld({ lat, lng }));
+        const fromCenter = Math.hypot(x - left - width / 2, y - top - width / 2);
+        expect(Math.abs(fromCenter - width / 2)).toBeLessThan(1);
+      }
+    }),
+    SEEDED,
+  );
+});
+
+test('a view with no town in it says where it is, and asks for its own towns', () => {
+  const towns = [{ ...SACRAMENTO, label: 'Sacramento, CA' }];
+  const viewAt = (lat, lng) => fitViewport(boundsAround({ lat, lng }, 0.01), SIZE, MARGINS);
+  expect(describeSurroundings(towns, viewAt(38.72, -121.494), 'mi')).toBe(
+    '10 mi north of Sacramento',
+  );
+  expect(describeSurroundings(towns, viewAt(38.582, -121.68), 'mi')).toBe(
+    '10 mi west of Sacramento',
+  );
+  expect(describeSurroundings(towns, viewAt(38.44, -121.494), 'mi')).toBe(
+    '10 mi south of Sacramento',
+  );
+  expect(labelCenter(viewAt(38.582, -121.494), SACRAMENTO)).toBe(SACRAMENTO);
+  expect(labelCenter(viewAt(45.01, -93.01), SACRAMENTO)).toEqual({ lat: 45, lng: -93 });
+});
+
+test('a yard that the search left out has no count, which is not a count of none', () => {
+  const yards = ['a', 'b', 'c'].map((id) => ({ ...SACRAMENTO, id }));
+  const counts = [{ yard_id: 'a', count: 2, new_count: 0 }];
+  const entries = toMapYards(yards, counts, counts, null, ['a', 'b']);
+  expect(entries.map((entry) => shortCount(pinFace([entry], 50).count))).toEqual(['2', '0', '–']);
+});
+
+test.each([
+  ['Boise', 'Pull-N-Save', 'Pull-N-Save Boise'],
+  ['Pull N Save Boise', 'Pull-N-Save', 'Pull N Save Boise'],
+  ['River Bend', null, 'River Bend'],
+])('%s of %s is named %s', (name, chain, expected) => {
+  expect(yardName({ name, chain })).toBe(expected);
 });
 
 test('counts are worded for one and for many', () => {

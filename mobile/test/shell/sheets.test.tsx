@@ -26,7 +26,7 @@ test.each([
   await open();
   await waitFor(() => expect(screen.getAllByRole('button', { name: opener })).toHaveLength(1));
   await press(opener);
-  const scrollers = scrollersAround(await screen.findByLabelText('City or postcode'));
+  const scrollers = scrollersAround(await screen.findByLabelText('City, ZIP or postal code'));
   const settings = new Set(scrollers.map(({ props }) => props.keyboardShouldPersistTaps));
   expect(settings).toEqual(new Set(['handled']));
 });

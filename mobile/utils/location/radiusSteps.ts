@@ -12,7 +12,7 @@ const STOPS: Record<DistanceUnit, number[]> = {
 };
 
 export interface RadiusScale {
-  /** Each stop in kilometres, shortest first. */
+  /** Each stop in kilometers, shortest first. */
   stopsKm: number[];
   /** The stop nearest to the radius, which was perhaps set in the other unit. */
   index: number;

@@ -26,5 +26,5 @@ export function formatDistance(km: number, unit: DistanceUnit): string {
 
 /** "12 miles", for a screen reader. */
 export function speakDistance(km: number, unit: DistanceUnit): string {
-  return countOf(Math.round(fromKm(km, unit)), unit === 'mi' ? 'mile' : 'kilometre');
+  return countOf(Math.round(fromKm(km, unit)), unit === 'mi' ? 'mile' : 'kilometer');
 }

@@ -6,23 +6,27 @@ export const PIN_SPACING = 44;
 
 export interface Cluster extends Spot {
   /** The first is the yard that the pin stands on. */
-  stock: [MapYard, ...MapYard[]];
+  entries: [MapYard, ...MapYard[]];
 }
 
 /**
  * The pins on screen or within `slack` of it. Each yard joins the first pin that it would touch.
  * Yards come nearest first, so a pin stands on its nearest yard, and is in range if any of them is.
  */
-export function clusterYards(stock: readonly MapYard[], view: Viewport, slack: number): Cluster[] {
+export function clusterYards(
+  entries: readonly MapYard[],
+  view: Viewport,
+  slack: number,
+): Cluster[] {
   const clusters: Cluster[] = [];
-  for (const entry of stock) {
+  for (const entry of entries) {
     const { x, y } = toScreen(view, toWorld(entry.yard));
     if (!isOnScreen(view, { x, y }, slack)) continue;
     const touched = clusters.find(
       (pin) => Math.abs(pin.x - x) < PIN_SPACING && Math.abs(pin.y - y) < PIN_SPACING,
     );
-    if (touched) touched.stock.push(entry);
-    else clusters.push({ x, y, stock: [entry] });
+    if (touched) touched.entries.push(entry);
+    else clusters.push({ x, y, entries: [entry] });
   }
   return clusters;
 }

@@ -1,4 +1,5 @@
 import { distanceKm, EARTH_RADIUS_KM, type Point } from '@junkyard/contract';
+import { geoCircle, geoGraticule } from 'd3-geo';
 
 export interface Bounds {
   west: number;
@@ -11,23 +12,34 @@ export interface Bounds {
 export type LngLat = [number, number];
 
 export const CONTINENT: Bounds = { west: -126, south: 24, east: -66, north: 52 };
-export const CONTINENT_CENTER: Point = { lat: 39.5, lng: -98.35 };
 
-const RADIANS = Math.PI / 180;
+export const DEGREES_PER_KM = 180 / Math.PI / EARTH_RADIUS_KM;
 const RING_SIDES = 96;
 const SAME_SPOT_KM = 0.5;
+/** About a mile each way, in the middle latitudes. */
+const GRID_DEGREES: LngLat = [0.02, 0.015];
 
-/** The points at exactly `km` from the centre on the globe, closed and anticlockwise. */
-export function ringAround(center: Point, km: number): LngLat[] {
-  const [sinLat, cosLat] = [Math.sin(center.lat * RADIANS), Math.cos(center.lat * RADIANS)];
-  const [sinArc, cosArc] = [Math.sin(km / EARTH_RADIUS_KM), Math.cos(km / EARTH_RADIUS_KM)];
-  return Array.from({ length: RING_SIDES + 1 }, (_, corner) => {
-    const bearing = (-2 * Math.PI * (corner % RING_SIDES)) / RING_SIDES;
-    const sinEnd = sinLat * cosArc + cosLat * sinArc * Math.cos(bearing);
-    const east = Math.atan2(Math.sin(bearing) * sinArc * cosLat, cosArc - sinLat * sinEnd);
-    // Not wrapped at the date line, so that the ring stays in one piece.
-    return [center.lng + east / RADIANS, Math.asin(sinEnd) / RADIANS];
-  });
+/** The closed ring of points at exactly `km` from the center, on the globe. */
+export function ringAround({ lat, lng }: Point, km: number): LngLat[] {
+  const circle = geoCircle()
+    .center([0, lat])
+    .radius(km * DEGREES_PER_KM)
+    .precision(360 / RING_SIDES);
+  // Moved east afterwards, so that the date line never splits it.
+  const corners = (circle().coordinates[0] as LngLat[])
+    .slice(0, RING_SIDES)
+    .map(([east, north]): LngLat => [lng + east, north]);
+  return [...corners, ...corners.slice(0, 1)];
+}
+
+export function gridOver({ west, south, east, north }: Bounds): LngLat[][] {
+  const grid = geoGraticule()
+    .extent([
+      [west, south],
+      [east, north],
+    ])
+    .stepMinor(GRID_DEGREES);
+  return grid().coordinates as LngLat[][];
 }
 
 export function boundsOf(points: readonly LngLat[]): Bounds {

@@ -3,22 +3,26 @@ import { isWithin, type MapYard } from './mapYards';
 
 interface PinProperties {
   yard_id: string;
-  /** These four are numbers, so that a cluster can add them up. */
+  /** These are numbers, so that a cluster can add them up. */
   inside: number;
   matching: number;
   matching_inside: number;
+  searched: number;
+  searched_inside: number;
   selected: number;
 }
 
 export function pinFeatures(
-  stock: readonly MapYard[],
+  entries: readonly MapYard[],
   radiusKm: number,
   selectedIds: readonly string[],
 ): FeatureCollection<Point, PinProperties> {
   return {
     type: 'FeatureCollection',
-    features: stock.map((entry) => {
-      const { yard, matching } = entry;
+    features: entries.map((entry) => {
+      const { yard } = entry;
+      const matching = entry.matching ?? 0;
+      const searched = Number(entry.matching !== null);
       const inside = Number(isWithin(entry, radiusKm));
       const selected = Number(selectedIds.includes(yard.id));
       return {
@@ -29,6 +33,8 @@ export function pinFeatures(
           inside,
           matching,
           matching_inside: inside * matching,
+          searched,
+          searched_inside: inside * searched,
           selected,
         },
       };

@@ -33,6 +33,7 @@ export function toTrace(line: readonly LngLat[]): Trace {
 /**
  * SVG path data for what shows in the view, or within `slack` of it. A run of points that stays
  * beyond one edge is cut to its two ends, which changes neither a fill nor a stroke on screen.
+ * d3's `geoPath` takes four times as long, which drops frames under the slider.
  */
 export function pathData(traces: readonly Trace[], view: Viewport, slack: number): string {
   const { scale } = view;

@@ -1,5 +1,6 @@
 import type { Point } from '@junkyard/contract';
-import type { Bounds } from './geography';
+import { geoMercator } from 'd3-geo';
+import { DEGREES_PER_KM, type Bounds, type LngLat } from './geography';
 
 export interface Spot {
   x: number;
@@ -33,7 +34,7 @@ export interface Move extends Spot {
 const NO_MOVE: Move = { x: 0, y: 0, scale: 1 };
 
 const MIN_SCALE = 900;
-const MAX_SCALE = 2 ** 23;
+const MAX_SCALE = 2 ** 22;
 const MAX_LATITUDE = 85;
 /** The view's centre stays over North America, which is all that the outlines cover. */
 const ROAMING = { left: 0, right: 0.38, top: 0.15, bottom: 0.48 };
@@ -42,9 +43,38 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+const mercator = geoMercator()
+  .scale(1 / (2 * Math.PI))
+  .translate([0.5, 0.5]);
+
 export function toWorld({ lat, lng }: Point): Spot {
-  const sine = Math.sin((clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180);
-  return { x: lng / 360 + 0.5, y: 0.5 - Math.atanh(sine) / (2 * Math.PI) };
+  const [x, y] = mercator([lng, clamp(lat, -MAX_LATITUDE, MAX_LATITUDE)]) as LngLat;
+  return { x, y };
+}
+
+export function toGlobe({ x, y }: Spot): Point {
+  const [lng, lat] = mercator.invert?.([x, y]) as LngLat;
+  return { lat, lng };
+}
+
+/** What the view shows, with `slack` pixels more on each side. */
+export function boundsOfView({ x, y, width, height, scale }: Viewport, slack: number): Bounds {
+  const [halfWidth, halfHeight] = [(width / 2 + slack) / scale, (height / 2 + slack) / scale];
+  const { lat: north, lng: west } = toGlobe({ x: x - halfWidth, y: y - halfHeight });
+  const { lat: south, lng: east } = toGlobe({ x: x + halfWidth, y: y + halfHeight });
+  return { west, south, east, north };
+}
+
+/** The square around a radius on screen. Mercator keeps it round, but shifts it toward the pole. */
+export function circleBox(
+  view: Viewport,
+  { lat, lng }: Point,
+  km: number,
+): Size & { left: number; top: number } {
+  const north = toScreen(view, toWorld({ lat: lat + km * DEGREES_PER_KM, lng }));
+  const south = toScreen(view, toWorld({ lat: lat - km * DEGREES_PER_KM, lng }));
+  const size = south.y - north.y;
+  return { left: north.x - size / 2, top: north.y, width: size, height: size };
 }
 
 export function toScreen(view: Viewport, { x, y }: Spot): Spot {

@@ -30,7 +30,7 @@ export function OutlineCanvas(props: CanvasProps): ReactElement {
 }
 
 function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
-  const { stock, origin, frame, margins, selectedIds, onPress, size } = props;
+  const { entries, origin, frame, margins, selectedIds, onPress, size } = props;
   const animated = !useMotionReduced();
   const { camera, drawn, picture } = useOutlineCamera(frame, size, margins, animated);
   const { recipe, wasJustDragged, web } = useMapGestures(camera, animated);
@@ -74,7 +74,7 @@ function MovingMap(props: CanvasProps & { size: Size }): ReactElement {
           <View ref={picture} collapsable={false} style={[styles.picture, OWN_LAYER]}>
             <OutlineScene
               view={drawn}
-              stock={stock}
+              entries={entries}
               origin={origin}
               margins={margins}
               selectedIds={selectedIds}

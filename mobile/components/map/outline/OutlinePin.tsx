@@ -8,7 +8,7 @@ import { matchesOf, shortCount } from '@/utils/map/mapYards';
 export interface OutlinePinProps {
   id: string;
   name: string;
-  count: number;
+  count: number | null;
   inRange: boolean;
   isCluster: boolean;
   selected: boolean;

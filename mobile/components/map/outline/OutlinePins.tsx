@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CanvasProps } from '@/components/map/canvas';
 import { MIN_TARGET } from '@/constants/theme';
 import { useTrailingRadius } from '@/hooks/location/useTrailingRadius';
+import { yardName } from '@/utils/location/yardName';
 import type { Cluster } from '@/utils/map/clusters';
 import type { Spot } from '@/utils/map/viewport';
 import { pinFace, reachWithin } from '@/utils/map/mapYards';
@@ -16,7 +17,7 @@ interface OutlinePinsProps extends Pick<CanvasProps, 'selectedIds' | 'onPress'> 
 export function OutlinePins({ pins, selectedIds, onPress }: OutlinePinsProps): ReactElement[] {
   const reachKm = useTrailingRadius((km) =>
     reachWithin(
-      pins.flatMap(({ stock }) => stock),
+      pins.flatMap(({ entries }) => entries),
       km,
     ),
   );
@@ -25,13 +26,14 @@ export function OutlinePins({ pins, selectedIds, onPress }: OutlinePinsProps): R
   useLayoutEffect(() => void (latest.current = pins));
   const press = useCallback(
     (id: string) =>
-      onPress(latest.current.find(({ stock }) => stock[0].yard.id === id)?.stock ?? []),
+      onPress(latest.current.find(({ entries }) => entries[0].yard.id === id)?.entries ?? []),
     [onPress],
   );
 
-  return pins.map(({ x, y, stock }) => {
-    const { id, name } = stock[0].yard;
-    const isCluster = stock.length > 1;
+  return pins.map(({ x, y, entries }) => {
+    const [{ yard }] = entries;
+    const { id } = yard;
+    const isCluster = entries.length > 1;
     return (
       <PinSpot
         key={id}
@@ -39,10 +41,10 @@ export function OutlinePins({ pins, selectedIds, onPress }: OutlinePinsProps): R
         y={y}
         id={id}
         onPress={press}
-        name={isCluster ? countOf(stock.length, 'yard') : name}
+        name={isCluster ? countOf(entries.length, 'yard') : yardName(yard)}
         isCluster={isCluster}
         selected={selectedIds.includes(id)}
-        {...pinFace(stock, reachKm)}
+        {...pinFace(entries, reachKm)}
       />
     );
   });
