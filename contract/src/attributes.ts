@@ -113,3 +113,32 @@ export function matchesValue(
     ? String(value).toUpperCase().startsWith(String(wanted).toUpperCase())
     : value === wanted;
 }
+
+/** The value that a text stands for, in any case. Undefined when the attribute has no such value. */
+export function readAttribute<Name extends AttributeName>(
+  name: Name,
+  text: string,
+): AttributeValue<Name> | undefined {
+  const { schema } = ATTRIBUTES[name];
+  const capitals = text.trim().toUpperCase();
+  const named = namedValues(name)?.find((value) => value.toUpperCase() === capitals);
+  const isNumber = schema.def.type === 'number' && /^\d+(?:\.\d+)?$/.test(capitals);
+  return schema.safeParse(named ?? (isNumber ? Number(capitals) : capitals)).data;
+}
+
+/** All the values of an attribute that has a fixed list of them. */
+export function namedValues(name: AttributeName): readonly string[] | undefined {
+  return (ATTRIBUTES[name].schema as { options?: string[] }).options;
+}
+
+/** The order in which values are listed: that of the table, or else rising. Unknown comes last. */
+export function compareValues(
+  name: AttributeName,
+  first: AttributeValue | null,
+  second: AttributeValue | null,
+): number {
+  if (first === null || second === null) return Number(first === null) - Number(second === null);
+  const named = namedValues(name);
+  if (named) return named.indexOf(String(first)) - named.indexOf(String(second));
+  return Number(first > second) - Number(first < second);
+}

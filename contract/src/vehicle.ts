@@ -41,6 +41,9 @@ export const vehicleSchema = z.object({
           '`related`: another model on the same platform',
       ),
     ),
+  choices: z
+    .optional(z.array(countSchema))
+    .check(z.describe('With `any_of`: the entries that it matches, counted from 0')),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 

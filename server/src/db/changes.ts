@@ -1,15 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { CARS_AS_TEXT, carsIn, type CarRow } from './carRows';
-import type { InventoryStateTable, Tables, YardTable } from './tables';
-
-/** More yards' cars than this are too much for one answer. */
-const MOST_YARDS_WITH_CARS = 8;
-
-export interface Changes {
-  state: InventoryStateTable;
-  /** The changed cars come along only when few yards changed. */
-  yards: { record: YardTable; changedCars?: Iterable<CarRow> }[];
-}
+import type { Database, InventoryStateTable, Tables } from './tables';
 
 export function readState(db: Kysely<Tables>): Promise<InventoryStateTable> {
   return db
@@ -18,23 +8,28 @@ export function readState(db: Kysely<Tables>): Promise<InventoryStateTable> {
     .executeTakeFirstOrThrow();
 }
 
-/** What changed after a version. It is one statement, so its parts agree with no transaction. */
-export async function readChanges(db: Kysely<Tables>, afterVersion: number): Promise<Changes> {
-  type Row = YardTable & { state: InventoryStateTable; cars: string | null };
-  const { rows } = await sql<Row>`
-    select to_json(state) as state, yard.*,
-      case when count(*) over () <= ${sql.lit(MOST_YARDS_WITH_CARS)} then (
-        select coalesce(${CARS_AS_TEXT}, '') from vehicles
-        where yard_id = yard.id and version > ${afterVersion}
-      ) end as cars
-    from inventory_state state left join yards yard on yard.version > ${afterVersion}`.execute(db);
-  return {
-    state: (rows[0] as Row).state,
-    yards: rows
-      .filter(({ id }) => id !== null)
-      .map(({ cars, ...record }) => ({
-        record,
-        changedCars: cars === null ? undefined : carsIn(cars),
-      })),
-  };
+export type InventoryVersion = Pick<InventoryStateTable, 'dataset_id' | 'version'>;
+
+/** The inventory's version, or with `apartFrom`, the last that changed the aliases or another yard. */
+export function readVersion(db: Database, apartFrom: string[]): Promise<InventoryVersion> {
+  const ofOthers = sql<number>`greatest(alias_version,
+    (select max(version) from yards where id <> all(${apartFrom}::uuid[])))`;
+  return db
+    .selectFrom('inventory_state')
+    .select(['dataset_id', apartFrom.length > 0 ? ofOthers.as('version') : 'version'])
+    .executeTakeFirstOrThrow();
+}
+
+type Listener = () => Promise<unknown>;
+const listeners = new WeakMap<Database, Set<Listener>>();
+
+/** Calls `listener` for each change that is announced, until the returned function is called. */
+export function onChange(db: Database, listener: Listener): () => void {
+  listeners.set(db, (listeners.get(db) ?? new Set<Listener>()).add(listener));
+  return () => void listeners.get(db)?.delete(listener);
+}
+
+/** Call it after a commit. It resolves once this process's searches see the change. */
+export async function announceChange(db: Database): Promise<void> {
+  await Promise.allSettled([...(listeners.get(db) ?? [])].map((listener) => listener()));
 }

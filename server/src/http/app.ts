@@ -7,11 +7,10 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { signingSecret } from '../db/secret';
 import type { Database } from '../db/tables';
 import { operatorRoutes } from '../operator/routes';
-import { followInventory } from '../search/inventoryView';
 import type { ServerSettings } from '../settings';
 import { bearerToken, requireOperator, requireUser } from './access';
 import { answerError, HttpError } from './errors';
-import { keepWarm } from './keepWarm';
+import { followChangesOf, openIndex } from './searchIndex';
 import type { RouteContext } from './routeContext';
 import { nameRoutes } from './routes/names';
 import { openRoutes } from './routes/open';
@@ -69,8 +68,8 @@ async function limitRate(
 
 async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> {
   const { db, databaseUrl, operatorToken, now = Date.now } = options;
-  const context: RouteContext = { db, inventory: followInventory(db), now };
-  keepWarm(api, context);
+  const follower = await openIndex(api, options);
+  const context: RouteContext = { db, inventory: () => follower.current(), now };
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
@@ -88,6 +87,7 @@ async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> 
   });
   await api.register(async (operator) => {
     operator.addHook('onRequest', requireOperator(operatorToken));
+    if (databaseUrl) followChangesOf(operator, follower);
     await operator.register(operatorRoutes, { prefix: '/operator', db, databaseUrl });
   });
 }

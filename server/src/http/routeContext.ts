@@ -1,10 +1,10 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Database } from '../db/tables';
-import type { InventoryView } from '../search/inventoryView';
+import type { InventoryIndex } from '../search/index/inventoryIndex';
 
 export interface RouteContext {
   db: Database;
-  inventory: () => Promise<InventoryView>;
+  inventory: () => InventoryIndex | Promise<InventoryIndex>;
   now: () => number;
 }
 

@@ -1,5 +1,6 @@
 import { sql, type Transaction } from 'kysely';
 import { chunksOf } from '../collections';
+import { announceChange } from '../db/changes';
 import type { Database, InventoryStateTable, Tables, VehicleTable, YardTable } from '../db/tables';
 import { DERIVED_COLUMNS, LISTED_COLUMNS } from './vehicle';
 
@@ -18,7 +19,7 @@ export async function changeInventory<Result>(
   work: (change: Change) => Promise<Result>,
   dryRun = false,
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
+  const outcome = await db.transaction().execute(async (trx) => {
     if (dryRun) await sql`savepoint dry_run`.execute(trx);
     const state = await trx
       .updateTable('inventory_state')
@@ -35,6 +36,8 @@ export async function changeInventory<Result>(
     else await trx.updateTable('inventory_state').set(state).execute();
     return result;
   });
+  if (!dryRun) await announceChange(db);
+  return outcome;
 }
 
 /** More than any import can use, so the numbers never run ahead of the clock. */

@@ -61,7 +61,7 @@ export async function naiveSearch(db: Database) {
       is_arrival: row.is_arrival,
       removed_at: null,
       from_vin: [],
-      arrival_seq: 0,
+      arrival_seq: row.seq,
     }));
 
   function find(query: VehicleQuery): Vehicle[] {
@@ -90,7 +90,9 @@ export async function naiveSearch(db: Database) {
   }
 
   const aged = (cars: Vehicle[], days: number, now: string) =>
-    cars.filter((car) => isAgeWithin(vehicleAge(car, Date.parse(now)), days)).length;
+    cars.filter((car) =>
+      isAgeWithin(vehicleAge(car, Date.parse(now), yardOf.get(car.yard_id).timezone), days),
+    ).length;
 
   function counts(query: SummaryQuery) {
     const found = find(query);
@@ -101,6 +103,7 @@ export async function naiveSearch(db: Database) {
         yard_id: id,
         count: cars.length,
         new_count: aged(cars, NEW_FOR_DAYS, query.now),
+        by_vehicle: [],
       }));
   }
 

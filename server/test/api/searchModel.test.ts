@@ -128,7 +128,9 @@ describeWithPostgres('two servers on one PostgreSQL', () => {
   test('give the same answers and alert order, and take each other’s tokens and pages', async () => {
     const url = await newPostgresUrl();
     const [firstDb, secondDb] = await Promise.all([freshPostgres(url), freshPostgres(url)]);
-    const [first, second] = await Promise.all([openApi(firstDb), openApi(secondDb)]);
+    const [first, second] = await Promise.all(
+      [firstDb, secondDb].map((db) => openApi(db, { databaseUrl: url })),
+    );
     const world = await randomWorld(firstDb, 3);
 
     for (const yard of [0, 1, 2, 3, 4, 0]) {
@@ -150,7 +152,7 @@ describeWithPostgres('two servers on one PostgreSQL', () => {
     const url = await newPostgresUrl();
     const [writer, reader] = [await freshPostgres(url), await freshPostgres(url)];
     const world = await randomWorld(writer, 5);
-    const api = await openApi(reader);
+    const api = await openApi(reader, { databaseUrl: url });
     let loading = true;
     const crowd = Array.from({ length: 6 }, async () => {
       while (loading) await api.get('/vehicles', { make: 'Honda' });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { announceChange } from '../../src/db/changes';
 import { openDatabase } from '../../src/db/open';
 import { buildApp } from '../../src/http/app';
 import { upsertYards, type YardRecord } from '../../src/inventory';
@@ -35,6 +36,7 @@ async function restoreSeed() {
       .set({ ...seeded, dataset_id: randomUUID(), version: cleanVersion })
       .execute();
   });
+  await announceChange(db);
 }
 
 const board: SwitchBoard = { switches: {}, seen: [] };

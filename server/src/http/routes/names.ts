@@ -1,8 +1,7 @@
 import { generationListSchema, nameListSchema, suggestionListSchema } from '@junkyard/contract';
 import { z } from 'zod';
 import { generationsOf } from '../../generations';
-import { listMakes, listModels } from '../../search/pickers';
-import { suggestSearches } from '../../search/typedSearch';
+import { listNames, suggestSearches } from '../../search/queries/names';
 import { flag, name, typedText, yardIds } from '../parameters';
 import type { Routes } from '../routeContext';
 
@@ -21,7 +20,7 @@ export const nameRoutes: Routes = (app, { inventory }, done) => {
         response: { 200: nameListSchema },
       },
     },
-    async ({ query }) => ({ items: listMakes(await inventory(), query) }),
+    async ({ query }) => ({ items: listNames(await inventory(), query) }),
   );
 
   app.get(
@@ -33,7 +32,7 @@ export const nameRoutes: Routes = (app, { inventory }, done) => {
         response: { 200: nameListSchema },
       },
     },
-    async ({ query }) => ({ items: listModels(await inventory(), query) }),
+    async ({ query }) => ({ items: listNames(await inventory(), query) }),
   );
 
   app.get(

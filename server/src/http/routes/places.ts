@@ -1,7 +1,7 @@
 import { placeListSchema, yardListSchema, type Place } from '@junkyard/contract';
 import { z } from 'zod';
 import { geocode, nearestPlace, placesAround } from '../../geocode';
-import { listYards } from '../../search/yardList';
+import { listYards } from '../../search/replies/yardList';
 import { instant, point, typedText } from '../parameters';
 import type { Routes } from '../routeContext';
 

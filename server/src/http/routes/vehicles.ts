@@ -1,17 +1,19 @@
 import {
   MAX_VEHICLE_IDS,
   NEAR_HEADER,
-  type VehicleSummary,
+  type VehiclePage,
   vehiclePageSchema,
   vehicleSummarySchema,
   yardCountListSchema,
 } from '@junkyard/contract';
 import { z } from 'zod';
-import { readCarsById } from '../../db/carRows';
-import { countByYard, summarise } from '../../search/counts';
-import { readCursor } from '../../search/cursor';
-import { lookupPage } from '../../search/lookup';
-import { findPage } from '../../search/page';
+import { readVehiclesById } from '../../db/vehicleRows';
+import { readCursor } from '../../search/queries/cursor';
+import { lookupPage } from '../../search/queries/lookup';
+import { findPage } from '../../search/queries/page';
+import { summarize } from '../../search/queries/summary';
+import { countByYard } from '../../search/queries/yardCounts';
+import { withSummary } from '../../search/replies/pageJson';
 import { flag, idList, instant, vehicleFilter, wholeNumber } from '../parameters';
 import type { Routes } from '../routeContext';
 
@@ -58,7 +60,7 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
   });
 
   // Two of these replies are written from ready-made JSON, and so go untyped.
-  app.get<{ Reply: Buffer }>(
+  app.get<{ Reply: Buffer | VehiclePage }>(
     '/vehicles',
     {
       schema: {
@@ -68,17 +70,19 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
       },
     },
     async (request, reply) => {
-      const { ids, summary, now, seen_seq, ...query } = request.query as z.infer<typeof pageQuery>;
+      const { ids, sort, page, summary, now, seen_seq, ...filter } = request.query as z.infer<
+        typeof pageQuery
+      >;
       reply.type(JSON_TYPE);
-      if (!ids) {
-        const view = await inventory();
-        const page = findPage(view, query);
-        if (!summary || query.page) return page;
-        const counts = JSON.stringify(summarise(view, { ...query, now, seen_seq }));
-        return Buffer.concat([page.subarray(0, -1), Buffer.from(`,"summary":${counts}}`)]);
+      if (ids) {
+        const found = await readVehiclesById(db, ids);
+        return lookupPage(await inventory(), ids, found);
       }
-      const found = await readCarsById(db, ids);
-      return lookupPage(await inventory(), ids, found);
+      const index = await inventory();
+      const json = findPage(index, filter, { sort, page });
+      return summary && !page
+        ? withSummary(json, summarize(index, { ...filter, now, seen_seq }))
+        : json;
     },
   );
 
@@ -106,7 +110,7 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
         response: { 200: vehicleSummarySchema },
       },
     },
-    async ({ query }) => summarise(await inventory(), query) as VehicleSummary,
+    async ({ query }) => summarize(await inventory(), query),
   );
   done();
 };

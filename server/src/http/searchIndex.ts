@@ -1,0 +1,52 @@
+import type { FastifyInstance } from 'fastify';
+import { onChange } from '../db/changes';
+import type { Database } from '../db/tables';
+import { readIndex } from '../search/index/catchUp';
+import { InventoryFollower } from '../search/index/follower';
+import type { InventoryIndex } from '../search/index/inventoryIndex';
+import { countModels } from '../search/queries/names';
+import { findPage } from '../search/queries/page';
+
+const FOLLOW_INTERVAL_MS = 1000;
+const REHEARSED_MODELS = 500;
+
+/** A first search reads the catalogue, works out a name and runs uncompiled. No user should wait for that. */
+function rehearse(index: InventoryIndex): void {
+  const commonest = countModels(index).toSorted((first, second) => second.count - first.count);
+  for (const { make, model } of commonest.slice(0, REHEARSED_MODELS)) {
+    for (const related of [false, true]) findPage(index, { make, model, related });
+  }
+}
+
+/** Reads the inventory, and follows it until the server closes. */
+export async function openIndex(
+  api: FastifyInstance,
+  { db, databaseUrl }: { db: Database; databaseUrl?: string },
+): Promise<InventoryFollower> {
+  const index = await readIndex(db);
+  rehearse(index);
+  const follower = new InventoryFollower(db, index, databaseUrl !== undefined);
+  const stopListening = onChange(db, follower.catchUp);
+  // Another server's import is then mostly read before a search has to wait for it. A failure is
+  // left for the next request to meet and report.
+  const follow = (): Promise<unknown> => Promise.allSettled([follower.current()]);
+  const timer = setInterval(() => void follow(), FOLLOW_INTERVAL_MS).unref();
+  api.addHook('onClose', async () => {
+    clearInterval(timer);
+    stopListening();
+    await follow();
+  });
+  return follower;
+}
+
+/** Makes each route of a scope that changes the inventory answer only once searches see the change. */
+export function followChangesOf(scope: FastifyInstance, follower: InventoryFollower): void {
+  scope.addHook('onRoute', (route) => {
+    if (route.method === 'GET' || route.method === 'HEAD') return;
+    const { handler } = route;
+    route.handler = function (request, reply) {
+      const { id: yardId } = request.params as { id?: string };
+      return follower.follow(async () => await handler.call(this, request, reply), yardId);
+    };
+  });
+}
