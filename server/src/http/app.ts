@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import jwt from '@fastify/jwt';
 import rateLimit from '@fastify/rate-limit';
@@ -24,6 +26,13 @@ const MAX_BODY_BYTES = 4096;
 /** For a request to arrive in full, an operator's largest included. */
 const REQUEST_TIMEOUT_MS = 120_000;
 const REMEMBERED_TOKENS = 20_000;
+/** The quickest settings take most of the bytes off a page, and one that small needs no stream. */
+const COMPRESSION = {
+  globalDecompression: false,
+  syncThreshold: 64 * 1024,
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { level: 1 },
+};
 
 export interface AppOptions extends ServerSettings {
   db: Database;
@@ -74,6 +83,7 @@ async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> 
     reply.header('cache-control', 'no-store');
     done();
   });
+  await api.register(compress, COMPRESSION);
   await api.register(async (open) => {
     await limitRate(open, options.rateLimit);
     await open.register(openRoutes, context);
