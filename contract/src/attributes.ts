@@ -25,6 +25,8 @@ interface Attribute<Value> {
   subject: string;
   /** A value as it reads on a card or a chip. */
   format(value: Value): string;
+  /** What a filter takes, unless the schema lists its values. */
+  expects?: string;
   /** A filter matches the beginning of the value, in any case. */
   matchesPrefix?: boolean;
 }
@@ -32,7 +34,7 @@ interface Attribute<Value> {
 const attribute = <Value>(entry: Attribute<Value>): Attribute<Value> => entry;
 
 /**
- * The facts of a car that can be shown, searched, filtered, counted and put in an alert. The
+ * The facts of a vehicle that can be shown, searched, filtered, counted and put in an alert. The
  * routes, the index, the form, the chips and the Filters sheet all follow this table.
  */
 const TABLE = {
@@ -42,6 +44,38 @@ const TABLE = {
     subject: 'Color',
     format: (name) => (name === 'Grey' ? 'Gray' : name),
   }),
+  body: attribute({ schema: z.enum(BODY_STYLES), label: 'Body', subject: 'Body', format: String }),
+  doors: attribute({
+    schema: z.int().check(z.gte(1), z.lte(9)),
+    expects: 'a whole number from 1 to 9',
+    label: 'Doors',
+    subject: 'Doors',
+    format: (doors) => `${doors}-door`,
+  }),
+  engine_liters: attribute({
+    schema: z.number().check(z.gte(0.1), z.lte(20), z.multipleOf(0.1)),
+    expects: 'liters to one decimal, such as 5.3',
+    label: 'Engine size',
+    subject: 'Engine',
+    format: (liters) => `${liters.toFixed(1)}L`,
+  }),
+  cylinders: attribute({
+    schema: z.int().check(z.gte(1), z.lte(16)),
+    expects: 'a whole number from 1 to 16',
+    label: 'Cylinders',
+    subject: 'Engine',
+    format: (cylinders) => `${cylinders}-cyl`,
+  }),
+  engine_code: attribute({
+    schema: z.string().check(z.regex(/^[A-Z0-9][A-Z0-9-]{0,15}$/)),
+    expects: 'an engine code or its beginning, such as LM7 or K24',
+    label: 'Engine code',
+    subject: 'Engine',
+    format: String,
+    matchesPrefix: true,
+  }),
+  fuel: attribute({ schema: z.enum(FUELS), label: 'Fuel', subject: 'Fuel', format: String }),
+  drive: attribute({ schema: z.enum(DRIVES), label: 'Drive', subject: 'Drive', format: String }),
 };
 
 export type AttributeName = keyof typeof TABLE;
@@ -51,7 +85,7 @@ export type AttributeValue<Name extends AttributeName = AttributeName> = z.infer
 export const ATTRIBUTES: { [Name in AttributeName]: Attribute<AttributeValue<Name>> } = TABLE;
 export const ATTRIBUTE_NAMES = Object.keys(TABLE) as AttributeName[];
 
-/** A car's attributes. Null is unknown. */
+/** A vehicle's attributes. Null is unknown. */
 export type Attributes = { [Name in AttributeName]: AttributeValue<Name> | null };
 
 /** For each attribute that is filtered, the values that pass. */

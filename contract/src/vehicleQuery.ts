@@ -1,4 +1,4 @@
-import type { AttributeName, AttributeValue } from './attributes';
+import { ATTRIBUTES, type AttributeName, type AttributeValue } from './attributes';
 import type { Point } from './distance';
 
 /** For each attribute that is filtered, one value or several. An empty list is no filter. */
@@ -72,7 +72,10 @@ export function toQueryParams<Query extends Partial<Record<keyof Query, QueryVal
 ): Record<string, string> {
   const params: Record<string, string> = {};
   for (const [name, value] of Object.entries<QueryValue>(query)) {
-    if (value !== undefined) params[name] = toParam(name, value);
+    // No yards are a filter that finds nothing. No attribute values or entries are no filter.
+    const isNoFilter =
+      Array.isArray(value) && value.length === 0 && (name in ATTRIBUTES || name === 'any_of');
+    if (value !== undefined && !isNoFilter) params[name] = toParam(name, value);
   }
   return params;
 }

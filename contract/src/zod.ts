@@ -16,6 +16,7 @@ export {
   lte,
   maxLength,
   minLength,
+  multipleOf,
   nonnegative,
   nullable,
   number,

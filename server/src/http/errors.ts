@@ -20,7 +20,9 @@ export function errorBody(status: number, message: string): ErrorReply {
 
 function describeInvalid({ validation = [], validationContext }: FastifyError): string {
   const [{ instancePath = '', message = 'is not valid' } = {}] = validation;
-  return `${instancePath.split('/')[1] || validationContext}: ${message}`;
+  const [, name, entry, field] = instancePath.split('/');
+  const within = name === 'any_of' && entry ? `[${entry}]${field ? `.${field}` : ''}` : '';
+  return `${name || validationContext}${within}: ${message}`;
 }
 
 export function answerError(

@@ -1,5 +1,4 @@
 import {
-  COLOR_NAMES,
   latitudeSchema,
   longitudeSchema,
   MAX_NAME_LENGTH,
@@ -44,42 +43,7 @@ export function idList(most: number): z.ZodType<string[], string> {
 
 export const yardIds = idList(MAX_YARD_IDS).optional();
 
-const year = z
-  .string()
-  .regex(/^\d{4}$/, 'must be a year of four digits')
-  .transform(Number);
-
-const color = z
-  .string()
-  .describe(`One of ${COLOR_NAMES.join(', ')}`)
-  .transform((text) => text.charAt(0).toUpperCase() + text.slice(1).toLowerCase())
-  .pipe(z.enum(COLOR_NAMES));
-
-const kilometres = z
+export const kilometers = z
   .string()
   .regex(new RegExp(`^(?!-)${DECIMAL}$`), 'must be a distance of 0 or more')
   .transform(Number);
-
-/** Unknown parameters are refused: a misspelt filter would otherwise widen the answer unseen. */
-export const vehicleFilter = z
-  .strictObject({
-    make: name.optional().describe('In any known spelling'),
-    model: name.optional().describe('A family finds all its variants'),
-    year_from: year.optional(),
-    year_to: year.optional(),
-    yard_ids: yardIds,
-    color: color.optional(),
-    related: flag.optional().describe('Adds other models on the same platform'),
-    added_since: instant.optional().describe('Inclusive. Leaves out cars of unknown date'),
-    removed: z.literal('false', 'must be false; removed cars are found by ids').optional(),
-    near: point.optional().describe('lat,lng. Neither logged nor stored'),
-    within_km: kilometres.optional().describe('Inclusive. Needs `near`'),
-  })
-  .refine(({ year_from = 0, year_to = Infinity }) => year_from <= year_to, {
-    path: ['year_from'],
-    message: 'must not be after year_to',
-  })
-  .refine(({ near, within_km }) => within_km === undefined || near !== undefined, {
-    path: ['within_km'],
-    message: 'needs near',
-  });

@@ -2,6 +2,7 @@ import {
   COLOR_NAMES,
   distanceKm,
   isAgeWithin,
+  mapAttributes,
   NEW_FOR_DAYS,
   relatedWithin,
   vehicleAge,
@@ -46,7 +47,6 @@ export async function naiveSearch(db: Database) {
       model: row.model,
       year: row.year,
       trim: row.trim,
-      color: row.color,
       vin: row.vin,
       row_label: row.row_label,
       stock_number: row.stock_number,
@@ -60,7 +60,8 @@ export async function naiveSearch(db: Database) {
       first_seen_at: row.first_seen_at.toISOString(),
       is_arrival: row.is_arrival,
       removed_at: null,
-      from_vin: [],
+      ...mapAttributes((name) => row[name]),
+      from_vin: row.from_vin?.split(',') ?? [],
       arrival_seq: row.seq,
     }));
 

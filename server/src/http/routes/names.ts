@@ -1,12 +1,19 @@
-import { generationListSchema, nameListSchema, suggestionListSchema } from '@junkyard/contract';
+import {
+  attributeOptionsSchema,
+  generationListSchema,
+  nameListSchema,
+  suggestionListSchema,
+} from '@junkyard/contract';
 import { z } from 'zod';
 import { generationsOf } from '../../generations';
+import { attributeOptions } from '../../search/queries/attributeOptions';
 import { listNames, suggestSearches } from '../../search/queries/names';
 import { flag, name, typedText, yardIds } from '../parameters';
 import type { Routes } from '../routeContext';
+import { modelQuery } from '../vehicleParameters';
 
 const pickerQuery = z.strictObject({
-  all: flag.optional().describe("Adds the catalogue's names that are out of stock"),
+  all: flag.optional().describe("Adds the catalogue's names that no yard lists"),
   yard_ids: yardIds,
 });
 
@@ -15,7 +22,7 @@ export const nameRoutes: Routes = (app, { inventory }, done) => {
     '/makes',
     {
       schema: {
-        summary: 'List makes, each with the number of cars that a search for it finds',
+        summary: 'List makes, each with the number of vehicles that a search for it finds',
         querystring: pickerQuery,
         response: { 200: nameListSchema },
       },
@@ -27,7 +34,8 @@ export const nameRoutes: Routes = (app, { inventory }, done) => {
     '/models',
     {
       schema: {
-        summary: "List a make's models, each with the number of cars that a search for it finds",
+        summary:
+          "List a make's models, each with the number of vehicles that a search for it finds",
         querystring: pickerQuery.extend({ make: name.min(1) }),
         response: { 200: nameListSchema },
       },
@@ -57,6 +65,19 @@ export const nameRoutes: Routes = (app, { inventory }, done) => {
       },
     },
     ({ query }) => ({ items: generationsOf(query.make, query.model) }),
+  );
+
+  app.get(
+    '/attributes',
+    {
+      schema: {
+        summary:
+          'List the values of each attribute that a vehicle comes in, whether or not it is listed',
+        querystring: modelQuery,
+        response: { 200: attributeOptionsSchema },
+      },
+    },
+    async ({ query }) => attributeOptions(await inventory(), query),
   );
   done();
 };

@@ -1,92 +1,60 @@
 import {
-  MAX_VEHICLE_IDS,
   NEAR_HEADER,
-  type VehiclePage,
   vehiclePageSchema,
   vehicleSummarySchema,
   yardCountListSchema,
+  type VehiclePage,
 } from '@junkyard/contract';
-import { z } from 'zod';
+import type { preValidationHookHandler } from 'fastify';
+import type { z } from 'zod';
 import { readVehiclesById } from '../../db/vehicleRows';
-import { readCursor } from '../../search/queries/cursor';
 import { lookupPage } from '../../search/queries/lookup';
 import { findPage } from '../../search/queries/page';
 import { summarize } from '../../search/queries/summary';
 import { countByYard } from '../../search/queries/yardCounts';
 import { withSummary } from '../../search/replies/pageJson';
-import { flag, idList, instant, vehicleFilter, wholeNumber } from '../parameters';
 import type { Routes } from '../routeContext';
+import { countQuery, pageQuery, summaryQuery } from '../vehicleParameters';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
+const NEAR = NEAR_HEADER.toLowerCase();
 
-const cursor = z.string().transform((text, context) => {
-  const read = readCursor(text);
-  if (!read) context.addIssue("must be an earlier answer's next_page");
-  return read;
-});
-
-const pageQuery = vehicleFilter
-  .safeExtend({
-    sort: z.enum(['newest', 'distance']).optional(),
-    page: cursor.optional().describe('The `next_page` of the page before'),
-    after_seq: wholeNumber.optional().describe('Arrivals after this `seq`, oldest first'),
-    first_seen_since: instant.optional().describe('Arrivals from this instant, oldest first'),
-    ids: idList(MAX_VEHICLE_IDS).optional(),
-    summary: flag.optional(),
-    now: instant.optional(),
-    seen_seq: wholeNumber.optional(),
-  })
-  .refine(({ sort, near }) => sort !== 'distance' || near !== undefined, {
-    path: ['sort'],
-    message: 'distance needs near',
-  })
-  .refine((query) => !query.ids || Object.keys(query).length === 1, {
-    path: ['ids'],
-    message: 'goes with no other parameter',
-  });
-
-const countQuery = vehicleFilter.safeExtend({
-  now: instant.optional().describe("Ages are measured from here; by default, the server's clock"),
-});
-
-const summaryQuery = countQuery.safeExtend({ seen_seq: wholeNumber.optional() });
+/** The header stands for `near=`, which wins if both are sent. A look-up by id has no use for it. */
+const readNearHeader: preValidationHookHandler = (request, _reply, done) => {
+  const near = request.headers[NEAR];
+  const query = request.query as Record<string, unknown>;
+  if (near !== undefined && query.ids === undefined) query.near ??= near;
+  done();
+};
 
 export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
-  app.addHook('preValidation', (request, _reply, next) => {
-    const near = request.headers[NEAR_HEADER.toLowerCase()];
-    const query = request.query as Record<string, unknown>;
-    if (near !== undefined && !query.ids) request.query = { near, ...query };
-    next();
-  });
+  app.addHook('preValidation', readNearHeader);
 
-  // Two of these replies are written from ready-made JSON, and so go untyped.
-  app.get<{ Reply: Buffer | VehiclePage }>(
+  // Two of these replies are written as ready-made JSON, and so are typed by hand.
+  app.get<{ Querystring: z.infer<typeof pageQuery>; Reply: Buffer | VehiclePage }>(
     '/vehicles',
     {
       schema: {
-        summary: 'Search listed cars, or look up cars by id',
+        summary: 'Search listed vehicles, or look up vehicles by id',
         querystring: pageQuery,
         response: { 200: vehiclePageSchema },
       },
     },
-    async (request, reply) => {
-      const { ids, sort, page, summary, now, seen_seq, ...filter } = request.query as z.infer<
-        typeof pageQuery
-      >;
-      reply.type(JSON_TYPE);
+    async ({ query }, reply) => {
+      const { ids, sort, page, summary, now, seen_seq, ...filter } = query;
       if (ids) {
         const found = await readVehiclesById(db, ids);
         return lookupPage(await inventory(), ids, found);
       }
       const index = await inventory();
       const json = findPage(index, filter, { sort, page });
-      return summary && !page
-        ? withSummary(json, summarize(index, { ...filter, now, seen_seq }))
-        : json;
+      reply.type(JSON_TYPE);
+      if (!summary || page) return json;
+      return withSummary(json, summarize(index, { now, seen_seq, ...filter }));
     },
   );
 
-  app.get<{ Reply: Buffer }>(
+  app.get<{ Querystring: z.infer<typeof countQuery>; Reply: Buffer }>(
     '/vehicles/counts',
     {
       schema: {
@@ -97,7 +65,7 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
     },
     async ({ query }, reply) => {
       reply.type(JSON_TYPE);
-      return countByYard(await inventory(), query as z.infer<typeof countQuery>);
+      return countByYard(await inventory(), query);
     },
   );
 

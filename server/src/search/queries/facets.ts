@@ -14,7 +14,7 @@ import { choicesAt, zeros, type Plan } from './plan';
 const combinationCounts: number[] = [];
 
 /** For each attribute named, the matches by the code of their value. */
-function countValues(plan: Plan, names: readonly AttributeName[]): number[][] {
+export function countValues(plan: Plan, names: readonly AttributeName[]): number[][] {
   const columns = names.map((name) => plan.index.dictionaries.attributes[name]);
   while (combinationCounts.length < (columns[0]?.valueCodes.length ?? 0)) combinationCounts.push(0);
   const met: number[] = [];

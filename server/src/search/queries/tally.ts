@@ -16,25 +16,22 @@ export function countVehicles(plan: Plan): number {
   return count;
 }
 
-/** Adds each match to the count under its code in one column of the lists. */
-export function countBy(plan: Plan, column: 'yard' | 'combination', counts: number[]): number[] {
-  const isByWholeLists = plan.by === column && takesWholeLists(plan);
+/** The matches at each yard, by its code. */
+export function countAtYards(plan: Plan): number[] {
+  const counts = zeros(plan.index.yards.length);
+  const isByWholeLists = plan.by === 'yard' && takesWholeLists(plan);
   for (const source of plan.sources) {
-    const { size, [column]: codes } = source.list;
+    const { size, yard } = source.list;
     const start = source.list.startOfDate(plan.selection.addedSince);
-    if (isByWholeLists && size > 0) (counts[codes[0] as number] as number) += size - start;
+    if (isByWholeLists && size > 0) counts[yard[0] as number] = size - start;
     else {
       for (let at = start; at < size; at++) {
-        if (choicesAt(plan, source, at) !== 0) (counts[codes[at] as number] as number)++;
+        if (choicesAt(plan, source, at) !== 0) (counts[yard[at] as number] as number)++;
       }
     }
   }
   return counts;
 }
-
-/** The matches at each yard, by its code. */
-export const countAtYards = (plan: Plan): number[] =>
-  countBy(plan, 'yard', zeros(plan.index.yards.length));
 
 /** Whether a query names no model. These take the longest and vary little, so answers are remembered. */
 export const isBroad = (query: SelectingQuery): boolean =>
