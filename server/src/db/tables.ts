@@ -1,6 +1,5 @@
 import type { Attributes, Vehicle } from '@junkyard/contract';
 import type { Kysely } from 'kysely';
-import type { VinAttributes } from '../vin';
 
 export interface InventoryStateTable {
   dataset_id: string;
@@ -45,7 +44,7 @@ export interface YardTable {
   version: number;
 }
 
-export interface VehicleTable extends Attributes, VinAttributes {
+export interface VehicleTable extends Attributes {
   /** The row's key, given when it is first stored. The public `seq` is the greatest of the three. */
   seq: number;
   /** Given when it last returned to its yard's list. */
