@@ -6,8 +6,10 @@ const MAX_LABELS = 12;
 const LETTER_WIDTH = 6.5;
 const LINE_HEIGHT = 14;
 const LABEL_GAP = 14;
-/** On the place, else just below or above a marker that stands on it. */
-const OFFSETS = [0, 9, 16, -16, -44];
+/** On the place, else just below a marker that stands on it. */
+const OFFSETS = [0, 9, 16];
+/** The first name matters most, and may stand above its marker too. */
+const FIRST_OFFSETS = [...OFFSETS, -16];
 const COMPASS = ['east', 'north', 'west', 'south'];
 
 export interface MapLabel extends Spot {
@@ -46,12 +48,14 @@ export function placeLabels(
       continue;
     const halfWidth = (name.length * LETTER_WIDTH) / 2;
     const x = Math.min(Math.max(spot.x, halfWidth), view.width - halfWidth);
-    const box = OFFSETS.map((offset) => ({
-      x,
-      y: spot.y + offset,
-      halfWidth,
-      halfHeight: LINE_HEIGHT / 2,
-    })).find((candidate) => !taken.some((other) => overlaps(candidate, other)));
+    const box = (place === places[0] ? FIRST_OFFSETS : OFFSETS)
+      .map((offset) => ({
+        x,
+        y: spot.y + offset,
+        halfWidth,
+        halfHeight: LINE_HEIGHT / 2,
+      }))
+      .find((candidate) => !taken.some((other) => overlaps(candidate, other)));
     if (!box) continue;
     taken.push({
       ...box,

@@ -49,7 +49,8 @@ const mercator = geoMercator()
 
 export function toWorld({ lat, lng }: Point): Spot {
   const [x, y] = mercator([lng, clamp(lat, -MAX_LATITUDE, MAX_LATITUDE)]) as LngLat;
-  return { x, y };
+  // Not wrapped at the date line, so that a ring across it stays in one piece.
+  return { x: x + Math.round(lng / 360), y };
 }
 
 export function toGlobe({ x, y }: Spot): Point {
