@@ -63,7 +63,7 @@ export interface VehicleTable extends Attributes {
   /** The fields that the VIN gave, joined with commas. */
   from_vin: string | null;
   /** The yard's own words for its attributes, by name. The color is stored only as folded. */
-  listed_attributes: Partial<Record<keyof Attributes, string>> | null;
+  listed_attributes: Partial<Record<Exclude<keyof Attributes, 'color'>, string>> | null;
   vin: string | null;
   row_label: string | null;
   stock_number: string | null;
