@@ -2,7 +2,8 @@
 # `vin` is a regular expression for the VIN's beginning; `models` and `years` narrow a rule.
 
 Chevrolet, GMC, Cadillac, Hummer:
-  # The sixth character of GM's trucks was the payload class.
+  # The sixth character of GM's trucks was the payload class. The fourth is their weight.
+  - { vin: '[1-3]G[A-Z][C-F][CK]', years: 2007-2009, series: 1500 }
   - { vin: '[1-3]G[A-Z].[CGHKRV]1', years: 1988-2008, series: 1500 }
   - { vin: '[1-3]G[A-Z].[CGHKRV]2', years: 1988-2008, series: 2500 }
   - { vin: '[1-3]G[A-Z].[CGHKRV]3', years: 1988-2008, series: 3500 }
@@ -53,6 +54,9 @@ Saturn:
       engine_code: L81,
     }
 Chevrolet:
+  - { models: Malibu, years: 2008-2008, vin: '1G1Z[F-K]', model: Malibu }
+  - { models: Malibu, years: 2008-2009, vin: '.{7}B', engine_liters: 2.4, engine_code: LE5 }
+  - { models: HHR, years: 2009-2011, vin: '.{7}B', engine_liters: 2.2, engine_code: LE8 }
   - { models: Blazer, years: 1983-2005, vin: '.{4}[ST]', model: S-10 Blazer }
   - { models: Blazer, years: 1981-1994, vin: '.{4}[CKRV]', model: K5 Blazer }
   - { models: TrailBlazer, years: 2002-2006, vin: '.{6}6', model: TrailBlazer EXT }
@@ -63,6 +67,52 @@ GMC:
   - { models: Envoy, model: Envoy }
 Dodge:
   - { models: Ram, years: 1981-2003, vin: '2B..B', model: Ram Van }
+  - { models: Caravan, years: 1987-2007, vin: '.{6}4', model: Grand Caravan }
+  - {
+      models: 'Ram, D-Series',
+      years: 1989-2007,
+      vin: '.{7}[C678]',
+      engine_liters: 5.9,
+      cylinders: 6,
+      fuel: Diesel,
+    }
+  - { models: Ram, years: 1996-1998, vin: '.{7}D', engine_liters: 5.9, cylinders: 6, fuel: Diesel }
+Dodge, Jeep:
+  - {
+      years: 1992-2003,
+      vin: '1[BDJ].{5}[5Z]|[23][BD].{5}[5Z]',
+      models: 'Ram, Dakota, Durango, Grand Cherokee',
+      fuel: Gasoline,
+    }
+Chrysler:
+  - { models: '300', years: 1999-2004, model: 300M }
+Dodge, Chrysler:
+  - {
+      models: 'Avenger, Sebring, Stratus, Cirrus',
+      years: 1995-2000,
+      vin: '.{7}[HN]',
+      engine_liters: 2.5,
+      cylinders: 6,
+    }
+Volkswagen:
+  - { models: Routan, years: 2009-2010, vin: '.{7}1', engine_liters: 3.8 }
+Ford, Mercury:
+  - { models: 'Taurus, Sable', years: 1996-2007, vin: '.{7}[SU12]', engine_liters: 3.0 }
+Nissan:
+  - { models: Sentra, years: 2007-2012, vin: 3N1AB6, engine_liters: 2.0, engine_code: MR20DE }
+  - { models: Sentra, years: 2000-2006, vin: 3N1CB5, engine_liters: 1.8, engine_code: QG18DE }
+Honda:
+  # Where vPIC has no engine code either, the chassis code tells the size.
+  - { vin: '...ES9', years: 2003-2005, engine_liters: 1.3, fuel: Hybrid }
+  - { vin: '...CN3', years: 2005-2007, engine_liters: 3.0, fuel: Hybrid }
+  - { vin: '...(?:CB[79]|CD[57]|CE1|RA1)', years: 1990-1997, engine_liters: 2.2 }
+Acura:
+  - { vin: '...(?:DA9|DB[78]|DC[24])', years: 1990-2001, engine_liters: 1.8 }
+Mini:
+  - { years: 2002-2013, engine_liters: 1.6 }
+BMW:
+  - { models: '330i, 530i', years: 2001-2007, engine_liters: 3.0 }
+  - { models: '325i, 525i', years: 1987-2005, engine_liters: 2.5 }
 Subaru:
   # vPIC files the early Outbacks as Legacys.
   - { models: Legacy, years: 1996-2004, vin: '4S3B(?:G68|H6[6-8]|H8|E68|E8)', model: Outback }

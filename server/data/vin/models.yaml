@@ -50,8 +50,11 @@ Chevrolet:
   Cruze: Sedan Hatchback@2017-2019 2WD 1.4 1.6@2017-2019 1.8@2011-2016 2.0@2014-2015
   Aveo: Sedan Hatchback 2WD 1.6
   Sonic: Sedan Hatchback 2WD 1.4 1.8
-  Spark: Hatchback 2WD
+  Spark: Hatchback 2WD 1.2 1.4
   Volt: Hatchback 2WD 1.4 1.5
+  Optra: 2WD 2.0
+  Epica: Sedan 2WD 2.5
+  SS: Sedan 2WD 6.2
   Corsica: Sedan Hatchback 2WD 2.0 2.2 2.8 3.1
   Beretta: Coupe 2WD 2.0 2.2 2.3 2.8 3.1
   Celebrity: Sedan Coupe Wagon 2WD 2.5 2.8 3.1 4.3
@@ -83,6 +86,9 @@ Cadillac:
   Eldorado: Coupe Convertible 2WD 4.1 4.5 4.6 4.9 5.7 6.0
   DTS: Sedan 2WD 4.6
   Catera: Sedan 2WD 3.0
+  ATS: Sedan Coupe 2.0 2.5 3.6
+  XTS: Sedan 3.6
+  Fleetwood, Brougham: Sedan Coupe 2WD 4.1 4.5 4.9 5.0 5.7 6.0
   CTS: Sedan Coupe Wagon 2.0 2.8 3.0 3.2 3.6 5.7 6.0 6.2
   STS: Sedan 3.6 4.4 4.6
   SRX: SUV 2.8 3.0 3.6 4.6
@@ -99,6 +105,9 @@ Pontiac:
   Firebird: Coupe Convertible 2WD 2.5 2.8 3.1 3.4 3.8 4.3 4.9 5.0 5.7
   Fiero: Coupe 2WD 2.5 2.8
   Solstice: Convertible Coupe 2WD 2.0 2.4
+  G3: Sedan Hatchback 2WD 1.6
+  GTO: Coupe 2WD 5.7 6.0
+  Sunbird: Sedan Coupe Convertible Wagon Hatchback 2WD 1.8 2.0 3.1
   Vibe: Hatchback 1.8 2.4
   Aztek: SUV 3.4
   Torrent: SUV 3.4 3.6
@@ -125,6 +134,7 @@ Saturn:
   Outlook: SUV 3.6
   Relay: Minivan 3.5 3.9
   Sky: Convertible 2WD 2.0 2.4
+  Astra: Hatchback 2WD 1.8
 Hummer:
   H2: SUV Pickup 4WD 6.0 6.2
   H3: SUV 4WD 3.5 3.7 5.3
@@ -256,9 +266,11 @@ Acura:
   ZDX, SLX: SUV 4WD
 Nissan:
   Sentra: Sedan Coupe Hatchback Wagon 2WD 1.5 1.6 1.7 1.8 2.0 2.5
-  Maxima, Versa, Kicks, Leaf, 200SX, 240SX, 300ZX, 350Z, 370Z: 2WD
+  Maxima, Versa, Kicks, Leaf, 240SX, 300ZX, 350Z, 370Z: 2WD
   Quest: Minivan 2WD
   Cube: Wagon 2WD 1.8
+  200SX: 2WD 1.6 1.8 2.0 2.2 3.0
+  Altima: Sedan Coupe 2.0 2.4 2.5 3.5
   Frontier, Titan, Pickup: Pickup
   Pathfinder, Xterra, Armada, Rogue, Juke: SUV
 Mazda:
@@ -300,6 +312,7 @@ Volkswagen:
   Tiguan: SUV
 Audi:
   Q5, Q7, Q8, SQ5: SUV 4WD
+  A3: Hatchback Sedan Convertible
   allroad, S3, S4, S5, S6, S7, S8, A7: 4WD
 Porsche:
   Cayenne, Macan: SUV 4WD
@@ -312,3 +325,4 @@ Volvo:
 Saab:
   9-7X: SUV 4WD 4.2 5.3 6.0
   9-2X: 4WD
+  9-5: Sedan Wagon

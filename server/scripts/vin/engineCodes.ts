@@ -16,6 +16,8 @@ const CODE_FORMS: [makes: RegExp, code: RegExp][] = [
   [/Mercedes/, /\bO?M\d{3}\b/g],
 ];
 
+const nissanLiters = (code: string): number => Number(code.replace(/\D/g, '')) / 10;
+
 /** The one engine code in a text. A hybrid's motors follow a plus sign. */
 export function engineCodeIn(text: string, make: string, liters?: number): string | undefined {
   const form = CODE_FORMS.find(([makes]) => makes.test(make))?.[1];
@@ -27,7 +29,7 @@ export function engineCodeIn(text: string, make: string, liters?: number): strin
     .replace(/\b(O?M) (?=\d{3})/, '$1');
   const [code, another] = new Set(form ? tidy.match(form) : []);
   // Nissan's codes hold the size too, but there it is the code that vPIC has wrong.
-  const size = /Nissan|Infiniti/.test(make) && Number(code?.replace(/\D/g, '')) / 10;
+  const size = /Nissan|Infiniti/.test(make) && code && nissanLiters(code);
   return another || (size && liters && size !== liters) ? undefined : code;
 }
 
@@ -55,7 +57,7 @@ const TOYOTA_FAMILIES = {
 const HONDA_CYLINDERS: Record<string, number> = { C: 6, J: 6, G: 5 };
 const HONDA_HYBRID_LITERS: Record<string, number> = { ECA: 1, LDA: 1.3, LEA: 1.5, LEB: 1.5 };
 
-/** Honda's and Volvo's codes hold the size: D17A1 is 1.7 L, and B5244S has five cylinders and 2.4. */
+/** Some makers' codes give the size: D17A1 is 1.7 L, and B5244S has five cylinders and 2.4. */
 export function factsOfCode(code: string, make: string): KnownAttributes {
   if (/Honda|Acura/.test(make)) {
     const [, family, size] = /^([A-Z])(\d\d)/.exec(code) ?? [];
@@ -66,6 +68,7 @@ export function factsOfCode(code: string, make: string): KnownAttributes {
   }
   const [, cylinders, size] = (make === 'Volvo' && /^B(\d)(\d\d)\d/.exec(code)) || [];
   if (cylinders) return { engine_liters: Number(size) / 10, cylinders: Number(cylinders) };
+  if (/Nissan|Infiniti/.test(make)) return { engine_liters: nissanLiters(code) };
   if (!/Toyota|Lexus|Scion/.test(make)) return {};
   const [family = ''] = code.split('-');
   const [liters] =

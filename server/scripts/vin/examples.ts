@@ -8,7 +8,7 @@ import {
   type PatternTable,
   type Schema,
 } from '../../src/vin/patterns';
-import { rangeOf } from '../../src/vin/rules';
+import { rangeOf } from '../../src/vin/ranges';
 import { FIRST_VIN_YEAR, yearCode } from '../../src/vin/standard';
 import { oneOf, seeded, type Chance } from '../../src/sample/chance';
 import { includesYear } from '../../src/generations/yearSpan';
@@ -80,13 +80,19 @@ function* examplesOf(makerCode: string, year: number): Generator<Example> {
       const choices = [...own, ...shared].filter(({ facts }) =>
         suits({ engine_liters: facts.engine_liters }),
       );
-      for (const mask of variations(model, choices, chance)) {
+      const drawn = variations(model, choices, chance).flatMap((mask) => {
         const start = vinStart(makerCode, mask, year, chance);
         const decoded = decodeDesign(start, year);
-        if (decoded?.make !== make || !decoded.model || !wasBuilt(make, decoded.model, year))
-          continue;
-        if (rangeTest(make, decoded.model, year)(decoded)) yield { start, decoded };
-      }
+        if (decoded?.make !== make || !decoded.model) return [];
+        const isReal =
+          wasBuilt(make, decoded.model, year) && rangeTest(make, decoded.model, year)(decoded);
+        return isReal ? [{ start, decoded }] : [];
+      });
+      // Every Silverado is of some series.
+      const ofSeries = drawn.filter(
+        ({ decoded }) => model.facts.variants && decoded.model !== name,
+      );
+      yield* ofSeries.length > 0 ? ofSeries : drawn;
     }
   }
 }
@@ -121,7 +127,9 @@ export function buildExamples({ makers }: PatternTable): {
   lineups: Lineup[];
 } {
   const models = new Map<string, Map<number, Map<string, Example>>>();
-  for (const [makerCode, { schemas }] of Object.entries(makers)) {
+  // The first example of a build is kept, so the maker codes in most use go first.
+  const byUse = Object.entries(makers).sort(([, a], [, b]) => b.schemas.length - a.schemas.length);
+  for (const [makerCode, { schemas }] of byUse) {
     const lastYear = Math.max(...schemas.map(([, , to]) => to));
     for (let year = FIRST_VIN_YEAR; year <= lastYear; year++) {
       for (const example of examplesOf(makerCode, year)) {

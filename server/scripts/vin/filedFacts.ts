@@ -1,3 +1,4 @@
+import { readAttributeWords } from '../../src/attributes/words';
 import { roundLiters, type Body, type KnownAttributes } from '../../src/vin/facts';
 import type { PatternFacts } from '../../src/vin/patterns';
 import { engineCodeIn, factsOfCode } from './engineCodes';
@@ -26,20 +27,28 @@ const HYBRID = /\b(?:hybrid|[FP]?HEV)\b/i;
 const SEVERAL = /[/,;&(]|\b(?:or|and|non)\b/i;
 const SHORT_NAME = /^(?![\d.]+$|[A-Z]?\d{3})[A-Z\d][\w.+-]*(?: [A-Z\d][\w.+-]*)?$/;
 const NO_TRIM =
-  /\b(?:base|std|standard|all|level|lev\d|grade|package|pkg|line|class|series|model|price|ton|cab|door|\d ?dr|sedan|coupe|wagon|hatchback|convertible|van|cargo|[24AFR]WD|4x[24]|[SUL]*LEV\d?|canada|fleet|export|project|hybrid|hev|ffv|tdi|styleside|flareside|low|high|mid|middle|w)\b/i;
+  /\b(?:base|std|standard|all|level|lev\d|grade|package|pkg|line|class|series|model|price|ton|cab|door|\d ?dr|sedan|coupe|wagon|hatchback|convertible|van|cargo|[24AFR]WD|4x[24]|[SUL]*LEV\d?|canada|fleet|export|project|pickup|econoline|medium|normal|leather|navi?|4-?matic|4motion|quattro|E\d\d|hybrid|hev|ffv|tdi|styleside|flareside|low|high|mid|middle|w)\b/i;
 /** Hyundai and Kia file their projects' code names as trims. */
-const PROJECT_CODE = /^(?!(?:GLS?|GT|GS|SE|SEL|LX|EX|SX|LE)$)[A-Z]{2,3}$|^Medium$|^Top$/;
+const PROJECT_CODE = /^(?!(?:GLS?|GT|GS|SE|SEL|LX|EX|SX|LE)$)[A-Z]{2,3}$|^Top$/;
 const NO_TRIM_BY_MAKE: Record<string, RegExp> = { Hyundai: PROJECT_CODE, Kia: PROJECT_CODE };
 const MAX_TRIM_LENGTH = 16;
 
 function trimOf({ trim = '' }: Filing, make: string): string | undefined {
   const isName = trim.length <= MAX_TRIM_LENGTH && SHORT_NAME.test(trim) && !NO_TRIM.test(trim);
-  return isName && !NO_TRIM_BY_MAKE[make]?.test(trim) ? trim : undefined;
+  return isName && !NO_TRIM_BY_MAKE[make]?.test(trim)
+    ? trim.replace(/\b[A-Z]{5,}\b/g, (word) => word[0] + word.slice(1).toLowerCase())
+    : undefined;
 }
 
 function seriesOf({ series = '' }: Filing): string | undefined {
   const [only, another] = Object.entries(SERIES_BY_PAYLOAD).filter(([, form]) => form.test(series));
   return another ? undefined : only?.[0];
+}
+
+/** This edition of vPIC has no drive, but some names give it: "SEL AWD", "quattro". */
+function driveOf({ series = '', trim = '', model = '' }: Filing): KnownAttributes['drive'] {
+  const names = [series, trim, model].filter((name) => !SEVERAL.test(name));
+  return readAttributeWords(names.join(' ').replace(/\b\d{3}xi\b/i, 'AWD')).drive;
 }
 
 function litersOf({ liters, cc, engine = '' }: Filing): number | undefined {
@@ -73,6 +82,7 @@ export function filedFacts(own: Filing, make: string, engines: Vpic['engines']):
   return {
     trim: trimOf(own, make),
     series: seriesOf(own),
+    drive: driveOf(own),
     body: BODY_CLASSES.find(([name]) => name.test(own.body ?? ''))?.[1],
     doors: doors >= 2 && doors <= 5 ? doors : undefined,
     engine_liters: ofCode.engine_liters ?? litersOf(own) ?? litersOf(ofEngine),

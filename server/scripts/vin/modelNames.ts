@@ -31,11 +31,9 @@ function entryFor(make: string, model: string) {
 /** The catalogue's name for one of vPIC's models, or null if it has no single one. */
 export function catalogueModel(make: string, model: string, year: number): string | null {
   return entryOf(resolved, `${make}\t${model}\t${year}`, () => {
-    const found = catalogue.resolveListing({
-      make,
-      model: RENAMED[`${make} ${model}`] ?? model,
-      year,
-    });
+    // A schema lasts for years, so its first year must not narrow a name: an ES is not always a 300.
+    if (entryFor(make, model)) return model;
+    const found = catalogue.resolveListing({ make, model: RENAMED[`${make} ${model}`] ?? model, year });
     return found.make === make && entryFor(make, found.model) ? found.model : null;
   });
 }

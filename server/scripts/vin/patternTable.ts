@@ -1,6 +1,6 @@
 import { entryOf, groupBy } from '../../src/collections';
 import type { Maker, PatternFacts, PatternTable } from '../../src/vin/patterns';
-import { fillEngineGaps } from './engineGaps';
+
 import { filedFacts, SERIES_BY_PAYLOAD } from './filedFacts';
 import { intersect, toKeys, toMask, type Mask } from './keys';
 import { catalogueMake, catalogueModel, hasVariants, variantOf } from './modelNames';
@@ -15,9 +15,8 @@ interface Draft {
   facts: PatternFacts;
 }
 
-export interface DraftSchema {
+interface DraftSchema {
   make: string;
-  year: number;
   patterns: Draft[];
 }
 
@@ -61,7 +60,7 @@ function draftSchema(vpic: Vpic, use: SchemaUse, makerMake?: string): DraftSchem
     mask,
     facts: filedFacts(filing, make, vpic.engines),
   }));
-  return { make, year, patterns: [...models, ...others] };
+  return { make, patterns: [...models, ...others] };
 }
 
 /** A schema with no model is read as its maker's, so those with models go first. */
@@ -79,7 +78,6 @@ function draftSchemas(vpic: Vpic): Map<number, DraftSchema> {
 
 export function buildPatternTable(vpic: Vpic): PatternTable {
   const drafts = draftSchemas(vpic);
-  fillEngineGaps([...drafts.values()]);
 
   const factIndexes = new Map<string, number>();
   const schemaIndexes = new Map<string, number>();

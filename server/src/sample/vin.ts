@@ -1,4 +1,5 @@
 import { readAttributeWords } from '../attributes';
+import { loadCatalogue } from '../catalogue';
 import { entryOf } from '../collections';
 import type { DecodedVin } from '../vin';
 import { decodeDesign } from '../vin/design';
@@ -34,10 +35,20 @@ function agreesWith(engine: string, decoded: DecodedVin): boolean {
   );
 }
 
+/** A model's own examples; failing that its variants', or else its family's. */
+function vinStartsOf({ make, model, year }: SampleVehicle): string[] {
+  const own = exampleVinStarts(make, model, year);
+  if (own.length > 0) return own;
+  return loadCatalogue()
+    .models(make)
+    .flatMap(({ name, family }) => (family === model ? name : name === model ? (family ?? []) : []))
+    .flatMap((name) => exampleVinStarts(make, name, year));
+}
+
 /** Null when the table has no such vehicle. */
 function designDrawer(vehicle: SampleVehicle): ((chance: Chance) => Design) | null {
-  const { make, model, year, engine } = vehicle;
-  const designs = exampleVinStarts(make, model, year).flatMap((start) => {
+  const { year, engine } = vehicle;
+  const designs = vinStartsOf(vehicle).flatMap((start) => {
     const decoded = decodeDesign(start, year);
     return decoded ? [{ start, decoded }] : [];
   });

@@ -1,12 +1,7 @@
-import {
-  isPossibleEngine,
-  type Body,
-  type DecodedVin,
-  type KnownAttributes,
-  type VinAttributes,
-} from './facts';
+import { isPossibleEngine, type Body, type DecodedVin, type VinAttributes } from './facts';
 import { closeness, makerOf, schemasOf, type PatternFacts, type Schema } from './patterns';
-import { rangeOf, ruledFacts } from './rules';
+import { factsOfSize, rangeOf } from './ranges';
+import { ruledFacts } from './rules';
 
 /** What vPIC may mean by a body, when the model was never built as the one that it names. */
 const LIKE_BODIES: Partial<Record<Body, Body[]>> = {
@@ -69,27 +64,32 @@ function bodyOf(sources: PatternFacts[], bodies: Body[]): Pick<VinAttributes, 'b
 
 type Engine = Pick<VinAttributes, 'engine_liters' | 'cylinders' | 'engine_code' | 'fuel'>;
 
-/** A pattern that gives a size which the model never had is about another engine altogether. */
-function engineOf(sources: PatternFacts[], sizes: number[], ruled: KnownAttributes): Engine {
-  const filedSizes = sources.flatMap((facts) => facts.engine_liters ?? []);
-  const liters =
-    ruled.engine_liters ??
-    filedSizes.find((size) => !sizes.length || sizes.includes(size)) ??
-    (sizes.length === 1 ? sizes[0] : null) ??
-    null;
-  const agreeing = [ruled, ...sources].filter(
-    (facts) => (facts.engine_liters ?? liters) === liters,
-  );
+function litersOf(sources: PatternFacts[], sizes: number[]): number | null {
+  const filed = sources.flatMap((facts) => facts.engine_liters ?? []);
+  const possible = filed.find((size) => sizes.length === 0 || sizes.includes(size));
+  return possible ?? (sizes.length === 1 ? sizes[0] : null) ?? null;
+}
+
+/** A pattern that gives another size is about another engine, so nothing of it is taken. */
+function engineOf(sources: PatternFacts[], liters: number | null): Engine {
+  const agreeing = sources.filter((facts) => (facts.engine_liters ?? liters) === liters);
   const counts = agreeing.flatMap((facts) => facts.cylinders ?? []);
-  const filedFuel = firstOf(agreeing, 'fuel');
-  const isHybrid = filedFuel !== 'Diesel' && agreeing.some(({ fuel }) => fuel === 'Hybrid');
-  const hasMotorToo = filedFuel === 'Electric' && liters !== null;
+  const fuel = firstOf(agreeing, 'fuel');
+  const hasMotor = agreeing.some((facts) => facts.fuel === 'Hybrid' || facts.fuel === 'Electric');
+  const isHybrid = hasMotor && (fuel === 'Gasoline' || (fuel === 'Electric' && liters !== null));
   return {
     engine_liters: liters,
     cylinders: counts.find((count) => isPossibleEngine(liters, count)) ?? null,
     engine_code: firstOf(agreeing, 'engine_code'),
-    fuel: ruled.fuel ?? (isHybrid || hasMotorToo ? 'Hybrid' : filedFuel),
+    fuel: isHybrid ? 'Hybrid' : fuel,
   };
+}
+
+/** vPIC fills the trim of some models with their own name. */
+function trimOf(sources: PatternFacts[], model: string | null): string | null {
+  const trim = firstOf(sources, 'trim');
+  const words = model?.toUpperCase().split(' ') ?? [];
+  return trim?.split(/[ -]/).some((word) => words.includes(word.toUpperCase())) ? null : trim;
 }
 
 /** What a VIN's first 8 to 11 characters say in one model year, or null if vPIC has no pattern. */
@@ -101,13 +101,14 @@ export function decodeDesign(vin: string, year: number): DecodedVin | null {
   const model = modelOf(vin, sources, make, year);
   const ruled = ruledFacts(vin, { make, model, year });
   const range = rangeOf(make, model);
+  const liters = ruled.engine_liters ?? litersOf(sources, range.sizes);
   return {
     make,
     model,
     year,
-    trim: firstOf(sources, 'trim'),
+    trim: trimOf(sources, model),
     ...bodyOf(sources, ruled.body ? [ruled.body] : range.bodies),
-    ...engineOf(sources, range.sizes, ruled),
-    drive: range.drive ?? ruled.drive ?? null,
+    ...engineOf([ruled, factsOfSize(make, liters, year), ...sources], liters),
+    drive: range.drive ?? ruled.drive ?? firstOf(sources, 'drive'),
   };
 }

@@ -54,11 +54,5 @@ export const engineCodes = once(
 
 /** Beginnings of VINs that a model could have had that year, one for each body, engine and drive. */
 export function exampleVinStarts(make: string, model: string, year: number): string[] {
-  const names = Object.keys(examples());
-  const name = `${make} ${model}`;
-  const own = names.includes(name) ? [name] : [];
-  const variants = names.filter((each) => each.startsWith(`${name} `));
-  const startsOf = (each: string): string[] => examples()[each]?.[year]?.split(' ') ?? [];
-  const starts = own.flatMap(startsOf);
-  return starts.length > 0 ? starts : variants.flatMap(startsOf);
+  return examples()[`${make} ${model}`]?.[year]?.split(' ') ?? [];
 }
