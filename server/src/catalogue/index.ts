@@ -1,13 +1,16 @@
 import type { NameCount } from '@junkyard/contract';
+import { entryOf } from '../collections';
+import { decodeVin, type DecodedVin } from '../vin';
 import { aliasRewriter, checkAlias, resolveQuery, type Alias } from './resolving/aliases';
 import { catalogueData } from './data/loaded';
-import { UNKNOWN_NAME, type Make, type YearSpan } from './data/entries';
+import { UNKNOWN_NAME, type Make, type Model, type YearSpan } from './data/entries';
+import { isOpen, settleByVin, withHiddenModel } from './resolving/byVin';
 import { listingMemo } from './resolving/listingMemo';
 import { createMatcher, type NameMatcher } from './searching/matcher';
 import { compareNames, countMakes, countModels, type ModelCount } from './searching/pickers';
 import { resolveNames, type Resolution } from './resolving/resolver';
 import { joinNames } from './searching/storedNames';
-import { makesOfVin, withHiddenModel, yearOfVin } from './vin';
+import { makesOfVin, yearOfVin } from './vin';
 
 export { UNKNOWN_NAME } from './data/entries';
 export { AliasError, aliasRewriter, type Alias } from './resolving/aliases';
@@ -93,15 +96,30 @@ export function loadCatalogue(aliases: readonly Alias[] = []): Catalogue {
     createMatcher(query(make, model), make ?? '', model ?? '');
   const resolveListed = listingMemo((make, model, clues) => {
     const found = resolveNames(...rewrite(make, model), clues);
-    return { found, names: namesToStore(found, clues.vinMakes) };
+    const withModels = (models: readonly Model[]): ResolvedListing =>
+      namesToStore({ ...found, models }, clues.vinMakes);
+    const names = withModels(found.models);
+    if (!isOpen(found.models)) return () => names;
+
+    const settled = new Map<DecodedVin, ResolvedListing | null>();
+    const settle = (decoded: DecodedVin): ResolvedListing | null => {
+      const models = settleByVin(found.models, decoded);
+      return models && withModels(models);
+    };
+    return (vin: string | null) => {
+      if (!vin) return names;
+      const decoded = decodeVin(vin, { make: names.make, year: clues.year });
+      const byVin = decoded && entryOf(settled, decoded, () => settle(decoded));
+      if (byVin && byVin.model !== names.model) return byVin;
+      const models = withHiddenModel(found.models, vin, clues.year);
+      return models === found.models ? names : withModels(models);
+    };
   });
 
   return {
-    resolveListing({ make, model, year: listedYear, vin = null }) {
-      const clues = { year: listedYear ?? yearOfVin(vin), vinMakes: makesOfVin(vin) };
-      const { found, names } = resolveListed(make ?? '', model ?? '', clues);
-      const models = withHiddenModel(found.models, vin, clues.year);
-      return models === found.models ? names : namesToStore({ ...found, models }, clues.vinMakes);
+    resolveListing({ make, model, year, vin = null }) {
+      const clues = { year: year ?? yearOfVin(vin), vinMakes: makesOfVin(vin) };
+      return resolveListed(make ?? '', model ?? '', clues)(vin);
     },
     resolveTyped: (text, year) =>
       namesToStore(resolveNames(...rewrite('', text), { year, vinMakes: [] }), []),

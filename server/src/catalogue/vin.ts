@@ -1,5 +1,5 @@
 import { catalogueData } from './data/loaded';
-import { fitsYear, type Make, type Model } from './data/entries';
+import type { Make } from './data/entries';
 import { nameKey } from './text/tokens';
 
 const FULL_VIN = /^[A-HJ-NPR-Z\d]{17}$/;
@@ -35,18 +35,6 @@ export function makesOfVin(vin: string | null): readonly Make[] {
     if (makes) return makes;
   }
   return NO_MAKES;
-}
-
-/** Some yards file every Outback as a Legacy. Where the VIN shows that, the car counts as both. */
-export function withHiddenModel(
-  models: readonly Model[],
-  vin: string | null,
-  year: number | null,
-): readonly Model[] {
-  const [listed, twin] = models;
-  if (!vin || !listed || twin) return models;
-  const hidden = listed.hides.find((each) => each.vin.test(vin) && fitsYear(each.model, year));
-  return hidden ? [listed, hidden.model] : models;
 }
 
 /** The tenth character repeats every 30 years. From 2010, the seventh is a letter. */

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { loadCatalogue } from '../../src/catalogue';
 import { catalogueData } from '../../src/catalogue/data/loaded';
+import { yearsOff } from '../../src/catalogue/data/entries';
 import { readMakeFiles } from '../../src/catalogue/data/makeFiles';
 
 const catalogue = loadCatalogue();
@@ -40,6 +41,46 @@ describe('the shipped catalogue', () => {
         .map((spelling) => `${make.name} ${name}: ${spelling}`),
     );
     expect(lost).toEqual([]);
+  });
+
+  const lastYear = ({ years }) => years.at(-1).to;
+  const isFound = ({ make, name }, listing) => {
+    const stored = catalogue.resolveListing(listing);
+    return catalogue.matcher(make.name, name)(stored.make, stored.model) !== null;
+  };
+
+  it('finds a model whose whole name is under the make, with a code as the model', () => {
+    const lost = models.filter((model) => {
+      const make = `${model.make.name} ${model.name}`;
+      const code = model.name.replace(/[^a-z\d]/gi, '').slice(0, 9);
+      return !isFound(model, { make, model: code, year: lastYear(model) });
+    });
+    expect(lost.map(({ name }) => name)).toEqual([]);
+  });
+
+  it('finds both of two variants whose numbers share a name', () => {
+    const lost = models.flatMap(({ make, variants }) =>
+      variants.slice(1).flatMap((second, index) => {
+        const first = variants[index];
+        const [, stem, number] = /^(\D+)(\d+)$/.exec(second.name) ?? [];
+        const year = Math.min(lastYear(first), lastYear(second));
+        const isPair = [first, second].every(
+          (each) => each.name.replace(/\d+$/, '') === stem && yearsOff(each, year) === 0,
+        );
+        const listing = { make: make.name, model: `${first.name}/${number}`, year };
+        return isPair && !(isFound(first, listing) && isFound(second, listing)) ? listing : [];
+      }),
+    );
+    expect(lost).toEqual([]);
+  });
+
+  it("takes no model's name for a make's when another model stands beside it", () => {
+    const taken = models
+      .filter(({ make, name }) => /^[a-z]{5,}$/i.test(name) && !make.name.startsWith(name))
+      .filter((model) =>
+        isFound(model, { make: model.name, model: 'Zyxo', year: lastYear(model) }),
+      );
+    expect(taken.map(({ name }) => name)).toEqual([]);
   });
 
   it("lists a make's models with their family and years", () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { loadCatalogue } from '../../src/catalogue';
+import { checkDigit } from '../../src/vin/standard';
 
 const catalogue = loadCatalogue();
 
@@ -85,6 +86,37 @@ const KINDS = {
     ['DODGE', 'CARAVAN/GRAND CARAVAN', 2003, 'Dodge|Caravan'],
     ['DODGE', 'CHARGER R/T', 2008, 'Dodge|Charger'],
     ['', 'NEON', 1998, 'Dodge / Plymouth|Neon'],
+    ['LEXUS', 'GS 300/430', 2003, 'Lexus|GS 300 / GS 430'],
+    ['FORD', 'E150/250', 1999, 'Ford|E-150 / E-250'],
+    ['CHEVROLET', '1500/2500 VAN', 2000, 'Chevrolet|Express 1500 / Express 2500'],
+    ['CHEVROLET', 'S10/S15 BLAZER', 1995, 'Chevrolet|S-10 Blazer'],
+    ['PONTIAC', 'GRAND AM/PRIX', 2000, 'Pontiac|Grand Am / Grand Prix'],
+    ['SCION', 'FR-S/TC', 2015, 'Scion|FR-S / tC'],
+    ['TOYOTA', 'CAMRY & SOLARA', 2002, 'Toyota|Camry / Solara'],
+    ['', 'CARAVAN/TOWN & COUNTRY', 2005, 'Dodge / Chrysler|Caravan / Town & Country'],
+    ['CHEVROLET', 'CHEVELLE MALIBU', 1970, 'Chevrolet|Chevelle / Malibu'],
+  ],
+  'the whole name under the make, and a code as the model': [
+    ['GMC 2500 SIERRA PICKUP', 'SIER25', 2003, 'GMC|Sierra 2500'],
+    ['MERCURY SABLE/ MONTEGO', 'SABLE', 2005, 'Mercury|Sable'],
+    ['SUZUKI XL-7 & GRAND VITARA', 'VITARA', 2004, 'Suzuki|Grand Vitara'],
+    ['TOYOTA CAMRY/SOLARA', 'TOYX', 2002, 'Toyota|Camry / Solara'],
+    ['ISUZU PICKUP', 'ISUPU', 1990, 'Isuzu|Pickup'],
+    ['JEEP GRAND CHEROKEE', 'CHEROKEE', 2001, 'Jeep|Grand Cherokee'],
+    ['CHEVROLET SUBURBAN', '1500', 2003, 'Chevrolet|Suburban 1500'],
+    ['CHEVY TRUCK', 'S10', 1985, 'Chevrolet|S-10'],
+  ],
+  'a longer name that holds a shorter one': [
+    ['GMC', 'C/K 2500 SUBURBAN', 1995, 'GMC|Suburban 2500'],
+    ['CHEVROLET', 'C/K 10 BLAZER', 1984, 'Chevrolet|K5 Blazer'],
+    ['CHEVROLET', 'S10 PICKUP', 1985, 'Chevrolet|S-10'],
+    ['SATURN', 'SL2 WAGON', 1998, 'Saturn|SW'],
+    ['VOLVO', 'S60 CROSS COUNTRY', 2016, 'Volvo|S60'],
+    ['VOLKSWAGEN', 'CITY JETTA', 2008, 'Volkswagen|Jetta'],
+  ],
+  'a corporation as the make': [
+    ['GENERAL MOTORS', 'YUKON', 2004, 'GMC|Yukon'],
+    ['GM', 'IMPALA', 2004, 'Chevrolet|Impala'],
   ],
   'renamed and spun-off makes': [
     ['DODGE', 'RAM 1500', 2014, 'Ram|1500'],
@@ -109,6 +141,8 @@ const KINDS = {
   ],
   'names that only look like another': [
     ['MERCEDES', 'GL450', 2008, 'Mercedes-Benz|GL-Class'],
+    ['MERCEDES', 'CL63 AMG', 2008, 'Mercedes-Benz|CL-Class'],
+    ['MERCEDES', 'CLS55 AMG', 2006, 'Mercedes-Benz|CLS-Class'],
     ['MERCEDES', '400E', 1993, 'Mercedes-Benz|400'],
     ['FORD', 'EXPLR SPT', 2002, 'Ford|Explorer'],
     ['MITSUBISHI', 'MONTERO SR', 1998, 'Mitsubishi|Montero'],
@@ -138,6 +172,10 @@ describe('a name that is in doubt', () => {
     ['CHEVROLET', 'HEAVY DUTY TRUCK', 1995, 'Chevrolet|HEAVY DUTY TRUCK'],
     ['PLYMOUTH', 'STATION WAGON', 1979, 'Plymouth|STATION WAGON'],
     ['POLARIS', 'RANGER', 2010, 'POLARIS|RANGER'],
+    ['VANTAGE', 'VANGO', 2012, 'VANTAGE|VANGO'],
+    ['OUTBACK', 'KEYSTONE', 2010, 'OUTBACK|KEYSTONE'],
+    ['AMERICAN HAULER', 'FALCON', 2010, 'AMERICAN HAULER|FALCON'],
+    ['FORD TRUCK', 'LOUISVILLE', 1995, 'Ford|LOUISVILLE'],
     ['', 'TOYOTA  Hiace', 2000, 'Toyota|Hiace'],
     ['', '1500', 2004, 'Unknown|1500'],
     ['', 'LS', 2002, 'Unknown|LS'],
@@ -167,7 +205,7 @@ describe('a missing name', () => {
   });
 });
 
-describe('the VIN', () => {
+describe("a VIN's start", () => {
   it.each([
     ['', 'S10/S15/SONOMA', 1998, '1GTCS1441W8500001', 'GMC|Sonoma'],
     ['', 'NEON', 1998, '1P3ES47C1WD500001', 'Plymouth|Neon'],
@@ -185,6 +223,36 @@ describe('the VIN', () => {
   ])('makes %s %s of %i with %s a %s', (make, model, year, vin, expected) => {
     const stored = catalogue.resolveListing({ make, model, year, vin });
     expect(`${stored.make}|${stored.model}`).toBe(expected);
+  });
+});
+
+describe('a valid VIN', () => {
+  const valid = (start) => {
+    const vin = `${start}500001`;
+    return vin.replace('_', checkDigit(vin.replace('_', '0')));
+  };
+
+  it.each([
+    ['SUBARU', 'LEGACY', 2006, '4S4BP61C_67', 'Subaru|Outback'],
+    ['SUBARU', 'LEGACY/OUTBACK', 2006, '4S3BL616_67', 'Subaru|Legacy'],
+    ['CHEVROLET', 'SILVERADO', 2004, '1GCHK23U_4F', 'Chevrolet|Silverado 2500'],
+    ['CHEVROLET', 'SILVERADO', 1995, '1GCEK19K_SE', 'Chevrolet|C/K 1500 / Silverado'],
+    ['HONDA', '', 1998, '1HGEJ667_WL', 'Honda|Civic'],
+    ['', '', 1998, '1HGEJ667_WL', 'Honda|Civic'],
+    ['CHEVROLET', 'MULO', 2008, '1G1ZK57B_8F', 'Chevrolet|Malibu'],
+  ])('settles %s %s of %i, with %s, as %s', (make, model, year, start, expected) => {
+    const stored = catalogue.resolveListing({ make, model, year, vin: valid(start) });
+    expect(`${stored.make}|${stored.model}`).toBe(expected);
+    expect(stored.recognised).toBe(true);
+  });
+
+  it.each([
+    ['a name that is spelled out', 'HONDA', 'ACCORD', 1998, '1HGEJ667_WL', 'Accord'],
+    ['another variant', 'CHEVROLET', 'SILVERADO 1500', 2004, '1GCHK23U_4F', 'Silverado 1500'],
+    ['another year', 'CHEVROLET', 'SILVERADO', 2005, '1GCHK23U_4F', 'Silverado'],
+    ['another make', 'FORD', '', 1998, '1HGEJ667_WL', 'Unknown'],
+  ])('does not overrule %s', (_, make, model, year, start, expected) => {
+    expect(catalogue.resolveListing({ make, model, year, vin: valid(start) }).model).toBe(expected);
   });
 });
 

@@ -31,6 +31,7 @@ Chrysler:
     Prowler: { years: 2001-2002, sameAs: Plymouth Prowler }
     PT Cruiser: { years: 2001-2010, also: [PT] }
     Royal: 1937-1950
+    Salon: 1981-1990
     Saratoga: 1939-1965
     Sebring: 1995-2010
     TC by Maserati: { years: 1989-1991, also: [TC] }
@@ -54,7 +55,11 @@ Dodge:
     Avenger: 1995-2000 2008-2014
     Caliber: 2007-2012
     Caravan:
-      { years: 1984-2007, also: [Mini Ram, Mini Van], variants: { Grand Caravan: 1987-2020 } }
+      {
+        years: 1984-2007,
+        also: [Mini Ram, Royal Mini Ram, Mini Van],
+        variants: { Grand Caravan: 1987-2020 },
+      }
     Challenger: 1970-1983 2008-2023
     Charger: { years: 1966-1987 2006-, editions: [Shelby Charger] }
     Colt: { years: 1971-1994, editions: [Colt Vista, Vista] }
@@ -80,13 +85,14 @@ Dodge:
     Lancer: 1961-1962 1985-1989
     Magnum: 1978-1979 2005-2008
     Meadowbrook: 1949-1954
+    Matador: 1960
     Mirada: 1980-1983
     Monaco: { years: 1965-1978 1990-1992, also: [Royal Monaco] }
     Neon: { years: 1995-2005, also: [SX 2.0], editions: [SRT-4] }
     Nitro: 2007-2011
     Omni: { years: 1978-1990, editions: [024, GLH] }
     Polara: 1960-1973
-    Raider: 1987-1989
+    Raider: { years: 1987-1989, also: [Ram Raider] }
     Ram:
       years: 1981-2010
       also: [Pickup, Ram Pickup]
@@ -101,7 +107,7 @@ Dodge:
         Ram 3500: { years: 1994-2010, also: [3500, D3500, R3500], sameAs: Ram 3500 }
         Ram 4500: { years: 2008-2010, also: [4500], sameAs: Ram 4500 }
         Ram 5500: { years: 2008-2010, also: [5500], sameAs: Ram 5500 }
-    Ram 50: { years: 1979-1993, also: [D50, Power Ram 50] }
+    Ram 50: { years: 1979-1993, also: [D50, Ram D50, Power Ram 50] }
     Ram Van:
       also: [Van, Ram Wagon, B-Series, B Van, Sportsman, Tradesman]
       variants:
@@ -166,6 +172,7 @@ Jeep:
     Recon: 2026-
     Renegade: 2015-2023
     Wagoneer: 1963-1990 2022-
+    Wagoneer S: 2024-
     Wrangler: { years: 1987-, also: [YJ, TJ, JK], editions: [Rubicon] }
 
 Plymouth:
@@ -182,6 +189,7 @@ Plymouth:
     Champ: 1979-1982
     Colt: { years: 1979-1994, editions: [Colt Vista, Vista] }
     Conquest: 1984-1986
+    Concord: 1951-1952
     Cranbrook: 1951-1953
     Cricket: 1971-1975
     Deluxe: { years: 1933-1950, also: [Special Deluxe] }

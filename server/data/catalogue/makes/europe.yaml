@@ -181,6 +181,7 @@ Maserati:
     Levante: 2017-2024
     Quattroporte: 1980-1986 2005-2024
     Spyder: 1986-2006
+    TC: { years: 1989-1991, sameAs: Chrysler TC by Maserati }
 
 Maybach:
   rare: true
@@ -289,15 +290,31 @@ Volvo:
     30 Series: { variants: { C30: 2008-2013 } }
     40 Series: { variants: { C40: 2022-2024, S40: 2000-2011, V40: 2000-2004, XC40: 2019- } }
     50 Series: { variants: { V50: 2005-2011 } }
-    60 Series: { variants: { S60: 2001-2025, V60: 2015-, XC60: 2010- } }
+    60 Series:
+      {
+        variants:
+          {
+            S60: { years: 2001-2025, editions: [S60 Cross Country] },
+            V60: { years: 2015-, editions: [V60 Cross Country] },
+            XC60: 2010-,
+          },
+      }
     70 Series:
       variants:
         C70: 1998-2013
         S70: 1998-2000
         V70: 1998-2010
-        XC70: { years: 1998-2016, also: [V70 XC, Cross Country] }
+        XC70: { years: 1998-2016, also: [V70 XC, V70 Cross Country, Cross Country] }
     80 Series: { variants: { S80: 1999-2016 } }
-    90 Series: { variants: { S90: 1997-1998 2017-, V90: 1997-1998 2017-, XC90: 2003- } }
+    90 Series:
+      {
+        variants:
+          {
+            S90: 1997-1998 2017-,
+            V90: { years: 1997-1998 2017-, editions: [V90 Cross Country] },
+            XC90: 2003-,
+          },
+      }
     122: { years: 1959-1970, also: [Amazon, 120] }
     140: { years: 1967-1974, also: [142, 144, 145] }
     164: 1969-1975
@@ -311,6 +328,7 @@ Volvo:
     940: 1991-1995
     960: 1992-1997
     1800: { years: 1961-1973, also: [P1800] }
+    EC40: 2025-
     EX30: 2025-
     EX40: 2025-
     EX90: 2025-

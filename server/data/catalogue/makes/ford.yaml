@@ -34,7 +34,7 @@ Ford:
         E-550: 2002-2003
     EcoSport: 2018-2022
     Edge: 2007-2024
-    Elite: 1974-1976
+    Elite: { years: 1974-1976, also: [Gran Torino Elite, Torino Elite] }
     Escape: 2001-
     Escort: { years: 1981-2003, variants: { Escort ZX2: { years: 1998-2003, also: [ZX2] } } }
     Excursion: 2000-2005
@@ -149,12 +149,14 @@ Mercury:
     Capri: 1970-1986 1991-1994
     Colony Park: 1957-1991
     Comet: 1960-1977
+    Commuter: 1957-1968
     Cougar: { years: 1967-2002, also: [XR7] }
     Cyclone: 1964-1971
     Eight: 1939-1951
     Grand Marquis: { years: 1975-2011, also: [Marquis] }
     LN7: 1982-1983
     Lynx: 1981-1987
+    M-Series: { years: 1946-1968, also: [Pickup], editions: [M-100, M-250] }
     Marauder: 1963-1970 2003-2004
     Mariner: 2005-2011
     Marquis: 1967-1986
@@ -170,6 +172,7 @@ Mercury:
     Sable: 1986-2009
     Topaz: 1984-1994
     Tracer: 1987-1999
+    Turnpike Cruiser: 1957-1958
     Villager: 1962-1984 1993-2002
     Zephyr: 1978-1983
 

@@ -110,11 +110,21 @@ Chevrolet:
         K5 Blazer:
           {
             years: 1969-1994,
-            also: [K5, Full Size Blazer, K1500 Blazer, K10 Blazer, V10 Blazer, V1500 Blazer],
+            also:
+              [
+                K5,
+                Full Size Blazer,
+                K1500 Blazer,
+                K10 Blazer,
+                C/K 10 Blazer,
+                C/K 1500 Blazer,
+                V10 Blazer,
+                V1500 Blazer,
+              ],
           }
         S-10 Blazer:
           years: 1983-2005
-          also: [T-10 Blazer, S Blazer, S-10 Utility]
+          also: [T-10 Blazer, S-15 Blazer, S Blazer, S-10 Utility]
           hides: { S-10: 1GC }
     Blazer EV: 2024-
     Bolt: { years: 2017-, variants: { Bolt EUV: 2022-2023, Bolt EV: 2017-2023 } }
@@ -168,7 +178,7 @@ Chevrolet:
     HHR: 2006-2011
     Impala: 1958-1985 1994-1996 2000-2020
     Kingswood: 1959-1972
-    Kodiak: { years: 1981-2009, also: [C4500, C5500, C6500, C7500, C8500, C50, C60, C70] }
+    Kodiak: { years: 1981-2009, also: [C4500, C5500, C6500, C7500, C8500, C50, C60, C65, C70] }
     Lumina: 1990-2001
     Lumina APV: { years: 1990-1996, also: [Lumina Van, APV] }
     LUV: 1972-1982
@@ -200,7 +210,7 @@ Chevrolet:
     Sonic: 2012-2020
     Spark: 2013-2022
     Spectrum: { years: 1985-1988, sameAs: Geo Spectrum }
-    Sprint: 1985-1991
+    Sprint: 1985-1992
     SS: 2014-2017
     SSR: 2003-2006
     Suburban:
@@ -273,11 +283,12 @@ GMC:
       variants: { Suburban 1500: 1960-1999, Suburban 2500: 1967-1999 }
     Syclone: 1991
     Terrain: 2010-
-    TopKick: { years: 1981-2009, also: [C4500, C5500, C6500, C7500] }
+    TopKick: { years: 1981-2009, also: [C4500, C5500, C6500, C7500, C8500] }
     Tracker: 1989-1991
     Typhoon: 1992-1993
     Vandura:
       also: [Van, G-Series, Rally, Rally Wagon]
+      editions: [Magna Van, Hi-Cube]
       variants:
         Vandura 1500: { years: 1964-1995, also: [G1500, G15, 1500 Van, Rally 1500] }
         Vandura 2500: { years: 1967-1995, also: [G2500, G25, 2500 Van, Rally 2500] }
@@ -320,6 +331,7 @@ Oldsmobile:
     F-85: 1961-1972
     Firenza: 1982-1988
     Intrigue: 1998-2002
+    Jetfire: 1962-1963
     Jetstar: 1964-1966
     Ninety-Eight: { years: 1941-1996, also: [98], editions: [Regency] }
     Omega: 1973-1984
@@ -337,6 +349,7 @@ Pontiac:
     Acadian: 1962-1971 1976-1987
     Astre: 1973-1977
     Aztek: { years: 2001-2005, also: [Aztec] }
+    Beaumont: 1962-1969
     Bonneville: 1957-2005
     Catalina: 1950-1981
     Chieftain: 1949-1958
@@ -386,9 +399,14 @@ Saturn:
     Relay: 2005-2007
     S-Series:
       variants:
-        SC: { years: 1991-2002, also: [Coupe], editions: [SC1, SC2] }
+        SC: { years: 1991-2002, also: [Coupe, SL Coupe], editions: [SC1, SC2] }
         SL: { years: 1991-2002, also: [Sedan], editions: [SL1, SL2] }
-        SW: { years: 1993-2001, also: [Wagon], editions: [SW1, SW2] }
+        SW:
+          {
+            years: 1993-2001,
+            also: [Wagon, SL Wagon, SL1 Wagon, SL2 Wagon, SL Station Wagon],
+            editions: [SW1, SW2],
+          }
     Sky: 2007-2010
     Vue: 2002-2010
 

@@ -17,6 +17,7 @@ Audi:
     Cabriolet: 1994-1998
     Coupe: 1981-1991
     e-tron: 2019-
+    e-tron GT: { years: 2022-, editions: [RS e-tron GT, S e-tron GT] }
     Fox: 1973-1979
     Q3: 2015-
     Q4: 2022-
@@ -31,6 +32,7 @@ Audi:
     RS 5: 2013-
     RS 6: 2003-2004 2021-
     RS 7: 2014-
+    RS Q8: 2020-
     S3: 2015-
     S4: 1992-2025
     S5: 2008-
@@ -101,6 +103,7 @@ BMW:
         M6: 1987-2019
     7 Series:
       variants:
+        730i: { years: 1988-1994, also: [730] }
         733i: { years: 1978-1984, also: [733] }
         735i: { years: 1985-1992, also: [735, L7] }
         740i: { years: 1993-2001 2011-, also: [740] }
@@ -183,7 +186,7 @@ Mercedes-Benz:
         C43 AMG: { years: 1998-2000 2017-, also: [C43] }
         C55 AMG: { years: 2005-2006, also: [C55] }
         C63 AMG: { years: 2008-, also: [C63] }
-    CL-Class: 1998-2014
+    CL-Class: { years: 1998-2014, editions: [CL500, CL550, CL600, CL55 AMG, CL63 AMG, CL65 AMG] }
     CLA-Class: 2014-
     CLE-Class: 2024-
     CLK-Class:
@@ -325,13 +328,14 @@ Volkswagen:
     Fox: 1987-1993
     Golf:
       years: 1985-
+      editions: [City Golf]
       variants:
         e-Golf: 2015-2020
         Golf R: { years: 2004-, editions: [R32] }
-        GTI: 1983-
+        GTI: { years: 1983-, also: [Rabbit GTI] }
     ID.4: 2021-
     ID. Buzz: 2025-
-    Jetta: { years: 1980-, editions: [GLI] }
+    Jetta: { years: 1980-, editions: [GLI, City Jetta] }
     Karmann Ghia: { years: 1956-1974, also: [Ghia] }
     Passat: 1990-2022
     Phaeton: 2004-2006

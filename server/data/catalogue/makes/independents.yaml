@@ -68,7 +68,7 @@ Packard:
 
 Rivian:
   vin: 7FC 7PD
-  models: { R1S: 2022-, R1T: 2022- }
+  models: { EDV: 2022-, R1S: 2022-, R1T: 2022- }
 
 Studebaker:
   rare: true
@@ -94,7 +94,7 @@ Tesla:
 VinFast:
   rare: true
   vin: RLL
-  models: { VF 8: 2023-, VF 9: 2024- }
+  models: { VF 6: 2025-, VF 7: 2025-, VF 8: 2023-, VF 9: 2024- }
 
 Willys:
   rare: true

@@ -36,6 +36,7 @@ Honda:
     CRX: { years: 1984-1991, also: [Civic CRX] }
     del Sol: { years: 1993-1997, also: [Civic del Sol] }
     Element: 2003-2011
+    EV Plus: 1997-1999
     Fit: 2007-2020
     HR-V: 2016-
     Insight: 2000-2006 2010-2014 2019-2022
@@ -67,6 +68,7 @@ Toyota:
     Corona: 1965-1982
     Cressida: 1978-1992
     Crown: 1958-1972 2023-
+    Crown Signia: 2025-
     Echo: 2000-2005
     FJ Cruiser: { years: 2007-2014, also: [FJ] }
     Grand Highlander: 2024-
@@ -177,6 +179,7 @@ Nissan:
     350Z: 2003-2009
     370Z: 2009-2020
     Altima: { years: 1993-, also: [Stanza Altima] }
+    Altra: 1998-2002
     Ariya: 2023-
     Armada: { years: 2004-, also: [Pathfinder Armada] }
     Axxess: 1990-1995
@@ -320,7 +323,7 @@ Mitsubishi:
     Lancer:
       years: 2002-2017
       variants: { Lancer Evolution: { years: 2003-2015, also: [Evolution, Evo, Lancer Evo] } }
-    Mighty Max: { years: 1983-1996, also: [Pickup] }
+    Mighty Max: { years: 1983-1996, also: [Pickup], editions: [SPX] }
     Mirage: 1985-2002 2014-2024
     Montero: 1983-2006
     Montero Sport: 1997-2004
@@ -343,7 +346,12 @@ Subaru:
     BRZ: 2013-
     Crosstrek: { years: 2013-, also: [XV Crosstrek, XV] }
     Forester: 1998-
-    GL/DL: { years: 1972-1989, also: [Leone, L Line, 1600, 1800], editions: [GL, DL, GLF, RX, STD] }
+    GL/DL:
+      {
+        years: 1972-1989,
+        also: [Leone, L Line, 1600, 1800],
+        editions: [GL, DL, GLF, RX, STD, Standard],
+      }
     Impreza:
       years: 1993-
       variants:

@@ -1,7 +1,7 @@
 import { catalogueData, vocabulary } from '../data/loaded';
 import { unique, type Make } from '../data/entries';
 import { Fuzziness, spellingMatcher, type SpellingMatch } from '../text/spellingMatch';
-import { abbreviatesMake, leadingMake, makesStarting } from './makeFinder';
+import { abbreviatesMake, leadingMake, makesOwnedBy, makesStarting } from './makeFinder';
 import { splitCode } from './interchangeCodes';
 import { Origin, spellingsOf, type Spelling } from '../text/spellings';
 import { isNumber, joinTokens, trimOf, type Token } from '../text/tokens';
@@ -41,7 +41,11 @@ const MIN_LONE_MAKE_LENGTH = 7;
 function weigh({ used, code, fuzziness }: SpellingMatch): number {
   // A lone letter is too little to turn one model into a longer one: CIVIC D is no del Sol.
   const telling = used.filter(({ text }) => fuzziness === Fuzziness.exact || !/^\D$/.test(text));
-  return telling.reduce((sum, token) => sum + WEIGHTS[token.kind], code.length * CODE_WEIGHT);
+  // The S of S10 is no trim.
+  const weights = telling.map(({ kind }, at) =>
+    kind === 'trim' && isNumber(telling[at + 1]?.text ?? '') ? WEIGHTS.name : WEIGHTS[kind],
+  );
+  return weights.reduce((sum, weight) => sum + weight, code.length * CODE_WEIGHT);
 }
 
 function describe(
@@ -131,10 +135,14 @@ function findWithoutMake(
       fuzziness === Fuzziness.exact || !likely.size || likely.has(model.make),
   );
   if (!makeColumn.length) return candidates;
-  // An unknown make is some other maker (POLARIS RANGER), unless it is a model's first word.
+  // An unknown make is some other maker (POLARIS RANGER, VANTAGE PRIMO), unless it is a model's
+  // first word or the corporation that owns the make.
   const start = joinTokens(makeColumn);
-  const split = candidates.filter(({ key }) => key.startsWith(start));
-  return [...split, ...findModels(modelColumn, byVin)].map((each) => ({ ...each, isGuess: true }));
+  const split = candidates.filter(
+    ({ key, hasUnknownWord }) => key.startsWith(start) && !hasUnknownWord,
+  );
+  const owned = makeSources([], [...vinMakes, ...makesOwnedBy(start)]);
+  return [...split, ...findModels(modelColumn, owned)].map((each) => ({ ...each, isGuess: true }));
 }
 
 /**
@@ -163,7 +171,10 @@ export function parseText(
     }
     const isWholeText =
       at === found.length && !rest.length && joinTokens(tokens).length >= MIN_LONE_MAKE_LENGTH;
-    if (found.exact || isInColumn || isWholeText)
+    // STAR TRAILERS only starts like a Studebaker.
+    const fillsColumn = isInColumn && makeColumn.slice(at).every(({ kind }) => kind !== 'name');
+    const hasModel = isInColumn && text.candidates.length > 0;
+    if (found.exact || fillsColumn || hasModel || isWholeText)
       Object.assign(text, { makes: unique(seen), rest });
   }
   // Words that are all makes hide no shortened model.

@@ -3,7 +3,7 @@ import { Fuzziness } from '../text/spellingMatch';
 import { MakeSource, type Candidate } from './candidates';
 import { Origin } from '../text/spellings';
 
-interface Choice {
+export interface Choice {
   /** More than one when the text covers several models, and nothing tells which this car is. */
   models: Model[];
   trim: string | null;
@@ -14,7 +14,7 @@ export interface Clues {
   vinMakes: readonly Make[];
 }
 
-const MAX_ALTERNATIVES = 4;
+export const MAX_ALTERNATIVES = 4;
 
 /** How far the year is from this car under any of its makes. */
 function offUnderAnyMake(model: Model, year: number | null): number {
@@ -65,7 +65,7 @@ function settle(model: Model, year: number | null): Model {
 }
 
 /** Leaves out a model that another in the list already covers. */
-function distinctModels(models: readonly Model[]): Model[] {
+export function distinctModels(models: readonly Model[]): Model[] {
   return models.filter(
     (model, index) =>
       !(model.family && models.includes(model.family)) &&
@@ -110,22 +110,4 @@ export function chooseModel(candidates: readonly Candidate[], clues: Clues): Cho
   const settled = agreed.map((model) => settle(model, clues.year));
   const models = distinctModels([...settled, ...namedForTrim(candidates, winner)]);
   return models.length > MAX_ALTERNATIVES ? null : { models, trim: winner.trim };
-}
-
-/** For one entry that names several cars, as S10/S15/SONOMA does. Null if it names fewer. */
-export function chooseAlternatives(
-  parts: readonly (readonly Candidate[])[],
-  listedMakes: readonly Make[],
-  clues: Clues,
-): Choice | null {
-  const choices = parts.flatMap((candidates) => chooseModel(candidates, clues) ?? []);
-  if (choices.length < 2) return null;
-  const ranks: ((model: Model) => number)[] = [
-    (model) => Number(!listedMakes.includes(model.make)),
-    (model) => Number(!clues.vinMakes.includes(model.make)),
-    (model) => Number(!fitsYear(model, clues.year)),
-  ];
-  const named = choices.flatMap(({ models }) => models);
-  const models = distinctModels(ranks.reduce((best, rank) => lowest(best, rank), named));
-  return models.length > MAX_ALTERNATIVES ? null : { models, trim: null };
 }

@@ -1,5 +1,5 @@
 import { once } from '../../once';
-import { catalogueData } from '../data/loaded';
+import { catalogueData, vocabulary } from '../data/loaded';
 import { lowest, unique, type Make } from '../data/entries';
 import { misspells, shortens } from '../text/similarity';
 import { joinTokens, nameKey, type Token } from '../text/tokens';
@@ -61,4 +61,10 @@ export function abbreviatesMake(text: string, makes: readonly Make[]): boolean {
 export function makesStarting(text: string): Make[] {
   const starting = [...makesByKey()].filter(([key]) => key.length > 2 && text.startsWith(key));
   return unique(starting.map(([, make]) => make));
+}
+
+/** The makes of a corporation that some yards give as the make: GENERAL MOTORS. */
+export function makesOwnedBy(text: string): Make[] {
+  const owner = vocabulary().corporations.find(({ names }) => names.has(text));
+  return catalogueData().makes.filter(({ name }) => owner?.makes.includes(name));
 }

@@ -1,6 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { MAX_NAME_LENGTH } from '@junkyard/contract';
-import { chooseModel, chooseAlternatives, type Clues } from './choose';
+import { splitAlternatives } from './alternatives';
+import { chooseModel, type Choice, type Clues } from './choose';
+import { chooseAcrossColumns, chooseAlternatives, withSecondName } from './severalNames';
 import { once } from '../../once';
 import type { Make, Model } from '../data/entries';
 import { findInCode, parseText, type Candidate, type ParsedText } from './candidates';
@@ -21,17 +23,17 @@ export interface Resolution {
 
 interface Parsed extends Pick<Resolution, 'makes' | 'makeText' | 'modelText'> {
   candidates: Candidate[];
-  alternatives: Candidate[][];
+  /** For an entry that lists several names: each one's candidates, for each text it may stand for. */
+  alternatives: Candidate[][][];
+  /** The make column says more than the make: SUBARU LEGACY. */
+  hasLongMake: boolean;
   inCode: () => Candidate[];
 }
 
 /** A large chain's whole inventory has a few thousand distinct names. */
 const parsedNames = new LRUCache<string, Parsed>({ max: 30_000 });
 
-/** A slash parts alternatives, except after a lone letter: C/K, R/T, P/U. */
-const ALTERNATIVE_SEPARATOR = /(?<!\b[a-z])\/|\bor\b/i;
 const LEADING_YEAR = /^\s*(?:19|20)\d\d\s+(?=\p{L})/u;
-const MAX_LISTED_ALTERNATIVES = 6;
 
 function tidy(text: string): string {
   return isPlaceholder(text) ? '' : text.trim().replace(/\s+/g, ' ');
@@ -52,17 +54,18 @@ function parse(make: string, model: string, vinMakes: readonly Make[]): Parsed {
   const makeText = tidy(make);
   const listedModel = tidy(model.replace(LEADING_YEAR, makeText ? '$&' : ''));
   const makeColumn = tokenize(makeText);
-  const whole = parseText(makeColumn, tokenize(listedModel), vinMakes);
+  const modelColumn = tokenize(listedModel);
+  const whole = parseText(makeColumn, modelColumn, vinMakes);
   const { makes, candidates } = whole;
-  const [first = '', ...later] = listedModel.split(ALTERNATIVE_SEPARATOR, MAX_LISTED_ALTERNATIVES);
   // In FORD TAURUS/SABLE the make stands once, for every part.
-  const sharedMake = makeColumn.length ? makeColumn : tokenize(makes.map((m) => m.name).join(' '));
-  const alternatives = later.length
-    ? [first, ...later].map((part) => parseText(sharedMake, tokenize(part), vinMakes).candidates)
-    : [];
+  const sharedMake = makes.length ? tokenize(makes.map(({ name }) => name).join(' ')) : makeColumn;
+  const alternatives = splitAlternatives(withoutMake(listedModel, whole)).map((texts) =>
+    texts.map((text) => parseText(sharedMake, tokenize(text), vinMakes).candidates),
+  );
+  const hasLongMake = makes.length > 0 && whole.rest.length > modelColumn.length;
   const inCode = once(() => findInCode(whole, vinMakes));
   const modelText = makes.length ? withoutMake(listedModel, whole) : listedModel;
-  return { makes, makeText, modelText, candidates, alternatives, inCode };
+  return { makes, makeText, modelText, candidates, alternatives, hasLongMake, inCode };
 }
 
 /** No longer than a query may be, so that a name kept as listed can always be searched for. */
@@ -70,19 +73,26 @@ function clip(text: string): string {
   return text.length > MAX_NAME_LENGTH ? text.trim().slice(0, MAX_NAME_LENGTH) : text;
 }
 
+function resolveAsOneText(make: string, model: string, clues: Clues): [Parsed, Choice | null] {
+  const key = JSON.stringify([make, model, ...clues.vinMakes.map(({ name }) => name)]);
+  const parsed = parsedNames.get(key) ?? parse(make, model, clues.vinMakes);
+  parsedNames.set(key, parsed);
+  const choice =
+    chooseAlternatives(parsed.alternatives, parsed.makes, clues) ??
+    chooseModel(parsed.candidates, clues) ??
+    chooseModel(parsed.inCode(), clues);
+  return [parsed, choice && withSecondName(choice, clues.year)];
+}
+
 export function resolveNames(listedMake: string, listedModel: string, clues: Clues): Resolution {
   const make = clip(listedMake);
   const model = clip(listedModel);
-  const key = JSON.stringify([make, model, ...clues.vinMakes.map(({ name }) => name)]);
-  let parsed = parsedNames.get(key);
-  if (!parsed) {
-    parsed = parse(make, model, clues.vinMakes);
-    parsedNames.set(key, parsed);
+  const [{ makes, makeText, modelText, hasLongMake }, whole] = resolveAsOneText(make, model, clues);
+  let choice = whole;
+  if (hasLongMake) {
+    const [, inMake] = resolveAsOneText('', make, clues);
+    const [, inModel] = resolveAsOneText(makes.at(-1)?.name ?? '', model, clues);
+    choice = chooseAcrossColumns(inMake, inModel, whole);
   }
-  const { makes, makeText, modelText, candidates, alternatives, inCode } = parsed;
-  const choice =
-    chooseAlternatives(alternatives, makes, clues) ??
-    chooseModel(candidates, clues) ??
-    chooseModel(inCode(), clues);
   return { makes, makeText, modelText, models: choice?.models ?? [], trim: choice?.trim ?? null };
 }

@@ -2,6 +2,8 @@ import { distance } from 'fastest-levenshtein';
 import { isNumber } from './tokens';
 
 const VOWELS = 'AEIOUY';
+const INITIALS = /^[^AEIOUY\d]{2,3}$/;
+const BADGE = /^\D{1,3}\d+/;
 
 /** The word cut short, or without some of its vowels and doubled letters, or both. */
 function keepsConsonants(piece: string, word: string): boolean {
@@ -34,7 +36,9 @@ export function shortens(piece: string, word: string): boolean {
 export function abbreviates(text: string, [word, ...later]: readonly string[]): boolean {
   if (word === undefined) return text === '';
   if (text[0] !== word[0]) return false;
-  for (let length = Math.min(text.length, word.length); length > 0; length--) {
+  // Initials before a number are a name of their own when cut: a CL55 is no CLK55.
+  const shortest = INITIALS.test(word) && isNumber(later[0] ?? '') ? word.length : 1;
+  for (let length = Math.min(text.length, word.length); length >= shortest; length--) {
     if (shortens(text.slice(0, length), word) && abbreviates(text.slice(length), later)) {
       return true;
     }
@@ -47,10 +51,11 @@ function isTransposition(text: string, name: string): boolean {
   return text === name.slice(0, at) + name.charAt(at + 1) + name.charAt(at) + name.slice(at + 2);
 }
 
-/** One slip of the finger, or two in a long name. A wrong digit is another car, never a slip. */
+/** One slip of the finger, or two in a long name. A wrong digit or badge letter is another car. */
 export function misspells(text: string, name: string): boolean {
   if (text[0] !== name[0] || Math.abs(text.length - name.length) > 2) return false;
   if (text.replace(/\D/g, '') !== name.replace(/\D/g, '')) return false;
+  if (BADGE.exec(text)?.[0] !== BADGE.exec(name)?.[0]) return false;
   const letters = name.replace(/\d/g, '').length;
   if (letters < 4) return false;
   if (isTransposition(text, name)) return true;

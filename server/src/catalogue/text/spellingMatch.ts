@@ -22,7 +22,7 @@ interface Run {
 }
 
 const YEAR = /^(19[2-9]|20[0-4])\d$/;
-const SERIES_CODE = /^[CGKRV]?\d{2,4}$/;
+const SERIES_CODE = /^(?:CK|RV|[CGKRV])?(?:[1-3][05]|[1-3]50|[1-5]500)$/;
 const NO_MATCHES: readonly SpellingMatch[] = [];
 
 function countLetters(text: string): number {
@@ -82,6 +82,7 @@ function matchScattered(
     if (token.text !== word) fuzziness = Fuzziness.shortened;
     used.push(token);
   }
+  if (fuzziness !== Fuzziness.exact && !abbreviates(joinTokens(used), words)) return null;
   // The 400E and the E400 are twenty years apart.
   const isEnough =
     fuzziness === Fuzziness.exact ? countLetters(key) > 1 : isEnoughToGuess(joinTokens(used));
@@ -95,9 +96,8 @@ function isSwapped({ text, used }: Run, { words }: Spelling): boolean {
 }
 
 function leadingCode(tokens: readonly Token[]): readonly Token[] {
-  const codes = [tokens.slice(0, 2), tokens.slice(0, 1)];
-  const text = (code: readonly Token[]): string => joinTokens(code);
-  return codes.find((code) => SERIES_CODE.test(text(code)) && !YEAR.test(text(code))) ?? [];
+  const codes = [3, 2, 1].map((length) => tokens.slice(0, length));
+  return codes.find((code) => SERIES_CODE.test(joinTokens(code))) ?? [];
 }
 
 /** Prepares the tokens once, and gives every way in which a spelling fits them. */
