@@ -73,7 +73,9 @@ test('attributes follow the model, and work with no make', async ({ page }) => {
   await expect(button(page, 'Engine code: D16')).toBeVisible();
   await button(page, 'Clear').click();
 
-  await pick(page, 'Color', 'Yellow');
+  await button(page, /^Color:/).click();
+  await checkbox(page, 'Yellow').click();
+  await button(page, 'Done').click();
   await button(page, 'Search').click();
   await expect(cards(page)).toHaveText([/1999 Honda Civic/]);
   await button(page, 'Back').click();

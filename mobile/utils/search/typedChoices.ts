@@ -26,21 +26,17 @@ function withNamed(choice: VehicleChoice, named: SuggestedVehicle): VehicleChoic
   });
 }
 
-/** What the text alone asks for. */
-export function typedChoices(suggestion: Suggestion): VehicleChoices {
-  return atLeastOne(suggestedVehicles(suggestion).map((named) => withNamed(ANY_VEHICLE, named)));
+/** The vehicle that the text goes into. With none open, or no room, it takes the place of all. */
+function targetOf({ vehicles, openIndex }: FormVehicles, suggestion: Suggestion): number | null {
+  const fits = vehicles.length - 1 + suggestedVehicles(suggestion).length <= MAX_CHOICES;
+  return fits ? openIndex : null;
 }
 
-/** The text goes into the open vehicle. With none open, or no room, it takes the place of all. */
-export function withTyped(
-  { vehicles, openIndex }: FormVehicles,
-  suggestion: Suggestion,
-): VehicleChoices {
-  if (openIndex === null) return typedChoices(suggestion);
-  const open = vehicles[openIndex] ?? ANY_VEHICLE;
+export function withTyped(form: FormVehicles, suggestion: Suggestion): VehicleChoices {
+  const index = targetOf(form, suggestion);
+  const open = form.vehicles[index ?? -1] ?? ANY_VEHICLE;
   const changed = suggestedVehicles(suggestion).map((named) => withNamed(open, named));
-  const all = replaceVehicle(vehicles, openIndex, ...changed);
-  return all.length <= MAX_CHOICES ? all : typedChoices(suggestion);
+  return index === null ? atLeastOne(changed) : replaceVehicle(form.vehicles, index, ...changed);
 }
 
 function phrases(choice: VehicleChoice): (string | null)[] {
@@ -48,11 +44,8 @@ function phrases(choice: VehicleChoice): (string | null)[] {
 }
 
 /** What the open vehicle would add to the text, such as its years. */
-export function keptFromForm(
-  { vehicles, openIndex }: FormVehicles,
-  suggestion: Suggestion,
-): string[] {
-  const open = vehicles[openIndex ?? -1] ?? ANY_VEHICLE;
+export function keptFromForm(form: FormVehicles, suggestion: Suggestion): string[] {
+  const open = form.vehicles[targetOf(form, suggestion) ?? -1] ?? ANY_VEHICLE;
   const kept = suggestedVehicles(suggestion).flatMap((named) => {
     const typed = phrases(withNamed(ANY_VEHICLE, named));
     return phrases(withNamed(open, named)).filter((phrase) => !typed.includes(phrase));
