@@ -10,7 +10,7 @@ test('My cars are checked in two taps and one search, edited, removed and restor
   await keepCar(page, '92 miata', 'Track car');
   await keepCar(page, 'tacoma');
   await page.reload();
-  await button(page, 'All 2 cars').click();
+  await button(page, 'Both cars').click();
   const paths = (await server.requests()).map(({ path }) => path);
   expect(paths.filter((path) => path.startsWith('/vehicles'))).toEqual([]);
   await button(page, 'Search').click();

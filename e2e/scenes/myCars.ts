@@ -12,7 +12,7 @@ export const MY_CAR_TOURS: Tours = {
     await page.goto('/');
     await keepCar(page, 'silver 04 civic coupe', 'Daily');
     await keepCar(page, '99-06 silverado 4x4');
-    await button(page, 'All 2 cars').click();
+    await button(page, 'Both cars').click();
     await scene('search, my cars', button(page, /^Daily: /));
     await button(page, 'Add another vehicle').click();
     await scene('search, another vehicle', button(page, 'Another vehicle'));

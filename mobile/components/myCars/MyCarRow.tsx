@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Glyph } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Panel } from '@/components/ui/Panel';
 import { SwipeRow } from '@/components/ui/SwipeRow';
@@ -25,14 +26,17 @@ export function MyCarRow({ car }: MyCarRowProps): ReactElement {
         <Tappable
           aria-label={`Edit ${myCarTitle(car)}`}
           onPress={() => router.push(`/my-cars/${id}`)}
-          style={styles.words}
+          style={styles.edit}
         >
-          <AppText variant="cardTitle">{name || nameChoice(choice)}</AppText>
-          {detail !== '' && (
-            <AppText variant="note" color="inkMuted">
-              {detail}
-            </AppText>
-          )}
+          <View style={styles.words}>
+            <AppText variant="cardTitle">{name || nameChoice(choice)}</AppText>
+            {detail !== '' && (
+              <AppText variant="note" color="inkMuted">
+                {detail}
+              </AppText>
+            )}
+          </View>
+          <Glyph name="create-outline" size={22} color="brandText" />
         </Tappable>
         <GlyphButton
           icon="trash-outline"
@@ -47,5 +51,6 @@ export function MyCarRow({ car }: MyCarRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingRight: GAP.xs },
-  words: { flex: 1, justifyContent: 'center', padding: GAP.md },
+  edit: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.sm, padding: GAP.md },
+  words: { flex: 1 },
 });

@@ -35,7 +35,7 @@ export function FoldRow({
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         {summary ? (
-          <AppText variant="label" color="brandText">
+          <AppText variant="note" color="inkSoft">
             {summary}
           </AppText>
         ) : null}

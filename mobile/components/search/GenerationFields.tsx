@@ -18,7 +18,9 @@ export function GenerationFields({ choice, onChange }: GenerationFieldsProps): R
     isError,
     refetch,
   } = useGenerationsQuery(choice.make, choice.model);
-  const related = relatedModels(generations, choice).map(describeRelated).join(', ');
+  const related = relatedModels(generations, choice)
+    .map((model) => describeRelated(model, choice))
+    .join(', ');
   return (
     <>
       {isError && (

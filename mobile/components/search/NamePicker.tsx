@@ -17,6 +17,10 @@ interface NamePickerProps {
 
 const ONLY_LISTED = 'This list holds only what is in a yard now. An alert can watch for the rest.';
 
+export function namePlaceholder(kind: NamePickerProps['kind'], required = false): string {
+  return required ? `Choose a ${kind}` : `Any ${kind}`;
+}
+
 export function NamePicker({
   kind,
   make = null,
@@ -29,7 +33,7 @@ export function NamePicker({
   const [open, setOpen] = useState(false);
   const { names, failure, refresh } = useNames(make);
   const label = kind === 'make' ? 'Make' : 'Model';
-  const anyLabel = required ? null : `Any ${kind}`;
+  const placeholder = namePlaceholder(kind, required);
   const disabled = kind === 'model' && make === null;
   return (
     <>
@@ -37,7 +41,7 @@ export function NamePicker({
         label={label}
         icon={kind === 'make' ? 'car-outline' : 'pricetag-outline'}
         value={value}
-        placeholder={disabled ? 'Choose a make first' : (anyLabel ?? `Choose a ${kind}`)}
+        placeholder={placeholder}
         disabled={disabled}
         error={error}
         onPress={() => {
@@ -48,7 +52,7 @@ export function NamePicker({
       {open && (
         <OptionSheet
           title={label}
-          options={names && nameOptions(names, anyLabel, value, withUnlisted)}
+          options={names && nameOptions(names, required ? null : placeholder, value, withUnlisted)}
           emptyDetail={withUnlisted ? undefined : ONLY_LISTED}
           isSelected={(name) => name === value}
           onPick={onChange}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { VehicleChoice } from '@/utils/search/vehicleChoice';
 import { AttributeSection } from './AttributeSection';
+import { FieldPair } from './FieldPair';
 import { GenerationFields } from './GenerationFields';
-import { NamePicker } from './NamePicker';
+import { NamePicker, namePlaceholder } from './NamePicker';
 import { YearRangePicker } from './YearRangePicker';
 
 interface VehicleFieldsProps {
@@ -22,22 +23,34 @@ export function VehicleFields({
   makeError,
 }: VehicleFieldsProps): ReactElement {
   const withUnlisted = purpose !== 'search';
+  const required = purpose === 'alert';
+  const shown = [
+    choice.make ?? namePlaceholder('make', required),
+    choice.model ?? namePlaceholder('model'),
+  ];
   return (
     <>
-      <NamePicker
-        kind="make"
-        value={choice.make}
-        onChange={(make) => onChange({ make })}
-        required={purpose === 'alert'}
-        withUnlisted={withUnlisted}
-        error={makeError}
-      />
-      <NamePicker
-        kind="model"
-        make={choice.make}
-        value={choice.model}
-        onChange={(model) => onChange({ model })}
-        withUnlisted={withUnlisted}
+      <FieldPair
+        letters={Math.max(...shown.map(({ length }) => length))}
+        first={
+          <NamePicker
+            kind="make"
+            value={choice.make}
+            onChange={(make) => onChange({ make })}
+            required={required}
+            withUnlisted={withUnlisted}
+            error={makeError}
+          />
+        }
+        second={
+          <NamePicker
+            kind="model"
+            make={choice.make}
+            value={choice.model}
+            onChange={(model) => onChange({ model })}
+            withUnlisted={withUnlisted}
+          />
+        }
       />
       <YearRangePicker years={choice} onChange={onChange} />
       <GenerationFields choice={choice} onChange={onChange} />

@@ -25,12 +25,12 @@ export function toggleMyCar(
 
 /** My cars in as many searches as it takes to check them all. */
 export function searchGroups(cars: readonly MyCar[]): { label: string; cars: MyCar[] }[] {
+  const all = cars.length === 2 ? 'Both cars' : `All ${cars.length} cars`;
   return Array.from({ length: Math.ceil(cars.length / MAX_CHOICES) }, (_, index) => {
     const start = index * MAX_CHOICES;
     const group = cars.slice(start, start + MAX_CHOICES);
-    const all = group.length === cars.length;
     return {
-      label: all ? `All ${cars.length} cars` : `Cars ${start + 1}–${start + group.length}`,
+      label: group.length === cars.length ? all : `Cars ${start + 1}–${start + group.length}`,
       cars: group,
     };
   });

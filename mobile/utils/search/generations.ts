@@ -59,6 +59,8 @@ export function relatedModels(
   return joined;
 }
 
-export function describeRelated(related: RelatedModel): string {
-  return `${describeYears(related)} ${related.make} ${related.model}`;
+/** It names the years only where they are not the chosen ones. */
+export function describeRelated(related: RelatedModel, chosen: YearRange): string {
+  const name = `${related.make} ${related.model}`;
+  return coversSameYears(related, chosen) ? name : `${describeYears(related)} ${name}`;
 }
