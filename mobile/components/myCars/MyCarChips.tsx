@@ -8,9 +8,8 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Panel } from '@/components/ui/Panel';
 import { GAP } from '@/constants/theme';
-import { showToast } from '@/services/toast';
 import { useMyCarStore } from '@/store/myCars/myCarStore';
-import { myCarTitle, type MyCar } from '@/utils/myCars/myCar';
+import { myCarTitle } from '@/utils/myCars/myCar';
 import { isTicked, searchGroups, toggleMyCar } from '@/utils/myCars/ticking';
 import { distinctVehicles, type VehicleChoices } from '@/utils/search/formVehicles';
 
@@ -24,11 +23,6 @@ export function MyCarChips({ vehicles, onChange }: MyCarChipsProps): ReactElemen
   const cars = useMyCarStore((state) => state.cars);
   if (cars.length === 0) return null;
   const groups = searchGroups(cars);
-  const toggle = (car: MyCar): void => {
-    const changed = toggleMyCar(vehicles, car, cars);
-    if (changed.length <= MAX_CHOICES) onChange(changed);
-    else showToast(`One search holds up to ${MAX_CHOICES} vehicles. Take one out first.`);
-  };
   return (
     <Panel style={styles.panel}>
       <View style={styles.header}>
@@ -51,14 +45,18 @@ export function MyCarChips({ vehicles, onChange }: MyCarChipsProps): ReactElemen
               onPress={() => onChange(distinctVehicles(group.cars.map(({ choice }) => choice)))}
             />
           )}
-          {group.cars.map((car) => (
-            <Chip
-              key={car.id}
-              label={myCarTitle(car)}
-              selected={isTicked(vehicles, car)}
-              onPress={() => toggle(car)}
-            />
-          ))}
+          {group.cars.map((car) => {
+            const toggled = toggleMyCar(vehicles, car, cars);
+            return (
+              <Chip
+                key={car.id}
+                label={myCarTitle(car)}
+                selected={isTicked(vehicles, car)}
+                disabled={toggled.length > MAX_CHOICES}
+                onPress={() => onChange(toggled)}
+              />
+            );
+          })}
         </ChipRow>
       ))}
     </Panel>

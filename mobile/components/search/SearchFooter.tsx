@@ -12,6 +12,8 @@ interface SearchFooterProps {
 
 export function SearchFooter({ form }: SearchFooterProps): ReactElement {
   const { failure, yearsReversed, submit } = form;
+  // Text in the box may yet change the vehicles and their years.
+  const typing = form.typed.text !== '';
   const count = distinctVehicles(form.criteria.vehicles).length;
   return (
     <>
@@ -26,9 +28,9 @@ export function SearchFooter({ form }: SearchFooterProps): ReactElement {
         size="large"
         icon="search"
         label="Search"
-        note={count > 1 && form.typed.text === '' ? `${count} vehicles in one search` : undefined}
+        note={count > 1 && !typing ? `${count} vehicles in one search` : undefined}
         busy={form.pending}
-        disabled={yearsReversed}
+        disabled={yearsReversed && !typing}
         onPress={submit}
       />
     </>

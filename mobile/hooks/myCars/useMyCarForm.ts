@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useDiscardGuard, type DiscardQuestion } from '@/hooks/alerts/useDiscardGuard';
 import { useTypedSearch, type TypedSearch } from '@/hooks/search/useTypedSearch';
 import { saveMyCar } from '@/store/myCars/myCarStore';
-import { changeSearchForm, useSearchFormStore } from '@/store/search/searchFormStore';
+import { fillSearchForm, useSearchFormStore } from '@/store/search/searchFormStore';
 import type { MyCar } from '@/utils/myCars/myCar';
 import { mapChoices } from '@/utils/search/criteria';
 import type { VehicleChoices } from '@/utils/search/formVehicles';
@@ -22,11 +22,11 @@ interface MyCarForm {
 
 const ONE_AT_A_TIME = 'That text names several vehicles. The first is filled in.';
 
-/** A car that is ticked on Search stays ticked, and is searched as it now is. */
+/** Search then shows the car at its top. If it was ticked it stays so, as it now is. */
 function followOnSearchForm(before: VehicleChoice, after: VehicleChoice): void {
   if (isAnyVehicle(before)) return;
   const { criteria } = useSearchFormStore.getState();
-  changeSearchForm(
+  fillSearchForm(
     mapChoices(criteria, (each) => (choiceKey(each) === choiceKey(before) ? after : each)),
   );
 }

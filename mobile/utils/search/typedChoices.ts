@@ -40,7 +40,8 @@ export function withTyped(form: FormVehicles, suggestion: Suggestion): VehicleCh
 }
 
 function phrases(choice: VehicleChoice): (string | null)[] {
-  return [describeYears(choice), choice.make, choice.model, ...describeDetails(choice)];
+  const related = choice.related ? 'related vehicles' : null;
+  return [describeYears(choice), choice.make, choice.model, related, ...describeDetails(choice)];
 }
 
 /** What the open vehicle would add to the text, such as its years. */
