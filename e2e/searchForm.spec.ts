@@ -106,7 +106,8 @@ test('what failed with no connection says so, and mends when it is back', async 
 test('a yard that has closed can be unticked in an alert', async ({ page, server }) => {
   const yard = { name: 'Cedar Flats', lat: 39, lng: -121 };
   await server.addYard(yard);
-  await page.goto('/alert/new');
+  await page.goto('/alerts');
+  await button(page, 'New alert').click();
   await pick(page, 'Make', 'Honda');
   await pick(page, 'Yards', yard.name);
   await button(page, 'Save alert').click();
