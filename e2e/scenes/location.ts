@@ -33,7 +33,7 @@ export const LOCATION_TOURS: Tours = {
   async 'faults of the app itself'({ page, scene }) {
     await page.addInitScript(() => localStorage.setItem('alerts', '{"version":1,"da'));
     await page.goto('/no/such/page');
-    await scene('not found, with damaged storage', shown(page, /could not be opened/));
+    await scene('not found, with damaged storage', shown(page, /could be opened/));
     await button(page, 'Dismiss').click();
     await button(page, 'Go to Search').click();
     await openTab(page, 'Search');

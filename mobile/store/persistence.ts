@@ -2,6 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import {
   onStoredElsewhere,
   readStored,
+  recoverStored,
   writeStored,
   type StoredFormat,
 } from '@/services/storedValue';
@@ -9,8 +10,7 @@ import { singleFlight } from '@/utils/singleFlight';
 import { setStorageFault, type StorageFault } from './storageHealthStore';
 
 interface StoredStoreOptions<State> extends StoredFormat<State> {
-  initial: State;
-  /** What the user calls this data. Faults are shown only for stores that have one. */
+  /** What the user calls this data. A store without one is a cache, whose loss is not shown or mended. */
   label?: string;
 }
 
@@ -54,9 +54,9 @@ export function createStoredStore<State extends object>(
   const whenLoaded = singleFlight(async () => {
     if (earlyChanges === null) return true;
     const read = await readStored(options).catch(() => null);
-    report(read === null ? 'unreadable' : read.status === 'damaged' ? 'damaged' : undefined);
+    report(read === null ? 'unreadable' : read.whole ? undefined : 'damaged');
     if (read === null) return false;
-    saved = read.status === 'found' ? read.value : options.initial;
+    saved = options.label ? await recoverStored(options, read.state) : read.state;
     const changes = earlyChanges;
     earlyChanges = null;
     store.setState(

@@ -7,7 +7,7 @@ import { Notice } from './Notice';
 const EXPLANATIONS: Record<StorageFault, (label: string) => string> = {
   unreadable: (label) => `Your ${label} could not be read from this phone. Nothing was erased.`,
   unsaved: (label) => `Your ${label} could not be saved. Free some space, then retry.`,
-  damaged: (label) => `Your stored ${label} could not be opened. A copy was set aside.`,
+  damaged: (label) => `Not all of your stored ${label} could be opened. A copy was set aside.`,
 };
 
 /** Says so, on every screen, when the phone's storage has failed. */

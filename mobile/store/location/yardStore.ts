@@ -17,6 +17,7 @@ export const useYardStore = createStoredStore<YardState>({
   key: 'yards',
   schema: yardStateSchema,
   initial: { yards: {}, dataset_id: null, sample: false, synced_at: null },
+  afterLoss: { synced_at: null },
 });
 
 function merged(state: YardState, { items, ...list }: YardList): YardState {

@@ -16,6 +16,7 @@ export const asyncStorageModule = {
       }
       return value;
     },
+    getAllKeys: async () => [...phone.storage.keys()],
     async setItem(key: string, value: string) {
       if (phone.storageFault === 'full') throw new Error('Database or disk is full');
       phone.storage.set(key, value);
