@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { SavedList } from '@/components/saved/SavedList';
+import { BookmarkList } from '@/components/saved/BookmarkList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 
 export default function SavedTab(): ReactElement {
   return (
     <ScreenFrame title="Saved" scroll={false}>
-      <SavedList />
+      <BookmarkList />
     </ScreenFrame>
   );
 }

@@ -7,7 +7,7 @@ interface BookmarkCheck {
   recheck: () => Promise<unknown>;
 }
 
-/** Asks which bookmarked cars are still listed, each time the screen comes into view. */
+/** Asks which bookmarked vehicles are still listed, each time the screen comes into view. */
 export function useBookmarkCheck(): BookmarkCheck {
   const { error, refetch } = useQuery({
     queryKey: ['bookmark-check'],

@@ -1,90 +1,92 @@
-import { vehicleSchema, yardSchema, type Vehicle } from '@junkyard/contract';
-import * as z from '@junkyard/contract/zod';
+import type { Vehicle, Yard } from '@junkyard/contract';
 import { currentTime } from '@/services/clock';
 import { getVehiclesById } from '@/services/repositories/vehicles';
+import { onVehiclesFetched } from '@/services/saved/fetchedVehicles';
 import { offerUndo, showToast } from '@/services/toast';
-import { hasLeftYard } from '@/utils/vehicle/description';
-import { countOf } from '@/utils/wording';
-import { createStoredStore } from '@/store/persistence';
 import { refreshYards, useYardStore } from '@/store/location/yardStore';
+import { createStoredStore } from '@/store/persistence';
+import {
+  bookmarkOf,
+  bookmarkStateSchema,
+  upgradeBookmarks,
+  withAnswers,
+  withYards,
+  type Bookmark,
+  type BookmarkState,
+} from '@/utils/saved/bookmarks';
+import { singleFlight } from '@/utils/singleFlight';
+import { countOf } from '@/utils/wording';
 
 /** At about 1 kB each, these stay well inside one storage entry on Android. */
 const MOST_BOOKMARKS = 1000;
 
-const savedVehicleSchema = z.object({
-  vehicle_id: z.string(),
-  /** The whole car and its yard, for when there is no signal. */
-  snapshot: z.object({ vehicle: vehicleSchema, yard: z.nullable(yardSchema) }),
-  saved_at: z.number(),
-  listed: z.boolean(),
-});
-export type SavedVehicle = z.infer<typeof savedVehicleSchema>;
-
-/** Newest bookmark first. */
-export const useBookmarkStore = createStoredStore<{ saved: SavedVehicle[] }>({
+export const useBookmarkStore = createStoredStore<BookmarkState>({
   key: 'saved',
   label: 'bookmarks',
-  schema: z.object({ saved: z.array(savedVehicleSchema) }),
-  initial: { saved: [] },
+  schema: bookmarkStateSchema,
+  initial: { bookmarks: [], yards: {} },
+  upgrades: [upgradeBookmarks],
 });
 
-function without(saved: SavedVehicle[], vehicleId: string): SavedVehicle[] {
-  return saved.filter((bookmark) => bookmark.vehicle_id !== vehicleId);
+type Change = (bookmarks: Bookmark[]) => Bookmark[];
+
+function changed(state: BookmarkState, change: Change, spare = state.yards): BookmarkState {
+  const known = { ...spare, ...state.yards, ...useYardStore.getState().yards };
+  return withYards(change(state.bookmarks), known);
 }
 
 /** Puts a bookmark at the place that its `saved_at` gives it. */
-function placeBookmark(bookmark: SavedVehicle): void {
-  void useBookmarkStore.update(({ saved }) => ({
-    saved: [bookmark, ...without(saved, bookmark.vehicle_id)].sort(
+function placeBookmark(bookmark: Bookmark, spareYards?: Record<string, Yard>): void {
+  const place: Change = (bookmarks) =>
+    [bookmark, ...bookmarks.filter(({ id }) => id !== bookmark.id)].sort(
       (a, b) => b.saved_at - a.saved_at,
-    ),
-  }));
+    );
+  void useBookmarkStore.update((state) => changed(state, place, spareYards));
 }
 
 export function addBookmark(vehicle: Vehicle): void {
-  const { saved } = useBookmarkStore.getState();
-  if (saved.length >= MOST_BOOKMARKS) {
+  const { bookmarks } = useBookmarkStore.getState();
+  if (bookmarks.length >= MOST_BOOKMARKS) {
     return showToast(`Saved holds up to ${countOf(MOST_BOOKMARKS, 'car')}. Remove one first.`);
   }
-  const latest = saved[0]?.saved_at ?? 0;
-  const yard = useYardStore.getState().yards[vehicle.yard_id] ?? null;
-  placeBookmark({
-    vehicle_id: vehicle.id,
-    // Why one search found the car says nothing about the bookmark.
-    snapshot: { vehicle: { ...vehicle, match: undefined }, yard },
-    // First in the list even after the clock was set back.
-    saved_at: Math.max(currentTime(), latest + 1),
-    listed: !hasLeftYard(vehicle, yard),
-  });
+  // First in the list even after the clock was set back.
+  placeBookmark(bookmarkOf(vehicle, Math.max(currentTime(), (bookmarks[0]?.saved_at ?? 0) + 1)));
 }
 
 export function removeBookmarkWithUndo(vehicleId: string): void {
-  const bookmark = useBookmarkStore.getState().saved.find((each) => each.vehicle_id === vehicleId);
+  const { bookmarks, yards } = useBookmarkStore.getState();
+  const bookmark = bookmarks.find(({ id }) => id === vehicleId);
   if (!bookmark) return;
-  void useBookmarkStore.update(({ saved }) => ({ saved: without(saved, vehicleId) }));
+  const remove: Change = (all) => all.filter(({ id }) => id !== vehicleId);
+  void useBookmarkStore.update((state) => changed(state, remove));
   offerUndo(
     'bookmarks',
     (count) => `${countOf(count, 'bookmark')} removed`,
-    () => placeBookmark(bookmark),
+    () => placeBookmark(bookmark, yards),
   );
 }
 
-/** Asks the server about every bookmark. Only a successful answer changes one. */
-export async function refreshBookmarks(): Promise<void> {
+/** Most replies change no bookmark, and then nothing is written or redrawn. */
+async function takeAnswers(answers: ReadonlyMap<string, Vehicle | null>): Promise<void> {
   await useBookmarkStore.whenLoaded();
-  const askedIds = useBookmarkStore.getState().saved.map((bookmark) => bookmark.vehicle_id);
-  if (askedIds.length === 0) return;
-  const [vehicles] = await Promise.all([getVehiclesById(askedIds), refreshYards()]);
-  const answers = new Map<string, Vehicle | null>(askedIds.map((id) => [id, null]));
-  vehicles.forEach((vehicle) => answers.set(vehicle.id, vehicle));
-  const { yards } = useYardStore.getState();
-  await useBookmarkStore.update(({ saved }) => ({
-    saved: saved.map((bookmark) => {
-      const vehicle = answers.get(bookmark.vehicle_id);
-      if (vehicle === undefined) return bookmark;
-      if (vehicle === null) return { ...bookmark, listed: false };
-      const yard = yards[vehicle.yard_id] ?? bookmark.snapshot.yard;
-      return { ...bookmark, snapshot: { vehicle, yard }, listed: !hasLeftYard(vehicle, yard) };
-    }),
-  }));
+  const answer = (state: BookmarkState): BookmarkState =>
+    changed(state, (bookmarks) => withAnswers(bookmarks, answers));
+  const before = useBookmarkStore.getState();
+  if (!before.bookmarks.some(({ id }) => answers.has(id))) return;
+  if (JSON.stringify(answer(before)) !== JSON.stringify(before)) {
+    await useBookmarkStore.update(answer);
+  }
 }
+
+const byId = (vehicle: Vehicle): [string, Vehicle] => [vehicle.id, vehicle];
+
+onVehiclesFetched((vehicles) => void takeAnswers(new Map(vehicles.map(byId))));
+
+/** Asks the server about every bookmark. Only a successful answer changes one. */
+export const refreshBookmarks = singleFlight(async (): Promise<void> => {
+  await useBookmarkStore.whenLoaded();
+  const ids = useBookmarkStore.getState().bookmarks.map(({ id }) => id);
+  if (ids.length === 0) return;
+  const [vehicles] = await Promise.all([getVehiclesById(ids), refreshYards()]);
+  await takeAnswers(new Map([...ids.map((id) => [id, null] as const), ...vehicles.map(byId)]));
+});

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press } from '../support/actions';
 import { launchApp, setOnline } from '../support/app';
+import { phone } from '../support/fakes/phone';
 import { YARD_A } from '../support/seed';
 import { withStandIn } from '../support/server';
 
@@ -62,9 +63,19 @@ export function savedChecks() {
     const [gone] = await bookmark(1991, 1992);
     await server.removeVehicle(gone);
     await launchApp('/saved');
-    await screen.findByText('No longer listed');
+    await screen.findByText('No longer listed in that row');
     expect(card(1991)).toHaveTextContent(/No longer listed/);
     expect(card(1992)).not.toHaveTextContent(/No longer listed/);
+  });
+
+  test('a launch with a signal is enough to keep Saved current for when there is none', async () => {
+    const [gone] = await bookmark(1991);
+    await server.removeVehicle(gone);
+    await launchApp('/');
+    await waitFor(() => expect(phone.storage.get('saved')).toContain('"listed":false'));
+    await setOnline(false);
+    await launchApp('/saved');
+    expect(await screen.findByText(/^No longer listed/)).toBeOnTheScreen();
   });
 
   test("a saved car's details open with no signal", async () => {

@@ -2,26 +2,30 @@ import { memo, type ReactElement } from 'react';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { VehicleCard } from '@/components/vehicle/VehicleCard';
-import { removeBookmarkWithUndo, type SavedVehicle } from '@/store/saved/bookmarkStore';
+import { useBookmark } from '@/hooks/saved/useBookmark';
+import { removeBookmarkWithUndo } from '@/store/saved/bookmarkStore';
 import { vehicleTitle } from '@/utils/wording';
 
-interface SavedRowProps {
-  bookmark: SavedVehicle;
+interface BookmarkRowProps {
+  id: string;
   now: number;
 }
 
 const REMOVE_ACTION = [{ name: 'remove', label: 'Remove bookmark' }];
 
-export const SavedRow = memo(function SavedRow({ bookmark, now }: SavedRowProps): ReactElement {
-  const { vehicle, yard } = bookmark.snapshot;
-  const remove = (): void => removeBookmarkWithUndo(vehicle.id);
+export const BookmarkRow = memo(function BookmarkRow({
+  id,
+  now,
+}: BookmarkRowProps): ReactElement | null {
+  const bookmark = useBookmark(id);
+  if (!bookmark) return null;
+  const { vehicle } = bookmark;
+  const remove = (): void => removeBookmarkWithUndo(id);
   return (
     <SwipeRow onRemove={remove} testID="saved-row">
       <VehicleCard
-        vehicle={vehicle}
-        yard={yard}
+        {...bookmark}
         now={now}
-        listed={bookmark.listed}
         accessibilityActions={REMOVE_ACTION}
         onAccessibilityAction={remove}
         action={

@@ -7,18 +7,18 @@ import { GAP } from '@/constants/theme';
 import { useBookmarkCheck } from '@/hooks/saved/useBookmarkCheck';
 import { useNow } from '@/hooks/shell/useNow';
 import { useBookmarkStore } from '@/store/saved/bookmarkStore';
-import { SavedRow } from './SavedRow';
+import { BookmarkRow } from './BookmarkRow';
 
-export function SavedList(): ReactElement {
-  const saved = useBookmarkStore((state) => state.saved);
+export function BookmarkList(): ReactElement {
+  const bookmarks = useBookmarkStore((state) => state.bookmarks);
   const { failure, recheck } = useBookmarkCheck();
   const [pulled, setPulled] = useState(false);
   const now = useNow();
   return (
     <FlatList
-      data={saved}
-      keyExtractor={(bookmark) => bookmark.vehicle_id}
-      renderItem={({ item }) => <SavedRow bookmark={item} now={now} />}
+      data={bookmarks}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <BookmarkRow id={item.id} now={now} />}
       contentContainerStyle={styles.list}
       refreshing={pulled}
       onRefresh={() => {
@@ -26,7 +26,7 @@ export function SavedList(): ReactElement {
         void recheck().finally(() => setPulled(false));
       }}
       ListHeaderComponent={
-        failure && saved.length > 0 ? (
+        failure && bookmarks.length > 0 ? (
           <FailureView
             compact
             failure={failure}
