@@ -1,4 +1,5 @@
-const TRUSTED_DRIFT_MS = 36 * 3_600_000;
+/** A date set forward only borrows from the days to come. One set back would find unused days. */
+const TRUSTED_LEAD_MS = 36 * 3_600_000;
 /** The drift is measured in whole seconds and over a network, so less than this is noise. */
 const NOISE_MS = 60_000;
 
@@ -7,7 +8,7 @@ let driftMs = 0;
 let correctionMs = 0;
 const listeners = new Set<() => void>();
 
-/** The phone's clock, unless it is over 36 hours from the server's. */
+/** The phone's clock, unless it is behind the server's, or over 36 hours ahead. */
 export function currentTime(): number {
   return Date.now() + correctionMs;
 }
@@ -20,7 +21,7 @@ export function toServerTime(phoneTime: number): number {
 export function noteServerTime(serverTime: number): void {
   if (Number.isNaN(serverTime)) return;
   driftMs = serverTime - Date.now();
-  const next = Math.abs(driftMs) > TRUSTED_DRIFT_MS ? driftMs : 0;
+  const next = driftMs > NOISE_MS || driftMs < -TRUSTED_LEAD_MS ? driftMs : 0;
   if (Math.abs(next - correctionMs) < NOISE_MS) return;
   correctionMs = next;
   listeners.forEach((listener) => listener());

@@ -176,12 +176,26 @@ describe('the day', () => {
     expect(await app.search()).toBe('limit');
   });
 
-  test('a date set back a day finds that day spent', async () => {
+  test.each([
+    ['a day', '2026-06-10T12:00:00-05:00', DAY],
+    ['an hour, just after midnight', '2026-06-10T00:20:00-05:00', HOUR],
+  ])('a date set back %s gains nothing, though yesterday was unused', async (_, time, back) => {
+    await world.setTime(time);
+    let app = await startProcess();
+    await app.searches(4);
+    world.setPhoneError(-back);
+    expect(await app.searches(2)).toEqual(['found', 'limit']);
+    app = await startProcess({ settled: false });
+    expect(await Promise.all([app.search(), app.search()])).toEqual(['limit', 'limit']);
+    expect(app.state().spent).toEqual({ '2026-06-10': 5 });
+  });
+
+  test('travel west into an unused date has its five', async () => {
+    await world.setTime('2026-06-10T01:00:00-05:00');
     const app = await startProcess();
     await app.searches(5);
-    await world.pass(DAY);
-    world.setPhoneError(-DAY);
-    expect(await app.search()).toBe('limit');
+    travelTo('Pacific/Honolulu');
+    expect(await app.searches(6)).toEqual(FIVE_THEN_LIMIT);
   });
 
   test.each([2, -2, 400, -400])(
