@@ -6,6 +6,7 @@ import { ManageButton } from '@/components/paywall/ManageButton';
 import { PlanOffer } from '@/components/paywall/PlanOffer';
 import { PurchaseNotice } from '@/components/paywall/PurchaseNotice';
 import { TestStoreNote } from '@/components/paywall/testStore';
+import { UnconfirmedNotice } from '@/components/paywall/UnconfirmedNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -19,20 +20,20 @@ export default function PaywallRoute(): ReactElement {
   const reason = usePaywallVisit();
   const premium = usePremium();
   const plans = usePlans();
-  const { buy, restore, busy, report } = usePurchase();
+  const { buy, restore, busy, news } = usePurchase();
   const [chosen, setChosen] = useState<PlanId>('monthly');
   const plan = plans.data?.find(({ id }) => id === chosen);
 
   const footer = (
     <>
-      <PurchaseNotice report={report} />
+      <PurchaseNotice news={news} />
       {premium ? (
         <ManageButton />
       ) : (
         <ActionButton
           size="large"
           label={plan ? `Buy for ${plan.price} a ${PLAN_WORDS[chosen].period}` : 'Buy'}
-          disabled={!plan}
+          disabled={!plan || news === 'pending'}
           busy={busy === 'buy'}
           onPress={() => buy(chosen)}
         />
@@ -48,6 +49,7 @@ export default function PaywallRoute(): ReactElement {
 
   return (
     <ScreenFrame title="Premium" back footer={footer}>
+      <UnconfirmedNotice />
       {premium ? (
         <Panel>
           <ActivePlan />

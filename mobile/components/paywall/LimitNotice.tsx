@@ -4,6 +4,8 @@ import { FREE_ALERTS, FREE_SEARCHES_PER_DAY } from '@/constants/limits';
 import { useNow } from '@/hooks/shell/useNow';
 import type { PaywallReason } from '@/hooks/paywall/usePaywall';
 import { useSearchesLeft } from '@/hooks/limits/useSearchesLeft';
+import { useAlertStore } from '@/store/alerts/alertStore';
+import { describeAlertLimit } from '@/utils/alerts/limit';
 import { describeReturn, describeSearchesLeft } from '@/utils/limits/quota';
 import { countOf } from '@/utils/wording';
 
@@ -15,12 +17,13 @@ interface LimitNoticeProps {
 export function LimitNotice({ reason }: LimitNoticeProps): ReactElement | null {
   const now = useNow();
   const left = useSearchesLeft();
+  const alertCount = useAlertStore(({ alerts }) => alerts.length);
   if (reason === 'alerts') {
     return (
       <Notice
         icon="notifications-outline"
         title={`The free version holds ${countOf(FREE_ALERTS, 'alert')}`}
-        text="Go Premium to add more, or edit or delete the one you have."
+        text={describeAlertLimit(alertCount)}
       />
     );
   }

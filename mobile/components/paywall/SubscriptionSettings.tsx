@@ -11,13 +11,15 @@ import { ActivePlan } from './ActivePlan';
 import { ManageButton } from './ManageButton';
 import { PurchaseNotice } from './PurchaseNotice';
 import { TestStoreNote } from './testStore';
+import { UnconfirmedNotice } from './UnconfirmedNotice';
 
 export function SubscriptionSettings(): ReactElement {
   const premium = usePremium();
   const openPaywall = usePaywall();
-  const { restore, busy, report } = usePurchase();
+  const { restore, busy, news } = usePurchase();
   return (
     <Panel title="Subscription">
+      <UnconfirmedNotice />
       {premium ? (
         <ActivePlan />
       ) : (
@@ -28,7 +30,7 @@ export function SubscriptionSettings(): ReactElement {
           <ActionButton icon="star-outline" label="Get Premium" onPress={() => openPaywall(null)} />
         </>
       )}
-      <PurchaseNotice report={report} />
+      <PurchaseNotice news={news} />
       <ActionButton
         variant="outlined"
         icon="refresh"

@@ -1,56 +1,59 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useNow } from '@/hooks/shell/useNow';
 import {
   buyPlan,
   refreshEntitlement,
   restorePurchases,
-  type PurchaseResult,
+  useEntitlementStore,
+  useStoreContact,
 } from '@/store/paywall/entitlementStore';
-import type { PlanId } from '@/utils/paywall/entitlement';
+import { orderState, type PlanId } from '@/utils/paywall/entitlement';
+import {
+  purchaseNews,
+  type PurchaseNews,
+  type PurchaseReport,
+  type PurchaseResult,
+  type PurchaseStep,
+} from '@/utils/paywall/purchaseNews';
+import { usePremium } from './usePremium';
 
 const APPROVAL_POLL_MS = 5000;
-
-export type PurchaseStep = 'buy' | 'restore';
-
-export interface PurchaseReport {
-  step: PurchaseStep;
-  result: PurchaseResult;
-}
 
 interface Purchasing {
   buy: (planId: PlanId) => void;
   restore: () => void;
   busy: PurchaseStep | null;
-  /** How the last call ended. */
-  report: PurchaseReport | null;
+  news: PurchaseNews | null;
 }
 
-/** One call to the store at a time. */
 export function usePurchase(): Purchasing {
-  const running = useRef(false);
-  const [busy, setBusy] = useState<PurchaseStep | null>(null);
+  const busy = useStoreContact((contact) => contact.busy);
+  const now = useNow();
+  const order = useEntitlementStore((cached) => orderState(cached, now));
   const [report, setReport] = useState<PurchaseReport | null>(null);
 
-  const waiting = report?.result === 'pending';
-  useEffect(() => {
-    if (!waiting) return;
-    const timer = setInterval(() => void refreshEntitlement(), APPROVAL_POLL_MS);
-    return () => clearInterval(timer);
-  }, [waiting]);
+  // On the user's return, another screen's call may have overtaken this one's.
+  useFocusEffect(useCallback(() => () => setReport(null), []));
 
-  const run = async (step: PurchaseStep, call: () => Promise<PurchaseResult>): Promise<void> => {
-    if (running.current) return;
-    running.current = true;
-    setBusy(step);
+  useFocusEffect(
+    useCallback(() => {
+      if (order !== 'pending') return;
+      const timer = setInterval(() => void refreshEntitlement(), APPROVAL_POLL_MS);
+      return () => clearInterval(timer);
+    }, [order]),
+  );
+
+  const run = (step: PurchaseStep, call: () => Promise<PurchaseResult>): void => {
+    if (useStoreContact.getState().busy) return;
     setReport(null);
-    setReport({ step, result: await call() });
-    setBusy(null);
-    running.current = false;
+    void call().then((result) => setReport({ step, result }));
   };
 
   return {
-    buy: (planId) => void run('buy', () => buyPlan(planId)),
-    restore: () => void run('restore', restorePurchases),
+    buy: (planId) => run('buy', () => buyPlan(planId)),
+    restore: () => run('restore', restorePurchases),
     busy,
-    report,
+    news: purchaseNews(report, usePremium(), order),
   };
 }

@@ -7,7 +7,7 @@ export interface Plan {
 }
 
 /** How a call ends when it is not a success. `pending` waits for a parent's or a bank's approval. */
-export type BillingSetback = 'cancelled' | 'pending' | 'failed';
+type BillingSetback = 'cancelled' | 'pending' | 'failed';
 
 export class BillingFailure extends Error {
   constructor(readonly kind: BillingSetback) {
@@ -21,6 +21,6 @@ export interface Billing {
   purchase(planId: PlanId): Promise<Entitlement>;
   /** An account with nothing to restore is a success, with `premium: false`. */
   restore(): Promise<Entitlement>;
-  /** Throws when it cannot tell: `premium: false` ends Premium at once. */
+  /** Throws when it cannot tell: `premium: false` ends Premium at once, and `pending: false` a wait. */
   getEntitlement(): Promise<Entitlement>;
 }

@@ -30,6 +30,7 @@ export function limitChecks() {
     await press('Search');
     expect(await screen.findByText(/return at midnight/)).toBeOnTheScreen();
     await press(/^Buy for/);
+    await screen.findByText('Premium is on, with the monthly plan');
     expect(await cards()).not.toHaveLength(0);
   });
 
@@ -77,6 +78,6 @@ export function limitChecks() {
     await badge(5);
     await openTab('Settings');
     await press('Restore purchases');
-    expect(await screen.findByText('Premium active until 10 July 2026')).toBeOnTheScreen();
+    expect(await screen.findByText('Premium active until July 10, 2026')).toBeOnTheScreen();
   });
 }

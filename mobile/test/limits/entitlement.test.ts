@@ -119,6 +119,20 @@ describe('the local Billing', () => {
     expect(app.useEntitlementStore.getState().expires_at).toContain(renewed);
   });
 
+  test('a store that cannot tell whether a purchase still waits holds Buy for 72 hours', async () => {
+    const app = await startProcess();
+    const silent = { premium: false, plan: null, expires_at: null };
+    jest.spyOn(app.billing, 'getEntitlement').mockResolvedValue(silent);
+    await app.setTestOutcome('pending');
+    await app.buyPlan('monthly');
+    await app.setTestOutcome('failed');
+    await world.pass(71 * HOUR);
+    await app.refreshEntitlement();
+    expect(await app.buyPlan('yearly')).toBe('pending');
+    await world.pass(2 * HOUR);
+    expect(await app.buyPlan('yearly')).toBe('failed');
+  });
+
   test('a restore with no subscription finds nothing', async () => {
     expect(await (await startProcess()).restorePurchases()).toBe('nothing');
   });

@@ -16,11 +16,15 @@ class Model {
   receipt = false;
   reachable = true;
   confirmedAt: number | null = null;
+  /** When the store last said that a purchase waits. */
+  pendingAt: number | null = null;
   /** Free searches that the user got, by day. */
   got: Record<string, number> = {};
 
   get now() {
-    return world.trueTime() + (Math.abs(this.phoneError) > 36 * HOUR ? 0 : this.phoneError);
+    return (
+      world.trueTime() + (this.phoneError > 0 && this.phoneError <= 36 * HOUR ? this.phoneError : 0)
+    );
   }
   get day() {
     return new Intl.DateTimeFormat('en-CA', { timeZone: this.zone }).format(this.now);
@@ -31,8 +35,13 @@ class Model {
   get premium() {
     return this.confirmedAt !== null && Math.abs(this.now - this.confirmedAt) < 72 * HOUR;
   }
+  get pending() {
+    return this.pendingAt !== null && Math.abs(this.now - this.pendingAt) < 72 * HOUR;
+  }
   askStore() {
-    if (this.reachable) this.confirmedAt = this.subscribed && this.receipt ? this.now : null;
+    if (!this.reachable) return;
+    this.confirmedAt = this.subscribed && this.receipt ? this.now : null;
+    if (this.receipt) this.pendingAt = this.awaitingApproval && !this.subscribed ? this.now : null;
   }
 }
 
@@ -41,7 +50,10 @@ let app: Awaited<ReturnType<typeof startProcess>>;
 let undoDelete: (() => Promise<string>) | undefined;
 const seen = new Set<string>();
 
-const alertStore = () => require('@/store/alerts/alertStore');
+const alertStore = () => ({
+  ...require('@/store/alerts/alertStore'),
+  ...require('@/store/alerts/alertActions'),
+});
 const heldAlerts = () => alertStore().useAlertStore.getState().alerts;
 
 /** The app refreshes its yards on launch and on foreground, and so learns the server's time. */
@@ -127,12 +139,13 @@ const ACTIONS = {
     app.uninstall();
     // On Android the account comes back with the backup.
     await (await startProcess()).changeTestStore(() => account);
-    Object.assign(model, { receipt: false, confirmedAt: null });
+    Object.assign(model, { receipt: false, confirmedAt: null, pendingAt: null });
     await restart();
   },
   async buy(outcome) {
     await app.changeTestStore(() => ({ outcome }));
     const result = await app.buyPlan('monthly');
+    if (model.pending) return expect(result).toBe('pending');
     const succeeded = outcome === 'success' ? 'premium' : outcome;
     expect(result).toBe(model.reachable ? succeeded : 'failed');
     model.receipt ||= result === 'premium' || result === 'pending';
@@ -183,7 +196,12 @@ const ACTIONS = {
   },
   async deleteAlert(pick) {
     const alert = heldAlerts().at(pick % heldAlerts().length);
-    if (alert) undoDelete = alertStore().deleteAlert(alert.id);
+    if (!alert) return;
+    const others = alertStore()
+      .runningAlerts()
+      .filter(({ id }) => id !== alert.id);
+    undoDelete = alertStore().deleteAlert(alert.id);
+    expect(alertStore().runningAlerts()).toEqual(others);
   },
   async undoDelete() {
     await foreground();

@@ -75,6 +75,6 @@ describe('the cached entitlement', () => {
   });
 
   test('names its last day', () => {
-    expect(describePremium(cached)).toBe('Premium active until 11 June 2026');
+    expect(describePremium(cached)).toBe('Premium active until June 11, 2026');
   });
 });
