@@ -14,7 +14,7 @@ async function saveCivicAlert(page) {
   await page.goto(CIVIC_LINK);
   await button(page, 'Save alert').click();
   await openTab(page, 'Alerts');
-  await expect(button(page, /^Honda Civic 1996–2000, All yards/)).toBeVisible();
+  await expect(button(page, /^1996–2000 Honda Civic, All yards/)).toBeVisible();
 }
 
 test('a swipe removes an alert, and Undo brings it back', async ({ page }) => {

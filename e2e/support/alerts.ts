@@ -15,7 +15,7 @@ export async function createCivicAlertAtYardA(page: Page) {
   await pick(page, 'To year', '2000');
   await pick(page, 'Yards', YARD_A);
   await button(page, 'Save alert').click();
-  await expect(page.getByRole('switch', { name: /^Honda Civic 1996–2000/ })).toBeChecked();
+  await expect(page.getByRole('switch', { name: /^1996–2000 Honda Civic/ })).toBeChecked();
 }
 
 function readStoredAlerts(page: Page) {

@@ -3,11 +3,15 @@ import type { ReactElement } from 'react';
 import { BackToAlerts } from '@/components/alerts/BackToAlerts';
 import { MatchListView } from '@/components/alerts/MatchListView';
 import { useAlertStore } from '@/store/alerts/alertStore';
-import { matchListTitle } from '@/utils/alerts/notices';
+import { groupTitle } from '@/utils/alerts/notices';
+import { indexMentions } from '@/utils/alerts/reports';
 
 export default function MatchesRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const list = useAlertStore(({ match_lists }) => match_lists.find((one) => one.id === id));
-  if (!list) return <BackToAlerts screen="Matches" title="These matches are no longer kept" />;
-  return <MatchListView title={matchListTitle(list)} vehicleIds={list.vehicle_ids} />;
+  const group = useAlertStore(({ reports }) => reports).filter(({ group_id }) => group_id === id);
+  const ids = [...indexMentions(group).keys()];
+  if (ids.length === 0) {
+    return <BackToAlerts screen="Matches" title="These matches are no longer kept" />;
+  }
+  return <MatchListView title={groupTitle(ids.length)} vehicleIds={ids} />;
 }

@@ -10,13 +10,14 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Tappable } from '@/components/ui/Tappable';
 import { GAP } from '@/constants/theme';
 import { usePalette } from '@/hooks/ui/usePalette';
-import { switchAlert } from '@/store/alerts/alertStore';
+import { switchAlert } from '@/store/alerts/alertActions';
 import { alertTitle, describeMoment, type VehicleAlert } from '@/utils/alerts/alert';
+import type { AlertStatus } from '@/utils/alerts/limit';
 import { describeCriteria, describeYardScope } from '@/utils/search/criteria';
 
 interface AlertCardProps {
   alert: VehicleAlert;
-  locked: boolean;
+  status: AlertStatus;
   /** None of its yards is listed any more, so it can never match. */
   yardsGone: boolean;
   now: number;
@@ -25,7 +26,7 @@ interface AlertCardProps {
 
 export function AlertCard({
   alert,
-  locked,
+  status,
   yardsGone,
   now,
   onRemove,
@@ -33,7 +34,8 @@ export function AlertCard({
   const palette = usePalette();
   const { id, criteria } = alert;
   const title = alertTitle(alert);
-  const on = alert.enabled && !locked;
+  const on = status === 'on';
+  const held = status === 'held';
   const scope = describeYardScope(criteria.yard_ids);
   const summary = alert.name === '' ? scope : `${describeCriteria(criteria)} · ${scope}`;
   const warning = yardsGone && 'Its yards are no longer listed. Tap to choose others.';
@@ -44,7 +46,7 @@ export function AlertCard({
       <Panel style={styles.card}>
         <View style={styles.top}>
           <Tappable
-            aria-label={[title, locked && 'Premium', summary, warning].filter(Boolean).join(', ')}
+            aria-label={[title, held && 'Premium', summary, warning].filter(Boolean).join(', ')}
             accessibilityHint="Edits the alert"
             style={styles.words}
             onPress={() => router.push({ pathname: '/alert/[id]', params: { id } })}
@@ -53,7 +55,7 @@ export function AlertCard({
               <AppText variant="cardTitle" style={styles.title}>
                 {title}
               </AppText>
-              {locked && <Pill tone="caution" icon="lock-closed" label="Premium" />}
+              {held && <Pill tone="caution" icon="lock-closed" label="Premium" />}
             </View>
             <AppText variant="note" color="inkMuted">
               {summary}

@@ -2,22 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { CriteriaFields } from '@/components/search/CriteriaFields';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TextField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/hooks/alerts/useDiscardGuard';
-import { usePremium } from '@/hooks/paywall/usePremium';
 import { useSaveAlert } from '@/hooks/alerts/useSaveAlert';
-import { useAlertStore } from '@/store/alerts/alertStore';
 import {
   draftError,
   isSameDraft,
   MAX_ALERT_NAME_LENGTH,
   type AlertDraft,
 } from '@/utils/alerts/alert';
-import { hasRoomFor } from '@/utils/alerts/limit';
 import { describeCriteria } from '@/utils/search/criteria';
+import { AlertStatusNotice } from './AlertStatusNotice';
 import { DiscardDialog } from './DiscardDialog';
 
 interface AlertEditorProps {
@@ -32,8 +29,6 @@ export function AlertEditor({ id, title, initial }: AlertEditorProps): ReactElem
   const { phase, save } = useSaveAlert(id);
   const busy = phase !== 'editing' && phase !== 'unreadable';
   const question = useDiscardGuard(!busy && !isSameDraft(draft, initial));
-  const premium = usePremium();
-  const full = useAlertStore(({ alerts }) => !hasRoomFor(id, alerts, premium));
 
   const { name, criteria } = draft;
   const error = draftError(draft);
@@ -57,12 +52,7 @@ export function AlertEditor({ id, title, initial }: AlertEditorProps): ReactElem
 
   return (
     <ScreenFrame title={title} back footer={footer}>
-      {full && (
-        <Notice
-          icon="lock-closed-outline"
-          text="The free version holds one alert, and you have it. Saving this one needs Premium."
-        />
-      )}
+      <AlertStatusNotice id={id} />
       <Panel>
         <CriteriaFields
           purpose="alert"

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { UnconfirmedNotice } from '@/components/paywall/UnconfirmedNotice';
 import { Notice } from '@/components/ui/Notice';
 import { GAP } from '@/constants/theme';
 import { useNow } from '@/hooks/shell/useNow';
@@ -11,7 +12,7 @@ import { useYards } from '@/hooks/location/useYards';
 import { checkAlerts, useLastCheck } from '@/store/alerts/alertCheck';
 import { useAlertStore } from '@/store/alerts/alertStore';
 import type { VehicleAlert } from '@/utils/alerts/alert';
-import { isAlertLocked } from '@/utils/alerts/limit';
+import { alertStatus } from '@/utils/alerts/limit';
 import { AlertCard } from './AlertCard';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 import { RecentMatchesButton } from './RecentMatchesButton';
@@ -30,13 +31,13 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
   const { failed } = useLastCheck();
   const check = useMutation({ mutationFn: checkAlerts, networkMode: 'always' });
 
-  const isLocked = ({ id }: VehicleAlert): boolean => isAlertLocked(state, id, premium);
   const hasLostYards = ({ criteria: { yard_ids } }: VehicleAlert): boolean =>
     yards.known && yard_ids.length > 0 && !yard_ids.some((id) => yards.byId[id]?.active);
 
   const notices = (
     <View style={styles.notices}>
       <NotificationsOffNotice />
+      <UnconfirmedNotice />
       {(offline || failed) && (
         <Notice
           tone="caution"
@@ -46,7 +47,7 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
           action={offline ? undefined : { label: 'Retry', onPress: () => check.mutate() }}
         />
       )}
-      {state.alerts.some(isLocked) && (
+      {state.alerts.some((alert) => alertStatus(state, alert, premium) === 'held') && (
         <Notice
           icon="lock-closed-outline"
           text="The free version runs one alert. Switch on the one you want; Premium runs them all."
@@ -68,7 +69,7 @@ export function AlertList({ onRemove }: AlertListProps): ReactElement {
       renderItem={({ item }) => (
         <AlertCard
           alert={item}
-          locked={isLocked(item)}
+          status={alertStatus(state, item, premium)}
           yardsGone={hasLostYards(item)}
           now={now}
           onRemove={() => onRemove(item.id)}

@@ -17,12 +17,12 @@ const EXPLANATIONS: Record<BackgroundSupport, string> = {
   available:
     'Alerts are checked each time you open the app, and in the background when your phone allows it. That can be hours apart, and it stops if you force the app to quit.',
   restricted:
-    'This phone does not let the app run in the background, so alerts are checked only when you open it.',
+    'The app cannot run in the background here, so alerts are checked only when you open it.',
   unsupported:
     'In a browser, alerts are checked each time you open or return to this page, and matches show here.',
 };
 
-/** Settings' account of whether alerts are really being checked. */
+/** When alerts were last checked. No library can tell whether the phone will allow the next one. */
 export function BackgroundCheckStatus(): ReactElement {
   const now = useNow();
   const state = useAlertStore();
@@ -33,18 +33,14 @@ export function BackgroundCheckStatus(): ReactElement {
     queryFn: getBackgroundSupport,
   }).data;
   const when = (time: number | null): string => describeMoment(time, now) ?? 'Not yet';
-  const onOrIdle = running ? 'On' : 'No alert is on';
   return (
     <Panel title="Alert checks">
       <View>
         {support && (
           <FactRow
-            label="Background check"
-            value={support === 'available' ? onOrIdle : 'Not available'}
+            label="Last background check"
+            value={support === 'available' ? when(state.last_background_run_at) : 'Not available'}
           />
-        )}
-        {support === 'available' && (
-          <FactRow label="Last background check" value={when(state.last_background_run_at)} />
         )}
         <FactRow label="Last successful check" value={when(lastCheckOf(state.alerts))} />
         {permission && (

@@ -6,9 +6,11 @@ import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { StatusView } from '@/components/ui/StatusView';
 import { VehicleCard } from '@/components/vehicle/VehicleCard';
 import { GAP } from '@/constants/theme';
+import { useMentions } from '@/hooks/alerts/useAlertReason';
 import { useMatches } from '@/hooks/alerts/useMatches';
 import { useNow } from '@/hooks/shell/useNow';
 import { useYards } from '@/hooks/location/useYards';
+import { bestReason } from '@/utils/alerts/reports';
 import { GO_TO_ALERTS } from './BackToAlerts';
 
 interface MatchListViewProps {
@@ -21,6 +23,7 @@ export function MatchListView({ title, vehicleIds }: MatchListViewProps): ReactE
   const { data, error, isPending, isFetching, hasNextPage, fetchNextPage, refetch } =
     useMatches(vehicleIds);
   const yards = useYards().byId;
+  const mentions = useMentions();
   const now = useNow();
   const loadMore = (): void => void fetchNextPage();
   const more =
@@ -42,9 +45,12 @@ export function MatchListView({ title, vehicleIds }: MatchListViewProps): ReactE
         data={data}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
-          <VehicleCard vehicle={item} yard={yards[item.yard_id]} now={now} />
-        )}
+        renderItem={({ item }) => {
+          const reason = bestReason(item, mentions.get(item.id));
+          const vehicle = { ...item, match: reason?.match };
+          const yard = yards[item.yard_id];
+          return <VehicleCard vehicle={vehicle} choice={reason?.choice} yard={yard} now={now} />;
+        }}
         onEndReached={hasNextPage && !isFetching && !error ? loadMore : null}
         ListFooterComponent={hasNextPage ? more : null}
         ListEmptyComponent={

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { useAlertStore } from '@/store/alerts/alertStore';
+import { useMentions } from '@/hooks/alerts/useAlertReason';
 import { countOf } from '@/utils/wording';
 
 export function RecentMatchesButton(): ReactElement | null {
-  const matches = useAlertStore((state) => state.notified_vehicle_ids.length);
+  const matches = useMentions().size;
   if (matches === 0) return null;
   return (
     <ActionButton

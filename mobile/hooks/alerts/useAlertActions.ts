@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { offerUndo } from '@/services/toast';
-import { canAddAlert, deleteAlert } from '@/store/alerts/alertStore';
+import { canAddAlert, deleteAlert } from '@/store/alerts/alertActions';
 import { countOf } from '@/utils/wording';
 import { usePaywall } from '@/hooks/paywall/usePaywall';
 

@@ -4,16 +4,17 @@ import { useEffect } from 'react';
 import { scheduleBackgroundTask } from '@/services/backgroundTask';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifier';
-import { checkAlerts, markSent } from '@/store/alerts/alertCheck';
+import { checkAlertsAndBookmarks, markSent } from '@/store/alerts/alertCheck';
+import { useBookmarkStore } from '@/store/saved/bookmarkStore';
 import { loadAlerts, useAlertStore } from '@/store/alerts/alertStore';
 import { vehicleHref } from '@/utils/vehicle/link';
 
 const CHECK_EVERY_MS = 15 * 60_000;
 
-/** Checks alerts while the app is in front, and opens what a notification is about. */
+/** Checks alerts and bookmarks while the app is in front, and opens what a notification is about. */
 export function useAlertLifecycle(): void {
   useEffect(() => {
-    const check = (): void => void checkAlerts();
+    const check = (): void => void checkAlertsAndBookmarks();
     check();
     const timer = setInterval(check, CHECK_EVERY_MS);
     const stopOnReconnect = onlineManager.subscribe((online) => online && check());
@@ -21,12 +22,16 @@ export function useAlertLifecycle(): void {
     return () => stops.forEach((stop) => stop());
   }, []);
 
-  const watching = useAlertStore(({ alerts }) => alerts.some((alert) => alert.enabled));
+  const hasAlerts = useAlertStore(({ alerts }) => alerts.some((alert) => alert.enabled));
+  const hasBookmarks = useBookmarkStore(({ bookmarks }) => bookmarks.length > 0);
+  const watching = hasAlerts || hasBookmarks;
   useEffect(() => {
-    // Alerts that could not be read are no reason to stop the task. If scheduling fails,
+    // Data that could not be read is no reason to stop the task. If scheduling fails,
     // Settings shows no run, and the next launch tries again.
-    loadAlerts()
-      .then((read) => (read ? scheduleBackgroundTask(watching) : undefined))
+    Promise.all([loadAlerts(), useBookmarkStore.whenLoaded()])
+      .then((read) =>
+        watching || read.every(Boolean) ? scheduleBackgroundTask(watching) : undefined,
+      )
       .catch(() => undefined);
   }, [watching]);
 

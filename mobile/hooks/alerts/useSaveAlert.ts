@@ -1,7 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { showToast } from '@/services/toast';
-import { saveAlert } from '@/store/alerts/alertStore';
+import { saveAlert } from '@/store/alerts/alertActions';
+import { checkAlerts } from '@/store/alerts/alertCheck';
 import type { AlertDraft } from '@/utils/alerts/alert';
 import { askToNotify } from './useNotifyPermission';
 import { usePaywall } from '@/hooks/paywall/usePaywall';
@@ -16,6 +17,7 @@ interface AlertSaving {
 /** Saves through the Paywall if need be, asks to notify, then leaves the editor. */
 export function useSaveAlert(id: string): AlertSaving {
   const [phase, setPhase] = useState<SavePhase>('editing');
+  const [purchased, setPurchased] = useState(false);
   const openPaywall = usePaywall();
 
   const save = async (draft: AlertDraft): Promise<void> => {
@@ -25,7 +27,10 @@ export function useSaveAlert(id: string): AlertSaving {
       setPhase((await askToNotify()) ? 'saved' : 'saved-silent');
     } else if (outcome === 'limit') {
       setPhase('editing');
-      openPaywall('alerts', () => void save(draft));
+      openPaywall('alerts', () => {
+        setPurchased(true);
+        void save(draft);
+      });
     } else {
       setPhase(outcome);
     }
@@ -35,11 +40,13 @@ export function useSaveAlert(id: string): AlertSaving {
   const focused = useIsFocused();
   useEffect(() => {
     if (!focused || (phase !== 'saved' && phase !== 'saved-silent')) return;
-    showToast('Alert saved');
+    // This takes the place of the toast that confirms the purchase.
+    showToast(purchased ? 'Premium is on, and your alert is saved' : 'Alert saved');
+    void checkAlerts();
     // The list is where the banner says that notifications are off.
     if (phase === 'saved' && router.canGoBack()) router.back();
     else router.dismissTo('/alerts');
-  }, [phase, focused]);
+  }, [phase, focused, purchased]);
 
   return { phase, save: (draft) => void save(draft) };
 }

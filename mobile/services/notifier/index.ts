@@ -1,12 +1,16 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifier, NotifyPermission } from './types';
 
 const CHANNEL_ID = 'arrivals';
 
+/** Expo Go refuses to make a channel, and sends through one of its own. */
+const HAS_OWN_CHANNEL = Platform.OS === 'android' && !isRunningInExpoGo();
+
 /** Android shows neither a notification nor its permission prompt until a channel exists. */
 async function ensureChannel(): Promise<Notifications.NotificationChannel | null> {
-  if (Platform.OS !== 'android') return null;
+  if (!HAS_OWN_CHANNEL) return null;
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'New arrivals',
     importance: Notifications.AndroidImportance.HIGH,
@@ -44,15 +48,20 @@ export const notifier: Notifier = {
 
   requestPermission: () => permissionFrom(Notifications.requestPermissionsAsync),
 
-  async notify(title, body, vehicleId, id) {
+  async notify(title, body, vehicleId, id, caution) {
     // Sent again, it would replace itself, but also sound again.
     const onShow = await Notifications.getPresentedNotificationsAsync();
     if (onShow.some(({ request }) => request.identifier === id)) return;
     await ensureChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: vehicleId === null ? {} : { vehicleId } },
-      trigger: { channelId: CHANNEL_ID },
+      content: {
+        title,
+        body: caution ? `${caution}\n${body}` : body,
+        sound: true,
+        data: vehicleId === null ? {} : { vehicleId },
+      },
+      trigger: HAS_OWN_CHANNEL ? { channelId: CHANNEL_ID } : null,
     });
   },
 

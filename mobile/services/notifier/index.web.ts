@@ -7,9 +7,9 @@ const TURN_MS = 5500;
 
 let turn = Promise.resolve();
 
-export const notifier: Notifier = createRecordingNotifier(({ title }, tap) => {
+export const notifier: Notifier = createRecordingNotifier(({ title, caution }, tap) => {
   turn = turn.then(() => {
-    showToast(title, { label: 'View', onPress: tap });
+    showToast(caution ? `${title} · ${caution}` : title, { label: 'View', onPress: tap });
     return new Promise((resolve) => setTimeout(resolve, TURN_MS));
   });
 });

@@ -3,6 +3,7 @@ import type { NotificationTap, Notifier } from './types';
 interface FiredNotification extends NotificationTap {
   title: string;
   body: string;
+  caution?: string;
 }
 
 interface RecordingNotifier extends Notifier {
@@ -21,8 +22,8 @@ export function createRecordingNotifier(
     prepare: () => undefined,
     getPermission: () => Promise.resolve('granted'),
     requestPermission: () => Promise.resolve('granted'),
-    notify(title, body, vehicleId, id) {
-      const notification = { id, vehicleId, title, body };
+    notify(title, body, vehicleId, id, caution) {
+      const notification = { id, vehicleId, title, body, caution };
       fired.push(notification);
       show(notification, () => listeners.forEach((listener) => listener({ id, vehicleId })));
       return Promise.resolve();

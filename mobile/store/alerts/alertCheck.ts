@@ -2,25 +2,25 @@ import { create } from 'zustand';
 import { readArrivals } from '@/services/alerts/arrivals';
 import { currentTime } from '@/services/clock';
 import { notifier } from '@/services/notifier';
-import { applyFindings } from '@/utils/alerts/matches';
+import type { VehicleAlert } from '@/utils/alerts/alert';
+import { applyFindings } from '@/utils/alerts/readings';
 import { loadAlerts, runningAlerts, useAlertStore, whenPositioned } from './alertStore';
 import { isPremiumNow, refreshEntitlement } from '@/store/paywall/entitlementStore';
+import { refreshBookmarks } from '@/store/saved/bookmarkStore';
 import { refreshYards, useYardStore } from '@/store/location/yardStore';
 
 /** Leaves a background run the time to save and send what it has read. */
 const READING_MS = 20_000;
 
-async function collectMatches(signal: AbortSignal): Promise<void> {
+/** Reads what has arrived for `alerts`, and puts the notices in the outbox. */
+export async function collectFor(
+  alerts: readonly VehicleAlert[],
+  signal?: AbortSignal,
+): Promise<void> {
   const phoneTime = Date.now();
-  await refreshYards();
-  // After a reply, which may correct the clock that the entitlement is dated by.
-  await refreshEntitlement();
-  await whenPositioned();
   const { yards, dataset_id: datasetId } = useYardStore.getState();
   if (datasetId === null) return;
-  const attempts = await Promise.all(
-    runningAlerts().map((alert) => readArrivals(alert, datasetId, signal)),
-  );
+  const attempts = await Promise.all(alerts.map((alert) => readArrivals(alert, datasetId, signal)));
   const readings = attempts.flatMap(({ reading }) => reading ?? []);
   const moment = { premium: isPremiumNow(), now: currentTime(), phoneTime };
   await useAlertStore.update((state) =>
@@ -28,6 +28,14 @@ async function collectMatches(signal: AbortSignal): Promise<void> {
   );
   const failure = attempts.find((attempt) => attempt.failure)?.failure;
   if (failure) throw failure;
+}
+
+async function collectMatches(signal: AbortSignal): Promise<void> {
+  await refreshYards();
+  // After a reply, which may correct the clock that the entitlement is dated by.
+  await refreshEntitlement();
+  await whenPositioned();
+  await collectFor(runningAlerts(), signal);
 }
 
 export function markSent(noticeId: string): Promise<boolean> {
@@ -38,7 +46,7 @@ export function markSent(noticeId: string): Promise<boolean> {
 
 /**
  * A notice is saved before it is sent, and leaves the outbox only after. With storage full it is
- * sent all the same: it may then come twice, which costs less than a missed car.
+ * sent all the same: it may then come twice, which costs less than a missed vehicle.
  */
 async function drainOutbox(): Promise<void> {
   const { outbox } = useAlertStore.getState();
@@ -46,8 +54,8 @@ async function drainOutbox(): Promise<void> {
   const saved = await useAlertStore.update(() => ({}));
   // Held back until notifications are allowed, they would all come at once, and stale.
   const allowed = (await notifier.getPermission()) === 'granted';
-  for (const { id, title, body, vehicle_id } of outbox) {
-    if (allowed) await notifier.notify(title, body, vehicle_id, id);
+  for (const { id, title, body, vehicle_id, caution } of outbox) {
+    if (allowed) await notifier.notify(title, body, vehicle_id, id, caution);
     await markSent(id);
   }
   if (!saved) throw new Error('The alerts could not be saved');
@@ -74,7 +82,7 @@ let waiting: Promise<boolean> | null = null;
 
 /**
  * Checks the running alerts and notifies; resolves to whether all of it succeeded. Calls made
- * during a check share the next one, since this one may have read before their car came in.
+ * during a check share the next one, since this one may have read before their vehicle came in.
  */
 export function checkAlerts(): Promise<boolean> {
   waiting ??= latest = latest.then(async () => {
@@ -84,4 +92,10 @@ export function checkAlerts(): Promise<boolean> {
     return !useLastCheck.getState().failed;
   });
   return waiting;
+}
+
+/** What runs at launch, on foreground and in the background. Resolves to whether all succeeded. */
+export async function checkAlertsAndBookmarks(): Promise<boolean> {
+  const [alerts, bookmarks] = await Promise.allSettled([checkAlerts(), refreshBookmarks()]);
+  return alerts.status === 'fulfilled' && alerts.value && bookmarks.status === 'fulfilled';
 }

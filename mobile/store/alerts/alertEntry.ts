@@ -1,7 +1,7 @@
 import { defineBackgroundTask } from '@/services/backgroundTask';
 import { currentTime } from '@/services/clock';
 import { notifier } from '@/services/notifier';
-import { checkAlerts } from './alertCheck';
+import { checkAlertsAndBookmarks } from './alertCheck';
 import { useAlertStore } from './alertStore';
 
 // Imported by the entry file: when the system starts the app for the task, no screen mounts.
@@ -9,7 +9,7 @@ import { useAlertStore } from './alertStore';
 notifier.prepare();
 
 defineBackgroundTask(async () => {
-  const succeeded = await checkAlerts();
+  const succeeded = await checkAlertsAndBookmarks();
   const now = currentTime();
   return succeeded && useAlertStore.update(() => ({ last_background_run_at: now }));
 });

@@ -15,7 +15,7 @@ async function createCivicAlertAtYardA() {
   await pick('To year', '2000');
   await pick('Yards', YARD_A);
   await saveInEditor();
-  await screen.findByRole('switch', { name: /^Honda Civic 1996–2000/, checked: true });
+  await screen.findByRole('switch', { name: /^1996–2000 Honda Civic/, checked: true });
 }
 
 /** Brings the app to the front, and waits for the check that this starts. */

@@ -50,6 +50,20 @@ describe('the background task', () => {
     expect(signIns).toHaveLength(1);
   });
 
+  it('brings bookmarks up to date, with no alert', async () => {
+    const [id] = await server.addVehicles(YARD_A, [CIVIC]);
+    const [vehicle] = await require('@/services/repositories/vehicles').getVehiclesById([id]);
+    require('@/store/saved/bookmarkStore').addBookmark(vehicle);
+    await require('@/store/persistence').syncStoredState();
+    await closeAppAndLockPhone();
+    await server.removeVehicle(id);
+    expect(await wakeApp()).toEqual(['Success']);
+    await require('@/store/persistence').syncStoredState();
+    expect(JSON.parse(phone.storage.get('saved')).data.bookmarks).toMatchObject([
+      { id, listed: false },
+    ]);
+  });
+
   it('learns of a downgrade before it checks', async () => {
     await app().buyPlan('yearly');
     await watch('accord', { model: 'Accord' });
@@ -107,6 +121,16 @@ describe('the background task', () => {
 });
 
 describe('the notifiers', () => {
+  it('ask and notify in Expo Go, which makes no channel', async () => {
+    phone.inExpoGo = true;
+    notificationSystem.permission = 'undetermined';
+    startHeadless();
+    expect(await require('@/services/notifier').notifier.requestPermission()).toBe('granted');
+    await watch('civic');
+    await server.addVehicles(YARD_A, [CIVIC]);
+    expect([await app().checkAlerts(), trayTitles()]).toEqual([true, [CIVIC_AT_A]]);
+  });
+
   it('count a muted channel as off on Android, the only system with channels', async () => {
     notificationSystem.channels.set('arrivals', { importance: 2 });
     expect(await require('@/services/notifier').notifier.getPermission()).toBe(
@@ -130,8 +154,13 @@ describe('the notifiers', () => {
     await app().checkAlerts();
     await app().checkAlerts();
     expect(recorder.fired).toEqual([
-      { id, vehicleId: id, title: CIVIC_AT_A, body: 'Alert: Honda Civic 1996–2000' },
+      {
+        id: expect.any(String),
+        vehicleId: id,
+        title: CIVIC_AT_A,
+        body: 'Alert: 1996–2000 Honda Civic',
+      },
     ]);
-    expect(tapped.mock.calls).toEqual([[{ id, vehicleId: id }]]);
+    expect(tapped.mock.calls).toEqual([[{ id: recorder.fired[0].id, vehicleId: id }]]);
   });
 });

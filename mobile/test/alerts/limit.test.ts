@@ -77,6 +77,19 @@ describe('the limit', () => {
     expect(runningIds()).toEqual([]);
   });
 
+  it('starts no other alert when the free one is deleted, until the user picks one', async () => {
+    await downgradeWithThree();
+    app().deleteAlert('b');
+    expect(runningIds()).toEqual([]);
+    app().deleteAlert('a');
+    expect(runningIds()).toEqual([]);
+    await app().switchAlert('c', true);
+    expect(runningIds()).toEqual(['c']);
+    app().deleteAlert('c');
+    await watch('d');
+    expect(runningIds()).toEqual(['d']);
+  });
+
   it('lets a former subscriber edit and undo, but not add', async () => {
     await downgradeWithThree();
     expect(await watch('c', { model: 'Accord' })).toBe('saved');

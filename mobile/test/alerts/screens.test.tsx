@@ -50,7 +50,7 @@ describe('the editor', () => {
     await openApp(CIVIC_LINK);
     await saveInEditor();
     await screen.findByText('Notifications are off');
-    expect(screen.getByText('Honda Civic 1996–2000')).toBeOnTheScreen();
+    expect(screen.getByText('1996–2000 Honda Civic')).toBeOnTheScreen();
     await press('Open settings');
     expect(Linking.openSettings).toHaveBeenCalled();
     allowNotifications();
@@ -78,7 +78,7 @@ describe('the editor', () => {
     expect(names()).toEqual(['First']);
     await press('Save alert');
     await press(/^Buy for/);
-    await screen.findByText('Alert saved');
+    await screen.findByText('Premium is on, and your alert is saved');
     expect(names()).toEqual(['First', 'Second']);
   });
 
@@ -120,7 +120,7 @@ describe('the editor', () => {
 });
 
 describe('the list', () => {
-  it('marks the extra alerts after a downgrade, and moves the one free place', async () => {
+  it('marks the extra alerts after a downgrade, in the editor too, and moves the one free place', async () => {
     await app().buyPlan('monthly');
     await watch('a', {}, 'First');
     await watch('b', {}, 'Second');
@@ -131,6 +131,15 @@ describe('the list', () => {
     await press(/^Second/, 'switch');
     await screen.findByRole('button', { name: /^First.*Premium/ });
     expect(screen.getByRole('switch', { checked: true })).toHaveAccessibleName(/^Second/);
+
+    await press(/^First.*Premium/);
+    await screen.findByText('This alert is off');
+    await press('Switch on');
+    await waitFor(() => expect(screen.queryAllByText('This alert is off')).toHaveLength(0));
+    await press('Back');
+    await screen.findByRole('button', { name: /^Second.*Premium/ });
+    await press('New alert');
+    expect(await screen.findByText(/^You kept 2 from Premium/)).toBeOnTheScreen();
   });
 
   it('removes with an undo, which the limit applies to', async () => {
@@ -214,6 +223,40 @@ describe('a tap on a notification', () => {
   });
 });
 
+it('a related car says "check fit" in its notification, its details and Matches', async () => {
+  allowNotifications();
+  await watch('truck', {
+    make: 'Chevrolet',
+    model: 'Silverado',
+    year_from: 2003,
+    year_to: 2003,
+    related: true,
+  });
+  await server.addVehicles(YARD_A, [{ year: 2003, make: 'GMC', model: 'SIERRA 1500' }]);
+  await app().checkAlerts();
+  const [{ content }] = notificationSystem.tray.values();
+  expect(content.body).toMatch(/^Related: check fit\n/);
+  endProcess();
+  tapNotification(content.title);
+  await openApp('/');
+  await screen.findByText(/^Your alert is for/);
+  expect(screen.getAllByText('Related: check fit')).not.toHaveLength(0);
+  await openApp('/matches');
+  expect(await screen.findByTestId('vehicle-card')).toHaveTextContent(/Related: check fit/);
+});
+
+it('Matches loads by itself when the connection is back', async () => {
+  await watch('civic');
+  await server.addVehicles(YARD_A, [CIVIC]);
+  await app().checkAlerts();
+  phone.online = false;
+  await openApp('/matches');
+  await screen.findByText("You're offline");
+  await setOnline(true);
+  await screen.findByTestId('vehicle-card');
+  expect(screen.queryAllByText("You're offline")).toHaveLength(0);
+});
+
 it.each(['/alert/gone', '/matches/gone'])('%s leads back to the list', async (url) => {
   await openApp(url);
   await press('Go to Alerts');
@@ -232,6 +275,7 @@ it('the status for Settings shows the last background run, and whether notificat
     </QueryClientProvider>,
   );
   await screen.findByText('Last background check');
+  expect(screen.queryAllByText('On')).toHaveLength(0);
   expect(screen.getAllByText('Not yet')).toHaveLength(2);
   await press('Turn on');
   await waitFor(() => expect(screen.queryAllByText('Notifications are off').length).toBe(0));

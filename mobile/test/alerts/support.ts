@@ -11,6 +11,7 @@ import { CIVICS } from '../support/seed';
 export function app() {
   return {
     ...require('@/store/alerts/alertStore'),
+    ...require('@/store/alerts/alertActions'),
     ...require('@/store/alerts/alertCheck'),
     ...require('@/store/paywall/entitlementStore'),
   };

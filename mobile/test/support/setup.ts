@@ -10,6 +10,10 @@ jest.mock(
   '@react-native-async-storage/async-storage',
   () => require('./fakes/storage').asyncStorageModule,
 );
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  ...jest.requireActual('expo/src/environment/ExpoGo'),
+  isRunningInExpoGo: () => require('./fakes/phone').phone.inExpoGo,
+}));
 jest.mock('expo-secure-store', () => require('./fakes/storage').secureStoreModule);
 jest.mock('@react-native-community/netinfo', () => require('./fakes/system').netInfoModule);
 jest.mock('expo-crypto', () => require('./fakes/system').cryptoModule);

@@ -5,7 +5,7 @@ import { yearRangeError } from '@/utils/search/vehicleChoice';
 
 export const MAX_ALERT_NAME_LENGTH = 60;
 
-/** How far an alert has read the server's arrivals. */
+/** A point in the server's arrivals. */
 const cursorSchema = z.object({
   /** Every arrival up to `seq` is handled. Null until the server has been reached. */
   position: z.nullable(z.object({ dataset_id: z.string(), seq: z.int() })),
@@ -24,6 +24,8 @@ export const alertSchema = z.object({
   created_at: z.number(),
   last_checked_at: z.nullable(z.number()),
   last_match_at: z.nullable(z.number()),
+  /** Where it began to watch. A vehicle that arrived earlier is no news when it returns. */
+  start: cursorSchema,
   cursor: cursorSchema,
 });
 export type VehicleAlert = z.infer<typeof alertSchema>;

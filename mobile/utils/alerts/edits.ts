@@ -1,7 +1,6 @@
 import type { AlertCursor, AlertDraft, VehicleAlert } from './alert';
-import { selectRunning } from './limit';
+import { freePlaceId, selectRunning } from './limit';
 import type { AlertState } from './state';
-import { criteriaKey } from '@/utils/search/criteria';
 
 /** What an edit needs to know of the moment when it is made. */
 export interface EditContext {
@@ -16,47 +15,39 @@ function changeAlert(state: AlertState, id: string, change: Partial<VehicleAlert
   return { ...state, alerts };
 }
 
-/** An alert that the user sets running watches from now, not from when it last ran. */
-function restartResumed(before: AlertState, after: AlertState, context: EditContext): AlertState {
-  const ran = selectRunning(before, context.premium).map(({ id }) => id);
-  return selectRunning(after, context.premium)
-    .filter(({ id }) => !ran.includes(id))
-    .reduce((state, { id }) => changeAlert(state, id, { cursor: context.cursor }), after);
-}
-
+/** A changed alert keeps its cursor, so what arrived since its last check is still reported. */
 export function withDraft(
   state: AlertState,
   id: string,
   draft: AlertDraft,
-  { now, cursor }: EditContext,
+  { premium, now, cursor }: EditContext,
 ): AlertState {
   const fields = { name: draft.name.trim(), criteria: draft.criteria };
-  const stored = state.alerts.find((alert) => alert.id === id);
-  if (stored) {
-    const sameCars = criteriaKey(stored.criteria) === criteriaKey(draft.criteria);
-    return changeAlert(state, id, sameCars ? fields : { ...fields, cursor, last_match_at: null });
-  }
+  if (state.alerts.some((alert) => alert.id === id)) return changeAlert(state, id, fields);
   const history = { created_at: now, last_checked_at: null, last_match_at: null };
-  return {
-    ...state,
-    alerts: [...state.alerts, { id, ...fields, enabled: true, cursor, ...history }],
-  };
+  const alert = { id, ...fields, enabled: true, start: cursor, cursor, ...history };
+  return { ...state, alerts: [...state.alerts, alert], chosen_id: premium ? null : id };
 }
 
-/** Without Premium, the alert that is switched takes the one free place. */
+/**
+ * Without Premium, the alert that is switched takes the one free place. One that this sets running
+ * watches from now, not from when it last ran.
+ */
 export function withSwitch(
   state: AlertState,
   id: string,
   enabled: boolean,
-  context: EditContext,
+  { premium, cursor }: EditContext,
 ): AlertState {
-  const chosen_id = context.premium ? null : id;
-  return restartResumed(state, { ...changeAlert(state, id, { enabled }), chosen_id }, context);
+  const ran = selectRunning(state, premium).some((alert) => alert.id === id);
+  const change = enabled && !ran ? { enabled, start: cursor, cursor } : { enabled };
+  return { ...changeAlert(state, id, change), chosen_id: premium ? null : id };
 }
 
-export function withoutAlert(state: AlertState, id: string, context: EditContext): AlertState {
+/** The free place stays with the alert that has it, deleted or not, so no other starts by itself. */
+export function withoutAlert(state: AlertState, id: string, { premium }: EditContext): AlertState {
   const alerts = state.alerts.filter((alert) => alert.id !== id);
-  return restartResumed(state, { ...state, alerts }, context);
+  return { ...state, alerts, chosen_id: premium ? null : freePlaceId(state) };
 }
 
 export function withRestored(state: AlertState, alert: VehicleAlert, index: number): AlertState {

@@ -1,4 +1,5 @@
 import { AppState, Platform } from 'react-native';
+import { phone } from './phone';
 
 // expo-notifications, over a small model of the system.
 
@@ -67,7 +68,7 @@ async function getPermissionsAsync() {
 async function isShown(request) {
   const { permission, switchedOff, channels } = notificationSystem;
   if (permission !== 'granted' || switchedOff) return false;
-  if (Platform.OS === 'android') {
+  if (Platform.OS === 'android' && !phone.inExpoGo) {
     const channel = channels.get(request.trigger?.channelId);
     if (!channel) throw new Error('Android needs a trigger that names an existing channel');
     if (channel.importance === AndroidImportance.NONE) return false;
@@ -89,7 +90,8 @@ export const notificationsModule = {
   getDevicePushTokenAsync: refusePush,
 
   async requestPermissionsAsync() {
-    const canPrompt = Platform.OS !== 'android' || notificationSystem.channels.size > 0;
+    const canPrompt =
+      Platform.OS !== 'android' || phone.inExpoGo || notificationSystem.channels.size > 0;
     if (canPrompt && notificationSystem.permission === 'undetermined') {
       notificationSystem.prompts += 1;
       notificationSystem.permission = notificationSystem.answer;
@@ -100,6 +102,7 @@ export const notificationsModule = {
   /** A channel that exists keeps the importance that the user gave it. */
   async setNotificationChannelAsync(id: string, { importance }) {
     if (Platform.OS !== 'android') return null;
+    if (phone.inExpoGo) throw new Error('Expo Go has no provider of channels');
     if (!notificationSystem.channels.has(id)) notificationSystem.channels.set(id, { importance });
     return notificationSystem.channels.get(id);
   },

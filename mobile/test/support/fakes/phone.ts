@@ -7,6 +7,7 @@ function newPhone() {
     storageFault: null as null | 'read' | 'full',
     secureFault: false,
     locked: false,
+    inExpoGo: false,
     online: true,
     /** What NetInfo calls the network while there is one. */
     networkType: 'wifi' as 'wifi' | 'unknown',
