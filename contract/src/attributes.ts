@@ -64,7 +64,7 @@ const TABLE = {
     expects: 'a whole number from 1 to 16',
     label: 'Cylinders',
     subject: 'Engine',
-    format: (cylinders) => `${cylinders}-cyl`,
+    format: (cylinders) => (cylinders >= 8 ? `V${cylinders}` : `${cylinders}-cyl`),
   }),
   engine_code: attribute({
     schema: z.string().check(z.regex(/^[A-Z0-9][A-Z0-9-]{0,15}$/)),
