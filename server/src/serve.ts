@@ -92,7 +92,7 @@ export async function serve(options: ServeOptions): Promise<RunningServer> {
     );
     if (sample) await addSample(db);
     const operatorToken = await ensureOperatorToken(dataFolder);
-    app = await buildApp({ ...settings, db, operatorToken, webFolder: WEB_FOLDER });
+    app = await buildApp({ ...settings, db, dataFolder, operatorToken, webFolder: WEB_FOLDER });
     await app.listen({ port, host });
   } catch (error) {
     await db.destroy();

@@ -38,6 +38,8 @@ export interface AppOptions extends ServerSettings {
   db: Database;
   operatorToken: string;
   webFolder: string;
+  /** Where a copy of the search index is kept, for a quick start. */
+  dataFolder?: string;
   now?: () => number;
   log?: { write(line: string): void };
   /** Runs before any route is added, so the hooks that it adds see every request first. */

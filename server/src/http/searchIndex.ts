@@ -4,6 +4,7 @@ import type { Database } from '../db/tables';
 import { readIndex } from '../search/index/catchUp';
 import { InventoryFollower } from '../search/index/follower';
 import type { InventoryIndex } from '../search/index/inventoryIndex';
+import { SavedIndex } from '../search/index/savedIndex';
 import { countModels } from '../search/queries/names';
 import { findPage } from '../search/queries/page';
 
@@ -21,20 +22,29 @@ function rehearse(index: InventoryIndex): void {
 /** Reads the inventory, and follows it until the server closes. */
 export async function openIndex(
   api: FastifyInstance,
-  { db, databaseUrl }: { db: Database; databaseUrl?: string },
+  { db, databaseUrl, dataFolder }: { db: Database; databaseUrl?: string; dataFolder?: string },
 ): Promise<InventoryFollower> {
-  const index = await readIndex(db);
-  rehearse(index);
-  const follower = new InventoryFollower(db, index, databaseUrl !== undefined);
+  const onFailure = ({ message }: Error): void =>
+    api.log.error(`The search index was not saved, so the next start will be slower: ${message}`);
+  const copy = dataFolder === undefined ? undefined : new SavedIndex(dataFolder, onFailure);
+  const follower = new InventoryFollower(
+    db,
+    await readIndex(db, copy?.read()),
+    databaseUrl !== undefined,
+  );
+  rehearse(follower.index);
   const stopListening = onChange(db, follower.catchUp);
   // Another server's import is then mostly read before a search has to wait for it. A failure is
   // left for the next request to meet and report.
   const follow = (): Promise<unknown> => Promise.allSettled([follower.current()]);
-  const timer = setInterval(() => void follow(), FOLLOW_INTERVAL_MS).unref();
+  const timer = setInterval(() => {
+    void follow();
+    copy?.saveOnceSettled(follower.index);
+  }, FOLLOW_INTERVAL_MS).unref();
   api.addHook('onClose', async () => {
     clearInterval(timer);
     stopListening();
-    await follow();
+    await Promise.all([follow(), copy?.save(follower.index)]);
   });
   return follower;
 }

@@ -46,8 +46,8 @@ export function catchUp(db: Database, last: InventoryIndex): Promise<InventoryIn
 }
 
 /** A restored backup gives its version numbers a second time, but not with the same stamp. */
-const isSameChange = (first: YardTable | undefined, second: YardTable): boolean =>
-  first?.version === second.version && first.updated_at.getTime() === second.updated_at.getTime();
+export const stampOf = ({ id, version, updated_at }: YardTable): string =>
+  [id, version, updated_at.getTime()].join();
 
 /** Reads the inventory. Of `saved`, which may be of any age, it keeps the yards that are unchanged. */
 export function readIndex(db: Database, saved?: IndexedVehicles): Promise<InventoryIndex> {
@@ -55,11 +55,15 @@ export function readIndex(db: Database, saved?: IndexedVehicles): Promise<Invent
     const state = await readState(trx);
     const rows = await trx.selectFrom('yards').selectAll().execute();
     const ids = new Set(rows.map(({ id }) => id));
-    const draft = new IndexDraft(
-      saved?.yards.every(({ row }) => ids.has(row.id)) ? saved : undefined,
-    );
+    const savedRows = saved?.yards.map(({ row }) => row) ?? [];
+    const stamps = new Set(savedRows.map(stampOf));
+    const unchanged = new Set(rows.filter((row) => stamps.has(stampOf(row))));
+    // Replacing a yard costs more than reading it, so an index that is mostly out of date is no help.
+    const isUseful =
+      savedRows.every(({ id }) => ids.has(id)) && unchanged.size * 2 >= savedRows.length;
+    const draft = new IndexDraft(isUseful ? saved : undefined);
     for (const row of rows) {
-      if (isSameChange(draft.rowBefore(row.id), row)) await draft.updateYard(row, [], 'changed');
+      if (isUseful && unchanged.has(row)) await draft.updateYard(row, [], 'changed');
       else await readWholeYard(trx, draft, row);
     }
     return { ...(await draft.finish()), state, catalogue: await currentCatalogue(trx, state) };

@@ -36,7 +36,8 @@ export class InventoryFollower {
 
   constructor(
     private readonly db: Database,
-    private index: InventoryIndex,
+    /** The last whole version. */
+    public index: InventoryIndex,
     /** Whether other processes can write to the database. */
     private readonly isShared: boolean,
   ) {}
