@@ -1,4 +1,9 @@
-import { toQueryParams, vehiclePageSchema, type VehiclePage } from '@junkyard/contract';
+import {
+  toQueryParams,
+  toVehicleRequest,
+  vehiclePageSchema,
+  type VehiclePage,
+} from '@junkyard/contract';
 import { expect, onTestFinished } from 'vitest';
 import type { Database } from '../../src/db/tables';
 import { buildApp, type AppOptions } from '../../src/http/app';
@@ -25,8 +30,12 @@ export async function openApi(db: Database, options: Partial<AppOptions> = {}) {
   const { token } = (await app.inject({ method: 'POST', url: '/auth/anonymous' })).json();
   const headers = bearer(token);
 
-  const call = (url: string, query = {}) =>
-    app.inject({ url, query: toQueryParams(query), headers });
+  function call(url: string, query = {}) {
+    const sent = url.startsWith('/vehicles')
+      ? toVehicleRequest(query)
+      : { params: toQueryParams(query), headers: {} };
+    return app.inject({ url, query: sent.params, headers: { ...headers, ...sent.headers } });
+  }
 
   async function get(url: string, query = {}) {
     const reply = await call(url, query);

@@ -10,7 +10,7 @@ import { NO_VEHICLES, updateVehicles } from './yardUpdate';
 /** Model years' lists are rewritten for many yards at once, but memory limits how many. */
 const MOST_PENDING_ENTRIES = 50_000;
 /** Far more changes than a yard sees while someone pages through a list. */
-const KEPT_LEAVING_VALUES = 8;
+const KEPT_LEAVING_VALUES = 32;
 const SLOTS_PER_YARD = 2 ** 20;
 
 interface ListChange {
