@@ -20,6 +20,18 @@ export function parseAsOf(text: string): string {
   );
 }
 
+const UNITS_MS = { s: 1_000, m: 60_000, h: 3_600_000, d: 86_400_000 };
+const LONGEST_INTERVAL_MS = 7 * UNITS_MS.d;
+
+export function parseInterval(text: string): number {
+  const [, count, unit] = /^(\d+(?:\.\d+)?) ?([smhd])$/.exec(text.toLowerCase()) ?? [];
+  const ms = Number(count) * UNITS_MS[unit as keyof typeof UNITS_MS];
+  if (ms >= UNITS_MS.s && ms <= LONGEST_INTERVAL_MS) return ms;
+  throw new InvalidArgumentError('Give a time from 1s to 7d, such as 30m, 6h or 1d.');
+}
+
+export const addName = (name: string, earlier: string[] = []): string[] => [...earlier, name];
+
 export function addColumn(
   text: string,
   earlier: Record<string, string> = {},

@@ -1,32 +1,17 @@
-import { basename } from 'node:path';
 import type { Choices } from '../files/columns';
-import type { Findings, LineNote, LineNotes, RefusedYard } from '../files/findings';
-import { FileProblem } from '../files/sheet';
+import type { Findings, LineNote, LineNotes, RefusedYard } from '../importing/findings';
 import type { ServerOptions } from './client';
 import { counted, type Terminal } from './terminal';
 
 export interface FileOptions extends ServerOptions {
   column?: Choices;
   sheet?: string;
+  rows?: string;
   force?: boolean;
   dryRun?: boolean;
 }
 
 export const MOST_LINES_SHOWN = 20;
-
-/** Runs `work`, and counts a file that it cannot use as refused. */
-export async function withFile(
-  path: string,
-  findings: Findings,
-  work: () => Promise<void>,
-): Promise<void> {
-  try {
-    await work();
-  } catch (error) {
-    if (!(error instanceof FileProblem)) throw error;
-    findings.refused.push({ name: basename(path), reason: error.message });
-  }
-}
 
 function withOverflow(notes: LineNotes): LineNote[] {
   const list = notes.list();
@@ -59,8 +44,10 @@ export function printFindings(terminal: Terminal, findings: Findings, dryRun?: b
   for (const [title, notes] of sections) {
     if (notes.total === 0) continue;
     terminal.print(title);
-    for (const { line, reason } of notes.list().slice(0, MOST_LINES_SHOWN)) {
-      terminal.print(line > 0 ? `  line ${line}: ${reason}` : `  ${reason}`);
+    for (const { page, line, reason } of notes.list().slice(0, MOST_LINES_SHOWN)) {
+      terminal.print(
+        line > 0 ? `  ${page ? `${page}, ` : ''}line ${line}: ${reason}` : `  ${reason}`,
+      );
     }
     if (notes.total > MOST_LINES_SHOWN) {
       terminal.print(`  and ${notes.total - MOST_LINES_SHOWN} more, which --json lists`);

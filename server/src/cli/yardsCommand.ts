@@ -1,9 +1,10 @@
-import { Findings } from '../files/findings';
-import { readYardsFile } from '../files/yardsFile';
+import { basename } from 'node:path';
+import { Findings } from '../importing/findings';
+import { readYardsFile } from '../importing/yardsFile';
 import type { YardDirectory, YardEntry } from '../inventory/directory';
 import type { YardOutcome } from '../inventory/yards';
 import { connect } from './client';
-import { findingsAsJson, printColumns, printFindings, withFile, type FileOptions } from './report';
+import { findingsAsJson, printColumns, printFindings, type FileOptions } from './report';
 import { counted, type Terminal } from './terminal';
 
 function printOutcomes(terminal: Terminal, yards: YardOutcome[], wasSample: boolean): void {
@@ -27,7 +28,7 @@ export async function yardsCommand(
   const findings = new Findings();
   const yards: YardOutcome[] = [];
 
-  await withFile(path, findings, async () => {
+  await findings.refusing(basename(path), async () => {
     const { records, columns } = await readYardsFile(
       path,
       { ...options, choices: options.column },

@@ -1,8 +1,9 @@
 const BEYOND_PLAIN_ASCII = /[^\x20-\x7e]| {2}|&#?\w+;|</;
 const HTML_TAG = /<\/?(?:a|b|br|i|em|strong|span|div|p)\b[^<>]*>/gi;
-// eslint-disable-next-line no-control-regex -- these are a terminal's colour and cursor codes
+// eslint-disable-next-line no-control-regex -- these are a terminal's color and cursor codes
 const TERMINAL_CODE = /\x1b\[[0-9;?]*[A-Za-z]/g;
-const ENTITIES: Record<string, string> = { amp: '&', nbsp: ' ', quot: '"', '#39': "'", apos: "'" };
+const ENTITY = /&(?:(amp|nbsp|quot|apos)|#(\d{2,4}));/g;
+const ENTITIES: Record<string, string> = { amp: '&', nbsp: ' ', quot: '"', apos: "'" };
 
 /** A cell as one line of printable text. */
 export function cleanText(cell: string): string {
@@ -10,8 +11,11 @@ export function cleanText(cell: string): string {
   return cell
     .replace(TERMINAL_CODE, '')
     .replace(HTML_TAG, ' ')
+    .replace(
+      ENTITY,
+      (_, name: string, code: string) => ENTITIES[name] ?? String.fromCharCode(+code),
+    )
     .normalize('NFKC')
-    .replace(/&(amp|nbsp|quot|#39|apos);/g, (entity, name: string) => ENTITIES[name] ?? entity)
     .replace(/[\s\x85]/g, ' ')
     .replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '')
     .replace(/ +/g, ' ')

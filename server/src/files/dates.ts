@@ -1,5 +1,5 @@
 import { DAY_MS } from '@junkyard/contract';
-import { dayIn } from '../inventory/loadTime';
+import { dayIn } from '../inventory/importTime';
 
 export const DATE_ORDERS = ['mdy', 'dmy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -7,7 +7,8 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const SPREADSHEET_DAY_OF_1970 = 25_569;
 
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
+const LEADING_WORDS =
+  /^(?:(?:added|arrived|available|set|since)(?: on)?:? )?(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? )?/i;
 const TIME =
   /(?:T|,? (?:at )?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?([ap]\.?m\.?)? ?(?:(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?|[A-Z]{2,4})(?: ?[[(].*[\])])?$/i;
 const NUMERIC = /^(\d{1,4}) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{1,4})\.?$/;
@@ -59,7 +60,7 @@ const LONGEST_DATE = 80;
 function splitTime(cell: string): { date: string; time: RegExpExecArray | null } {
   const text = cell
     .slice(0, LONGEST_DATE)
-    .replace(WEEKDAY, '')
+    .replace(LEADING_WORDS, '')
     .replace(/[‐-―−]/g, '-');
   const time = TIME.exec(text);
   return { date: time ? text.slice(0, time.index) : text, time };
@@ -80,7 +81,7 @@ export function parseDay(cell: string, zone: string, order?: DateOrder): string 
 
 /** What a date's own numbers say about their order. Undefined where the order does not matter. */
 export function orderShownBy(cell: string): 'mdy' | 'dmy' | 'either' | undefined {
-  if (!/^(?:[a-z]+\.?,? )?\d\d?\D/i.test(cell)) return undefined;
+  if (!/^(?:[a-z]+[.:]?,? ){0,3}\d\d?\D/i.test(cell)) return undefined;
   const [, first, second] = NUMERIC.exec(splitTime(cell).date)?.map(Number) ?? [];
   if (!first || !second || first === second) return undefined;
   if (first <= 12) return second > 12 ? 'mdy' : 'either';

@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 import { FileProblem, MEGABYTE, ROWS_BEFORE_HEADER, type HeaderScore, type Row } from './sheet';
-import { readText } from './text';
 
 const SEPARATORS = [',', '\t', ';', '|'];
 const LONGEST_LINE = MEGABYTE;
@@ -8,9 +7,11 @@ const LONGEST_LINE = MEGABYTE;
 const MOST_LINES_PER_ROW = 30;
 
 /** The file's lines in batches. The very last is what follows the final line end. */
-async function* readLines(path: string): AsyncGenerator<{ lines: string[]; isLast: boolean }> {
+async function* readLines(
+  pieces: AsyncIterable<string>,
+): AsyncGenerator<{ lines: string[]; isLast: boolean }> {
   let rest = '';
-  for await (const text of readText(path)) {
+  for await (const text of pieces) {
     // A CR at the very end waits, since its LF may start the next piece.
     const lines = (rest + text).split(/\r{0,2}\n|\r(?!$)/);
     rest = lines.pop() ?? '';
@@ -78,11 +79,14 @@ function rowAt(
  * Reads CSV and its kin line by line, so that a stray quote costs one row and not the rest of the
  * file. The separator is the one that gives the best header.
  */
-export async function* readDelimited(path: string, score: HeaderScore): AsyncGenerator<Row[]> {
+export async function* readDelimited(
+  pieces: AsyncIterable<string>,
+  score: HeaderScore,
+): AsyncGenerator<Row[]> {
   let waiting: string[] = [];
   let linesDone = 0;
   let separator: string | undefined;
-  for await (const { lines, isLast } of readLines(path)) {
+  for await (const { lines, isLast } of readLines(pieces)) {
     waiting = waiting.concat(lines);
     if (!isLast && waiting.length < ROWS_BEFORE_HEADER) continue;
     separator ??= chooseSeparator(waiting, score);

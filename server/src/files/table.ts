@@ -1,70 +1,27 @@
-import { open, stat } from 'node:fs/promises';
-import { extname } from 'node:path';
-import { looseKey, MAX_LINK_LENGTH } from '../inventory/records';
+import { MAX_LINK_LENGTH } from '../inventory/records';
 import { cleanText, quoted, shortened } from './cells';
-import { ColumnFinder, type Choices, type Columns, type Layout } from './columns';
-import { readDelimited } from './delimited';
-import { readJson } from './json';
+import type { Choices, ColumnFinder, Columns } from './columns';
 import {
+  cutShort,
   FileProblem,
   MAX_COLUMNS,
-  MEGABYTE,
-  refuseLarger,
+  positionsUpTo,
   ROWS_BEFORE_HEADER,
   type Row,
   type Sheet,
 } from './sheet';
 
-const MOST_BYTES = { text: 1024 * MEGABYTE, json: 100 * MEGABYTE, workbook: 30 * MEGABYTE };
-const SAMPLE_ROWS = 250;
+export const SAMPLE_ROWS = 250;
 /** Longer than any value that is kept. It bounds the work that one cell can cause. */
 const LONGEST_CELL = 2 * MAX_LINK_LENGTH;
 
-export interface ReadOptions {
-  choices?: Choices;
-  sheet?: string;
-  /** Take a file that looks cut short. */
-  force?: boolean;
-}
-
-export interface Table<Field extends string> {
-  name: string;
+export interface Table<Field extends string> extends Pick<Sheet, 'name' | 'isSection'> {
   header: string[];
   columns: Columns<Field>;
+  /** Some of its first rows' cells. */
+  sample: string[][];
   /** The rows under the header, with clean cells, less blank rows, rules, totals and notes. */
-  batches: AsyncIterable<Row[]>;
-}
-
-async function openSheets<Field extends string>(
-  path: string,
-  finder: ColumnFinder<Field>,
-): Promise<Sheet[]> {
-  const stats = await stat(path).catch((error: NodeJS.ErrnoException) => {
-    throw new FileProblem(error.code === 'ENOENT' ? 'there is no such file' : error.message);
-  });
-  if (!stats.isFile()) throw new FileProblem('it is a folder or a pipe, not a file');
-  const file = await open(path);
-  const { buffer, bytesRead } = await file.read(Buffer.alloc(64)).finally(() => file.close());
-  const start = buffer.toString('latin1', 0, bytesRead);
-
-  if (start.startsWith('PK\x03\x04') || start.startsWith('\xd0\xcf\x11\xe0')) {
-    refuseLarger(stats.size, MOST_BYTES.workbook, 'a workbook');
-    return (await import('./workbook')).readWorkbook(path);
-  }
-  if (/^(?:%PDF|\W{0,9}<(?:!doctype|html|\?xml))/i.test(start) || start.startsWith('\x1f\x8b')) {
-    throw new FileProblem('it is a web page, PDF or archive. Give CSV, TSV, XLSX or JSON');
-  }
-  if (/^\.(?:json|jsonl|ndjson|geojson)$/i.test(extname(path)) || /^\W{0,9}\{\s*"/.test(start)) {
-    refuseLarger(stats.size, MOST_BYTES.json, 'a JSON file');
-    return [{ name: '', batches: [await readJson(path, finder.isHeader)] }];
-  }
-  refuseLarger(stats.size, MOST_BYTES.text, 'a text file');
-  return [
-    {
-      name: '',
-      batches: readDelimited(path, (cells) => finder.score(cells.slice(0, MAX_COLUMNS))),
-    },
-  ];
+  batches: AsyncIterable<Row[]> | Row[][];
 }
 
 const HAS_WORD = /[\p{L}\p{N}]/u;
@@ -73,13 +30,15 @@ const NOTE =
 
 /** False for blank rows, rules, totals, footnotes and the header again on a later page. */
 function holdsData(cells: string[], header: string[]): boolean {
-  const filled = cells.filter((cell) => HAS_WORD.test(cell));
-  const [first] = filled;
+  const first = cells.find((cell) => HAS_WORD.test(cell));
   if (first === undefined) return false;
-  const isTotal =
-    /^(?:grand |sub)?totals?:?$/i.test(first) &&
-    !filled.slice(1).some((cell) => /\p{L}/u.test(cell));
-  if (isTotal || (filled.length <= 2 && NOTE.test(first))) return false;
+  if (NOTE.test(first)) {
+    const filled = cells.filter((cell) => HAS_WORD.test(cell));
+    const isTotal =
+      /^(?:grand |sub)?totals?:?$/i.test(first) &&
+      !filled.slice(1).some((cell) => /\p{L}/u.test(cell));
+    if (isTotal || filled.length <= 2) return false;
+  }
   return !header.every((name, column) => name === (cells[column] ?? ''));
 }
 
@@ -104,8 +63,7 @@ async function* dataRows(
     if (!holdsData(row.cells, header)) return false;
     const isShort = row.cells.length < width;
     if (row.unterminated && ((isShort && !hasShortRows) || row.damage)) {
-      const cut = `it stops in the middle of line ${row.line}, so it looks cut short`;
-      if (!force) throw new FileProblem(`${cut}. Fetch it again, or use --force if it is whole`);
+      if (!force) throw cutShort(`line ${row.line}`);
       row.damage = 'it is cut short';
     }
     hasShortRows ||= isShort && row.cells.length > 1;
@@ -118,11 +76,68 @@ async function* dataRows(
   for await (const rows of rest) yield rows.filter(check);
 }
 
-async function openTable<Field extends string>(
+/** Some items from all along a list, since its start may be all of one kind. */
+export function spread<Item>(items: readonly Item[], most: number): Item[] {
+  const step = Math.ceil(items.length / most);
+  return items.filter((_, index) => index % step === 0);
+}
+
+/** A year or a coordinate. A row of values may hold "CAR" or "YARD" too, and is still no header. */
+const isValue = (cell: string): boolean =>
+  /^(?:(?:19|20)\d\d(?: \p{L}.*)?|-?\d+\.\d+)$/u.test(cell);
+
+/** How much a row looks like the header. */
+export function headerScore<Field extends string>(
+  finder: ColumnFinder<Field>,
+  cells: readonly string[],
+): number {
+  const names = cells.slice(0, MAX_COLUMNS);
+  const score = finder.score(names);
+  return score < 4 && names.some(isValue) ? 0 : score;
+}
+
+/** The header of rows that have none: the columns' positions, or their usual names. */
+function impliedHeader<Field extends string>(
+  rows: Row[],
+  { layout, choices }: ColumnFinder<Field>,
+): string[] {
+  const { cells } = rows[0] ?? { cells: [] };
+  const width = Math.max(...rows.slice(0, ROWS_BEFORE_HEADER).map((row) => row.cells.length));
+  if (Object.values(choices).some((choice) => /^\d+$/.test(choice))) return positionsUpTo(width);
+  if (layout.usualOrder?.length === width) return layout.usualOrder;
+  const [first, second] = layout.required.map(([field]) => field);
+  throw new FileProblem(
+    `its rows are lists of values with no column names, such as ${cells.slice(0, 12).map(quoted).join(', ')}. ` +
+      `Add a header, or name each column by its position, as in --column ${first}=1 --column ${second}=3`,
+  );
+}
+
+function splitAtHeader<Field extends string>(
+  start: Row[],
+  finder: ColumnFinder<Field>,
+): { header: string[]; rows: Row[] } {
+  const byPosition = Object.values(finder.choices).some((choice) => /^\d+$/.test(choice));
+  const merits = start.slice(0, ROWS_BEFORE_HEADER).map(({ cells }) => {
+    const score = headerScore(finder, cells);
+    return score + (score > 0 && finder.isHeader(cells) ? MAX_COLUMNS : 0);
+  });
+  const best = Math.max(...merits);
+  const at = merits.indexOf(best);
+  const { cells: header = [], line } = start[at] ?? {};
+  const isOnlyValues = byPosition || finder.layout.usualOrder || header.some(isValue);
+  // Line 0 is a header that the reader made, from keys or selectors.
+  if (line !== 0 && isOnlyValues && (best === 0 || (byPosition && header.some(isValue)))) {
+    return { header: impliedHeader(start, finder), rows: start };
+  }
+  return { header, rows: start.slice(at + 1) };
+}
+
+/** Finds a sheet's header and columns. Gives nothing for a sheet with nothing in it. */
+export async function openTable<Field extends string>(
   sheet: Sheet,
   finder: ColumnFinder<Field>,
   force: boolean,
-): Promise<Table<Field>> {
+): Promise<Table<Field> | undefined> {
   const batches = cleanBatches(sheet);
   let start: Row[] = [];
   while (start.length < SAMPLE_ROWS) {
@@ -130,51 +145,34 @@ async function openTable<Field extends string>(
     if (next.done) break;
     start = start.concat(next.value.filter(({ cells }) => cells.some(Boolean)));
   }
+  if (start.length === 0) return undefined;
   try {
-    if (start.length === 0) throw new FileProblem('it is empty');
-    const merits = start
-      .slice(0, ROWS_BEFORE_HEADER)
-      .map(({ cells }) => finder.score(cells) + (finder.isHeader(cells) ? MAX_COLUMNS : 0));
-    const at = merits.indexOf(Math.max(...merits));
-    const header = start[at]?.cells ?? [];
-    const rows = start.slice(at + 1);
-    const columns = finder.find(
+    const { header, rows } = splitAtHeader(start, finder);
+    const sample = spread(rows, SAMPLE_ROWS)
+      .map(({ cells }) => cells)
+      .filter((cells) => holdsData(cells, header));
+    const columns = finder.find(header, sample);
+    const { name, isSection } = sheet;
+    return {
+      name,
+      isSection,
       header,
-      rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells),
-    );
-    return { name: sheet.name, header, columns, batches: dataRows(rows, batches, header, force) };
+      columns,
+      sample,
+      batches: dataRows(rows, batches, header, force),
+    };
   } catch (error) {
     await batches.return(undefined);
     throw error;
   }
 }
 
-/** The file's tables that have the layout's columns: one, but for a workbook of several sheets. */
-export async function openTables<Field extends string>(
-  path: string,
-  layout: Layout<Field>,
-  { choices = {}, sheet: wanted, force = false }: ReadOptions,
-): Promise<Table<Field>[]> {
-  const finder = new ColumnFinder(layout, choices);
-  const all = await openSheets(path, finder);
-  const sheets = all.filter(({ name }) => !wanted || looseKey(name) === looseKey(wanted));
-  const tables: Table<Field>[] = [];
-  const problems: FileProblem[] = [];
-  for (const sheet of sheets) {
-    try {
-      tables.push(await openTable(sheet, finder, force));
-    } catch (error) {
-      if (!(error instanceof FileProblem)) throw error;
-      problems.push(error);
-    }
-  }
-  if (tables.length > 0) return tables;
-  throw problems[0] ?? new FileProblem(`it has no sheet ${quoted(wanted ?? 'that is visible')}`);
-}
-
-export function severalSheets(tables: readonly { name: string }[]): FileProblem {
-  const names = tables.map(({ name }) => quoted(name)).join(', ');
-  return new FileProblem(`several sheets could be the list: ${names}. Choose one with --sheet`);
+/** Reads a table to its end, and keeps its rows so that they can be read again. */
+export async function rowsOf<Field extends string>(table: Table<Field>): Promise<Row[]> {
+  const batches: Row[][] = [];
+  for await (const rows of table.batches) batches.push(rows);
+  table.batches = batches;
+  return batches.flat();
 }
 
 /** Which header each field was read from. */

@@ -1,5 +1,4 @@
 import { isAscii } from 'node:buffer';
-import { createReadStream } from 'node:fs';
 import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 
@@ -9,10 +8,12 @@ function decoderFor(bytes: Buffer): ReturnType<typeof iconv.getDecoder> {
   return iconv.getDecoder(unicode?.name ?? 'windows-1252');
 }
 
-/** A file's text, piece by piece. Its first piece beyond ASCII decides the encoding. */
-export async function* readText(path: string): AsyncGenerator<string> {
+/** Bytes as text, piece by piece. Its first piece beyond ASCII decides the encoding. */
+export async function* readText(
+  chunks: AsyncIterable<Buffer> | Iterable<Buffer>,
+): AsyncGenerator<string> {
   let decoder: ReturnType<typeof decoderFor> | undefined;
-  for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
+  for await (const bytes of chunks) {
     if (!isAscii(bytes)) decoder ??= decoderFor(bytes);
     yield decoder ? decoder.write(bytes) : bytes.toString();
   }

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { FileProblem, MAX_COLUMNS, MEGABYTE, refuseLarger, type Row, type Sheet } from './sheet';
 
@@ -61,8 +60,8 @@ function parseWorkbook(bytes: Buffer): WorkBook {
   }
 }
 
-export async function readWorkbook(path: string): Promise<Sheet[]> {
-  const book = parseWorkbook(await readFile(path));
+export function readWorkbook(bytes: Buffer): Sheet[] {
+  const book = parseWorkbook(bytes);
   return book.SheetNames.filter((_, index) => !book.Workbook?.Sheets?.[index]?.Hidden).map(
     (name) => ({ name, batches: [sheetRows(book.Sheets[name])] }),
   );

@@ -8,7 +8,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 export const MAX_VEHICLES_PER_YARD = 50_000;
-export const MAX_CARS_PER_YARD = MAX_VEHICLES_PER_YARD;
+
 export const MAX_ALIASES_PER_FILE = 5_000;
 export const MAX_YARDS_PER_FILE = 5_000;
 export const MAX_TEXT_LENGTH = 300;

@@ -30,7 +30,6 @@ export interface ImportResult {
   repeated: number;
   unrecognised: UnrecognisedName[];
 }
-export type LoadResult = ImportResult;
 
 /** About a millisecond of work: searches get their turn in between. */
 const LISTINGS_PER_TURN = 200;

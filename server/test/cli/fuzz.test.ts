@@ -57,11 +57,20 @@ const FORMATS = {
         rows.map((row) => Object.fromEntries(row.map((cell, column) => [header[column], cell]))),
       ),
     ),
+  html: (grid: string[][]) =>
+    Buffer.from(`<table>${grid.map((row) => `<tr><td>${row.join('<td>')}`).join('')}</table>`),
+  xml: ([header, ...rows]: string[][]) => {
+    const names = header.map((name) => name.replace(' ', '_'));
+    const records = rows.map((row) =>
+      row.map((cell, column) => `<${names[column]}>${cell}</${names[column]}>`).join(''),
+    );
+    return Buffer.from(`<list><item>${records.join('</item><item>')}</item></list>`);
+  },
   xlsx: (grid: string[][]) => workbookOf({ Sheet: grid }),
 };
 
 const damage = fc.record({
-  format: fc.constantFrom('csv', 'csv', 'json', 'xlsx'),
+  format: fc.constantFrom('csv', 'csv', 'json', 'xlsx', 'html', 'xml'),
   cells: fc.array(
     fc.tuple(fc.nat(), fc.oneof(fc.constantFrom(...AWKWARD), fc.string({ unit: 'binary' }))),
     { maxLength: 6 },

@@ -1,9 +1,8 @@
 import { truncateSync } from 'node:fs';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { openTables } from '../../src/files/table';
-import { vehicleLayout } from '../../src/files/vehicleLayout';
-import { fileOf, readInventory, workbookOf } from './scratch';
+import { importFiles, readInventory, refusalOf } from '../importing/readInventory';
+import { fileOf, workbookOf } from './scratch';
 
 const HEADER = ['Yard', 'Stock #', 'Year', 'Make', 'Model', 'Row', 'Date In'];
 const ROWS = [
@@ -47,6 +46,16 @@ const typed = [
     new Date(row[6]),
   ]),
 ];
+const xml = (items: object[], tag = 'car') =>
+  `<cars>${items
+    .map((item) =>
+      Object.entries(item)
+        .filter(([, value]) => value)
+        .map(([key, value]) => `<${key.replace(/\W/g, '')}>${value}</${key.replace(/\W/g, '')}>`),
+    )
+    .map((fields) => `<${tag}>${fields.join('')}</${tag}>`)
+    .join('\n')}</cars>`;
+const table = `<table>${GRID.map((row) => `<tr><td>${row.join('<td>')}`).join('\n')}</table>`;
 const json = (value: unknown) => JSON.stringify(value, null, 1);
 
 it.each<[string, string | Buffer, string?]>([
@@ -79,6 +88,28 @@ it.each<[string, string | Buffer, string?]>([
   ['JSON Lines', records.map((record) => `${JSON.stringify(record)}\r\n`).join(''), 'list.jsonl'],
   ['a JSON envelope', json({ makes: ['SAAB'], data: { total: 2, results: records } }), 'list.json'],
   ['JSON rows', json(GRID), 'list.json'],
+  ['JSON rows beside their names', json({ columns: HEADER, rows: ROWS })],
+  ['JSON keyed by id', json({ total: 2, data: { 17: records[0], 18: records[1] } })],
+  [
+    'JSON with a featured car and a list of sold ones',
+    json({ featured: [records[0]], sold: [{ ...records[0], 'Stock #': 'Z' }], cars: records }),
+  ],
+  ['JSON with a web page in it', json({ success: true, data: { html: table } })],
+  ['a web page saved as a workbook', table, 'list.xls'],
+  ['a web page in UTF-16', iconv.encode(table, 'utf16-le', { addBOM: true })],
+  ['XML', `<?xml version="1.0"?>\n${xml(records)}`],
+  ['XML in Windows-1252', iconv.encode(xml(records, 'unit'), 'windows-1252')],
+  [
+    'XML with character references',
+    xml(records).replace('Ë', '&#203;').replace('9-3', '<![CDATA[9-3]]>'),
+  ],
+  [
+    'XML by yard, each with one car',
+    `<all>${yardless.map((car) => `<yard name="Pièces Léger">${xml([car], 'unit')}</yard>`).join('')}</all>`.replace(
+      /<\/?cars>/g,
+      '',
+    ),
+  ],
   ['JSON by yard', json([{ name: 'Pièces Léger', vehicles: yardless }]), 'list.json'],
   [
     'nested JSON',
@@ -153,27 +184,61 @@ it.each<[string, string | Buffer, RegExp, string?]>([
     /no model column.*"Kind".*--column model=/,
   ],
   ['with no yard column', 'Year,Model\n2002,TAURUS\n', /--yard NAME/],
+  ['that is a PDF', '%PDF-1.7\n', /is a PDF/],
+  ['of opening brackets', '['.repeat(5_000_000), /nested over 100 levels/],
+  ['of empty objects', `[${'{},'.repeat(2_100_000)}{}]`, /over 2,000,000 objects/],
+  [
+    'of objects that are no records',
+    json(
+      Object.fromEntries(Array.from({ length: 60_000 }, (_, id) => [id, [{ a: 1, b: 2, c: 3 }]])),
+    ),
+    /great many objects/,
+  ],
+  [
+    'whose rows are lists',
+    json({ data: [['2004', 'SAAB', '9-3', 'CAR', 'YARD', 'BASE']] }),
+    /no column names.*"SAAB".*--column year=1/,
+  ],
+  ['with no header', '2004,SAAB,9-3,CAR,YARD\n', /no column names/],
+  [
+    'that reports a failure beside its records',
+    json({ success: false, message: 'Timed out', data: records }),
+    /error, "Timed out"/,
+  ],
+  ['of XML cut short', xml(records).slice(0, -20), /cut short/],
+  [
+    'of XML with entities',
+    `<?xml version="1.0"?><!DOCTYPE a [<!ENTITY b "c">]>${xml(records)}`,
+    /entities/,
+  ],
+  [
+    'of XML nested without end',
+    `${'<a1>'.repeat(5_000)}${'</a1>'.repeat(5_000)}`,
+    /nested over 100/,
+  ],
+  ['of HTML nested without end', '<div>'.repeat(100_000), /nested over 500/],
   ['that is one endless line', 'x'.repeat(2_000_000), /over 1 MB/],
 ])('refuses a file %s', async (_, content, reason, name) => {
-  await expect(readInventory(content, { name })).rejects.toThrow(reason);
+  expect(await refusalOf(content, { name })).toMatch(reason);
+});
+
+it('reads rows that have no header by position', async () => {
+  const choices = { yard: '1', stock: '2', year: '3', make: '4', model: '5', row: '6', added: '7' };
+  for (const content of [json({ aaData: ROWS }), text(ROWS), table.replace(/<tr>.*\n/, '')]) {
+    expect((await readInventory(content, { choices })).cars).toMatchObject(CARS);
+  }
 });
 
 it('refuses a file past its size limit without reading it', async () => {
   const path = fileOf('[', 'huge.json');
   truncateSync(path, 101 * 1024 * 1024);
-  await expect(
-    openTables(
-      path,
-      vehicleLayout(() => true),
-      {},
-    ),
-  ).rejects.toThrow(/up to 100 MB/);
+  expect((await importFiles([path])).refused[0].reason).toMatch(/up to 100 MB/);
 });
 
 it('refuses a workbook that unpacks to too much', async () => {
   const book = workbookOf({ Cars: GRID });
   book.writeUInt32LE(2 ** 31, book.lastIndexOf('PK\x01\x02') + 24);
-  await expect(readInventory(book, { name: 'list.xlsx' })).rejects.toThrow(/unpacked workbook/);
+  expect(await refusalOf(book, { name: 'list.xlsx' })).toMatch(/unpacked workbook/);
 });
 
 it('sorts a long file of mixed yards through the disk, and refuses only the yard past its limit', async () => {

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { closeSync, openSync, readSync, unlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Row } from './sheet';
+import type { Row } from '../files/sheet';
 
 const MOST_CHARACTERS_HELD = 4_000_000;
 
-interface Pile {
+interface Group {
   held: string[];
   /** Offset and length, in turn, of each piece on disk. */
   pieces: number[];
@@ -27,24 +27,24 @@ function fromLine(text: string): Row {
   };
 }
 
-/** Sorts rows into piles, on disk once they are many, so that a file of any size fits in memory. */
+/** Sorts rows into groups, on disk once they are many, so that a file of any size fits in memory. */
 export class Spool<Key> {
-  private readonly piles = new Map<Key, Pile>();
+  private readonly groups = new Map<Key, Group>();
   private charactersHeld = 0;
   private file: number | undefined;
   private fileSize = 0;
 
   add(key: Key, row: Row): void {
-    const pile = this.piles.get(key) ?? { held: [], pieces: [] };
-    this.piles.set(key, pile);
+    const group = this.groups.get(key) ?? { held: [], pieces: [] };
+    this.groups.set(key, group);
     const text = toLine(row);
-    pile.held.push(text);
+    group.held.push(text);
     this.charactersHeld += text.length;
     if (this.charactersHeld > MOST_CHARACTERS_HELD) this.spill();
   }
 
   read(key: Key): Row[] {
-    const { held = [], pieces = [] } = this.piles.get(key) ?? {};
+    const { held = [], pieces = [] } = this.groups.get(key) ?? {};
     const texts: string[] = [];
     for (let index = 0; this.file !== undefined && index < pieces.length; index += 2) {
       const bytes = Buffer.allocUnsafe(pieces[index + 1] ?? 0);
@@ -69,12 +69,12 @@ export class Spool<Key> {
       // With no name, it goes away however the process ends.
       unlinkSync(path);
     }
-    for (const pile of this.piles.values()) {
-      if (pile.held.length === 0) continue;
-      const bytes = Buffer.from(pile.held.join('\n'));
+    for (const group of this.groups.values()) {
+      if (group.held.length === 0) continue;
+      const bytes = Buffer.from(group.held.join('\n'));
       writeFileSync(this.file, bytes);
-      pile.pieces.push(this.fileSize, bytes.length);
-      pile.held = [];
+      group.pieces.push(this.fileSize, bytes.length);
+      group.held = [];
       this.fileSize += bytes.length;
     }
     this.charactersHeld = 0;

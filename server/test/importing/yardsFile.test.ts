@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { Findings } from '../../src/files/findings';
-import { readYardsFile } from '../../src/files/yardsFile';
-import { fileOf, workbookOf } from './scratch';
+import { Findings } from '../../src/importing/findings';
+import { readYardsFile } from '../../src/importing/yardsFile';
+import { fileOf, workbookOf } from '../files/scratch';
 
 async function read(content: string | Buffer, name?: string, choices = {}) {
   const findings = new Findings();

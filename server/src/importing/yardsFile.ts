@@ -7,11 +7,12 @@ import {
   yardRecordSchema,
   type YardRecord,
 } from '../inventory/records';
-import { httpsLink, labelOf, quoted, shortened, valueOf, yesOrNo } from './cells';
-import type { Choices, Columns, Layout } from './columns';
+import { httpsLink, labelOf, quoted, shortened, valueOf, yesOrNo } from '../files/cells';
+import type { Choices, Columns, Layout } from '../files/columns';
 import type { Findings } from './findings';
-import { FileProblem, RowProblem, type Row } from './sheet';
-import { describeColumns, openTables, severalSheets, type ReadOptions } from './table';
+import { FileProblem, RowProblem, type Row } from '../files/sheet';
+import { openOnlyTable, type ReadOptions } from '../files/page';
+import { describeColumns } from '../files/table';
 
 const YARD = '(?:yard|store|location|loc|branch|site|facility|business)';
 
@@ -134,9 +135,7 @@ export async function readYardsFile(
   options: ReadOptions,
   findings: Findings,
 ): Promise<{ records: YardRecord[]; columns: Choices }> {
-  const tables = await openTables(path, LAYOUT, options);
-  const [table] = tables;
-  if (!table || tables.length > 1) throw severalSheets(tables);
+  const table = await openOnlyTable(path, LAYOUT, options);
   const read: { line: number; record: YardRecord }[] = [];
   let count = 0;
   for await (const rows of table.batches) {

@@ -1,6 +1,6 @@
-import { yesOrNo } from './cells';
-import type { Layout } from './columns';
-import { parseDay } from './dates';
+import { yesOrNo } from '../files/cells';
+import type { Layout } from '../files/columns';
+import { parseDay } from '../files/dates';
 
 export type VehicleField =
   | 'yard'
@@ -10,6 +10,11 @@ export type VehicleField =
   | 'vehicle'
   | 'trim'
   | 'color'
+  | 'body'
+  | 'doors'
+  | 'cylinders'
+  | 'fuel'
+  | 'drive'
   | 'vin'
   | 'stock'
   | 'added'
@@ -23,15 +28,38 @@ export type VehicleField =
   | 'available'
   | 'removed';
 
-const YARD = '(?:yard|store|branch|facility|site|junkyard|salvageyard)';
+export const YARD = '(?:current|home)?(?:yard|store|branch|facility|site|junkyard|salvageyard)';
 const WHEN = '(?:date|dt|dttm|datetime|time|timestamp|on|at|utc)';
 const ARRIVED = '(?:added|add|arrived|arrival|received|rcvd|recd|recvd|set|placed|stocked|yarded)';
 const IN_YARD = '(?:(?:set|placed|added|arrived)?(?:in|on|to)?(?:the)?(?:yard|row|lot)(?:in|on)?)';
+/** Where a vehicle stands, or else its yard. */
+const SPOT = '(?:yard|lot|grid)?(?:location|loc|place|grid)(?!name)(?:code)?';
 const LEFT = '(?:removed|crushed|sold|scrapped|deleted)';
 
 const hasLetter = (value: string): boolean => /\p{L}/u.test(value);
 const isDate = (value: string): boolean =>
   Boolean(parseDay(value, 'utc') ?? parseDay(value, 'utc', 'dmy'));
+
+/** "V6, 3.5L", "2.4L", "4 cyl". */
+export const describesEngine = (value: string): boolean =>
+  /(?<![\w.])(?:\d{1,2}\.\d ?(?:l(?:it(?:er|re))?\b|v\d)|\d ?l$|[vlihw]-?(?:[34568]|1[02])(?:$|[, ])|\d{1,2}[ -]?cyl|diesel\b|hemi\b|^\d\.\d$)/i.test(
+    value,
+  );
+
+type Agreement = (values: readonly string[]) => boolean;
+
+const atLeast =
+  (share: number, fits: (value: string) => boolean): Agreement =>
+  (values) =>
+    values.length > 0 && values.filter(fits).length >= values.length * share;
+const most = (pattern: RegExp): Agreement => atLeast(0.5, (value) => pattern.test(value));
+
+/** One word with a digit, and another on nearly every row. */
+const areStockNumbers: Agreement = (values) =>
+  atLeast(
+    0.9,
+    (value) => /^\S*\d\S*$|^\w{1,4} \d+$/.test(value) && !describesEngine(value),
+  )(values) && new Set(values).size > values.length * 0.7;
 
 /** Headers that may hold the day of the export as well as the day of arrival. */
 export const VAGUE_DATE_HEADER = 'date|timestamp|created(?:date|at|on)?|datecreated|fecha';
@@ -48,7 +76,7 @@ export function vehicleLayout(namesYard: (value: string) => boolean): Layout<Veh
         headers: [
           YARD,
           `(?:ast)?${YARD}(?:code|id|location|city)?`,
-          'loc(?:ation)?(?:code|id|short)?',
+          '(?:current)?loc(?:ation)?(?:code|id|short)?',
           'city|lot|succursale|sucursal',
         ],
         fits: namesYard,
@@ -72,13 +100,39 @@ export function vehicleLayout(namesYard: (value: string) => boolean): Layout<Veh
       color: {
         headers: ['(?:ext|exterior|body|paint|primary)?colou?r|clr|couleur', 'paint|exterior'],
       },
-      vin: { headers: ['vin|vincode|fullvin|(?:vehicle)?identification|niv', 'serial|chassis'] },
+      body: {
+        headers: ['body(?:style|type|class)?|carrosserie'],
+        doubtful: {
+          headers: 'style|type|class|category',
+          agree: most(
+            /sedan|coupe|hatch|wagon|convertible|suv|sport utility|pick-?up|van\b|\d ?dr\b/i,
+          ),
+        },
+      },
+      doors: { headers: ['(?:num|no|number)?(?:of)?doors|door(?:s)?count|door|portes'] },
+      cylinders: { headers: ['(?:engine|num|no|number)?(?:of)?(?:cylinders?|cyls?)(?:count)?'] },
+      fuel: { headers: ['fuel(?:type)?(?:primary)?|carburant'] },
+      drive: {
+        headers: ['drive(?:train|type|line|wheels?)|wheeldrive'],
+        // "Drives" may say whether it does.
+        doubtful: {
+          headers: 'drives?|traction',
+          agree: most(/[24afr]wd|4x[24]|wheel|front|rear/i),
+        },
+      },
+      vin: {
+        headers: ['vin|vincode|fullvin|(?:vehicle)?identification|niv'],
+        doubtful: { headers: 'serial|chassis', agree: most(/^(?=.*\d)[a-z\d -]{8,21}$/i) },
+      },
       stock: {
         headers: [
           '(?:stock|stk)(?:id|code|tag)?|no(?:de)?stock',
-          '(?:inventory|inv|tag|ticket)(?:id|number|num|no)|tag|barcode(?:id)?',
-          '(?:vehicle|car|unit)(?:id|number|no)|ref(?:erence)?',
+          '(?:inventory|inv|tag|ticket)(?:id|number|num|no)|barcode(?:id)?',
         ],
+        doubtful: {
+          headers: '(?:vehicle|car|unit)(?:id|number|no)|ref(?:erence)?|tag',
+          agree: areStockNumbers,
+        },
       },
       added: {
         headers: [
@@ -93,18 +147,27 @@ export function vehicleLayout(namesYard: (value: string) => boolean): Layout<Veh
       row: {
         headers: [
           '(?:yard|lot)?row(?:id|location|loc)?|row(?:and)?(?:space|spot|slot)|(?:grid|section|location)row|aisle|rangee|fila',
-          '(?:yard|lot)?(?:location|loc|position)',
         ],
+        doubtful: { headers: `${SPOT}|(?:yard|lot)?position`, agree: most(/\d|^.{1,3}$/) },
       },
-      space: { headers: ['(?:yard|row)?(?:space|spot|slot|stall)'] },
-      engine: { headers: ['engine|motor|moteur', 'engine(?:size|type)'] },
+      space: {
+        headers: ['(?:yard|row)?(?:space|spot|slot|stall|position|bay)(?:id|code)?'],
+        doubtful: { headers: SPOT, agree: most(/^\w{1,4}(?:[-/. ]\w{1,4}){1,3}$/) },
+      },
+      engine: {
+        headers: ['engine|motor|moteur', 'engine(?:size|type)|(?:engine)?displacement'],
+        doubtful: {
+          headers: 'ref(?:erence)?|notes?|comments?|remarks?|description|details',
+          agree: (values) => values.some(describesEngine),
+        },
+      },
       transmission: { headers: ['transmission|trans', 'trans(?:mission)?type|gearbox'] },
       photo: {
         headers: [
-          '(?:main|primary)?(?:image|img|photo|picture|pic)s?(?:url|link|src)?s?1?',
+          '(?:main|primary|preview)?(?:image|img|photo|picture|pic|gallery)s?(?:url|link|src|path|image)?s?1?',
           'thumb(?:nail)?(?:url)?',
         ],
-        fits: (value) => value.startsWith('https:'),
+        fits: (value) => /^https:|^\/|<img/i.test(value),
       },
       status: { headers: ['(?:inventory|stock|yard|i)?status|availability|disposition|statut'] },
       available: {

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { groupBy } from '../collections';
 import { looseKey } from '../inventory/records';
 import type { YardEntry } from '../inventory/directory';
-import { quoted } from './cells';
+import { quoted } from '../files/cells';
 
 const MOST_TYPOS = 2;
 
@@ -22,7 +22,7 @@ export class YardLookup {
     );
   }
 
-  private named(words: string): YardEntry[] {
+  named(words: string): YardEntry[] {
     const key = looseKey(words);
     return this.indexes.find((index) => index.has(key))?.get(key) ?? [];
   }

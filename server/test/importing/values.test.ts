@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { parseDay } from '../../src/files/dates';
-import { readInventory } from './scratch';
+import { readInventory, refusalOf } from './readInventory';
 
 /** One Taurus at Pine Hollow, with more columns. */
 const taurusWith = (headers: string, ...rows: string[]) =>
@@ -75,12 +75,10 @@ describe('headers', () => {
     expect((await readInventory(file, { choices })).cars).toEqual([
       { year: 2002, model: 'TAURUS' },
     ]);
-    await expect(readInventory(file, { choices: { year: 'Made' } })).rejects.toThrow(
+    expect(await refusalOf(file, { choices: { year: 'Made' } })).toMatch(
       /no column "Made" for year/,
     );
-    await expect(readInventory(file, { choices: { yaer: 'Built' } })).rejects.toThrow(
-      /no field "yaer"/,
-    );
+    expect(await refusalOf(file, { choices: { yaer: 'Built' } })).toMatch(/no field "yaer"/);
   });
 });
 
@@ -174,6 +172,95 @@ describe('values', () => {
   });
 });
 
+describe('doubtful columns', () => {
+  it('takes a Reference for what its values are', async () => {
+    const engines = ['"L4, 2.3L"', '"V6, 3.5L"', 'IAA'];
+    const details = ({ cars }) => cars.map(({ stock_number, engine }) => [stock_number, engine]);
+    expect(details(await taurusWith('Reference', ...engines))).toEqual([
+      [undefined, 'L4, 2.3L'],
+      [undefined, 'V6, 3.5L'],
+      [undefined, undefined],
+    ]);
+    expect(details(await taurusWith('Stock,Reference', 'A1,3.0L', 'A2,'))).toEqual([
+      ['A1', '3.0L'],
+      ['A2', undefined],
+    ]);
+    expect(details(await taurusWith('Reference', 'R-101', 'V6102'))).toEqual([
+      ['R-101', undefined],
+      ['V6102', undefined],
+    ]);
+    expect(details(await taurusWith('Reference', 'LOT9', 'LOT9', 'TOWED IN'))).toEqual(
+      Array(3).fill([undefined, undefined]),
+    );
+  });
+
+  it.each([
+    [
+      'Body Style,Drivetrain,Fuel Type,Doors,Cyl',
+      '4DR SEDAN,FWD,GAS,4.0,6',
+      { body: '4DR SEDAN', drive: 'FWD', fuel: 'GAS', doors: '4', cylinders: '6' },
+    ],
+    ['Type,Drive', 'Wagon,4X4', { body: 'Wagon', drive: '4X4' }],
+    ['Type,Drives,Serial', 'Import,Yes,7', { body: undefined, drive: undefined, vin: undefined }],
+    ['Location', 'Owl Ridge', { row_label: undefined }],
+    ['Row', 'ROW-5', { row_label: '5' }],
+    ['Row,Space', 'Row 0,00', { row_label: undefined }],
+    ['Row', 'Rowan 2', { row_label: 'Rowan 2' }],
+    ['Location', 'Z3-L-08', { row_label: 'Z3-L-08' }],
+    ['Zone,Row,Location', 'Z3,L,Z3-L-08', { row_label: 'Z3-L-08' }],
+    ['Zone,Row,Position', 'Z3,L,08', { row_label: 'L · Space 08 · Z3' }],
+    ['Row,Location', '4,77', { row_label: '4' }],
+  ])('reads %s: %s', async (headers, cells, expected) => {
+    expect((await taurusWith(headers, cells)).cars).toMatchObject([expected]);
+  });
+});
+
+describe('photos', () => {
+  const photosOf = async (...rows: string[]) =>
+    (await taurusWith('Stock,Photo', ...rows)).cars.map(({ image_url }) => image_url);
+  const [A, B] = ['https://example.com/a.jpg', 'https://example.com/b.jpg'];
+
+  it.each([
+    '//example.com/a.jpg',
+    `<img src=${A}>`,
+    `"<a href=""/car/1""><img alt='A car' src='${A}' width=80></a>"`,
+    `"<img src=""/spinner.gif"" data-src=""//example.com/a.jpg"" />"`,
+    `${A}|${B}`,
+  ])('finds the address in %s', async (cell) => {
+    expect(await photosOf(`1,${cell}`)).toEqual([A]);
+  });
+
+  it('takes no picture that many cars share, and no stand-in', async () => {
+    expect(await photosOf(`1,${A}`, `2,${A}`, `3,${A}`, `4,${B}`)).toEqual([
+      undefined,
+      undefined,
+      undefined,
+      B,
+    ]);
+    expect(await photosOf(`1,${A}`, `2,${A}`)).toEqual([undefined, undefined]);
+    expect(await photosOf(`1,${A}`, `1,${A}`)).toEqual([A, A]);
+    expect(await photosOf('1,https://example.com/coming-soon-150.png')).toEqual([undefined]);
+  });
+});
+
+it('takes the year from a sound VIN, where the yard gives a placeholder', async () => {
+  const [sound, mistyped] = ['1FTES14N3LHA14640', '1FTES14N4LHA14640'];
+  const rows = [
+    `-00-,${sound}`,
+    `1900,${sound}`,
+    `,${sound}`,
+    `00,${sound}`,
+    `1997,${sound}`,
+    `1900,${mistyped}`,
+  ];
+  const { cars, skipped } = await readInventory(
+    `Model,Year,VIN\n${rows.map((row) => `E-150,${row}\n`).join('')}`,
+    { yard: '1' },
+  );
+  expect(cars.map(({ year }) => year)).toEqual([1990, 1990, 1990, 1990, 1997]);
+  expect(skipped).toMatchObject([{ line: 7 }]);
+});
+
 describe('dates', () => {
   it.each([
     '2026-06-03',
@@ -228,9 +315,9 @@ describe('dates', () => {
     `Year,Model,Yard,Date In\n${rows.map((row) => `2002,TAURUS,${row}\n`).join('')}`;
 
   it('takes the order from any row of the file, else month first in the US, else asks', async () => {
-    expect((await readInventory(dated('1,03/04/26', '2,25/04/26'))).cars[0].added_on).toBe(
-      '2026-04-03',
-    );
+    expect(
+      (await readInventory(dated('1,03/04/26', '2,25/04/26', '2,26/04/26'))).cars[0].added_on,
+    ).toBe('2026-04-03');
     expect(await readInventory(dated('1,03/04/26', '3,03/04/26'))).toMatchObject({
       cars: [{ added_on: '2026-03-04' }],
       refused: [{ name: 'Pièces Léger', reason: expect.stringMatching(/--date-order/) }],
@@ -238,9 +325,28 @@ describe('dates', () => {
     expect((await readInventory(dated('3,03/04/26'), { dateOrder: 'dmy' })).cars[0].added_on).toBe(
       '2026-04-03',
     );
-    await expect(readInventory(dated('1,25/04/26', '1,04/25/26'))).rejects.toThrow(
+    expect(await refusalOf(dated('1,25/04/26', '1,04/25/26', '1,26/04/26', '1,04/26/26'))).toMatch(
       /line 3.*line 2/,
     );
+  });
+
+  it.each([[[]], [['1,05/20/26']], [['1,05/20/26', '1,05/21/26']]])(
+    'lets no lone slip outvote month first, beside %j',
+    async (more) => {
+      const { cars, warnings } = await readInventory(dated('1,06/01/26', '1,21/03/26', ...more));
+      expect(cars.slice(0, 2).map(({ added_on }) => added_on)).toEqual(['2026-06-01', undefined]);
+      expect(warnings).toEqual([{ line: 3, reason: expect.stringContaining('21/03/26') }]);
+    },
+  );
+
+  it.each([
+    ['one slip that was copied down', ['1,21/03/26', '1,21/03/26', '1,06/01/26']],
+    [
+      'two slips in a long list',
+      ['1,21/03/26', '1,22/03/26', ...Array<string>(20).fill('1,06/01/26')],
+    ],
+  ])('asks about %s', async (_, rows) => {
+    expect(await refusalOf(dated(...rows))).toMatch(/could be either.*--date-order/);
   });
 
   it('does not take the day of the export for the day of arrival', async () => {
@@ -268,6 +374,37 @@ describe('yards', () => {
       ['S2'],
     ]);
     expect(skipped).toEqual([{ line: 4, reason: 'it names no yard' }]);
+  });
+
+  const record = (fields: object) => JSON.stringify([{ year: 2002, model: 'TAURUS', ...fields }]);
+
+  it.each([
+    { locationId: 1, location: { name: 'River Bend' } },
+    { store: 1, current_yard: { name: 'River Bend' } },
+    { yard: 'River Bend', storeNumber: '1' },
+    { yard: { id: 1, name: 'River Bend' } },
+    { storeId: 1, storeName: 'Heron Point' },
+  ])('are never guessed from %j', async (fields) => {
+    expect(await readInventory(record(fields))).toMatchObject({
+      cars: [],
+      refused: [{ reason: expect.stringMatching(/(River Bend|Heron Point).*Pine Hollow/) }],
+    });
+    expect(
+      (await readInventory(record({ ...fields, storeName: 'River Bend' }), { yard: '1' })).cars,
+    ).toEqual([]);
+  });
+
+  it.each([
+    [{ current_yard: { name: 'River Bend' } }, {}],
+    [{ vehicle: { location: { name: 'River Bend' } } }, {}],
+    [{ locationId: 77, location: { name: 'River Bend' } }, {}],
+    [{ storeId: 2, storeName: 'U-Pull River Bnd' }, {}],
+    [{ locationId: 1, location: { name: 'River Bend' } }, { yard: 'River Bend' }],
+    [{ locationId: 1, location: { name: 'River Bend' } }, { choices: { yard: 'location.name' } }],
+  ])('are found in %j with %j', async (fields, options) => {
+    const { sizes, cars } = await readInventory(record(fields), options);
+    expect(sizes).toEqual({ 'River Bend': 1 });
+    expect(cars[0].row_label).toBeUndefined();
   });
 
   it("never get another known yard's rows through --yard", async () => {

@@ -1,0 +1,132 @@
+import { isTag, type Element, type ParentNode } from 'domhandler';
+import { NOT_IN_YARD } from '../notices';
+import { MAX_COLUMNS, ROWS_BEFORE_HEADER, FileProblem, type Row, type Wanted } from '../sheet';
+import { elementsIn, pictureOf, textOf } from './dom';
+
+export interface HtmlTable {
+  /** Its caption, or the heading above it. */
+  name: string;
+  header?: string[];
+  rows: Row[];
+  /** The `tr` elements of its rows. */
+  elements: Element[];
+  node: ParentNode;
+}
+
+const MOST_CELLS = 5_000_000;
+const PHOTO_HEADER = /^$|\b(?:images?|img|photos?|pic(?:ture)?s?|thumb\w*)\b/i;
+
+const isCell = ({ name }: Element): boolean => name === 'td' || name === 'th';
+// A tag left open in a cell puts the next cells and rows inside it.
+const isTablePart = (element: Element): boolean =>
+  isCell(element) || element.name === 'tr' || element.name === 'table';
+const cellText = (cell: Element | undefined): string => (cell ? textOf(cell, isTablePart) : '');
+const span = (value: string | undefined): number =>
+  Math.max(1, Math.min(Number(value) || 1, MAX_COLUMNS));
+
+/** Each row's cells by column. A cell that spans rows speaks for each of them. */
+function layOut(rows: Element[]): (Element | undefined)[][] {
+  const above: { cell: Element; rowsLeft: number }[] = [];
+  let cellCount = 0;
+  return rows.map((row) => {
+    const own = elementsIn(row, isCell, ({ name }) => name !== 'tr' && name !== 'table');
+    const cells: (Element | undefined)[] = [];
+    const fillFromAbove = (): void => {
+      for (let held; (held = above[cells.length]) && held.rowsLeft > 0; held.rowsLeft--)
+        cells.push(held.cell);
+    };
+    for (const cell of own) {
+      fillFromAbove();
+      if (cells.length >= MAX_COLUMNS) break;
+      const { rowspan, colspan } = cell.attribs;
+      if (rowspan) above[cells.length] = { cell, rowsLeft: span(rowspan) - 1 };
+      cells.push(cell);
+      if (colspan && own.length > 1) cells.push(...Array<undefined>(span(colspan) - 1));
+    }
+    fillFromAbove();
+    if ((cellCount += cells.length) > MOST_CELLS)
+      throw new FileProblem('its table has too many cells');
+    return cells;
+  });
+}
+
+/** The header row's place and names. Rows with no header may label their own cells. */
+function headerOf(
+  grid: (Element | undefined)[][],
+  wanted: Wanted,
+): { at: number; header?: string[] } {
+  const start = grid.slice(0, ROWS_BEFORE_HEADER).map((cells) => cells.map(cellText));
+  const scores = start.map(
+    (cells) => (wanted.isHeader(cells) ? MAX_COLUMNS : 0) + wanted.score(cells),
+  );
+  const at = scores.indexOf(Math.max(1, ...scores));
+  if (at >= 0) return { at, header: start[at] };
+  const labels = (grid[0] ?? []).map(
+    (cell) => cell?.attribs['data-label'] ?? cell?.attribs['data-title'] ?? '',
+  );
+  return { at, header: wanted.score(labels) > 0 ? labels : undefined };
+}
+
+function readTable(node: ParentNode, trs: Element[], name: string, wanted: Wanted): HtmlTable {
+  const grid = layOut(trs);
+  const { at, header } = headerOf(grid, wanted);
+  const isPhoto = (header ?? []).map((text) => PHOTO_HEADER.test(text));
+  const valueOf = (cell: Element | undefined, column: number): string => {
+    const picture = (): string => (cell ? pictureOf(cell, (inner) => !isTablePart(inner)) : '');
+    if (isPhoto[column])
+      return picture() || (header?.[column] ? cellText(cell).replace(/^[^/]*$/, '') : '');
+    return cellText(cell) || (header ? '' : picture());
+  };
+  const table: HtmlTable = { name, header, rows: [], elements: [], node };
+  for (const [index, element] of trs.entries()) {
+    const own = grid[index] ?? [];
+    // One cell across the table is a heading or a notice, and braces are a script's template.
+    if (index <= at || own.length < 2 || (element.parent as Element).name === 'thead') continue;
+    const cells = own.map(valueOf);
+    if (cells.filter(Boolean).length < 2 || cells.some((cell) => cell.includes('{{'))) continue;
+    if (header && cells.every((cell, column) => !cell || cell === header[column])) continue;
+    table.rows.push({ line: table.rows.length + 1, cells });
+    table.elements.push(element);
+  }
+  const hasPictures = (column: number): boolean => table.rows.some(({ cells }) => cells[column]);
+  table.header = header?.map((text, column) => text || (hasPictures(column) ? 'Picture' : ''));
+  return table;
+}
+
+/** Every table of a page. Rows outside any table, as in a fragment, are one more. */
+export function tablesIn(root: ParentNode, wanted: Wanted): HtmlTable[] {
+  const found = new Map<ParentNode, { name: string; trs: Element[] }>();
+  let heading = '';
+  for (const element of elementsIn(root, ({ name }) => /^(?:tr|h[1-6]|caption)$/.test(name))) {
+    if (element.name !== 'tr') {
+      const { parent } = element;
+      if (!(parent && isTag(parent) && isCell(parent))) heading = textOf(element, isTablePart);
+      continue;
+    }
+    let node: ParentNode = element;
+    while (node.parent && !(isTag(node) && node.name === 'table')) node = node.parent;
+    const table = found.get(node) ?? { name: heading, trs: [] };
+    found.set(node, table);
+    table.trs.push(element);
+  }
+  return [...found].map(([node, { name, trs }]) => readTable(node, trs, name, wanted));
+}
+
+/** Whether each row of one table is also in another, by the columns that both have. */
+function isExcerpt(part: HtmlTable, whole: HtmlTable): boolean {
+  const shared = (part.header ?? []).filter((name) => name && whole.header?.includes(name));
+  const keysOf = ({ header = [], rows }: HtmlTable): string[] => {
+    const columns = shared.map((name) => header.indexOf(name));
+    return rows.map(({ cells }) => columns.map((column) => cells[column]).join('\t'));
+  };
+  const all = new Set(keysOf(whole));
+  return shared.length > 1 && keysOf(part).every((key) => all.has(key));
+}
+
+/** Leaves out a table of vehicles that have left, and "new arrivals" that the longest table repeats. */
+export function withoutSideTables(tables: HtmlTable[]): HtmlTable[] {
+  const present = tables.filter(({ name }) => !NOT_IN_YARD.test(name));
+  const rest = present.length > 0 ? present : tables;
+  const [longest] = rest.toSorted((a, b) => b.rows.length - a.rows.length);
+  return rest.filter((table) => !longest || table === longest || !isExcerpt(table, longest));
+}

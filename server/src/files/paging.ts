@@ -1,0 +1,162 @@
+import { isObject, OWN_TEXT, type Json, type JsonObject } from './fields';
+
+/** What a reply shows of the whole list that it is a part of. */
+export interface Paging {
+  /** The records in this reply, blank ones included, where its reader counts them. */
+  size?: number;
+  /** The rows that it declares for the whole list. */
+  total?: number;
+  /** The pages that it declares, and the fewest that its numbers and links imply. */
+  pages?: number;
+  leastPages?: number;
+  /** The address of the next page, or the token that asks for it. */
+  next?: string;
+  cursor?: string;
+  /** The sign that more follows, as a message quotes it, or false for a sign that nothing does. */
+  more?: string | false;
+  /** Whether other rows come before these. */
+  isLater?: boolean;
+}
+
+/** A flag. A link to a next page says less: some sites give one on every page. */
+export const SAYS_MORE = 'says that there is more';
+
+const THINGS =
+  '(?:records?|results?|items?|rows|hits|vehicles|cars|entries|elements|matches|posts|docs)';
+const SIGNS = {
+  // Of a filtered list and the whole, the filtered one is being paged.
+  total: [
+    /^(?:recordsfiltered|itotaldisplayrecords|filteredcount|totalfiltered)$/,
+    new RegExp(
+      `^(?:i?total(?:count|size|found|numberof${THINGS}|${THINGS}(?:count)?)?|${THINGS}(?:total|found)|found${THINGS}?|numfound|nbhits|odatacount)$`,
+    ),
+  ],
+  /** These may count the page as well as the list. */
+  count: [new RegExp(`^(?:${THINGS}?count|(?:num|numberof)?${THINGS})$`)],
+  pages: [
+    /^(?:(?:total|num|nb|numberof|max|maxnum)?pages|pages?count|totalpage(?:count)?|(?:last|max)page)$/,
+  ],
+  page: [/^(?:(?:current|cur)?page(?:number|num|no|index)?|paged)$/],
+  offset: [/^(?:offset|skip|start(?:at|index)?)$/],
+  next: [/^(?:odata)?next(?:page|records)?(?:url|link|uri|href|offset|start|skip|number)?$/],
+  cursor: [/^(?:next(?:page)?(?:cursor|token|key)|(?:end)?cursor|continuation(?:token)?|offset)$/],
+  previous: [/^(?:has)?prev(?:ious)?(?:page)?(?:url|link)?$/],
+  hasMore: [
+    new RegExp(
+      `^(?:(?:has|is|load|show)?more(?:${THINGS}|pages|data|available)?|hasnext(?:page)?|(?:is|was|${THINGS})?(?:truncated|partial|capped)|incomplete(?:results)?|limitreached|exceededtransferlimit)$`,
+    ),
+  ],
+  isLast: [/^(?:(?:is)?(?:last(?:page)?|complete|done)|atend)$/],
+};
+/** Far fewer than would slow the search, and far more than a real envelope has. */
+const MOST_KEYS = 200;
+const DEEPEST_SIGN = 3;
+
+/** The keys of the objects in which an envelope keeps its signs. */
+export const isPagingKey = (key: string): boolean =>
+  /^[_@]?(?:meta(?:data)?|pag\w*|links?|cursors?|info|header|summary|attributes|total|next|(?:result|search)_?info)$/i.test(
+    key,
+  );
+
+type Signs = [key: string, value: Exclude<Json, object> | null][];
+
+/** An envelope's simple values by their key's letters, with those of its `meta`, `links` and such. */
+function signsIn(envelope: JsonObject, parent = '', depth = 0): Signs {
+  return Object.keys(envelope)
+    .slice(0, MOST_KEYS)
+    .flatMap((name): Signs => {
+      const value = envelope[name] ?? null;
+      const letters = name.toLowerCase().replace(/[^a-z]/g, '');
+      // As in {total: {value: 9}} and {next: {href: "…"}}.
+      const isOwn = name === OWN_TEXT || /^(?:value|href|url)$/.test(letters);
+      const key = isOwn && parent ? parent : letters;
+      if (typeof value !== 'object' || value === null) return [[key, value]];
+      if (depth >= DEEPEST_SIGN || !isPagingKey(name)) return [];
+      return [value]
+        .flat()
+        .slice(0, MOST_KEYS)
+        .flatMap((inner) => {
+          if (!isObject(inner)) return [];
+          return signsIn(inner, typeof inner.rel === 'string' ? inner.rel : key, depth + 1);
+        });
+    });
+}
+
+/** The page number in a link, or 0. */
+export const pageNumberIn = (link: string): number =>
+  Number(
+    /(?:[?&;](?:_?page_?(?:num(?:ber)?|no|index)?|paged|pg)=|\/page[/-])(\d{1,5})\b/i.exec(
+      link,
+    )?.[1] ?? 0,
+  );
+
+const wholeNumber = (value: Json | undefined): number | undefined =>
+  /^\d{1,3}(?:,?\d{3}){0,2}$/.test(typeof value === 'object' ? '' : String(value))
+    ? Number(String(value as string).replaceAll(',', ''))
+    : undefined;
+
+function truth(value: Json | undefined): boolean | undefined {
+  const text = typeof value === 'object' ? '' : String(value).toLowerCase();
+  if (['true', 'yes', '1'].includes(text)) return true;
+  return ['false', 'no', '0'].includes(text) ? false : undefined;
+}
+
+/** Reads the usual signs of paging from the objects around a list of `size` records. */
+export function pagingOf(envelopes: readonly JsonObject[], size: number): Paging {
+  // The nearest envelope knows best.
+  const signs = envelopes.toReversed().flatMap((envelope) => signsIn(envelope));
+  const values = (sign: keyof typeof SIGNS): Signs[number][1][] =>
+    SIGNS[sign]
+      .flatMap((pattern) => signs.filter(([key]) => pattern.test(key)))
+      .map(([, value]) => value);
+  const number = (sign: keyof typeof SIGNS): number | undefined =>
+    values(sign)
+      .map(wholeNumber)
+      .find((value) => value !== undefined);
+  const isSet = (value: Json): boolean =>
+    Boolean(value) && truth(value) !== false && String(value as string) !== '-1';
+
+  const [count = 0, page = 0, pages] = [number('count'), number('page'), number('pages')];
+  const next = values('next').find(isSet);
+  const link = typeof next === 'string' && /[/?]/.test(next) ? next : undefined;
+  const token = [...values('cursor'), link ? null : (next ?? null)].find(
+    (value) =>
+      typeof value === 'string' &&
+      isSet(value) &&
+      wholeNumber(value) === undefined &&
+      truth(value) === undefined,
+  );
+  const flags = [
+    ...values('hasMore').map(truth),
+    ...values('isLast').map((value) => (typeof value === 'boolean' ? !value : undefined)),
+  ];
+
+  const paging: Paging = {
+    size,
+    total: number('total') ?? (count > size ? count : undefined),
+    pages,
+    leastPages: Math.max(page, pageNumberIn(link ?? '')),
+    next: link,
+    cursor: token as string | undefined,
+    isLater: values('previous').some(isSet) || (number('offset') ?? 0) > 1,
+  };
+  if (flags.includes(true)) paging.more = SAYS_MORE;
+  else if (flags.includes(false) && !link) paging.more = false;
+  else if (next || token) paging.more = 'points to a next page';
+  else if (values('next').length > 0) paging.more = false;
+  return paging;
+}
+
+/** What either of two sets of signs shows, such as a reply's headers and its body. */
+export function combined(first: Paging = {}, second: Paging = {}): Paging {
+  return {
+    size: first.size ?? second.size,
+    total: first.total ?? second.total,
+    pages: first.pages ?? second.pages,
+    leastPages: Math.max(first.leastPages ?? 0, second.leastPages ?? 0),
+    next: first.next ?? second.next,
+    cursor: first.cursor ?? second.cursor,
+    more: first.more || (second.more ?? first.more),
+    isLater: first.isLater || second.isLater,
+  };
+}

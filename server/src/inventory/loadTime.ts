@@ -1,1 +1,0 @@
-export { dayIn, importTime as loadTime } from './importTime';
