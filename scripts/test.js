@@ -1,11 +1,7 @@
 import { findChromium } from './chromium.js';
 import { run } from './run.js';
 
-run('prettier --check .');
-run('eslint . --max-warnings 0');
-run('tsc -p .');
-run('tsc -p mobile');
-run('knip');
+run('npm run check');
 run('npm run build');
 run('vitest run');
 run('jest', 'mobile');

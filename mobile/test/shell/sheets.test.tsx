@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { createElement } from 'react';
 import { Modal, ScrollView } from 'react-native';
+import { create } from 'react-test-renderer';
 import { openMap } from '../map/openMap';
 import { press } from '../support/actions';
 import { launchApp } from '../support/app';
+import { phone } from '../support/fakes/phone';
 import { openResults } from '../support/search';
 import { CIVICS } from '../support/seed';
 import { withStandIn } from '../support/server';
@@ -12,9 +15,32 @@ withStandIn();
 
 const openModals = () => screen.UNSAFE_queryAllByType(Modal);
 
-function scrollersAround(element) {
-  if (!element) return [];
-  return [...(element.type === ScrollView ? [element] : []), ...scrollersAround(element.parent)];
+/** The preset's scroller has no rule for touches, so a real one is asked, with the same settings. */
+function takesTouchOverKeyboard(scroller) {
+  const Real = jest.requireActual(
+    'react-native/Libraries/Components/ScrollView/ScrollView',
+  ).default;
+  const inputs = require('react-native/Libraries/Components/TextInput/TextInputState').default;
+  let real;
+  act(() => void (real = create(createElement(Real, scroller.props, null))));
+  const field = {};
+  inputs.registerInput(field);
+  inputs.focusInput(field);
+  const { DeviceEventEmitter } = require('react-native');
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  const { props } = real.root.find((view) => view.props.onStartShouldSetResponderCapture);
+  const takes = props.onStartShouldSetResponderCapture({ target: {}, nativeEvent: {} });
+  inputs.blurInput(field);
+  act(() => real.unmount());
+  return takes;
+}
+
+/** Presses as a finger does with the keyboard up: any scroller around may take the touch first. */
+function touchOverKeyboard(control) {
+  for (let view = control; view; view = view.parent) {
+    if (view.type === ScrollView && takesTouchOverKeyboard(view)) return;
+  }
+  fireEvent.press(control);
 }
 
 // A touch passes through a modal's React parents, and there a scroller takes it to shut the keyboard.
@@ -26,9 +52,9 @@ test.each([
   await open();
   await waitFor(() => expect(screen.getAllByRole('button', { name: opener })).toHaveLength(1));
   await press(opener);
-  const scrollers = scrollersAround(await screen.findByLabelText('City, ZIP or postal code'));
-  const settings = new Set(scrollers.map(({ props }) => props.keyboardShouldPersistTaps));
-  expect(settings).toEqual(new Set(['handled']));
+  fireEvent.changeText(await screen.findByLabelText('City, ZIP or postal code'), 'reno');
+  touchOverKeyboard(await screen.findByRole('button', { name: 'Reno, NV' }));
+  await waitFor(() => expect(phone.storage.get('location')).toContain('Reno, NV'));
 });
 
 test("Android's Back closes a sheet, and leaves its screen", async () => {
