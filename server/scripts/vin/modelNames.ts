@@ -33,7 +33,11 @@ export function catalogueModel(make: string, model: string, year: number): strin
   return entryOf(resolved, `${make}\t${model}\t${year}`, () => {
     // A schema lasts for years, so its first year must not narrow a name: an ES is not always a 300.
     if (entryFor(make, model)) return model;
-    const found = catalogue.resolveListing({ make, model: RENAMED[`${make} ${model}`] ?? model, year });
+    const found = catalogue.resolveListing({
+      make,
+      model: RENAMED[`${make} ${model}`] ?? model,
+      year,
+    });
     return found.make === make && entryFor(make, found.model) ? found.model : null;
   });
 }
