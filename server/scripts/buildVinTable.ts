@@ -2,7 +2,7 @@
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { VIN_FOLDER } from '../src/vin/files';
-import { buildExamples } from './vin/examples';
+import { buildExamples } from './vin/lineups';
 import { buildPatternTable } from './vin/patternTable';
 import { readVpic } from './vin/vpic';
 import { writeWhole } from './writeWhole';

@@ -1,15 +1,9 @@
-import { entryOf } from '../../src/collections';
 import { decodeDesign } from '../../src/vin/design';
 import { VIN_ATTRIBUTE_NAMES, type DecodedVin, type VinAttributes } from '../../src/vin/facts';
-import { mergeOffers, type ExampleTable, type Lineup } from '../../src/vin/lineup';
-import {
-  schemasOf,
-  type PatternFacts,
-  type PatternTable,
-  type Schema,
-} from '../../src/vin/patterns';
+import { schemasOf, type PatternFacts, type Schema } from '../../src/vin/patterns';
 import { rangeOf } from '../../src/vin/ranges';
-import { FIRST_VIN_YEAR, yearCode } from '../../src/vin/standard';
+import { ruledFacts } from '../../src/vin/rules';
+import { yearCode } from '../../src/vin/standard';
 import { oneOf, seeded, type Chance } from '../../src/sample/chance';
 import { includesYear } from '../../src/generations/yearSpan';
 import { intersect, toMask, type Mask } from './keys';
@@ -19,7 +13,7 @@ const VARIED = ['engine_liters', 'body', 'doors', 'series', 'engine_code', 'trim
 const DRAWS_PER_MODEL_PATTERN = 6;
 const DRAWS_PER_CHOICE = 2;
 
-interface Example {
+export interface Example {
   start: string;
   decoded: DecodedVin;
 }
@@ -44,6 +38,14 @@ function rangeTest(make: string, model: string, year: number) {
     isAmong(engine_liters, sizes) && isAmong(body, bodies);
 }
 
+function isReal(decoded: DecodedVin): boolean {
+  const { make, model, year } = decoded;
+  return !!make && !!model && wasBuilt(make, model, year) && rangeTest(make, model, year)(decoded);
+}
+
+export const buildOf = (decoded: DecodedVin): string =>
+  [decoded.model, ...VIN_ATTRIBUTE_NAMES.map((name) => decoded[name])].join();
+
 /** Masks within a model's that go through each of its engines, bodies and trims. */
 function variations(model: Choice, schema: Choice[], chance: Chance): Mask[] {
   const fitting = schema.filter(({ mask }) => intersect(model.mask, mask));
@@ -66,7 +68,29 @@ function vinStart(makerCode: string, mask: Mask, year: number, chance: Chance): 
   return `${makerCode}${places.slice(0, 5).join('')}0${yearCode(year)}${places[7]}`;
 }
 
-function* examplesOf(makerCode: string, year: number): Generator<Example> {
+/** The drive is in no pattern, so a VIN with the other one is found by changing one character. */
+function withOtherDrive(start: string, mask: Mask, decoded: DecodedVin): Example[] {
+  if (!decoded.drive || rangeOf(decoded.make, decoded.model).drive) return [];
+  for (const [place, characters] of mask.slice(0, 5).entries()) {
+    for (const character of characters) {
+      const other = start.slice(0, place + 3) + character + start.slice(place + 4);
+      if ((ruledFacts(other, decoded).drive ?? decoded.drive) === decoded.drive) continue;
+      const twin = decodeDesign(other, decoded.year);
+      if (twin?.model === decoded.model) return [{ start: other, decoded: twin }];
+    }
+  }
+  return [];
+}
+
+/** A draw can miss a drive, so both are offered unless a rule says that there was only one. */
+export function hasOneDrive({ start, decoded }: Example): boolean {
+  const anyOfMaker = start.slice(0, 3).padEnd(start.length, '_');
+  return Boolean(
+    rangeOf(decoded.make, decoded.model).drive ?? ruledFacts(anyOfMaker, decoded).drive,
+  );
+}
+
+export function* examplesOf(makerCode: string, year: number): Generator<Example> {
   const chance = seeded(year, parseInt(makerCode, 36));
   const schemas = schemasOf(makerCode, year);
   const choicesOf = ({ patterns }: Schema): Choice[] =>
@@ -80,14 +104,16 @@ function* examplesOf(makerCode: string, year: number): Generator<Example> {
       const choices = [...own, ...shared].filter(({ facts }) =>
         suits({ engine_liters: facts.engine_liters }),
       );
-      const drawn = variations(model, choices, chance).flatMap((mask) => {
-        const start = vinStart(makerCode, mask, year, chance);
-        const decoded = decodeDesign(start, year);
-        if (decoded?.make !== make || !decoded.model) return [];
-        const isReal =
-          wasBuilt(make, decoded.model, year) && rangeTest(make, decoded.model, year)(decoded);
-        return isReal ? [{ start, decoded }] : [];
-      });
+      const builds = new Set<string>();
+      const drawn = variations(model, choices, chance)
+        .flatMap((mask) => {
+          const start = vinStart(makerCode, mask, year, chance);
+          const decoded = decodeDesign(start, year);
+          if (!decoded || builds.has(buildOf(decoded))) return [];
+          builds.add(buildOf(decoded));
+          return [{ start, decoded }, ...withOtherDrive(start, mask, decoded)];
+        })
+        .filter(({ decoded }) => decoded.make === make && isReal(decoded));
       // Every Silverado is of some series.
       const ofSeries = drawn.filter(
         ({ decoded }) => model.facts.variants && decoded.model !== name,
@@ -95,62 +121,4 @@ function* examplesOf(makerCode: string, year: number): Generator<Example> {
       yield* ofSeries.length > 0 ? ofSeries : drawn;
     }
   }
-}
-
-/** A drawn VIN may fall between the patterns. Those that say less than the others are dropped. */
-function fullest(examples: Example[]): Example[] {
-  return (['engine_liters', 'body'] as const).reduce((kept, name) => {
-    const telling = kept.filter(({ decoded }) => decoded[name] !== null);
-    return telling.length > 0 ? telling : kept;
-  }, examples);
-}
-
-function lineupsOf(years: Map<number, Map<string, Example>>): Lineup[] {
-  const runs: Lineup[] = [];
-  for (const [year, examples] of [...years].sort(([a], [b]) => a - b)) {
-    const designs = fullest([...examples.values()]).map(({ decoded }) => decoded);
-    const offered = mergeOffers(designs);
-    if (designs.some(({ drive }) => !drive)) offered.drive = ['2WD', '4WD'];
-    const last = runs.at(-1);
-    const isSame = JSON.stringify(last?.offered) === JSON.stringify(offered);
-    const make = designs[0]?.make ?? '';
-    const model = designs[0]?.model ?? '';
-    if (isSame && last?.year_to === year - 1) last.year_to = year;
-    else runs.push({ make, model, year_from: year, year_to: year, offered });
-  }
-  return runs;
-}
-
-/** Decodes VINs made from the patterns, to learn what each model came in each year. */
-export function buildExamples({ makers }: PatternTable): {
-  examples: ExampleTable;
-  lineups: Lineup[];
-} {
-  const models = new Map<string, Map<number, Map<string, Example>>>();
-  // The first example of a build is kept, so the maker codes in most use go first.
-  const byUse = Object.entries(makers).sort(([, a], [, b]) => b.schemas.length - a.schemas.length);
-  for (const [makerCode, { schemas }] of byUse) {
-    const lastYear = Math.max(...schemas.map(([, , to]) => to));
-    for (let year = FIRST_VIN_YEAR; year <= lastYear; year++) {
-      for (const example of examplesOf(makerCode, year)) {
-        const { decoded } = example;
-        const years = entryOf(models, `${decoded.make} ${decoded.model}`, () => new Map());
-        const build = VIN_ATTRIBUTE_NAMES.map((name) => decoded[name]).join();
-        entryOf(
-          entryOf(years, year, () => new Map()),
-          build,
-          () => example,
-        );
-      }
-    }
-  }
-  const examples: ExampleTable = {};
-  for (const [name, years] of models) {
-    for (const [year, builds] of years) {
-      (examples[name] ??= {})[year] = fullest([...builds.values()])
-        .map(({ start }) => start)
-        .join(' ');
-    }
-  }
-  return { examples, lineups: [...models.values()].flatMap(lineupsOf) };
 }

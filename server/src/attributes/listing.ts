@@ -1,6 +1,6 @@
 import type { Attributes } from '@junkyard/contract';
 import { decodeVin, type KnownAttributes, type VinAttributes } from '../vin';
-import { isPossibleEngine, NO_ATTRIBUTES, VIN_ATTRIBUTE_NAMES } from '../vin/facts';
+import { isPossibleEngine, VIN_ATTRIBUTE_NAMES } from '../vin/facts';
 import { readColumns, type AttributeColumns } from './columns';
 
 interface Listing extends AttributeColumns {
@@ -41,8 +41,14 @@ export function listingAttributes(listing: Listing): ListingAttributes {
   const decoded = decodeVin(listing.vin, listing);
   const attributes: ListingAttributes = {
     color: listing.color ?? null,
-    ...NO_ATTRIBUTES,
-    ...own,
+    body: own.body ?? null,
+    doors: own.doors ?? null,
+    engine_liters: own.engine_liters ?? null,
+    cylinders: own.cylinders ?? null,
+    engine_code: own.engine_code ?? null,
+    fuel: own.fuel ?? null,
+    drive: own.drive ?? null,
+
     from_vin: [],
     vin_trim: decoded?.trim ?? null,
   };

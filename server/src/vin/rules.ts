@@ -25,7 +25,7 @@ const correctionSchema = z
     fuel: z.enum(FUELS).optional(),
   })
   .transform(({ models, years, vin, ...facts }) => [
-    { models, years, vin: startsWith(vin), facts: facts as RuleFacts },
+    { models, years, vin: startsWith(vin), facts },
   ]);
 
 const driveSchema = z
@@ -45,7 +45,7 @@ const driveSchema = z
   );
 
 type RuleFacts = KnownAttributes & { model?: string; series?: string };
-type Rule = z.infer<typeof correctionSchema>[number];
+type Rule = Omit<z.infer<typeof correctionSchema>[number], 'facts'> & { facts: RuleFacts };
 
 const rulesByMake = once(() => {
   const rules = new Map<string | null, Rule[]>();
