@@ -8,6 +8,7 @@ import {
   setLocation,
   shown,
 } from '../support/actions';
+import { checkbox, searchForSeveral } from '../support/results';
 import { CIVIC, YARD_A } from '../support/alerts';
 import { holdAnswers, skeleton, type Tours } from './stage';
 
@@ -19,7 +20,7 @@ export const RESULT_TOURS: Tours = {
     await button(page, 'Filters').click();
     await scene('filters, no location', shown(page, /need a location/));
     await setLocation(page, 'Sacramento, CA');
-    await radio(page, /^Red/).click();
+    await checkbox(page, /^Red/).click();
     await radio(page, 'Nearest first').click();
     await scene('filters', button(page, 'Show 2 vehicles'));
     await button(page, 'Show 2 vehicles').click();
@@ -32,16 +33,45 @@ export const RESULT_TOURS: Tours = {
     await server.setSwitches({ failure: 'malformed', path: '/vehicles' });
     await button(page, 'Retry').click();
     await scene('results, error', heading(page, 'Something went wrong'));
-    await server.setSwitches({ failure: '500', path: '/vehicles/summary' });
-    await button(page, 'Retry').click();
-    await radio(page, /^30 days/).click();
-    await cards(page).first().waitFor();
-    await scene('results, counts failed', button(page, 'Retry'));
     await server.setSwitches({});
-    await server.addVehicles(YARD_A, [CIVIC]);
+    await button(page, 'Retry').click();
+    await cards(page).first().waitFor();
+    await server.addVehicles(YARD_A, [{ ...CIVIC, color: 'Red' }]);
+    await page.context().setOffline(true);
+    await page.context().setOffline(false);
+    await scene('results, changed', button(page, 'Update'));
     await button(page, 'Back').click();
     await button(page, 'Search').click();
     await scene('results, repeated', shown(page, /1 since your last search/));
+  },
+
+  async 'a part hunt'({ page, scene }) {
+    await page.goto('/');
+    await searchFor(page, '96-00 civic');
+    await button(page, 'Filters').click();
+    await checkbox(page, /^Coupe/).click();
+    await button(page, 'Show 6 vehicles').click();
+    await scene('results, unknown included', button(page, 'Hide them'));
+    await cards(page).filter({ hasText: 'Body not known' }).filter({ hasText: 'Row 15' }).click();
+    await scene('detail, unknown and leaving', shown(page, /^Day 30/));
+    await button(page, 'Back').click();
+    await button(page, 'Hide them').click();
+    await scene('results, unknown left out', button(page, 'Show them'));
+  },
+
+  async 'several cars and their yards'({ page, scene }) {
+    await page.goto('/');
+    await setLocation(page, 'Sacramento, CA');
+    await searchForSeveral(page);
+    await scene('results, several', checkbox(page, /^Civic · /));
+    await button(page, 'Create alert').click();
+    await scene('which alert', shown(page, /Which one/));
+    await button(page, 'Done').click();
+    await button(page, 'By yard').click();
+    await scene('by yard', heading(page, YARD_A));
+    await page.route(/\/vehicles\?/, (route) => route.abort());
+    await page.reload();
+    await scene('by yard, offline', shown(page, /These cars are as of/));
   },
 
   async 'a long list and a photo'({ page, server, scene }) {

@@ -21,3 +21,9 @@ export function dateInWords(time: number, timeZone?: string): string {
   const parts = { day: 'numeric', month: 'long', year: 'numeric' } as const;
   return new Intl.DateTimeFormat(undefined, { ...parts, timeZone }).format(time);
 }
+
+/** "Friday 9:40 PM", or as the device writes it. */
+export function timeInWords(time: number): string {
+  const parts = { weekday: 'long', hour: 'numeric', minute: '2-digit' } as const;
+  return new Intl.DateTimeFormat(undefined, parts).format(time);
+}

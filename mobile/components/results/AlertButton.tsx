@@ -1,28 +1,19 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
-import type { Results } from '@/hooks/results/useResults';
-import { useYards } from '@/hooks/location/useYards';
-import { useAlertStore } from '@/store/alerts/alertStore';
-import { newAlertHref } from '@/utils/alerts/link';
-import { criteriaKey } from '@/utils/search/criteria';
-import { alertCriteria } from '@/utils/results/alertCriteria';
+import { useAlertOffers } from '@/hooks/results/useResultActions';
+import { runOrAsk, type SheetOpenerProps } from './sheets';
 
 /** Creates an alert for the list on show, or opens the one that there already is. */
-export function AlertButton({ results }: { results: Results }): ReactElement {
-  const { search, filters, place, pages } = results;
-  const criteria = alertCriteria(search.criteria, filters, place, useYards().active);
-  const id = useAlertStore(
-    ({ alerts }) => alerts.find((one) => criteriaKey(one.criteria) === criteriaKey(criteria))?.id,
-  );
+export function AlertButton({ results, onOpen }: SheetOpenerProps): ReactElement | null {
+  const offers = useAlertOffers(results);
+  if (offers.length === 0) return null;
+  const exists = offers.every((offer) => offer.exists);
   return (
     <ActionButton
-      variant={pages.total === 0 && !id ? 'filled' : 'outlined'}
-      icon={id ? 'notifications' : 'notifications-outline'}
-      label={id ? 'Edit your alert for this' : 'Create alert for this'}
-      onPress={() =>
-        router.push(id ? { pathname: '/alert/[id]', params: { id } } : newAlertHref(criteria))
-      }
+      variant={results.pages.first?.total === 0 && !exists ? 'filled' : 'outlined'}
+      icon={exists ? 'notifications' : 'notifications-outline'}
+      label={exists ? 'Edit your alert for this' : 'Create alert for this'}
+      onPress={() => runOrAsk(results, offers, () => onOpen('alert'))}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { ADDED_WITHIN_DAYS } from '@junkyard/contract';
 import type { ReactElement } from 'react';
 import { LocationBar } from '@/components/location/LocationBar';
 import { YardPicker } from '@/components/search/YardPicker';
@@ -7,57 +6,59 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { useYards } from '@/hooks/location/useYards';
 import type { Results } from '@/hooks/results/useResults';
+import { useYardCounts } from '@/hooks/results/useSideCounts';
 import { useLocationStore } from '@/store/location/locationStore';
-import { NO_FILTERS } from '@/utils/results/filters';
-import { addedWithinLabel, distanceChoices, withCount } from '@/utils/results/filterChips';
+import { attributeGroups } from '@/utils/results/attributeChoices';
+import { addedWithinChoices, distanceChoices, withValues } from '@/utils/results/filterChips';
+import { searchedFilters, shownYardIds } from '@/utils/results/filters';
+import { offeredSorts, SORT_LABELS } from '@/utils/results/sorts';
 import { countOf } from '@/utils/wording';
+import { AttributeChoices } from './AttributeChoices';
+import type { ResultsSheetProps } from './sheets';
 
-interface FiltersSheetProps {
+interface GroupProps {
   results: Results;
-  onClose: () => void;
+  /** The yards that hold a match, by id. Undefined until they are counted. */
+  yardCounts?: Record<string, number>;
 }
 
-/** Each choice applies at once, so the button always gives the count that it leads to. */
-export function FiltersSheet({ results, onClose }: FiltersSheetProps): ReactElement {
-  const { search, filters, change, place, pages, lastSummary } = results;
+function SortGroup({ results, yardCounts }: GroupProps): ReactElement | null {
+  const { criteria, filters, place } = results.list;
+  const ids = shownYardIds(criteria, filters);
+  const yards = useYards().active.filter(
+    ({ id }) => (ids?.includes(id) ?? true) && (!yardCounts || id in yardCounts),
+  );
+  const total = results.pages.lastSummary?.total ?? Infinity;
+  if (filters.view === 'yards' || total < 2) return null;
+  return (
+    <ChoiceGroup
+      label="Sort"
+      value={filters.sort}
+      onChange={(sort) => results.change({ sort })}
+      choices={offeredSorts({ shown: results.shown, yards, sort: filters.sort }).map((value) => ({
+        value,
+        label: SORT_LABELS[value],
+        disabled: value === 'distance' && place === null,
+      }))}
+    />
+  );
+}
+
+function PlaceGroups({ results, yardCounts }: GroupProps): ReactElement {
+  const { filters, place } = results.list;
   const unit = useDistanceUnit();
   const radiusKm = useLocationStore((state) => state.radiusKm);
-  const disabled = place === null;
-  const inStock = lastSummary?.colors ?? [];
-  const chosenIsOut = filters.color !== null && inStock.every(({ name }) => name !== filters.color);
-  const colors = [...inStock, ...(chosenIsOut ? [{ name: filters.color, count: undefined }] : [])];
   const distances = distanceChoices(unit, [radiusKm, filters.max_distance ?? radiusKm]);
-  const show = pages.total === undefined ? 'vehicles' : countOf(pages.total, 'vehicle');
+  const disabled = place === null;
+  const hasChoice = Object.keys(yardCounts ?? {}).length > 1;
   return (
-    <Sheet
-      title="Filters"
-      onClose={onClose}
-      action={<ActionButton variant="plain" label="Reset" onPress={() => change(NO_FILTERS)} />}
-      footer={<ActionButton size="large" label={`Show ${show}`} onPress={onClose} />}
-    >
-      <ChoiceGroup
-        label="Sort"
-        value={filters.sort}
-        onChange={(sort) => change({ sort })}
-        choices={[
-          { value: 'newest' as const, label: 'Newest first' },
-          { value: 'distance' as const, label: 'Nearest first', disabled },
-        ]}
-      />
-      <ChoiceGroup
-        label="Added within"
-        value={filters.added_within_days}
-        onChange={(added_within_days) => change({ added_within_days })}
-        choices={[null, ...ADDED_WITHIN_DAYS].map((value) => ({
-          value,
-          label: withCount(addedWithinLabel(value), lastSummary?.added_within[value ?? 'any']),
-        }))}
-      />
+    <>
       <ChoiceGroup
         label="Max distance"
         value={filters.max_distance}
-        onChange={(max_distance) => change({ max_distance })}
+        onChange={(max_distance) => results.change({ max_distance })}
         choices={[
           { value: null, label: 'Any distance' },
           ...distances.map((choice) => ({ ...choice, disabled })),
@@ -65,22 +66,51 @@ export function FiltersSheet({ results, onClose }: FiltersSheetProps): ReactElem
       />
       {disabled && <Notice text="Sorting and filtering by distance need a location." />}
       <LocationBar />
-      {search.criteria.yard_ids.length !== 1 && (
+      {(hasChoice || filters.yard_ids.length > 0) && (
         <YardPicker
           yardIds={filters.yard_ids}
-          among={search.criteria.yard_ids}
-          onChange={(yard_ids) => change({ yard_ids })}
+          counts={yardCounts}
+          onChange={(yard_ids) => results.change({ yard_ids })}
         />
       )}
-      <ChoiceGroup
-        label="Colour"
-        value={filters.color}
-        onChange={(color) => change({ color })}
-        choices={[
-          { value: null, label: 'Any colour' },
-          ...colors.map(({ name, count }) => ({ value: name, label: withCount(`${name}`, count) })),
-        ]}
-      />
+    </>
+  );
+}
+
+/** Each choice applies at once, so the button always gives the count that it leads to. */
+export function FiltersSheet({ results, onClose }: ResultsSheetProps): ReactElement {
+  const { list, change, pages } = results;
+  const { criteria, filters } = list;
+  const yardCounts = useYardCounts(results);
+  const dates = addedWithinChoices(filters.added_within_days, pages.lastSummary);
+  const show = pages.first ? countOf(pages.first.total, 'vehicle') : 'vehicles';
+  const reset = (): void => change({ ...searchedFilters(criteria), view: filters.view });
+  return (
+    <Sheet
+      title="Filters"
+      onClose={onClose}
+      action={<ActionButton variant="plain" label="Reset" onPress={reset} />}
+      footer={<ActionButton size="large" label={`Show ${show}`} onPress={onClose} />}
+    >
+      <SortGroup results={results} yardCounts={yardCounts} />
+      {attributeGroups(filters.attributes, pages.lastSummary?.attributes).map((group) => (
+        <AttributeChoices
+          key={group.name}
+          group={group}
+          onChange={(values) =>
+            change({ attributes: withValues(filters.attributes, group.name, values) })
+          }
+        />
+      ))}
+      {dates.length > 0 && (
+        <ChoiceGroup
+          label="Added within"
+          value={filters.added_within_days}
+          onChange={(added_within_days) => change({ added_within_days })}
+          choices={dates}
+        />
+      )}
+      {criteria.yard_ids.length !== 1 && <PlaceGroups results={results} yardCounts={yardCounts} />}
     </Sheet>
   );
 }

@@ -1,22 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import type { Results } from '@/hooks/results/useResults';
 import { getNames } from '@/services/repositories/catalogue';
 import { nameOptions } from '@/utils/search/formOptions';
-
-interface YardNameSheetProps {
-  results: Results;
-  onClose: () => void;
-}
+import type { ResultsSheetProps } from './sheets';
 
 /** Narrows a yard's inventory to a make, then to a model, with that yard's own counts. */
-export function YardNameSheet({ results, onClose }: YardNameSheetProps): ReactElement {
-  const { search, filters, change } = results;
-  const { make } = filters;
-  const { yard_ids } = search.criteria;
+export function YardNameSheet({ results, onClose }: ResultsSheetProps): ReactElement {
+  const { list, change } = results;
+  const { make } = list.filters;
+  const { yard_ids } = list.criteria;
   const { data, error, refetch } = useQuery({
-    queryKey: ['yard-names', search.id, make],
+    queryKey: ['yard-names', list.id, make],
     queryFn: () => getNames(make, { yard_ids }),
   });
   return (

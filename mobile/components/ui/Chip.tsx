@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '@/constants/theme';
 import { usePalette } from '@/hooks/ui/usePalette';
@@ -13,9 +13,18 @@ interface ChipProps extends Omit<TappableProps, 'children' | 'style'> {
   selected?: boolean;
   /** An active filter, which a press takes off. */
   removable?: boolean;
+  /** After the label, such as a pill. Put its meaning in `aria-label`. */
+  badge?: ReactNode;
 }
 
-export function Chip({ label, icon, selected, removable, ...props }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon,
+  selected,
+  removable,
+  badge,
+  ...props
+}: ChipProps): ReactElement {
   const palette = usePalette();
   const filled = selected === true || removable === true;
   const color = filled ? 'onBrand' : 'inkSoft';
@@ -40,6 +49,7 @@ export function Chip({ label, icon, selected, removable, ...props }: ChipProps):
         <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>
+        {badge && <View>{badge}</View>}
         {removable && <Glyph name="close" size={15} color={color} />}
       </View>
     </Tappable>

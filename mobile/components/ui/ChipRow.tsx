@@ -1,6 +1,9 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
+import { GAP, MAX_CONTENT_WIDTH, MIN_TARGET } from '@/constants/theme';
+import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { GlyphButton } from './GlyphButton';
 
 interface ChipRowProps {
   /** Names the group for screen readers. */
@@ -15,6 +18,49 @@ interface ChipRowProps {
   children: ReactNode;
 }
 
+type RailProps = Required<Pick<ChipRowProps, 'inset' | 'leadKey' | 'children'>>;
+
+/** Scrolls sideways. When the chips do not all fit, an arrow at its edge says so and leads on. */
+function Rail({ inset, leadKey, children }: RailProps): ReactElement {
+  const { controlEdge } = usePalette();
+  const animated = !useMotionReduced();
+  const rail = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const [width, setWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [atEnd, setAtEnd] = useState(false);
+  useEffect(() => {
+    rail.current?.scrollTo({ x: 0, animated: false });
+  }, [leadKey]);
+  const step = width - 2 * MIN_TARGET;
+  return (
+    <View style={styles.rail} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <ScrollView
+        ref={rail}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={setContentWidth}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          offset.current = contentOffset.x;
+          setAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - inset - 1);
+        }}
+      >
+        {children}
+      </ScrollView>
+      {width > 0 && contentWidth - inset > width && (
+        <GlyphButton
+          icon={atEnd ? 'chevron-back' : 'chevron-forward'}
+          label={atEnd ? 'Scroll to the first choices' : 'Scroll to more choices'}
+          onPress={() => rail.current?.scrollTo({ x: atEnd ? 0 : offset.current + step, animated })}
+          style={[styles.arrow, { borderLeftColor: controlEdge }]}
+        />
+      )}
+    </View>
+  );
+}
+
 export function ChipRow({
   label,
   role = 'group',
@@ -25,10 +71,6 @@ export function ChipRow({
 }: ChipRowProps): ReactElement {
   // A wide window has the room, and often a mouse, which cannot drag a row along.
   const wraps = useWindowDimensions().width >= MAX_CONTENT_WIDTH || wrap;
-  const rail = useRef<ScrollView>(null);
-  useEffect(() => {
-    rail.current?.scrollTo({ x: 0, animated: false });
-  }, [leadKey]);
   const row = (
     <View
       role={role}
@@ -40,20 +82,15 @@ export function ChipRow({
   );
   if (wraps) return row;
   return (
-    <ScrollView
-      ref={rail}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.rail}
-    >
+    <Rail inset={inset} leadKey={leadKey}>
       {row}
-    </ScrollView>
+    </Rail>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { flexGrow: 0, flexShrink: 0 },
+  rail: { flexDirection: 'row', alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: GAP.sm },
   wrapped: { flexWrap: 'wrap' },
+  arrow: { borderLeftWidth: 1, borderRadius: 0 },
 });

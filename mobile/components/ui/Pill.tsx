@@ -9,14 +9,16 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: GlyphName;
+  /** For a phrase that shares its line: tighter, and not in capitals. */
+  compact?: boolean;
 }
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
+export function Pill({ label, tone = 'neutral', icon, compact }: PillProps): ReactElement {
   const { text, tint } = TONES[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: usePalette()[tint] }]}>
+    <View style={[styles.pill, compact && styles.tight, { backgroundColor: usePalette()[tint] }]}>
       {icon && <Glyph name={icon} size={12} color={text} />}
-      <AppText variant="pill" color={text} style={styles.label}>
+      <AppText variant="pill" color={text} style={[styles.label, compact && styles.phrase]}>
         {label}
       </AppText>
     </View>
@@ -34,5 +36,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: CORNER.card,
   },
+  tight: { paddingHorizontal: 6, paddingVertical: 1.5 },
+  phrase: { letterSpacing: 0, textTransform: 'none' },
   label: { flexShrink: 1 },
 });

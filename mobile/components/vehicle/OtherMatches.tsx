@@ -1,58 +1,61 @@
-import { vehicleAge, type Vehicle } from '@junkyard/contract';
+import type { Vehicle, Yard } from '@junkyard/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FailureView } from '@/components/ui/FailureView';
-import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/Panel';
-import { useVehiclePages } from '@/hooks/results/useVehiclePages';
-import { setSearchFilters, type SearchRecord } from '@/store/search/searchStore';
-import { NO_FILTERS, toVehicleQuery } from '@/utils/results/filters';
-import { addedLabel } from '@/utils/vehicle/addedDate';
-import { matchLabel, rowName } from '@/utils/vehicle/description';
-import { vehicleHref } from '@/utils/vehicle/link';
-import { formatCount, vehicleTitle } from '@/utils/wording';
+import { GAP } from '@/constants/theme';
+import { useListPages } from '@/hooks/results/useListPages';
+import type { SearchRecord } from '@/store/search/searchStore';
+import { filtersAtYard } from '@/utils/results/filters';
+import { sideListHref } from '@/utils/results/links';
+import { bestChoice, shownChoices } from '@/utils/results/shownVehicles';
+import { formatCount } from '@/utils/wording';
+import { VehicleRow } from './VehicleRow';
 
 const SHOWN = 8;
 
 interface OtherMatchesProps {
+  /** With the filters of the list that the vehicle was opened from. */
   search: SearchRecord;
   vehicle: Vehicle;
+  yard: Yard;
   now: number;
+  onOpen: (vehicle: Vehicle) => void;
 }
 
-/** The same search's other cars at this car's yard, so that one drive covers them all. */
-export function OtherMatches({ search, vehicle, now }: OtherMatchesProps): ReactElement | null {
-  const { make, model, hide_related } = search.filters;
-  const filters = { ...NO_FILTERS, make, model, hide_related, yard_ids: [vehicle.yard_id] };
-  const query = toVehicleQuery(search.criteria, filters, null, now);
-  const { vehicles, total = 0, failure, retry } = useVehiclePages(search.id, query);
+/** The same list's other vehicles at this yard, by row, so that one walk covers them all. */
+export function OtherMatches(props: OtherMatchesProps): ReactElement | null {
+  const { search, vehicle, ...rowProps } = props;
+  const filters = filtersAtYard(search.filters, vehicle.yard_id);
+  const { vehicles, first, failure, retry } = useListPages({ ...search, filters, place: null });
   const others = vehicles.filter(({ id }) => id !== vehicle.id);
   if (others.length === 0 && !failure) return null;
-  const showAll = (): void => {
-    setSearchFilters(search.id, filters);
-    router.dismissTo(`/results/${search.id}`);
-  };
+  const shown = shownChoices(search.criteria, filters);
   return (
     <Panel title="Other matches at this yard">
       {failure && <FailureView compact failure={failure} onRetry={retry} />}
-      <View>
+      <View style={styles.rows}>
         {others.slice(0, SHOWN).map((other) => (
-          <OptionRow
+          <VehicleRow
             key={other.id}
-            label={vehicleTitle(other)}
-            detail={[matchLabel(other), other.color, addedLabel(vehicleAge(other, now))]
-              .filter(Boolean)
-              .join(' · ')}
-            note={other.row_label ? rowName(other.row_label) : undefined}
-            onPress={() => router.push(vehicleHref(other.id, search.id, other.match))}
+            {...rowProps}
+            vehicle={other}
+            choice={bestChoice(shown, other).choice}
           />
         ))}
       </View>
-      {others.length > SHOWN && (
-        <ActionButton variant="plain" label={`Show all ${formatCount(total)}`} onPress={showAll} />
+      {first && others.length > SHOWN && (
+        <ActionButton
+          variant="plain"
+          label={`Show all ${formatCount(first.total)}`}
+          onPress={() => router.push(sideListHref(search.id, filters))}
+        />
       )}
     </Panel>
   );
 }
+
+// The bookmark's own target is the margin.
+const styles = StyleSheet.create({ rows: { marginRight: -GAP.md } });

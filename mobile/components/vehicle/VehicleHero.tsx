@@ -1,4 +1,4 @@
-import { isAgeNew, vehicleAge, type Vehicle, type Yard } from '@junkyard/contract';
+import { mayLeaveSoon, vehicleAge, type Vehicle, type Yard } from '@junkyard/contract';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +9,11 @@ import { usePalette } from '@/hooks/ui/usePalette';
 import { useYardDistance } from '@/hooks/location/useYardDistance';
 import { addedLabel } from '@/utils/vehicle/addedDate';
 import { rowName } from '@/utils/vehicle/description';
+import { denseLine } from '@/utils/vehicle/facts';
+import { stayStatus } from '@/utils/vehicle/stay';
+import { yardName } from '@/utils/location/yardName';
 import { vehicleTitle } from '@/utils/wording';
+import { StayBar } from './StayBar';
 import { VehicleTile } from './VehicleTile';
 
 interface VehicleHeroProps {
@@ -19,12 +23,14 @@ interface VehicleHeroProps {
   now: number;
 }
 
-/** What the car is, and the row to walk to. */
+/** What the vehicle is, and the row to walk to. */
 export function VehicleHero({ vehicle, yard, listed, now }: VehicleHeroProps): ReactElement {
   const { brand, neutralTint } = usePalette();
   const [photoFailed, setPhotoFailed] = useState(false);
-  const where = [yard?.name, useYardDistance(yard)].filter(Boolean).join(' · ');
-  const age = vehicleAge(vehicle, now);
+  const where = [yard && yardName(yard), useYardDistance(yard)].filter(Boolean).join(' · ');
+  const age = vehicleAge(vehicle, now, yard?.timezone);
+  const status = listed ? stayStatus(vehicle, yard, now, listed) : null;
+  const build = denseLine(vehicle);
   const title = vehicleTitle(vehicle);
   const color = listed ? 'onBrand' : 'inkSoft';
   return (
@@ -39,14 +45,15 @@ export function VehicleHero({ vehicle, yard, listed, now }: VehicleHeroProps): R
         />
       )}
       <View style={styles.top}>
-        <VehicleTile imageUrl={null} size={56} />
+        <VehicleTile body={vehicle.body} imageUrl={null} size={56} />
         <View style={styles.names}>
           <AppText variant="hero" heading={2}>
             {title}
           </AppText>
+          {build !== '' && <AppText color="inkSoft">{build}</AppText>}
           <View style={styles.age}>
             <AppText color="inkMuted">{addedLabel(age)}</AppText>
-            {listed && isAgeNew(age) && <Pill tone="good" label="New" />}
+            {status && <Pill {...status} />}
           </View>
         </View>
       </View>
@@ -56,6 +63,9 @@ export function VehicleHero({ vehicle, yard, listed, now }: VehicleHeroProps): R
         </AppText>
         <AppText color={color}>{where}</AppText>
       </View>
+      {listed && yard && age !== null && (
+        <StayBar age={age} yard={yard} isLate={mayLeaveSoon(age, yard)} />
+      )}
     </Panel>
   );
 }

@@ -1,40 +1,32 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import type { SearchCriteria } from '@/utils/search/criteria';
-import { staleWarning } from '@/utils/vehicle/addedDate';
-import { matchLabel, matchReason } from '@/utils/vehicle/description';
+import { describeDeparture } from '@/utils/saved/departure';
+import { fitNotices, type VehicleRequest } from '@/utils/vehicle/fit';
+import { listWarning } from '@/utils/vehicle/yardStatus';
 
 interface VehicleNoticesProps {
   vehicle: Vehicle;
   yard: Yard | undefined;
   listed: boolean;
-  /** Of the search that found it. */
-  criteria: SearchCriteria | null;
+  /** That found it. */
+  request: VehicleRequest | undefined;
   now: number;
 }
 
 /** What to know before driving out. */
 export function VehicleNotices(props: VehicleNoticesProps): ReactElement {
-  const { vehicle, yard, listed, criteria, now } = props;
-  const stale = listed && yard && staleWarning(yard, now);
-  const label = matchLabel(vehicle);
-  const reason = criteria && matchReason(vehicle, criteria);
+  const { vehicle, yard, listed, request, now } = props;
+  const warning = listed && yard && listWarning(yard, now);
+  const { label, detail } = describeDeparture(vehicle, yard);
   return (
     <>
-      {!listed && (
-        <Notice
-          tone="danger"
-          icon="close-circle-outline"
-          title="No longer listed"
-          text="This car has left the yard's list. These are its last known details."
-        />
-      )}
-      {label && reason && (
-        <Notice tone="caution" icon="git-compare-outline" title={label} text={reason} />
-      )}
-      {stale && (
-        <Notice tone="caution" icon="warning-outline" title={stale} text="The car may be gone." />
+      {!listed && <Notice tone="danger" icon="close-circle-outline" title={label} text={detail} />}
+      {fitNotices(vehicle, request).map((notice) => (
+        <Notice key={notice.title} tone="caution" icon="help-circle-outline" {...notice} />
+      ))}
+      {warning && (
+        <Notice tone="caution" icon="warning-outline" title={warning} text="The car may be gone." />
       )}
     </>
   );

@@ -10,8 +10,9 @@ import { Panel } from '@/components/ui/Panel';
 import { GAP } from '@/constants/theme';
 import { openDirections } from '@/services/location/directions';
 import { showToast } from '@/services/toast';
-import { listUpdatedAgo } from '@/utils/vehicle/addedDate';
+import { yardName } from '@/utils/location/yardName';
 import { dialLink } from '@/utils/vehicle/description';
+import { listUpdatedAgo } from '@/utils/vehicle/yardStatus';
 
 interface YardFactsProps {
   yard: Yard;
@@ -24,7 +25,7 @@ export function YardFacts({ yard, now }: YardFactsProps): ReactElement {
   const call = (link: string): void =>
     void openURL(link).catch(() => showToast('This device cannot make calls'));
   return (
-    <Panel title={yard.name}>
+    <Panel title={yardName(yard)}>
       <View>
         {yard.address ? <FactRow label="Address" value={yard.address} /> : null}
         {yard.phone ? (
@@ -43,7 +44,12 @@ export function YardFacts({ yard, now }: YardFactsProps): ReactElement {
           icon="map-outline"
           label="Show on map"
           disabled={!yard.active}
-          onPress={() => router.push({ pathname: '/map', params: { yard: yard.id } })}
+          onPress={() =>
+            router.push({
+              pathname: '/map',
+              params: { yard: yard.id },
+            })
+          }
           style={styles.button}
         />
         <ActionButton

@@ -1,30 +1,36 @@
-import { isAgeWithin, lastAgeTick, vehicleAge, type VehicleSummary } from '@junkyard/contract';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { refreshSummaries, summaryOptions } from '@/services/results/summaries';
-import { catchUpList } from '@/services/results/vehiclePages';
-import { useLocationStore, type UserPlace } from '@/store/location/locationStore';
-import type { SearchRecord } from '@/store/search/searchStore';
-import { toVehicleQuery, type ResultFilters } from '@/utils/results/filters';
-import { activeFilters, type ActiveFilter } from '@/utils/results/filterChips';
+import type { VehicleSummary } from '@junkyard/contract';
+import { useEffect, useMemo } from 'react';
 import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
-import { useNow } from '@/hooks/shell/useNow';
-import { useVehiclePages, type PagedVehicles } from './useVehiclePages';
 import { useYards } from '@/hooks/location/useYards';
+import { useNow } from '@/hooks/shell/useNow';
+import { useLocationStore, type UserPlace } from '@/store/location/locationStore';
+import { useMyCarStore } from '@/store/myCars/myCarStore';
+import type { SearchRecord } from '@/store/search/searchStore';
+import { activeFilters, type ActiveFilter } from '@/utils/results/filterChips';
+import { usableFilters, type ResultFilters } from '@/utils/results/filters';
+import { shownChoices, type ShownChoices } from '@/utils/results/shownVehicles';
+import { shortNames } from '@/utils/results/vehicleNames';
+import { useListPages, type PagedList } from './useListPages';
+import { useHasAged, useListUpdate } from './useListUpdate';
 
 export interface Results {
-  search: SearchRecord;
+  /** The search, with the filters and the place that apply to it. */
+  list: SearchRecord & { place: UserPlace | null };
   now: number;
-  place: UserPlace | null;
-  filters: ResultFilters;
+  shown: ShownChoices;
+  /** A short name for each searched vehicle. */
+  vehicleNames: string[];
   active: ActiveFilter[];
   change: (change: Partial<ResultFilters>) => void;
-  pages: PagedVehicles;
+  pages: PagedList;
+  /** The counts of the vehicles on show. Undefined until they have come. */
   summary: VehicleSummary | undefined;
-  /** Outlasts a change of filter, so that chips keep their width under the finger. */
-  lastSummary: VehicleSummary | undefined;
-  /** The cars have come, but not their counts or their yards. `pages.retry` asks again. */
-  incomplete: Error | null;
+  /** The counts that depend on age are of an earlier day than the labels. */
+  hasAged: boolean;
+  /** What has changed on the server since, such as "2 arrived". */
+  update: string | null;
+  /** The vehicles have come, but not their yards. */
+  yardsFailure: Error | null;
 }
 
 type SetFilters = (filters: ResultFilters) => void;
@@ -43,56 +49,41 @@ function useRadiusAsFilter({ criteria, filters }: SearchRecord, setFilters: SetF
 
 export function useResults(search: SearchRecord, setFilters: SetFilters): Results {
   const now = useNow();
-  const tick = lastAgeTick(now);
-  const { byId, failure: yardsFailure, refresh: refreshYards } = useYards();
+  const yards = useYards();
   const unit = useDistanceUnit();
   const place = useLocationStore((state) => state.place);
-  const { id, criteria } = search;
-  const filters: ResultFilters = place
-    ? search.filters
-    : { ...search.filters, max_distance: null, sort: 'newest' };
+  const myCars = useMyCarStore((state) => state.cars);
   useRadiusAsFilter(search, setFilters);
 
-  // The date filter's instant holds still, or the list would reload under the reader. It moves
-  // when a car on the list has outgrown the filter, and when the clock is set back.
-  const [askedAt, setAskedAt] = useState(tick);
-  const query = toVehicleQuery(criteria, filters, place, askedAt);
-  const pages = useVehiclePages(id, query);
-  const onListShown = useEffectEvent(() => catchUpList(id, query));
-  useEffect(() => onListShown(), [pages.key]);
-  const days = filters.added_within_days;
-  const outgrown =
-    days !== null && pages.vehicles.some((car) => !isAgeWithin(vehicleAge(car, now), days));
-  if (tick !== askedAt && (days === null || outgrown || tick < askedAt)) setAskedAt(tick);
-
-  const { data, error, isPlaceholderData } = useQuery({
-    ...summaryOptions(id, toVehicleQuery(criteria, filters, place, tick), tick, search.seen_seq),
-    placeholderData: keepPreviousData,
-  });
-
-  const unknownYard = pages.vehicles.find((car) => !(car.yard_id in byId))?.yard_id;
-  useEffect(() => {
-    if (unknownYard !== undefined) refreshYards();
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- once a yard, or a failure would loop
-  }, [unknownYard]);
-
-  const missing = error ?? (unknownYard === undefined ? null : yardsFailure);
-  const retry = (): void => {
-    if (pages.failure) pages.retry();
-    if (unknownYard !== undefined) refreshYards();
-    refreshSummaries(id);
-  };
+  const { criteria } = search;
+  const filters = useMemo(() => usableFilters(search.filters, place), [search.filters, place]);
+  const shown = useMemo(() => shownChoices(criteria, filters), [criteria, filters]);
+  const vehicleNames = useMemo(() => shortNames(criteria.vehicles, myCars), [criteria, myCars]);
+  const list = { ...search, filters, place };
+  const pages = useListPages(list);
+  const lacksYard = pages.vehicles.some(({ yard_id }) => !(yard_id in yards.byId));
 
   return {
-    search,
+    list,
     now,
-    place,
-    filters,
-    active: activeFilters(filters, byId, unit),
+    shown,
+    vehicleNames,
+    active: activeFilters(filters, { yards: yards.byId, unit, vehicleNames }),
     change: (change) => setFilters({ ...filters, ...change }),
-    pages: { ...pages, retry },
-    summary: isPlaceholderData ? undefined : data,
-    lastSummary: data,
-    incomplete: pages.total === undefined || pages.failure ? null : missing,
+    pages,
+    summary: pages.first?.summary,
+    hasAged: useHasAged(list, pages, yards.byId, now),
+    update: useListUpdate(pages),
+    yardsFailure: useMissingYards(lacksYard),
   };
+}
+
+/** Asks for the yards when a vehicle's own is not known, and gives the failure of that. */
+function useMissingYards(isMissing: boolean): Error | null {
+  const { failure, refresh } = useYards();
+  useEffect(() => {
+    if (isMissing) refresh();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- only once, or a failure would loop
+  }, [isMissing]);
+  return isMissing ? failure : null;
 }

@@ -1,73 +1,58 @@
-import { lastAgeTick, type VehicleSummary } from '@junkyard/contract';
-import { useQueries } from '@tanstack/react-query';
-import { summaryOptions } from '@/services/results/summaries';
-import { useLocationStore } from '@/store/location/locationStore';
-import type { SearchCriteria } from '@/utils/search/criteria';
-import {
-  narrowedCriteria,
-  startingFilters,
-  toVehicleQuery,
-  type ResultFilters,
-} from '@/utils/results/filters';
-import { totalsLine } from '@/utils/results/headline';
-import {
-  likelyWidenings,
-  loosenings,
-  widenings,
-  type Loosening,
-  type Widening,
-} from '@/utils/results/widerSearches';
+import type { VehicleSummary } from '@junkyard/contract';
+import { hashKey, useQueries } from '@tanstack/react-query';
 import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
 import { useGenerations } from '@/hooks/search/useGenerations';
+import { totalsLine } from '@/utils/results/headline';
+import {
+  loosenings,
+  widenings,
+  type Attempt,
+  type Loosening,
+  type SearchList,
+} from '@/utils/results/widerSearches';
 import type { Results } from './useResults';
+import { sideSummaryOptions } from './useSideCounts';
 
-interface List {
-  criteria: SearchCriteria;
-  filters: ResultFilters;
+/** Counts each different list once. */
+function useCounts(
+  results: Results,
+  lists: SearchList[],
+): (list: SearchList) => VehicleSummary | undefined {
+  const optionsOf = ({ criteria, filters }: SearchList) =>
+    sideSummaryOptions(results, { criteria, filters, seen_seqs: [] });
+  const byKey = new Map(lists.map(optionsOf).map((each) => [hashKey(each.queryKey), each]));
+  const answers = useQueries({ queries: [...byKey.values()] });
+  return (list) => answers[[...byKey.keys()].indexOf(hashKey(optionsOf(list).queryKey))]?.data;
 }
 
-function useCounts({ search, place, now }: Results, lists: List[]): (VehicleSummary | undefined)[] {
-  const tick = lastAgeTick(now);
-  const queries = lists.map(({ criteria, filters }) =>
-    summaryOptions(search.id, toVehicleQuery(criteria, filters, place, tick), tick),
-  );
-  return useQueries({ queries }).map(({ data }) => data);
-}
-
-/** The filters that would show a car if they were dropped. */
+/** The filters that would show a vehicle if they were dropped. */
 export function useLoosenings(results: Results): (Loosening & { total: number })[] {
-  const { criteria } = results.search;
-  const ways = loosenings(results.filters, results.active);
-  const counts = useCounts(
-    results,
-    ways.map(({ filters }) => ({ criteria, filters })),
-  );
+  const { criteria, filters } = results.list;
+  const ways = loosenings(filters, results.active).map((way) => ({ ...way, criteria }));
+  const countOf = useCounts(results, ways);
   return ways
-    .map((way, index) => ({ ...way, total: counts[index]?.total ?? 0 }))
+    .map((way) => ({ ...way, total: countOf(way)?.total ?? 0 }))
     .filter(({ total }) => total > 0);
 }
 
-/**
- * The new searches that find more than dropping a filter would. Long shots are only for an empty
- * list. `finds` is the headline that the search will have.
- */
-export function useWidenings(results: Results): (Widening & { finds: string })[] {
-  const { search, filters, place, pages } = results;
+/** The new searches that are worth their cost. `finds` is the headline that each will have. */
+export function useWidenings(results: Results): (Attempt & { label: string; finds: string })[] {
   const unit = useDistanceUnit();
-  const radiusKm = useLocationStore((state) => state.radiusKm);
-  const current = narrowedCriteria(search.criteria, filters);
-  const generations = useGenerations(current.vehicles[0].make, current.vehicles[0].model);
-  const ways = (pages.total === 0 ? widenings : likelyWidenings)(current, generations);
-  const fresh = (criteria: SearchCriteria): List => ({
-    criteria,
-    filters: startingFilters(criteria, place, radiusKm),
-  });
-  const compared = ways.length === 0 ? [] : [current, ...ways.map((way) => way.criteria)];
-  const [own, ...counts] = useCounts(results, compared.map(fresh));
-  return ways.flatMap((way, index) => {
-    const found = counts[index];
-    if (!own || !found || found.total_anywhere <= own.total_anywhere) return [];
-    const maxKm = fresh(way.criteria).filters.max_distance;
-    return { ...way, finds: totalsLine(found.total, found.total_anywhere, maxKm, unit) };
+  const { make, model } = results.shown[0].choice;
+  const generations = useGenerations(make, model);
+  const ways = widenings(results.list, generations, results.pages.first?.total === 0);
+  const attempts = ways.flatMap((way) => way.attempts);
+  const countOf = useCounts(results, [...attempts, ...attempts.map(({ baseline }) => baseline)]);
+  return ways.flatMap(({ label, attempts }) => {
+    for (const attempt of attempts) {
+      const [found, baseline] = [countOf(attempt), countOf(attempt.baseline)];
+      // A looser attempt must not be offered only because its count came first.
+      if (!found || !baseline) break;
+      if (found.total_anywhere <= baseline.total_anywhere) continue;
+      const { max_distance } = attempt.filters;
+      const finds = totalsLine(found.total, found.total_anywhere, max_distance, unit);
+      return { ...attempt, label, finds };
+    }
+    return [];
   });
 }

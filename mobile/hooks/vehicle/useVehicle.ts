@@ -2,22 +2,22 @@ import { vehicleSchema, type Vehicle, type Yard } from '@junkyard/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getVehiclesById } from '@/services/repositories/vehicles';
-import { findListedVehicle } from '@/services/results/vehiclePages';
+import { findListedVehicle } from '@/store/results/listCache';
 import { hasLeftYard } from '@/utils/vehicle/description';
 import { useYards } from '@/hooks/location/useYards';
 import { useBookmark } from '@/hooks/saved/useBookmark';
 
-interface VehicleView {
+export interface VehicleView {
   vehicle: Vehicle | undefined;
   yard: Yard | undefined;
   listed: boolean;
-  /** The server knows no such car. */
+  /** The server knows no such vehicle. */
   missing: boolean;
   failure: Error | null;
   retry: () => void;
 }
 
-/** The server's record of a car, and until that comes, the list's or the bookmark's. */
+/** The server's record of a vehicle, and until that comes, the list's or the bookmark's. */
 export function useVehicle(id: string, searchId: string | undefined): VehicleView {
   const yards = useYards();
   const inList = useMemo(() => findListedVehicle(searchId, id), [searchId, id]);

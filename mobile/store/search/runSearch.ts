@@ -2,15 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { currentTime } from '@/services/clock';
 import { isDeviceOffline } from '@/services/connection';
 import { whenInForeground } from '@/services/foreground';
-import { getVehiclePage } from '@/services/repositories/vehicles';
-import { cacheNewSearch } from '@/services/results/vehiclePages';
+import { cacheNewSearch } from '@/store/results/listCache';
+import { fetchFirstPage } from '@/store/results/resultList';
 import { ApiFailure } from '@/utils/failure';
 import { chargedDay } from '@/utils/limits/quota';
-import { startingFilters, toVehicleQuery } from '@/utils/results/filters';
+import { startingFilters } from '@/utils/results/filters';
 import { isPremiumNow } from '@/store/paywall/entitlementStore';
 import { useLocationStore } from '@/store/location/locationStore';
 import { allowanceOn, refuseUnlessPremium, withReservation } from '@/store/limits/searchGate';
-import { recordSearch, type SearchRecord } from './searchStore';
+import { recordSearch, seenSeqs, type SearchRecord } from './searchStore';
 import { syncUsage } from '@/store/limits/usageCopies';
 
 export interface SearchRequest extends Pick<SearchRecord, 'kind' | 'criteria'> {
@@ -21,9 +21,11 @@ export interface SearchRequest extends Pick<SearchRecord, 'kind' | 'criteria'> {
 async function fetchAndCommit(request: SearchRequest, signal?: AbortSignal): Promise<string> {
   const submittedAt = currentTime();
   const { place, radiusKm } = useLocationStore.getState();
-  const filters = { ...startingFilters(request.criteria, place, radiusKm), ...request.filters };
-  const query = toVehicleQuery(request.criteria, filters, place, submittedAt);
-  const page = await getVehiclePage(query, signal);
+  const { kind, criteria } = request;
+  const filters = { ...startingFilters(criteria, place, radiusKm), ...request.filters };
+  const id = randomUUID();
+  const list = { id, criteria, filters, place, seen_seqs: seenSeqs(criteria) };
+  const page = await fetchFirstPage(list, signal);
 
   const day = chargedDay(submittedAt, currentTime());
   // An app in the background may be killed before anyone has seen the results.
@@ -32,10 +34,10 @@ async function fetchAndCommit(request: SearchRequest, signal?: AbortSignal): Pro
   if (allowanceOn(day) === 0) await refuseUnlessPremium();
   if (signal?.aborted) throw new ApiFailure('cancelled');
 
-  const id = randomUUID();
-  const counted = !isPremiumNow();
-  cacheNewSearch(id, query, page);
-  const record = { ...request, id, filters, started_at: currentTime(), head_seq: page.head_seq };
+  // A yard that turns out to be empty or closed has no inventory to pay for.
+  const counted = !isPremiumNow() && (kind === 'search' || page.total > 0);
+  cacheNewSearch(list, page);
+  const record = { id, kind, criteria, filters, started_at: currentTime(), head_seq: page.head_seq };
   const saved = recordSearch(record, counted ? day : null);
   if (counted) void saved.then(() => syncUsage(day));
   return id;

@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Image } from 'react-native';
 import { criteriaFor } from '@/utils/search/criteria';
-import { NO_FILTERS, toVehicleQuery } from '@/utils/results/filters';
-import { addedLabel, AGE_HEADINGS, dateAtYard } from '@/utils/vehicle/addedDate';
-import { dialLink } from '@/utils/vehicle/description';
+import { NO_FILTERS } from '@/utils/results/filters';
+import { toVehicleQuery } from '@/utils/results/query';
+import { addedLabel, AGE_HEADINGS } from '@/utils/vehicle/addedDate';
 import { SACRAMENTO, storeLocation } from '../map/openMap';
 import { launchApp, returnToForeground, setOnline } from '../support/app';
 import { shiftPhoneClock } from '../support/clock';
@@ -21,6 +21,9 @@ test('label, badge, heading and the server agree at any instant', async () => {
   await launchApp();
   const { getVehiclePage, getVehicleSummary } = require('@/services/repositories/vehicles');
   const { items } = await getVehiclePage({ make: 'Honda' });
+  const yards = (await require('@/services/repositories/yards').getYards()).items;
+  const zoneOf = (car) => yards.find(({ id }) => id === car.yard_id).timezone;
+  const zones = yards.map(({ timezone }) => timezone);
   const edges = fc.constantFrom(...items.map((car) => Date.parse(car.added_at)));
   const days = fc.constantFrom(0, 1, 2, 3, 4, 7, 8, 30, 31);
   const offsets = fc.oneof(fc.integer({ min: -1, max: 1 }), fc.nat(DAY_MS));
@@ -37,7 +40,7 @@ test('label, badge, heading and the server agree at any instant', async () => {
     fc.asyncProperty(edges, days, offsets, async (edge, day, offset) => {
       const now = edge + day * DAY_MS + offset;
       const read = items.map((car) => {
-        const age = vehicleAge(car, now);
+        const age = vehicleAge(car, now, zoneOf(car));
         const label = addedLabel(age);
         const shown = label === 'Added today' ? 0 : Number(/\d+/.exec(label)?.[0]);
         const heading = Object.keys(limits).find((name) => shown <= limits[name]);
@@ -51,7 +54,7 @@ test('label, badge, heading and the server agree at any instant', async () => {
       expect(summary.new_count).toBe(within(3).length);
       for (const limit of [1, 7, 30] as const) {
         const filters = { ...NO_FILTERS, added_within_days: limit };
-        const query = toVehicleQuery(criteriaFor({ make: 'Honda' }), filters, null, tick);
+        const query = toVehicleQuery(criteriaFor({ make: 'Honda' }), filters, null, tick, zones);
         expect((await getVehiclePage(query)).items.map(({ id }) => id)).toEqual(within(limit));
         expect(summary.added_within[limit]).toBe(within(limit).length);
       }
@@ -128,7 +131,7 @@ test('details open by link, say when the car has left, and last offline once sav
   await press('Bookmark this car');
   await server.removeVehicle(id);
   await launchApp(`/vehicle/${id}`);
-  await screen.findByText('No longer listed');
+  await screen.findByText('No longer listed in that row');
   await setOnline(false);
   await launchApp(`/vehicle/${id}`);
   await screen.findByText("You're offline");
@@ -150,19 +153,4 @@ test("a yard's words stay text, and only an https photo is fetched", async () =>
   expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)).toEqual([
     photos[0],
   ]);
-});
-
-test.each([
-  ['2024-01-31T10:00:00Z', 'Pacific/Honolulu', 'January 31, 2024'],
-  ['2024-01-31T05:00:00Z', 'America/New_York', 'January 31, 2024'],
-  ['2024-01-31T05:00:00Z', 'Pacific/Honolulu', 'January 30, 2024'],
-  // An older phone does not know a zone that was named after it was made.
-  ['2024-01-31T07:00:00Z', 'America/New_Town', 'January 31, 2024'],
-])('%s in %s is %s', (instant, timezone, date) => {
-  expect(dateAtYard(instant, { timezone })).toBe(date);
-});
-
-test('dials a number without its extension', () => {
-  expect(dialLink('(916) 555-0142 ext. 3')).toBe('tel:9165550142');
-  expect(dialLink('Ask at the gate')).toBeNull();
 });

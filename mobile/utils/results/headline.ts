@@ -1,8 +1,16 @@
 import type { VehicleSummary } from '@junkyard/contract';
-import { describeYardScope, type SearchCriteria } from '@/utils/search/criteria';
-import type { ResultFilters } from './filters';
 import { formatDistance, type DistanceUnit } from '@/utils/location/units';
+import { describeYardScope, type SearchCriteria } from '@/utils/search/criteria';
+import { describeChoice, type VehicleChoice } from '@/utils/search/vehicleChoice';
 import { countOf, formatCount } from '@/utils/wording';
+import type { ResultFilters } from './filters';
+import { shownChoices } from './shownVehicles';
+import { SORT_LABELS } from './sorts';
+
+/** Without what the filters can take off, which their chips show for as long as it holds. */
+export function searchedTitle(choice: VehicleChoice): string {
+  return describeChoice({ ...choice, attributes: {}, related: false });
+}
 
 /** "15 vehicles", or under a distance limit "12 within 50 mi · 340 anywhere". */
 export function totalsLine(
@@ -20,7 +28,7 @@ export function totalsLine(
 
 /** "3 new · 2 since your last search". */
 export function arrivalsLine(summary: VehicleSummary, repeated: boolean): string {
-  const count = (cars: number): string => (cars === 0 ? 'none' : formatCount(cars));
+  const count = (vehicles: number): string => (vehicles === 0 ? 'none' : formatCount(vehicles));
   const fresh = summary.new_count === 0 ? 'None new' : `${count(summary.new_count)} new`;
   return repeated ? `${fresh} · ${count(summary.unseen_count)} since your last search` : fresh;
 }
@@ -28,18 +36,30 @@ export function arrivalsLine(summary: VehicleSummary, repeated: boolean): string
 /** "All yards · newest first". The filters' chips scroll away, so this line counts them. */
 export function scopeLine(
   { kind, criteria }: { kind: string; criteria: SearchCriteria },
+  filters: ResultFilters,
   filterCount: number,
-  sort: ResultFilters['sort'],
 ): string {
   const scope = kind === 'yard' ? 'Yard inventory' : describeYardScope(criteria.yard_ids);
   // Under a filter, "All yards" may no longer be true.
   const scopeHolds = criteria.yard_ids.length > 0 || filterCount === 0;
   return [
-    criteria.vehicles.some(({ related }) => related) && 'With related',
+    shownChoices(criteria, filters).some(({ choice }) => choice.related) && 'With related',
     scopeHolds && scope,
     filterCount > 0 && countOf(filterCount, 'filter'),
-    sort === 'newest' ? 'newest first' : 'nearest first',
+    filters.view === 'yards' ? 'in walking order' : SORT_LABELS[filters.sort].toLowerCase(),
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** "2 arrived, 1 left", from a list's total and a later count of it. Null when it is the same. */
+export function describeUpdate(total: number, later: VehicleSummary): string | null {
+  // A vehicle that returns to a list adds to the total and is no arrival.
+  const arrived = Math.max(later.unseen_count, later.total - total);
+  const left = total + arrived - later.total;
+  const changes = [
+    arrived > 0 && `${formatCount(arrived)} arrived`,
+    left > 0 && `${formatCount(left)} left`,
+  ];
+  return changes.filter(Boolean).join(', ') || null;
 }

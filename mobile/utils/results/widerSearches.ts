@@ -1,8 +1,14 @@
-import { relatedWithin, type Generation } from '@junkyard/contract';
-import { criteriaFor, type SearchCriteria } from '@/utils/search/criteria';
-import { describeYears } from '@/utils/search/vehicleChoice';
-import { NO_FILTERS, type ResultFilters } from './filters';
+import type { Generation } from '@junkyard/contract';
+import type { SearchCriteria } from '@/utils/search/criteria';
 import type { ActiveFilter } from './filterChips';
+import { layoutOf, NO_FILTERS, searchedFilters, type ResultFilters } from './filters';
+import { shownCriteria } from './shownVehicles';
+import { likelyChoices, unlikelyChoices, type WiderChoice } from './widerChoices';
+
+export interface SearchList {
+  criteria: SearchCriteria;
+  filters: ResultFilters;
+}
 
 /** Stays inside the submitted search, so it is free. */
 export interface Loosening {
@@ -10,90 +16,92 @@ export interface Loosening {
   filters: ResultFilters;
 }
 
-/** Leaves the submitted make, model, years or yards, so it is a new search. */
-export interface Widening {
-  label: string;
-  detail: string;
-  criteria: SearchCriteria;
-}
+const cleared = (filters: ResultFilters): ResultFilters => ({
+  ...NO_FILTERS,
+  ...layoutOf(filters),
+});
 
 export function loosenings(filters: ResultFilters, active: readonly ActiveFilter[]): Loosening[] {
   const each = active.map(({ offer, removal }) => ({
     label: offer,
     filters: { ...filters, ...removal },
   }));
-  const all = { label: 'Clear all filters', filters: { ...NO_FILTERS, sort: filters.sort } };
+  const all = { label: 'Clear all filters', filters: cleared(filters) };
   return active.length > 1 ? [...each, all] : each;
 }
 
-/** The searched years, stretched to the ends of the generations that they touch. */
-function wholeGenerations(
-  criteria: SearchCriteria,
-  generations: readonly Generation[],
-): Widening | null {
-  const [choice] = criteria.vehicles;
-  const { year_from, year_to } = choice;
-  const touched = generations.filter(
-    (each) => each.year_from <= (year_to ?? Infinity) && each.year_to >= (year_from ?? -Infinity),
-  );
-  if (touched.length === 0) return null;
-  const years = {
-    year_from: year_from && Math.min(year_from, ...touched.map((each) => each.year_from)),
-    year_to: year_to && Math.max(year_to, ...touched.map((each) => each.year_to)),
-  };
-  if (years.year_from === year_from && years.year_to === year_to) return null;
-  const names = touched.length === 1 ? touched[0]?.label : `${touched.length} generations`;
-  return {
-    label: touched.length === 1 ? 'The whole generation' : 'The whole generations',
-    detail: `${describeYears(years)} · ${names}`,
-    criteria: criteriaFor({ ...choice, ...years }, criteria.yard_ids),
-  };
+/** One way to run a wider search. It is worth a search if it finds more than `baseline`. */
+export interface Attempt extends SearchList {
+  detail: string;
+  baseline: SearchList;
 }
 
-function withRelated(
-  criteria: SearchCriteria,
-  generations: readonly Generation[],
-  label: string,
-): Widening | null {
-  const [choice] = criteria.vehicles;
-  const related = relatedWithin(generations, choice.year_from, choice.year_to);
-  if (choice.related || related.length === 0) return null;
-  const names = [...new Set(related.map(({ make, model }) => `${make} ${model}`))].join(', ');
-  const detail = [describeYears(choice), `with ${names}`].filter(Boolean).join(' · ');
-  return { label, detail, criteria: criteriaFor({ ...choice, related: true }, criteria.yard_ids) };
+/** Leaves the submitted make, model, years or yards, so it is a new search. */
+export interface Widening {
+  label: string;
+  /** Each loosens more than the last. The first that is worth a search is offered. */
+  attempts: Attempt[];
 }
 
-/** The wider searches whose cars are likely to share parts. */
-export function likelyWidenings(
-  criteria: SearchCriteria,
-  generations: readonly Generation[],
-): Widening[] {
-  const generation = wholeGenerations(criteria, generations);
-  return [
-    generation,
-    withRelated(criteria, generations, 'Related vehicles'),
-    generation && withRelated(generation.criteria, generations, 'Generation and related vehicles'),
-  ].filter((widening) => widening !== null);
+/** The list as a new search would show it, with every filter still as the user left it. */
+function asNewSearch({ criteria, filters }: SearchList, wider?: WiderChoice): SearchList {
+  const vehicles = wider ? ([wider.choice] as const) : shownCriteria(criteria, filters).vehicles;
+  const next: SearchCriteria = { vehicles: [...vehicles], yard_ids: criteria.yard_ids };
+  const { yard_ids, with_unknown, added_within_days, max_distance } = filters;
+  const kept = { ...layoutOf(filters), yard_ids, with_unknown, added_within_days, max_distance };
+  return { criteria: next, filters: { ...searchedFilters(next), ...kept } };
 }
 
-/** Wider searches, from the likeliest donor to the least. */
+interface Scope {
+  words: string | null;
+  loosen: (list: SearchList) => SearchList;
+}
+
+const AS_IT_IS: Scope = { words: null, loosen: (list) => list };
+const EVERY_YARD: Scope = {
+  words: 'at every yard',
+  loosen: ({ criteria, filters }) => ({
+    criteria: { ...criteria, yard_ids: [] },
+    filters: { ...filters, yard_ids: [] },
+  }),
+};
+const NO_FILTER: Scope = {
+  words: 'at every yard, with no filters',
+  loosen: ({ criteria, filters }) => ({
+    criteria: { ...criteria, yard_ids: [] },
+    filters: cleared(filters),
+  }),
+};
+
+/** Wider searches, from the likeliest donor to the least. An empty list tries much harder. */
 export function widenings(
-  criteria: SearchCriteria,
+  list: SearchList,
   generations: readonly Generation[],
+  isEmpty: boolean,
 ): Widening[] {
-  const [choice] = criteria.vehicles;
-  const candidates: (Widening | false)[] = [
-    criteria.yard_ids.length > 0 && {
-      label: 'Other yards',
-      detail: 'The same vehicle at every yard',
-      criteria: { ...criteria, yard_ids: [] },
-    },
-    ...likelyWidenings(criteria, generations),
-    describeYears(choice) !== null && {
-      label: 'Any year',
-      detail: 'Other years may share few parts',
-      criteria: criteriaFor({ ...choice, year_from: null, year_to: null }, criteria.yard_ids),
-    },
+  const current = asNewSearch(list);
+  const [choice, ...others] = current.criteria.vehicles;
+  const wider = [
+    ...likelyChoices(choice, generations),
+    ...(isEmpty ? unlikelyChoices(choice) : []),
   ];
-  return candidates.filter((widening) => widening !== false);
+  const scopes = isEmpty ? [AS_IT_IS, EVERY_YARD, NO_FILTER] : [AS_IT_IS];
+  const byVehicle = (others.length === 0 ? wider : []).map((each) => ({
+    label: each.label,
+    attempts: scopes.map(({ words, loosen }) => ({
+      ...loosen(asNewSearch(list, each)),
+      detail: [each.detail, words].filter(Boolean).join(' · '),
+      baseline: loosen(current),
+    })),
+  }));
+  if (!isEmpty || list.criteria.yard_ids.length === 0) return byVehicle;
+  const attempts = [EVERY_YARD, NO_FILTER].map(({ words, loosen }) => {
+    const loosened = loosen(current);
+    return {
+      ...loosened,
+      detail: `The same search ${words}`,
+      baseline: { criteria: current.criteria, filters: loosened.filters },
+    };
+  });
+  return [{ label: 'Other yards', attempts }, ...byVehicle];
 }

@@ -40,5 +40,3 @@ export function dateAtYard(dayStart: string, yard: Pick<Yard, 'timezone'>): stri
     return dateInWords(Date.parse(dayStart) + DAY_MS / 2, 'UTC');
   }
 }
-
-export { listUpdatedAgo, listWarning as staleWarning } from './yardStatus';

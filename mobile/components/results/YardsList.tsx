@@ -1,0 +1,94 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { VehicleRow } from '@/components/vehicle/VehicleRow';
+import { CORNER, GAP } from '@/constants/theme';
+import { useYards } from '@/hooks/location/useYards';
+import { useListedProps } from '@/hooks/results/useListedProps';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { groupByYard, toYardRows, type YardGroup, type YardRow } from '@/utils/results/yardGroups';
+import { ListFrame, type ListViewProps } from './ListFrame';
+import { YardGroupEnd, YardGroupHead } from './YardGroupParts';
+
+/** With more vehicles than this, only the first yard starts open, so that yards can be compared. */
+const MOST_OPEN_AT_FIRST = 12;
+
+const YARD_ORDERS = [
+  { value: 'nearest', label: 'Nearest' },
+  { value: 'most', label: 'Most matches' },
+] as const;
+
+const rowKey = (row: YardRow): string =>
+  row.kind === 'vehicle' ? row.vehicle.id : `${row.kind} ${row.group.yard.id}`;
+
+/** The yards that hold a match, each with its vehicles in walking order. */
+export function YardsList({ results, selection, onOpen }: ListViewProps): ReactElement {
+  const { list, pages, change } = results;
+  const { card, hairline } = usePalette();
+  const { byId } = useYards();
+  const propsOf = useListedProps(results, selection);
+  const { vehicles, first } = pages;
+  const { yard_order } = list.filters;
+  const groups = useMemo(
+    () => groupByYard({ counts: first?.yard_counts ?? [], vehicles }, byId, list.place, yard_order),
+    [first, vehicles, byId, list.place, yard_order],
+  );
+
+  const [opened, setOpened] = useState<Record<string, boolean>>({});
+  const isOpen = (group: YardGroup): boolean =>
+    opened[group.yard.id] ?? (group === groups[0] || vehicles.length <= MOST_OPEN_AT_FIRST);
+
+  const drawRow = (row: YardRow): ReactElement => {
+    const { group } = row;
+    if (row.kind === 'vehicle') return <VehicleRow {...propsOf(row.vehicle)} />;
+    if (row.kind === 'yard') return <YardGroupHead results={results} group={group} />;
+    const toggle = (): void => setOpened({ ...opened, [group.yard.id]: !row.open });
+    return <YardGroupEnd results={results} group={group} open={row.open} onToggle={toggle} />;
+  };
+
+  return (
+    <ListFrame
+      results={results}
+      onOpen={onOpen}
+      data={toYardRows(groups, isOpen)}
+      keyExtractor={rowKey}
+      renderItem={({ item }) => (
+        <View
+          style={[styles.row, styles[item.kind], { backgroundColor: card, borderColor: hairline }]}
+        >
+          {drawRow(item)}
+        </View>
+      )}
+      lead={
+        groups.length > 1 &&
+        list.place !== null && (
+          <ChipRow label="Order of the yards" role="radiogroup" inset={GAP.lg} wrap>
+            {YARD_ORDERS.map(({ value, label }) => (
+              <Chip
+                key={value}
+                role="radio"
+                label={label}
+                selected={value === yard_order}
+                onPress={() => change({ yard_order: value })}
+              />
+            ))}
+          </ChipRow>
+        )
+      }
+    />
+  );
+}
+
+// A yard's rows join up into one card.
+const styles = StyleSheet.create({
+  row: { marginHorizontal: GAP.lg, paddingLeft: GAP.md, borderLeftWidth: 1, borderRightWidth: 1 },
+  yard: { borderTopWidth: 1, borderTopLeftRadius: CORNER.card, borderTopRightRadius: CORNER.card },
+  vehicle: {},
+  end: {
+    marginBottom: GAP.sm,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: CORNER.card,
+    borderBottomRightRadius: CORNER.card,
+  },
+});

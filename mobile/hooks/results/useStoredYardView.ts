@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { showToast } from '@/services/toast';
+import { asPages, LISTS_KEY, type ListPages } from '@/store/results/listCache';
+import type { FirstPage, ResultList } from '@/store/results/resultList';
+import { readYardView, storeYardView, yardViewKey } from '@/store/results/storedYardViews';
+
+/** Stores each view by yard that is fetched. Until one is, it gives the stored copy. */
+export function useStoredYardView(
+  list: ResultList,
+  fetched: FirstPage | undefined,
+): ListPages | undefined {
+  const isByYard = list.filters.view === 'yards';
+  const key = yardViewKey(list);
+  useEffect(() => {
+    if (!isByYard || !fetched) return;
+    storeYardView(key, fetched).catch(() =>
+      showToast('This list could not be kept for offline use'),
+    );
+  }, [isByYard, key, fetched]);
+
+  const { data } = useQuery({
+    queryKey: [LISTS_KEY, list.id, 'stored', key],
+    queryFn: async () => {
+      const page = await readYardView(list);
+      return page ? asPages(page) : null;
+    },
+    enabled: isByYard && !fetched,
+    staleTime: 0,
+  });
+  return data ?? undefined;
+}

@@ -1,0 +1,69 @@
+import {
+  distanceKm,
+  type Point,
+  type Vehicle,
+  type Yard,
+  type YardCount,
+} from '@junkyard/contract';
+import { countOf, formatCount } from '@/utils/wording';
+import type { ResultFilters } from './filters';
+
+export interface YardGroup {
+  yard: Yard;
+  counts: YardCount;
+  /** In walking order. Fewer than are counted, when the list was too long to fetch whole. */
+  vehicles: Vehicle[];
+}
+
+/** `vehicles` come by row. With no place, the yards with the most matches lead. */
+export function groupByYard(
+  list: { counts: readonly YardCount[]; vehicles: readonly Vehicle[] },
+  yards: Record<string, Yard>,
+  place: Point | null,
+  order: ResultFilters['yard_order'],
+): YardGroup[] {
+  const groups = new Map<string, YardGroup>();
+  for (const counts of list.counts) {
+    const yard = yards[counts.yard_id];
+    if (yard) groups.set(yard.id, { yard, counts, vehicles: [] });
+  }
+  list.vehicles.forEach((vehicle) => groups.get(vehicle.yard_id)?.vehicles.push(vehicle));
+  const km = ({ yard }: YardGroup): number => (place ? distanceKm(place, yard) : 0);
+  return [...groups.values()].sort((a, b) => {
+    const [nearer, fuller] = [km(a) - km(b), b.counts.count - a.counts.count];
+    return order === 'nearest' ? nearer || fuller : fuller || nearer;
+  });
+}
+
+export type YardRow =
+  | { kind: 'yard' | 'end'; group: YardGroup; open: boolean }
+  | { kind: 'vehicle'; group: YardGroup; vehicle: Vehicle };
+
+/** One flat list, so that a yard with hundreds of matches draws only those in sight. */
+export function toYardRows(
+  groups: readonly YardGroup[],
+  isOpen: (group: YardGroup) => boolean,
+): YardRow[] {
+  return groups.flatMap((group): YardRow[] => {
+    const open = isOpen(group);
+    const vehicles = open ? group.vehicles : [];
+    return [
+      { kind: 'yard', group, open },
+      ...vehicles.map((vehicle) => ({ kind: 'vehicle' as const, group, vehicle })),
+      { kind: 'end', group, open },
+    ];
+  });
+}
+
+/** "5 matches", and for several vehicles "5 matches: Civic ×3, Silverado ×2". */
+export function describeMatches(
+  { count, by_vehicle }: YardCount,
+  names: readonly string[],
+): string {
+  const matches = countOf(count, 'match', 'matches');
+  if (names.length < 2) return matches;
+  const each = by_vehicle.flatMap((found, at) =>
+    found > 0 ? `${names[at]} ×${formatCount(found)}` : [],
+  );
+  return `${matches}: ${each.join(', ')}`;
+}
