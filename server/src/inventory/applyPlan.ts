@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { ageInDays } from '@junkyard/contract';
 import type { VehicleTable, YardTable } from '../db/tables';
-import { nextSeq, removeVehicles, touchYards, writeVehicles, type Change } from './change';
+import { nextSeq, touchYards, type Change } from './change';
 import { dayIn, dayStart } from './importTime';
 import { isCorrected, isRelisted, type ImportPlan, type Revision } from './plan';
 import { rulesVersion } from './rederive';
 import { readTurnover } from './turnover';
 import { withAttributes, type ListedVehicle } from './vehicle';
+import { addVehicles, removeVehicles, updateVehicles } from './writeVehicles';
 
 /** A correction this soon after the arrival is news to the alerts that the first words missed. */
 const CORRECTION_DAYS = 7;
@@ -64,8 +65,11 @@ export async function applyPlan(
   { arriving, revised, leaving }: ImportPlan,
   { at, feed, forced = false }: Acceptance,
 ): Promise<void> {
-  await writeVehicles(change, revised, (revision) => renumbered(change, revision, at));
-  await writeVehicles(change, arriving, newVehicles(change, yard, at));
+  await updateVehicles(
+    change,
+    revised.map((revision) => renumbered(change, revision, at)),
+  );
+  await addVehicles(change, arriving, newVehicles(change, yard, at));
   const import_count = yard.import_count + 1;
   await removeVehicles(change, leaving, {
     removed_at: at,

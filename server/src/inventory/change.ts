@@ -1,8 +1,6 @@
 import { sql, type Transaction } from 'kysely';
-import { chunksOf } from '../collections';
 import { announceChange } from '../db/changes';
-import type { Database, InventoryStateTable, Tables, VehicleTable, YardTable } from '../db/tables';
-import { DERIVED_COLUMNS, LISTED_COLUMNS } from './vehicle';
+import type { Database, InventoryStateTable, Tables, YardTable } from '../db/tables';
 
 /** One transaction on the inventory, holding the lock that orders all of them. */
 export interface Change {
@@ -61,50 +59,5 @@ export async function touchYards(
     .updateTable('yards')
     .set({ ...changes, version: state.version, updated_at: stamp })
     .where('id', 'in', ids)
-    .execute();
-}
-
-const CHANGEABLE_COLUMNS = [
-  ...LISTED_COLUMNS,
-  ...DERIVED_COLUMNS,
-  'relisted_seq',
-  'corrected_seq',
-  'added_at',
-  'added_source',
-  'removed_at',
-  'removed_in_import',
-  'removed_by_force',
-  'fingerprint',
-  'version',
-] as const satisfies (keyof VehicleTable)[];
-const ASSIGNMENTS = sql.raw(CHANGEABLE_COLUMNS.map((c) => `"${c}" = excluded."${c}"`).join(', '));
-
-const ROWS_PER_STATEMENT = 500;
-
-/** The rows are made a batch at a time, so that a large yard's are never all in memory. */
-export async function writeVehicles<Item>(
-  { trx, state }: Change,
-  items: readonly Item[],
-  rowOf: (item: Item) => VehicleTable,
-): Promise<void> {
-  for (const batch of chunksOf(items, ROWS_PER_STATEMENT)) {
-    const rows = batch.map((item) => ({ ...rowOf(item), version: state.version }));
-    await sql`
-      insert into vehicles
-      select * from json_populate_recordset(null::vehicles, ${JSON.stringify(rows)}::text::json)
-      on conflict (seq) do update set ${ASSIGNMENTS}`.execute(trx);
-  }
-}
-
-export async function removeVehicles(
-  { trx, state }: Change,
-  vehicles: readonly Pick<VehicleTable, 'seq'>[],
-  removal: Pick<VehicleTable, 'removed_at' | 'removed_in_import' | 'removed_by_force'>,
-): Promise<void> {
-  if (vehicles.length === 0) return;
-  await trx
-    .updateTable('vehicles')
-    .set({ ...removal, version: state.version })
-    .where(sql<boolean>`seq = any(${vehicles.map(({ seq }) => seq)}::bigint[])`)
     .execute();
 }

@@ -4,12 +4,13 @@ import { catalogueVersion, type Catalogue } from '../catalogue';
 import { chunksOf } from '../collections';
 import type { Database, YardTable } from '../db/tables';
 import { vinTableVersion } from '../vin';
-import { changeInventory, touchYards, writeVehicles, type Change } from './change';
+import { changeInventory, touchYards, type Change } from './change';
 import { currentCatalogue } from './currentCatalogue';
 import type { Revision } from './plan';
 import { readVehicles } from './storedVehicles';
 import { readTurnover } from './turnover';
 import { derive, DERIVED_COLUMNS } from './vehicle';
+import { updateVehicles } from './writeVehicles';
 
 /** Raise it when this folder derives something differently, stays included. */
 const OWN_RULES = 1;
@@ -36,7 +37,10 @@ export async function rederiveVehicles(
     const revised = stored
       .map((before) => ({ before, after: { ...before, ...derive(before, catalogue) } }))
       .filter(({ before, after }) => DERIVED_COLUMNS.some((name) => before[name] !== after[name]));
-    await writeVehicles(change, revised, ({ after }) => after);
+    await updateVehicles(
+      change,
+      revised.map(({ after }) => after),
+    );
     if (onRevised) revised.forEach(onRevised);
   }
 }

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
+import { ATTRIBUTE_NAMES } from '@junkyard/contract';
 import { listingAttributes } from '../attributes';
 import { cleanVin, foldColor, type Catalogue } from '../catalogue';
 import type { VehicleTable } from '../db/tables';
-import { VIN_ATTRIBUTE_NAMES } from '../vin/facts';
 import type { Listing } from './records';
 
 export const FINGERPRINT_LENGTH = 12;
@@ -19,7 +19,7 @@ const DETAILS = [
 ] as const;
 
 /** The color is folded as it is read. For the others the yard's words are kept. */
-const WORDED_ATTRIBUTES = VIN_ATTRIBUTE_NAMES;
+const WORDED_ATTRIBUTES = ATTRIBUTE_NAMES.filter((name) => name !== 'color');
 
 /** What the yard said of a vehicle, but for its date. */
 export const LISTED_COLUMNS = [

@@ -1,9 +1,10 @@
 import { hash, randomUUID } from 'node:crypto';
 import { distanceKm } from '@junkyard/contract';
-import zoneAt from '@photostructure/tz-lookup';
+import coarseZoneAt from '@photostructure/tz-lookup';
 import { sql } from 'kysely';
 import type { Database, YardTable } from '../db/tables';
 import { groupBy } from '../collections';
+import { timeZoneAt } from '../geocode';
 import { changeInventory, type Change } from './change';
 import { looseKey, Refusal, type YardRecord } from './records';
 
@@ -88,7 +89,9 @@ function mergeRecord(
   stamp: Date,
 ): YardTable {
   const { name, lat, lng } = record;
-  const staysPut = stored?.lat === lat && stored.lng === lng;
+  // A zone that is just the world map's was guessed, and the place data may know better.
+  const keepsZone =
+    stored?.lat === lat && stored.lng === lng && stored.timezone !== coarseZoneAt(lat, lng);
   return {
     ...(stored ?? { ...NEVER_IMPORTED, updated_at: stamp }),
     id,
@@ -98,7 +101,7 @@ function mergeRecord(
     code: record.code ?? stored?.code ?? null,
     chain: record.chain ?? stored?.chain ?? null,
     address: record.address ?? stored?.address ?? '',
-    timezone: record.timezone ?? (staysPut ? stored.timezone : zoneAt(lat, lng)),
+    timezone: record.timezone ?? (keepsZone ? stored.timezone : timeZoneAt(record)),
     phone: record.phone ?? stored?.phone ?? null,
     hours: record.hours ?? stored?.hours ?? null,
     website: record.website ?? stored?.website ?? null,

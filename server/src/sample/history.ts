@@ -2,9 +2,10 @@ import { DAY_MS } from '@junkyard/contract';
 import type { Database } from '../db/tables';
 import { currentCatalogue } from '../inventory';
 import { applyPlan, newVehicles } from '../inventory/applyPlan';
-import { changeInventory, writeVehicles } from '../inventory/change';
+import { changeInventory } from '../inventory/change';
 import { dayIn } from '../inventory/importTime';
 import { readListing } from '../inventory/vehicle';
+import { addVehicles } from '../inventory/writeVehicles';
 import { cycle } from './chance';
 import { sampleStays } from './inventory';
 import type { SampleYard } from './yards';
@@ -46,7 +47,7 @@ export function writeHistory(
     const stays = sampleStays(yard, { cars, day }, HISTORY_DAYS).sort(
       (first, second) => second.arrived - first.arrived,
     );
-    await writeVehicles(change, stays, ({ listing, arrived, left }) => {
+    await addVehicles(change, stays, ({ listing, arrived, left }) => {
       const newVehicle = cycle(imports, Math.max(0, HISTORY_DAYS - arrived));
       const vehicle = newVehicle(readListing(listing, catalogue, day));
       if (left < 0) return vehicle;

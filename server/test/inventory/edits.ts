@@ -1,9 +1,10 @@
 import type { Database } from '../../src/db/tables';
 import { currentCatalogue, type Listing } from '../../src/inventory';
 import { newVehicles } from '../../src/inventory/applyPlan';
-import { changeInventory, touchYards, writeVehicles } from '../../src/inventory/change';
+import { changeInventory, touchYards } from '../../src/inventory/change';
 import { dayIn } from '../../src/inventory/importTime';
 import { readListing } from '../../src/inventory/vehicle';
+import { addVehicles } from '../../src/inventory/writeVehicles';
 
 /** Adds arrivals to a yard and leaves its other vehicles alone. Gives their ids, in order. */
 export function addArrivals(db: Database, yardId: string, listings: Listing[], at = new Date()) {
@@ -23,7 +24,7 @@ export function addArrivals(db: Database, yardId: string, listings: Listing[], a
     const rows = listings.map((listing) =>
       newVehicle(readListing(listing, catalogue, dayIn(at, yard.timezone))),
     );
-    await writeVehicles(change, rows, (row) => row);
+    await addVehicles(change, rows, (row) => row);
     await touchYards(change, [yardId]);
     return rows.map(({ id }) => id);
   });

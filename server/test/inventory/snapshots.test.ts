@@ -99,6 +99,15 @@ onBothDatabases('a load', (freshDatabase) => {
     ]);
   });
 
+  it('stores any printable text as it is', async () => {
+    const yard = await newYard(await freshDatabase());
+    const words = ['a,b', '"', '""', '\\', '\\"x', '(,)', '{}', ' ', 'NULL', "'; --", 'é\u2028🚗'];
+    await yard.load(words.map((word) => car({ engine: word, body: word })));
+    expect(await yard.all()).toMatchObject(
+      words.map((word) => ({ engine: word, listed_attributes: { body: word }, trim: null })),
+    );
+  });
+
   it('corrects a date without a new arrival', async () => {
     const yard = await newYard(await freshDatabase());
     await yard.load([car({ added_on: '2025-05-20' })]);

@@ -54,6 +54,19 @@ onBothDatabases('yards', (freshDatabase) => {
     expect(await yard.all()).toMatchObject([{ added_at: new Date('2025-05-20T07:00Z') }]);
   });
 
+  it('lose a zone that was wrongly guessed, and keep one that was given', async () => {
+    const db = await freshDatabase();
+    const yuma = { name: 'Dune Parts', lat: 32.693, lng: -114.628 };
+    for (const [stored, zone] of [
+      ['America/Los_Angeles', 'America/Phoenix'],
+      ['America/Denver', 'America/Denver'],
+    ]) {
+      const yard = await newYard(db, { ...yuma, timezone: stored });
+      await upsertYards(db, [yuma]);
+      expect((await yard.row()).timezone).toBe(zone);
+    }
+  });
+
   it('replace the sample, and bar it from then on', async () => {
     const db = await freshDatabase();
     const state = () => db.selectFrom('inventory_state').selectAll().executeTakeFirstOrThrow();
