@@ -56,13 +56,13 @@ onBothDatabases('yards', (freshDatabase) => {
 
   it('lose a zone that was wrongly guessed, and keep one that was given', async () => {
     const db = await freshDatabase();
-    const yuma = { name: 'Dune Parts', lat: 32.693, lng: -114.628 };
+    const williston = { name: 'Prairie Parts', lat: 48.147, lng: -103.618 };
     for (const [stored, zone] of [
-      ['America/Los_Angeles', 'America/Phoenix'],
-      ['America/Denver', 'America/Denver'],
+      ['America/Denver', 'America/Chicago'],
+      ['America/Regina', 'America/Regina'],
     ]) {
-      const yard = await newYard(db, { ...yuma, timezone: stored });
-      await upsertYards(db, [yuma]);
+      const yard = await newYard(db, { ...williston, timezone: stored });
+      await upsertYards(db, [williston]);
       expect((await yard.row()).timezone).toBe(zone);
     }
   });
