@@ -19,8 +19,6 @@ interface YardPickerProps {
   /** Empty means all yards. */
   yardIds: string[];
   onChange: (yardIds: string[]) => void;
-  /** Offers only these, when there are any. */
-  among?: readonly string[];
   /** The matches by yard id. A yard that is not among them is not offered. */
   counts?: Readonly<Record<string, number>>;
 }
@@ -45,7 +43,6 @@ export function YardPicker(props: YardPickerProps): ReactElement {
 function YardSheet({
   yardIds,
   onChange,
-  among = [],
   counts,
   onClose,
 }: YardPickerProps & { onClose: () => void }): ReactElement {
@@ -55,8 +52,7 @@ function YardSheet({
   // A closed or empty yard has a line only to be unticked, and keeps it until the sheet closes.
   const [chosenAtFirst] = useState(yardIds);
   const isOffered = (yard: Yard): boolean =>
-    (among.length === 0 || among.includes(yard.id)) &&
-    (!counts || yard.id in counts || chosenAtFirst.includes(yard.id));
+    !counts || yard.id in counts || chosenAtFirst.includes(yard.id);
   const yards = withDistances(active.filter(isOffered), place);
   const inRange = yards.filter(({ km }) => km !== null && isInRange(km, radiusKm));
   const full = yardIds.length >= MAX_YARD_IDS;

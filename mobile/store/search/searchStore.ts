@@ -24,7 +24,6 @@ const searchRecordSchema = z.pipe(
     filters: resultFiltersSchema,
     started_at: z.number(),
     head_seq: z.number(),
-    seen_seq: z.nullable(z.number()),
     /** For each vehicle, the `head_seq` of the last search for it; null for its first. */
     seen_seqs: z.array(z.nullable(z.number())),
   }),
@@ -57,13 +56,13 @@ export function seenSeqs(
 
 /** A search and its charge are saved in one write, so a kill keeps both or neither. */
 export function recordSearch(
-  record: Omit<SearchRecord, 'seen_seq' | 'seen_seqs'>,
+  record: Omit<SearchRecord, 'seen_seqs'>,
   dayToCharge: string | null,
 ): Promise<boolean> {
   const { cars } = useMyCarStore.getState();
   return useSearchStore.update(({ searches, spent, shown_id }) => {
     const seen_seqs = seenSeqs(record.criteria, searches);
-    const all = [{ ...record, seen_seq: seen_seqs[0] ?? null, seen_seqs }, ...searches];
+    const all = [{ ...record, seen_seqs }, ...searches];
     // However long ago one of My cars was searched, its arrivals count from then.
     const lastOfMyCars = cars.map(({ choice }) => lastSearchOf(all, choice, []));
     return {
@@ -89,8 +88,4 @@ export function markSearchShown(id: string): void {
 export function countedSearch({ searches, shown_id }: SearchState): SearchRecord | null {
   const fromForm = searches.filter(({ kind }) => kind === 'search');
   return fromForm.find(({ id }) => id === shown_id) ?? fromForm[0] ?? null;
-}
-
-export function lastCriteria(state: SearchState): SearchCriteria | null {
-  return countedSearch(state)?.criteria ?? null;
 }
