@@ -7,7 +7,7 @@ test('the second tap on Search at the limit does not buy Premium', async ({ page
   await spendAllSearches(page);
   const buy = button(page, /^Buy/);
   const spot = await button(page, 'Search').boundingBox();
-  await doubleTap(button(page, 'Search'), () => buy.click({ trial: true }));
+  await doubleTap(button(page, 'Search'), () => buy.hover({ trial: true }));
   const under = await buy.boundingBox();
   expect(Math.abs(under.y - spot.y)).toBeLessThan(spot.height / 2);
   await button(page, 'Back').click();
@@ -17,7 +17,7 @@ test('the second tap on Search at the limit does not buy Premium', async ({ page
 test('the second tap on a picker neither picks from its sheet nor closes it', async ({ page }) => {
   await page.goto('/');
   await doubleTap(button(page, /^Make:/), () =>
-    page.getByRole('radio').last().click({ trial: true }),
+    page.getByRole('radio').last().hover({ trial: true }),
   );
   await expect(heading(page, 'Make')).toBeVisible();
   await button(page, 'Done').click();

@@ -42,6 +42,8 @@ test("with large text on a small phone, a pin's card comes into view", async ({ 
   await openMapAt(page, 'Sacramento, CA', 25);
   await showOn(page, DISPLAYS['large-text'], 'light');
   await settled(page);
+  await pin(page, '2 yards').click();
+  await settled(page);
   await pin(page, 'Oak Hollow').click();
   await expect(page.getByRole('heading', { name: /^Oak Hollow/ })).toBeInViewport({ ratio: 1 });
 });

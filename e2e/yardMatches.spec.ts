@@ -120,6 +120,7 @@ test("the header's count opens those cars for free, and follows a reopened searc
   await expect(cards(page)).toHaveCount(5);
   await button(page, 'Back').click();
   await openTab(page, 'Map');
-  await button(page, /^2 yards · 5 matching vehicles in range.*Free/).click();
+  await expect(shown(page, 'Show them · Free')).toBeVisible();
+  await shown(page, '2 yards · 5 matching vehicles in range').click();
   await expect(cards(page)).toHaveCount(5);
 });

@@ -46,7 +46,7 @@ test.describe('Acceptance checks', () => {
   test("9. A pin's View inventory lists only that yard's cars, newest first", async ({ page }) => {
     await openMapAt(page, 'Sacramento, CA', 25);
     await pin(page, 'Oak Hollow').click();
-    await expect(page.getByText('Uses 1 search · Searches left today: 5/5')).toBeVisible();
+    await expect(button(page, 'View inventory')).toContainText('Uses 1 search · 5 left');
     await button(page, 'View inventory').click();
     await expect(page.getByTestId('vehicle-card')).toHaveText([
       /1997 Honda Civic/,

@@ -19,8 +19,12 @@ export const tapLikeAPerson = (page: Page) =>
 /** Taps a control, waits for `opened`, and taps the same spot again. */
 export async function doubleTap(control: Locator, opened: () => Promise<unknown>) {
   const { mouse } = control.page();
-  await control.click();
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const spot = [x + width / 2, y + height / 2] as const;
+  await mouse.click(...spot);
   await opened();
+  await mouse.move(...spot);
   await mouse.down({ clickCount: 2 });
   await mouse.up({ clickCount: 2 });
 }

@@ -19,6 +19,8 @@ interface ScreenFrameProps extends ScreenHeaderProps {
   scrollRef?: Ref<ScrollView>;
   /** Stays in view below the content, above the keyboard and the home bar. */
   footer?: ReactNode;
+  /** The content ends in a bar of its own, whose color runs on under the home bar. */
+  bar?: boolean;
   children?: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function ScreenFrame({
   scroll = true,
   scrollRef,
   footer,
+  bar = Boolean(footer),
   children,
   ...header
 }: ScreenFrameProps): ReactElement {
@@ -75,9 +78,7 @@ export function ScreenFrame({
           <View style={[styles.footerContent, styles.column]}>{footer}</View>
         </ScrollView>
       ) : null}
-      <View
-        style={{ height: bottomInset, backgroundColor: footer ? palette.card : palette.page }}
-      />
+      <View style={{ height: bottomInset, backgroundColor: bar ? palette.card : palette.page }} />
     </KeyboardAvoidingView>
   );
 }

@@ -8,8 +8,9 @@ const LINE_HEIGHT = 14;
 const LABEL_GAP = 14;
 /** On the place, else just below a marker that stands on it. */
 const OFFSETS = [0, 9, 16];
-/** The first name matters most, and may stand above its marker too. */
-const FIRST_OFFSETS = [...OFFSETS, -16];
+/** Farther off, for the first name, which matters most, and close in, where that is a short way. */
+const WIDE_OFFSETS = [...OFFSETS, -16, 45];
+export const CLOSE_SCALE = 150_000;
 const COMPASS = ['east', 'north', 'west', 'south'];
 
 export interface MapLabel extends Spot {
@@ -48,7 +49,7 @@ export function placeLabels(
       continue;
     const halfWidth = (name.length * LETTER_WIDTH) / 2;
     const x = Math.min(Math.max(spot.x, halfWidth), view.width - halfWidth);
-    const box = (place === places[0] ? FIRST_OFFSETS : OFFSETS)
+    const box = (place === places[0] || view.scale >= CLOSE_SCALE ? WIDE_OFFSETS : OFFSETS)
       .map((offset) => ({
         x,
         y: spot.y + offset,

@@ -7,12 +7,11 @@ import { useTownsAround } from '@/hooks/map/useTownsAround';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { yardName } from '@/utils/location/yardName';
 import type { Cluster } from '@/utils/map/clusters';
-import { describeSurroundings, labelCenter, placeLabels } from '@/utils/map/labels';
+import { CLOSE_SCALE, describeSurroundings, labelCenter, placeLabels } from '@/utils/map/labels';
 import { toScreen, toWorld, type Viewport } from '@/utils/map/viewport';
 
 export const DOT_SIZE = 16;
 const LABEL_WIDTH = 320;
-const YARD_NAMES_FROM_SCALE = 150_000;
 
 /** What names keep clear of. */
 const PIN_HALF = { halfWidth: 22, halfHeight: 18 };
@@ -30,7 +29,7 @@ export function OutlineLabels({ view, pins, origin, margins }: OutlineLabelsProp
   const unit = useDistanceUnit();
   const towns = useTownsAround(labelCenter(view, origin));
   const yards = pins
-    .filter(({ entries }) => entries.length === 1 && view.scale >= YARD_NAMES_FROM_SCALE)
+    .filter(({ entries }) => entries.length === 1 && view.scale >= CLOSE_SCALE)
     .map(({ entries: [{ yard }] }) => ({ lat: yard.lat, lng: yard.lng, label: yardName(yard) }));
   const leading = origin ? [origin, ...yards] : yards;
   const dot = origin && toScreen(view, toWorld(origin));
@@ -38,7 +37,7 @@ export function OutlineLabels({ view, pins, origin, margins }: OutlineLabelsProp
     ...pins.map(({ x, y }) => ({ x, y: y - PIN_HALF.halfHeight, ...PIN_HALF })),
     ...(dot ? [{ ...dot, halfWidth: DOT_SIZE / 2, halfHeight: DOT_SIZE / 2 }] : []),
     { x: view.width, y: view.height, ...BUTTON_CORNER },
-    { x: 0, y: 0, halfWidth: HEADER_WIDTH, halfHeight: margins.top - PIN_HALF.halfHeight * 2 },
+    { x: 0, y: 0, halfWidth: HEADER_WIDTH, halfHeight: margins.top - PIN_HALF.halfHeight },
   ]);
   const showsATown = labels.some(({ place }) => !yards.includes(place));
   return (
