@@ -4,7 +4,8 @@ import { getVehiclePage, getYardCounts } from '@/services/repositories/vehicles'
 import { getYards } from '@/services/repositories/yards';
 import { criteriaFor, toVehicleFilter } from '@/utils/search/criteria';
 import { toMapYards, tallyRange } from '@/utils/map/mapYards';
-import { startingFilters, toVehicleQuery } from '@/utils/results/filters';
+import { startingFilters } from '@/utils/results/filters';
+import { toVehicleQuery } from '@/utils/results/query';
 import { withStandIn } from '../support/server';
 
 const server = withStandIn();
