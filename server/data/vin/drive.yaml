@@ -235,6 +235,7 @@ Volvo:
   - { models: 'S40, V50, S60, V70', years: 2001-2009, at: 5, 2WD: '[SW]', 4WD: '[HJZ]' }
   - { models: XC90, years: 2003-2009, at: 5, 2WD: '[NY]', 4WD: '[MTZ]' }
   - { models: 'XC60, XC70, XC90', years: 2010-2014, at: 8, 2WD: '[LY]', 4WD: '[TZ]' }
+  - { models: 'C30, V40', 2WD: . }
   - { models: XC70, years: 2003-2010, 4WD: . }
 Land Rover:
   - { 4WD: . }

@@ -18,7 +18,7 @@ const USUAL_DOORS: Partial<Record<Body, number>> = { Sedan: 4, Coupe: 2, Convert
  * for several models, which give one character different meanings. So the model's own schemas lead,
  * the shared ones follow, and those of other models are left out.
  */
-export function matchingFacts(vin: string, year: number): PatternFacts[] {
+function matchingFacts(vin: string, year: number): PatternFacts[] {
   const matches: { facts: PatternFacts; score: number; schema: Schema }[] = [];
   for (const schema of schemasOf(vin, year)) {
     for (const { keys, facts } of schema.patterns) {

@@ -38,7 +38,7 @@ export interface PatternTable {
   schemas: string[];
 }
 
-export const MAKER_CODE_LENGTH = 3;
+const MAKER_CODE_LENGTH = 3;
 
 const table = once(() => readBuiltFile<PatternTable>('patterns'));
 
