@@ -1,9 +1,10 @@
 import { button, cards, heading, radio, searchFor, setLocation } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { checkbox } from './support/results';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-test('heads cars by age, filters them, and opens one with its neighbours', async ({ page }) => {
+test('heads cars by age, filters them, and opens one', async ({ page }) => {
   await searchFor(page, '96-00 civic');
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'Today',
@@ -13,26 +14,29 @@ test('heads cars by age, filters them, and opens one with its neighbours', async
     'Date unknown',
   ]);
   await expect(page.getByText('4 new')).toBeVisible();
-  await expect(cards(page).nth(2)).toBeInViewport({ ratio: 0.5 });
+  await expect(cards(page).nth(4)).toBeInViewport({ ratio: 1 });
+  await expect(radio(page, '30 days · 8')).toBeInViewport({ ratio: 1 });
   await expect(cards(page).filter({ hasText: 'High Desert' })).toContainText('updated 5 days ago');
 
   await radio(page, '7 days · 6').click();
   await expect(cards(page)).toHaveCount(6);
   await button(page, /^Filters/).click();
   await expect(radio(page, 'Nearest first')).toBeDisabled();
-  await radio(page, 'Red · 2').click();
+  await checkbox(page, 'Red · 2').click();
   await button(page, 'Show 2 vehicles').click();
   await cards(page).first().click();
 
   await expect(page.getByRole('heading', { name: '1998 Honda Civic' })).toBeVisible();
   await expect(page.getByText('1HGEJ814XWL012345')).toBeVisible();
-  await expect(button(page, /^2000 Honda Civic.*Row 14$/)).toBeVisible();
+  // The yard's other Civics are not red.
+  await expect(heading(page, 'Other matches at this yard')).toHaveCount(0);
 });
 
 test('a location set from Results gives both counts and the distance sort', async ({ page }) => {
   await searchFor(page, '96-00 civic');
   await setLocation(page, 'Sacramento, CA');
   await expect(page.getByText('5 within 50 mi · 9 anywhere')).toBeVisible();
+  await expect(radio(page, /^30 days/)).toBeInViewport({ ratio: 1 });
   await button(page, 'Remove filter: Within 50 mi').click();
   await button(page, /^Filters/).click();
   await radio(page, 'Nearest first').click();
@@ -45,7 +49,7 @@ test('a dead end leads to related cars, which say why they are shown', async ({ 
   await searchFor(page, '05 silverado');
   await expect(page.getByText('No vehicles match')).toBeVisible();
   await expect(button(page, /^The whole generation, 2 vehicles/)).toBeVisible();
-  await expect(page.getByText(/Uses 1 search.*4\/5/)).toBeVisible();
+  await expect(button(page, /^The whole generation/)).toContainText('Uses 1 search · 4 left');
   await button(page, /^Generation and related vehicles, 4 vehicles/).click();
   await cards(page).filter({ hasText: '2005 GMC Sierra' }).click();
   await expect(page.getByText(/built on the same platform/)).toBeVisible();
@@ -92,4 +96,33 @@ test('a later page that fails keeps the list, and Retry goes on', async ({ page,
   await server.setSwitches({});
   await button(page, 'Retry').click();
   await scrollTo('Create alert for this', 'Date unknown');
+});
+
+test('a wide window shows the details beside the list', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await searchFor(page, '96-00 civic');
+  const pane = page.getByRole('region', { name: 'Vehicle details' });
+  await cards(page).filter({ hasText: 'Row 14' }).click();
+  await expect(pane.getByRole('heading', { name: '2000 Honda Civic' })).toBeVisible();
+  await pane.getByRole('button', { name: /^Row 15, 1996 Honda Civic/ }).click();
+  await expect(pane.getByRole('heading', { name: '1996 Honda Civic' })).toBeVisible();
+  await expect(page).toHaveURL(/\/results\//);
+});
+
+test('long unbroken text stays clear of the bookmark', async ({ page, server }) => {
+  const name = 'W'.repeat(80);
+  await server.addYard({ name, lat: 40, lng: -100 });
+  await server.addVehicles(name, [{ year: 1987, make: 'Saab', model: '900', row_label: name }]);
+  await searchFor(page, 'saab');
+  const bookmark = await button(page, 'Bookmark 1987 Saab 900').boundingBox();
+  for (const text of [name, `Row ${name}`]) {
+    const { x, width } = await cards(page).getByText(text, { exact: true }).boundingBox();
+    expect(x + width).toBeLessThanOrEqual(bookmark.x);
+  }
+});
+
+test('"Edit search" returns to the form as it was searched', async ({ page }) => {
+  await searchFor(page, '96-00 civic');
+  await button(page, 'Edit search').click();
+  await expect(button(page, 'Model: Civic')).toBeVisible();
 });

@@ -10,6 +10,8 @@ import {
   isAgeWithin,
   isYardStale,
   lastAgeTick,
+  mayLeaveSoon,
+  unchangedDays,
   vehicleAge,
 } from '../src';
 
@@ -113,6 +115,22 @@ it('flags a yard from the third day without a load, and never one that was not l
   expect(isYardStale(yard, at('2025-06-04T11:59:59.999Z'))).toBe(false);
   expect(isYardStale(yard, at('2025-06-04T12:00:00.000Z'))).toBe(true);
   expect(isYardStale({ inventory_updated_at: null }, at('2025-06-04'))).toBe(false);
+});
+
+it('calls a list frozen from its seventh day without a change', () => {
+  const yard = { inventory_changed_at: '2025-06-01T12:00:00.000Z' };
+  expect(unchangedDays(yard, at('2025-06-08T11:59:59.999Z'))).toBeNull();
+  expect(unchangedDays(yard, at('2025-06-08T12:00:00.000Z'))).toBe(7);
+  expect(unchangedDays({ inventory_changed_at: null }, at('2025-06-08'))).toBeNull();
+});
+
+it.each([
+  [53, 54, false],
+  [54, 54, true],
+  [null, 54, false],
+  [400, null, false],
+])('at age %s, where vehicles leave after %s days, may leave soon: %s', (age, days, marked) => {
+  expect(mayLeaveSoon(age, { leaving_after_days: days })).toBe(marked);
 });
 
 it('puts `earliestWithin` exactly on the edge of the age', () => {
