@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import type { FastifyInstance } from 'fastify';
+import { localUrl, networkUrls } from './addresses';
 import { openDatabase } from './db/open';
 import type { Database } from './db/tables';
 import { embeddedUpkeep } from './db/upkeep';
@@ -44,12 +46,6 @@ async function checkAddress(port: number, host: string): Promise<void> {
       { cause },
     );
   }
-}
-
-function urlOf(app: FastifyInstance): string {
-  const { address, port } = app.server.address() as AddressInfo;
-  const host = { '0.0.0.0': '127.0.0.1', '::': '::1' }[address] ?? address;
-  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
 /** Runs the chores every minute, one round at a time. Gives the function that ends it. */
@@ -116,7 +112,11 @@ export async function serve(options: ServeOptions): Promise<RunningServer> {
     })());
   for (const signal of STOP_SIGNALS) process.on(signal, onSignal);
 
-  const url = urlOf(app);
+  const address = app.server.address() as AddressInfo;
+  const url = localUrl(address);
   console.log(`Junkyard Parts Search is running at ${url}`);
+  for (const each of networkUrls(address, networkInterfaces())) {
+    console.log(`On a phone on the same network, open ${each}`);
+  }
   return { url, close };
 }
