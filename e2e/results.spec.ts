@@ -95,7 +95,7 @@ test('a later page that fails keeps the list, and Retry goes on', async ({ page,
   await scrollTo("You're offline");
   await server.setSwitches({});
   await button(page, 'Retry').click();
-  await scrollTo('Create alert for this', 'Date unknown');
+  await scrollTo('List unchanged for', '2000 Honda Civic');
 });
 
 test('a wide window shows the details beside the list', async ({ page }) => {

@@ -11,6 +11,7 @@ import {
   typedField,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { checkbox } from '../support/results';
 import { header, slider } from '../support/map';
 import { keyIn, keyPress, moveFocus, tabTo } from './keys';
 import { layoutFaults } from './layout';
@@ -83,11 +84,15 @@ test('keys set the location and radius, type a search, filter and sort', async (
   await keyPress(radio(page, /^7 days/), 'Space');
   await keyPress(button(page, 'Filters'));
   await keyPress(radio(page, 'Nearest first'), 'Space');
-  await keyPress(radio(page, /^Red/), 'Space');
+  await keyPress(checkbox(page, /^Red/), 'Space');
   await keyPress(button(page, 'Show 2 vehicles'));
   await expect(button(page, 'Filters')).toBeFocused();
   await keyPress(button(page, 'Remove filter: Red'));
   await expect(cards(page)).toHaveText([/5 mi/, /5 mi/, /20 mi/, /20 mi/, /60 mi/]);
+  await keyPress(button(page, 'By yard'));
+  await keyPress(radio(page, 'Most matches'), 'Space');
+  await keyPress(button(page, /^Row 14, 2000 Honda Civic/));
+  await expect(heading(page, 'Vehicle details')).toBeFocused();
 });
 
 test('keys choose a yard and open its inventory', async ({ page }) => {

@@ -50,6 +50,7 @@ export const RESULT_TOURS: Tours = {
     await searchFor(page, '96-00 civic');
     await button(page, 'Filters').click();
     await checkbox(page, /^Coupe/).click();
+    await scene('filters, attributes', button(page, 'Show 6 vehicles'));
     await button(page, 'Show 6 vehicles').click();
     await scene('results, unknown included', button(page, 'Hide them'));
     await cards(page).filter({ hasText: 'Body not known' }).filter({ hasText: 'Row 15' }).click();
@@ -110,6 +111,9 @@ export const RESULT_TOURS: Tours = {
     await page.goto('/');
     await searchFor(page, '03 silverado');
     await scene('results, wider searches', button(page, /^Generation and related/));
+    await setLocation(page, 'Boise, ID');
+    await button(page, 'Create alert').click();
+    await scene('alert with no distance', shown(page, /will have no distance limit/));
   },
 
   async 'a car and its bookmark'({ page, server, scene }) {

@@ -49,6 +49,7 @@ export function ResultsView({ search, onFilters, isSideList }: ResultsViewProps)
   return (
     <ScreenFrame
       back
+      bar
       scroll={false}
       wide={selection.hasPane}
       title={yard ? yardName(yard) : title}

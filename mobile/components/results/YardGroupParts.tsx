@@ -100,7 +100,7 @@ export function YardGroupEnd({ results, group, open, onToggle }: YardGroupEndPro
 const styles = StyleSheet.create({
   head: { gap: 2, paddingTop: GAP.md, paddingRight: GAP.md, paddingBottom: GAP.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.md },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140) },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140), maxWidth: '100%' },
   end: {
     flexDirection: 'row',
     flexWrap: 'wrap',

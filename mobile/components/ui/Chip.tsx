@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER.sheet,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   },
   tight: { paddingHorizontal: 6, paddingVertical: 1.5 },
   phrase: { letterSpacing: 0, textTransform: 'none' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

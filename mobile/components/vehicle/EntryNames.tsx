@@ -37,6 +37,6 @@ export function EntryNames({ words, titleVariant }: EntryNamesProps): ReactEleme
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120) },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120), maxWidth: '100%' },
   build: { flexGrow: 1, flexShrink: 1 },
 });

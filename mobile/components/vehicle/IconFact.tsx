@@ -29,6 +29,6 @@ export function IconFact({ icon, text, color = 'inkSoft', strong }: IconFactProp
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', alignItems: 'center', gap: GAP.xs, maxWidth: '100%' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   small: { fontWeight: '600' },
 });
