@@ -1,5 +1,5 @@
 import * as z from '@junkyard/contract/zod';
-import { ATTRIBUTE_NAMES, ATTRIBUTES, mapAttributes, type AttributeFilters } from './attributes';
+import { ATTRIBUTE_NAMES, mapAttributes, readAttribute, type AttributeFilters } from './attributes';
 import { countSchema, listOf } from './common';
 
 const textsSchema = (description: string): z.ZodMiniType<string[]> =>
@@ -61,10 +61,7 @@ export interface SuggestedVehicle extends Pick<
 export function suggestedVehicles(suggestion: Suggestion): SuggestedVehicle[] {
   return (suggestion.any_of ?? [suggestion]).map((entry) => {
     const filters = ATTRIBUTE_NAMES.flatMap((name) => {
-      const values = entry[name]?.split(',').map((text) => {
-        const asText = ATTRIBUTES[name].schema.safeParse(text);
-        return asText.success ? asText.data : Number(text);
-      });
+      const values = entry[name]?.split(',').flatMap((text) => readAttribute(name, text) ?? []);
       return values ? [[name, values]] : [];
     });
     return {

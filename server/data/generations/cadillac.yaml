@@ -25,19 +25,25 @@ Cadillac:
     - { years: 1986-1991, label: 11th generation, platform: gm-e-1986 }
     - { years: 1992-2002, label: 12th generation }
   Escalade:
-    - { years: 1999-2000, label: 1st generation, platform: gm-gmt400-suv }
-    - { years: 2002-2006, label: 2nd generation, platform: gm-gmt800-suv, revived: true }
-    - { years: 2007-2014, label: 3rd generation, platform: gm-gmt900-suv }
-    - { years: 2015-2020, label: 4th generation, platform: gm-k2-suv }
-    - { years: 2021-2025, label: 5th generation, platform: gm-t1-suv }
+    - { years: 1999-2000, label: 1st generation, platform: gm-gmt400-suv, codes: [GMT400, OBS] }
+    - {
+        years: 2002-2006,
+        label: 2nd generation,
+        platform: gm-gmt800-suv,
+        revived: true,
+        codes: [GMT800, NBS],
+      }
+    - { years: 2007-2014, label: 3rd generation, platform: gm-gmt900-suv, codes: [GMT900, NNBS] }
+    - { years: 2015-2020, label: 4th generation, platform: gm-k2-suv, codes: [K2XX] }
+    - { years: 2021-2025, label: 5th generation, platform: gm-t1-suv, codes: [T1XX] }
   Escalade ESV:
-    - { years: 2003-2006, label: GMT800, platform: gm-gmt800-suv }
-    - { years: 2007-2014, label: GMT900, platform: gm-gmt900-suv }
-    - { years: 2015-2020, label: K2XX, platform: gm-k2-suv }
-    - { years: 2021-2025, label: T1XX, platform: gm-t1-suv }
+    - { years: 2003-2006, label: GMT800, platform: gm-gmt800-suv, codes: [GMT800, NBS] }
+    - { years: 2007-2014, label: GMT900, platform: gm-gmt900-suv, codes: [GMT900, NNBS] }
+    - { years: 2015-2020, label: K2XX, platform: gm-k2-suv, codes: [K2XX] }
+    - { years: 2021-2025, label: T1XX, platform: gm-t1-suv, codes: [T1XX] }
   Escalade EXT:
-    - { years: 2002-2006, label: 1st generation, platform: gm-gmt800-suv }
-    - { years: 2007-2013, label: 2nd generation, platform: gm-gmt900-suv }
+    - { years: 2002-2006, label: 1st generation, platform: gm-gmt800-suv, codes: [GMT800, NBS] }
+    - { years: 2007-2013, label: 2nd generation, platform: gm-gmt900-suv, codes: [GMT900, NNBS] }
   Seville:
     - { years: 1976-1979, label: 1st generation }
     - { years: 1980-1985, label: 2nd generation }

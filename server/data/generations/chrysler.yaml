@@ -3,25 +3,31 @@ Chrysler:
     - { years: 2011-2014, label: 1st generation, platform: chrysler-js }
     - { years: 2015-2017, label: 2nd generation }
   '300':
-    - { years: 2005-2010, label: 1st generation, platform: chrysler-lx }
-    - { years: 2011-2023, label: 2nd generation, platform: chrysler-ld }
+    - { years: 2005-2010, label: 1st generation, platform: chrysler-lx, codes: [LX] }
+    - { years: 2011-2023, label: 2nd generation, platform: chrysler-ld, codes: [LD] }
   300M:
-    - { years: 1999-2004, label: Only generation, platform: chrysler-lh-1998 }
+    - { years: 1999-2004, label: Only generation, platform: chrysler-lh-1998, codes: [LH] }
   Aspen:
     - { years: 2007-2009, label: Only generation, platform: dodge-durango-2004 }
   Cirrus:
     - { years: 1995-2000, label: Only generation, platform: chrysler-ja }
   Concorde:
-    - { years: 1993-1997, label: 1st generation, platform: chrysler-lh-1993 }
-    - { years: 1998-2004, label: 2nd generation, platform: chrysler-lh-1998 }
+    - { years: 1993-1997, label: 1st generation, platform: chrysler-lh-1993, codes: [LH] }
+    - { years: 1998-2004, label: 2nd generation, platform: chrysler-lh-1998, codes: [LH] }
   Cordoba:
     - { years: 1975-1979, label: 1st generation }
     - { years: 1980-1983, label: 2nd generation }
   Crossfire:
     - { years: 2004-2008, label: Only generation }
   LHS:
-    - { years: 1994-1997, label: 1st generation, platform: chrysler-lh-1993 }
-    - { years: 1999-2001, label: 2nd generation, platform: chrysler-lh-1998, revived: true }
+    - { years: 1994-1997, label: 1st generation, platform: chrysler-lh-1993, codes: [LH] }
+    - {
+        years: 1999-2001,
+        label: 2nd generation,
+        platform: chrysler-lh-1998,
+        revived: true,
+        codes: [LH],
+      }
   Pacifica:
     - { years: 2004-2008, label: Crossover }
     - { years: 2017-2025, label: Minivan, revived: true }

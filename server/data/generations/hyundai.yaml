@@ -33,7 +33,7 @@ Hyundai:
     - { years: 2020-2025, label: 8th generation }
   Tiburon:
     - { years: 1997-2001, label: 1st generation }
-    - { years: 2003-2008, label: 2nd generation, revived: true }
+    - { years: 2003-2008, label: 2nd generation, revived: true, codes: [GK] }
   Tucson:
     - { years: 2005-2009, label: 1st generation, platform: hyundai-tucson-2005 }
     - { years: 2010-2015, label: 2nd generation, platform: hyundai-tucson-2010 }

@@ -3,7 +3,7 @@ Isuzu:
     - { years: 1989-1994, label: 1st generation }
     - { years: 1998-2000, label: 2nd generation, platform: isuzu-rodeo-1998, revived: true }
   Ascender:
-    - { years: 2003-2008, label: Only generation, platform: gm-gmt360 }
+    - { years: 2003-2008, label: Only generation, platform: gm-gmt360, codes: [GMT360] }
   Hombre:
     - { years: 1996-2000, label: Only generation, platform: gm-s-pickup-1994 }
   Rodeo:

@@ -15,9 +15,9 @@ Lincoln:
   Mark LT:
     - { years: 2006-2008, label: Only generation, platform: ford-f-2004 }
   Mark VII:
-    - { years: 1984-1992, label: Only generation }
+    - { years: 1984-1992, label: Only generation, codes: [Fox body] }
   Mark VIII:
-    - { years: 1993-1998, label: Only generation }
+    - { years: 1993-1998, label: Only generation, codes: [FN10] }
   MKS:
     - { years: 2009-2016, label: Only generation, platform: ford-d3-2010 }
   MKT:
@@ -26,7 +26,7 @@ Lincoln:
     - { years: 2007-2015, label: 1st generation, platform: ford-edge-2007 }
     - { years: 2016-2018, label: 2nd generation, platform: ford-edge-2015 }
   MKZ:
-    - { years: 2007-2012, label: 1st generation, platform: ford-cd3 }
+    - { years: 2007-2012, label: 1st generation, platform: ford-cd3, codes: [CD3] }
     - { years: 2013-2020, label: 2nd generation, platform: ford-cd4 }
   Navigator:
     - { years: 1998-2002, label: 1st generation, platform: ford-expedition-1997 }
@@ -34,8 +34,8 @@ Lincoln:
     - { years: 2007-2017, label: 3rd generation, platform: ford-expedition-2007 }
     - { years: 2018-2024, label: 4th generation, platform: ford-expedition-2018 }
   Town Car:
-    - { years: 1981-1989, label: 1st generation, platform: ford-panther-1979 }
-    - { years: 1990-1997, label: 2nd generation, platform: ford-panther-1992 }
-    - { years: 1998-2011, label: 3rd generation, platform: ford-panther-1998 }
+    - { years: 1981-1989, label: 1st generation, platform: ford-panther-1979, codes: [Panther] }
+    - { years: 1990-1997, label: 2nd generation, platform: ford-panther-1992, codes: [Panther] }
+    - { years: 1998-2011, label: 3rd generation, platform: ford-panther-1998, codes: [Panther] }
   Zephyr:
-    - { years: 2006-2006, label: Only generation, platform: ford-cd3 }
+    - { years: 2006-2006, label: Only generation, platform: ford-cd3, codes: [CD3] }

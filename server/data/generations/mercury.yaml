@@ -1,6 +1,6 @@
 Mercury:
   Capri:
-    - { years: 1979-1986, label: 2nd generation, platform: ford-fox }
+    - { years: 1979-1986, label: 2nd generation, platform: ford-fox, codes: [Fox body] }
     - { years: 1991-1994, label: 3rd generation, revived: true }
   Comet:
     - { years: 1960-1963, label: 1st generation, platform: ford-falcon-1960 }
@@ -14,21 +14,26 @@ Mercury:
     - { years: 1974-1976, label: 3rd generation }
     - { years: 1977-1979, label: 4th generation }
     - { years: 1980-1982, label: 5th generation }
-    - { years: 1983-1988, label: 6th generation, platform: ford-thunderbird-1983 }
-    - { years: 1989-1997, label: 7th generation, platform: ford-mn12 }
+    - {
+        years: 1983-1988,
+        label: 6th generation,
+        platform: ford-thunderbird-1983,
+        codes: [Fox body],
+      }
+    - { years: 1989-1997, label: 7th generation, platform: ford-mn12, codes: [MN12] }
     - { years: 1999-2002, label: 8th generation, revived: true }
   Grand Marquis:
-    - { years: 1979-1991, label: 1st generation, platform: ford-panther-1979 }
-    - { years: 1992-1997, label: 2nd generation, platform: ford-panther-1992 }
-    - { years: 1998-2002, label: 3rd generation, platform: ford-panther-1998 }
-    - { years: 2003-2011, label: 4th generation, platform: ford-panther-1998 }
+    - { years: 1979-1991, label: 1st generation, platform: ford-panther-1979, codes: [Panther] }
+    - { years: 1992-1997, label: 2nd generation, platform: ford-panther-1992, codes: [Panther] }
+    - { years: 1998-2002, label: 3rd generation, platform: ford-panther-1998, codes: [Panther] }
+    - { years: 2003-2011, label: 4th generation, platform: ford-panther-1998, codes: [Panther] }
   Marauder:
-    - { years: 2003-2004, label: Panther, platform: ford-panther-1998 }
+    - { years: 2003-2004, label: Panther, platform: ford-panther-1998, codes: [Panther] }
   Mariner:
     - { years: 2005-2007, label: 1st generation, platform: ford-escape-2001 }
     - { years: 2008-2011, label: 2nd generation, platform: ford-escape-2008 }
   Milan:
-    - { years: 2006-2011, label: Only generation, platform: ford-cd3 }
+    - { years: 2006-2011, label: Only generation, platform: ford-cd3, codes: [CD3] }
   Montego:
     - { years: 1968-1971, label: 1st generation }
     - { years: 1972-1976, label: 2nd generation }

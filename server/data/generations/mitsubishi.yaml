@@ -2,10 +2,28 @@ Mitsubishi:
   3000GT:
     - { years: 1991-1999, label: Only generation, platform: mitsubishi-3000gt }
   Eclipse:
-    - { years: 1990-1994, label: 1st generation, platform: diamond-star-1990 }
-    - { years: 1995-1999, label: 2nd generation, platform: diamond-star-1995 }
-    - { years: 2000-2005, label: 3rd generation, platform: mitsubishi-galant-1999 }
-    - { years: 2006-2012, label: 4th generation, platform: mitsubishi-ps }
+    - {
+        years: 1990-1994,
+        label: 1st generation,
+        platform: diamond-star-1990,
+        codes: [1G, DSM],
+        leads: true,
+      }
+    - {
+        years: 1995-1999,
+        label: 2nd generation,
+        platform: diamond-star-1995,
+        codes: [2G, DSM],
+        leads: true,
+      }
+    - {
+        years: 2000-2005,
+        label: 3rd generation,
+        platform: mitsubishi-galant-1999,
+        codes: [3G],
+        leads: true,
+      }
+    - { years: 2006-2012, label: 4th generation, platform: mitsubishi-ps, codes: [4G], leads: true }
   Endeavor:
     - { years: 2004-2011, label: Only generation }
   Galant:
@@ -14,8 +32,8 @@ Mitsubishi:
     - { years: 1999-2003, label: 8th generation, platform: mitsubishi-galant-1999 }
     - { years: 2004-2012, label: 9th generation, platform: mitsubishi-ps }
   Lancer:
-    - { years: 2002-2007, label: CS }
-    - { years: 2008-2017, label: CY }
+    - { years: 2002-2007, label: CS, codes: [CS] }
+    - { years: 2008-2017, label: CY, codes: [CY] }
   Mirage:
     - { years: 1989-1992, label: 3rd generation }
     - { years: 1993-1996, label: 4th generation }

@@ -1,6 +1,6 @@
 Scion:
   FR-S:
-    - { years: 2013-2016, label: Only generation, platform: subaru-brz-2013 }
+    - { years: 2013-2016, label: Only generation, platform: subaru-brz-2013, codes: [ZN6] }
   tC:
     - { years: 2005-2010, label: 1st generation }
     - { years: 2011-2016, label: 2nd generation }

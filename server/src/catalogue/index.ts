@@ -16,7 +16,7 @@ export { UNKNOWN_NAME } from './data/entries';
 export { AliasError, aliasRewriter, type Alias } from './resolving/aliases';
 export { foldColor } from './colors';
 export type { NameMatcher } from './searching/matcher';
-export type { ModelCount, ModelCount as StockCount } from './searching/pickers';
+export type { ModelCount } from './searching/pickers';
 export { nameKey } from './text/tokens';
 export { catalogueVersion } from './data/version';
 export { cleanVin, makesOfVin, yearOfVin } from './vin';

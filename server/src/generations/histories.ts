@@ -10,6 +10,10 @@ const eraSchema = z.strictObject({
   label: z.string().min(1),
   /** What owners call it, the most usual first. */
   codes: z.array(z.string().min(1)).default([]),
+  /** Owners' names for some of its years: New Edge. */
+  facelifts: z.record(z.string(), yearSpanSchema).default({}),
+  /** Its codes mean this model when none is named, though other models share them. */
+  leads: z.stringbool().default(false),
   /** Generations that name the same platform are related. */
   platform: z.string().min(1).optional(),
   /** The model skipped one or more years before this generation. */

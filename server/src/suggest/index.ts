@@ -1,56 +1,34 @@
 import type { Suggestion } from '@junkyard/contract';
-import type { Catalogue, StockCount } from '../catalogue';
-import { candidatesOf, datingsOf, type Candidate } from './candidates';
-import { toSuggestion } from './label';
-import { nearMentions, resolvedModels, spelledMentions } from './mentions';
-import { rank } from './ranking';
-import { tallyStock, type StockOf } from './stock';
-import { findVin, suggestFromVin } from './vin';
-import { bitsOf, splitWords, type Word } from './words';
+import type { Catalogue, ModelCount } from '../catalogue';
+import { tallyCounts } from './counts';
+import { closeUpVin } from './mentions/vin';
+import { MOST_SUGGESTIONS } from './ranking';
+import { createReader } from './reading';
+import { readVehicles } from './several';
+import { toSearches, toSuggestion } from './suggestion';
+import { splitWords } from './text/words';
 
-export { typedVinPattern, vinPattern } from './vin';
+export type Suggester = (text: string) => Suggestion[];
 
-/** `vinPeers`: the listed cars whose `vinPattern` is the text's `typedVinPattern`. */
-export type Suggester = (text: string, vinPeers?: readonly StockCount[]) => Suggestion[];
+/** Reads typed text as searches, best first. `inventory` orders the readings that are equally good. */
+export function createSuggester(catalogue: Catalogue, inventory: readonly ModelCount[]): Suggester {
+  const read = createReader(catalogue, tallyCounts(inventory));
+  return (text) => {
+    const words = splitWords(closeUpVin(text));
+    const readings = readVehicles(words, read).filter(({ candidates }) => candidates.length);
+    const options = readings.map(({ candidates }) => toSearches(candidates, words));
+    const firsts = options.flatMap((searches) => searches.slice(0, 1));
+    if (!firsts.length) return [];
 
-/** Bounds the work of the resolver, which is slower than a look-up of spellings. */
-const MOST_RESOLVED_WORDS = 6;
-
-function readWords(words: Word[], catalogue: Catalogue, stockOf: StockOf): Candidate[] {
-  const datings = datingsOf(words, new Date().getUTCFullYear() + 1);
-  const tellingWords = words.filter(({ isAside }) => !isAside);
-  const telling = bitsOf(tellingWords);
-  const mentions = spelledMentions(words, stockOf);
-  const spelled = rank(
-    datings.flatMap((dating) => candidatesOf(dating, mentions, telling, stockOf)),
-    stockOf,
-  );
-  const unexplained = telling & ~(spelled[0]?.bits ?? 0);
-  if (unexplained === 0) return spelled;
-
-  const [likeliest] = datings;
-  const names = tellingWords
-    .filter(({ bit }) => bit !== likeliest?.bits)
-    .slice(0, MOST_RESOLVED_WORDS);
-  const resolved = [
-    ...mentions,
-    ...names.filter(({ bit }) => bit & unexplained).flatMap(nearMentions),
-    ...resolvedModels(names, likeliest?.years.year_from ?? null, catalogue),
-  ];
-  return rank(
-    datings.flatMap((dating) => candidatesOf(dating, resolved, telling, stockOf)),
-    stockOf,
-  );
-}
-
-/** Reads typed text as searches, best first. `stock` counts listed cars by their stored names. */
-export function createSuggester(catalogue: Catalogue, stock: readonly StockCount[]): Suggester {
-  const stockOf = tallyStock(stock);
-  return (text, vinPeers = []) => {
-    const vin = findVin(text);
-    if (vin) return suggestFromVin(vin, vinPeers);
-    return readWords(splitWords(text), catalogue, stockOf).map(({ make, model, years }) =>
-      toSuggestion({ make: make?.name ?? null, model: model?.name ?? null }, years),
+    // Then the other readings of the last vehicle that is in doubt, or of the only one.
+    const doubted = readings.findLastIndex(({ isConfident }) => !isConfident);
+    const open = options.length === 1 ? 0 : doubted;
+    const others = (options[open] ?? []).slice(1).map((search) => firsts.with(open, search));
+    const suggestions = [firsts, ...others].map((searches, place) =>
+      toSuggestion(searches, words, place === 0 && doubted < 0),
     );
+    return suggestions
+      .filter(({ label }, place) => suggestions.findIndex((each) => each.label === label) === place)
+      .slice(0, MOST_SUGGESTIONS);
   };
 }

@@ -1,35 +1,53 @@
 import type { Candidate } from './candidates';
-import type { StockOf } from './stock';
+import type { CountOf } from './counts';
+import { firstBit } from './text/words';
 
-const MOST_SUGGESTIONS = 8;
+export const MOST_SUGGESTIONS = 8;
 /** Room for one guess and a nickname. Further behind the best, a reading is noise. */
 const RUNNER_UP_MARGIN = 0.34;
+/** Between two kinds of reading, such as a code and a name, a lead under this settles nothing. */
+export const CLOSE_CALL = 0.05;
 /** Scores are sums of decimals, so equal ones can differ in the last bit. */
-const TIE = 1e-6;
+export const TIE = 1e-6;
 
 function isSameSearch(a: Candidate, b: Candidate): boolean {
   if (a.years.year_from !== b.years.year_from || a.years.year_to !== b.years.year_to) return false;
+  if (a.filters !== b.filters || a.terms.length !== b.terms.length) return false;
   return a.model && b.model ? a.model.same.has(b.model) : a.model === b.model && a.make === b.make;
 }
 
-/** The best readings, and among equally good ones, those with the most cars first. */
-export function rank(candidates: readonly Candidate[], stockOf: StockOf): Candidate[] {
-  const topScore = candidates.reduce((top, { score }) => Math.max(top, score), -Infinity);
-  const cars = ({ make, model }: Candidate): number => (make ? stockOf(model ?? make) : 0);
+const lastSold = ({ model }: Candidate): number => model?.years.at(-1)?.to ?? 9999;
+const nameStart = ({ bits, yearBits }: Candidate): number => firstBit(bits & ~yearBits);
+
+/** The best readings. Of equally good ones, the earlier named leads, then the more listed, then the newer. */
+export function rank(candidates: readonly Candidate[], countOf: CountOf): Candidate[] {
+  const plausible = candidates.filter(({ isPlausible }) => isPlausible);
+  const topScore = plausible.reduce((top, { score }) => Math.max(top, score), -Infinity);
   const contenders = candidates
     .filter(({ score }) => score >= topScore - RUNNER_UP_MARGIN)
-    .map((candidate) => ({ candidate, cars: cars(candidate) }))
-    .sort((a, b) => {
-      const lead = b.candidate.score - a.candidate.score;
-      return Math.abs(lead) > TIE ? lead : b.cars - a.cars;
+    .map((candidate) => {
+      const entry = candidate.model ?? candidate.make;
+      return { candidate, count: entry ? countOf(entry) : 0 };
+    })
+    .sort(({ candidate: a, count: ofA }, { candidate: b, count: ofB }) => {
+      const lead = b.score - a.score;
+      return (
+        Number(b.isPlausible) - Number(a.isPlausible) ||
+        (Math.abs(lead) > TIE ? lead : nameStart(a) - nameStart(b) || ofB - ofA) ||
+        Number(a.make?.rare ?? 0) - Number(b.make?.rare ?? 0) ||
+        lastSold(b) - lastSold(a)
+      );
     });
 
   const chosen: Candidate[] = [];
   for (const { candidate } of contenders) {
     const [best = candidate] = chosen;
     // "Civic Si" must not offer a Sienna: a runner-up explains all that the best one does.
-    const explainsAsMuch = (best.bits & ~candidate.bits) === 0 || candidate.score > topScore - TIE;
-    if (!explainsAsMuch || (best.isPlausible && !candidate.isPlausible)) continue;
+    const explainsAsMuch =
+      (best.bits & ~candidate.bits) === 0 || candidate.score > topScore - CLOSE_CALL;
+    // The years as typed come second, in case the catalogue's are the wrong ones.
+    const isAsTyped = candidate.model === best.model && !best.yearBits && best !== candidate;
+    if (!explainsAsMuch || !(candidate.isPlausible || isAsTyped)) continue;
     if (!chosen.some((other) => isSameSearch(other, candidate))) chosen.push(candidate);
     if (chosen.length === MOST_SUGGESTIONS) break;
   }

@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { loadCatalogue } from '../../src/catalogue';
 import { createSuggester } from '../../src/suggest';
-import { catalogue, stockOf, suggest } from './suggester';
+import { catalogue, inventoryOf, suggest } from './suggester';
 
 const labels = (text, from = suggest) => from(text).map(({ label }) => label);
 const readsFirst = (cases) =>
@@ -82,7 +82,10 @@ describe('years', () => {
     ['pre-2000 civic', 'Honda Civic, 1999 or older'],
     ['civic 2000 or older', 'Honda Civic, 2000 or older'],
     ['1948 ford', 'Ford, 1950 or older'],
-    ['1980 miata', '1980 Mazda MX-5 Miata'],
+    ['03 04 05 civic', '2003–2005 Honda Civic'],
+    ['98, 99 or 00 civic', '1998–2000 Honda Civic'],
+    ['1999.5 jetta', '1999 Volkswagen Jetta'],
+    ["accord '16 wheels", '2016 Honda Accord'],
     ['civic 2999', 'Honda Civic'],
     ['2003', 'Any make, 2003'],
   ]);
@@ -144,16 +147,16 @@ describe('half-typed words', () => {
     ['chev silv 03', '2003 Chevrolet Silverado'],
   ]);
 
-  it('ranks by stock', () => {
+  it('ranks by the vehicles listed', () => {
     const camaros = createSuggester(
       catalogue,
-      stockOf({ 'Chevrolet|Camaro': 9, 'Toyota|Camry': 8 }),
+      inventoryOf({ 'Chevrolet|Camaro': 9, 'Toyota|Camry': 8 }),
     );
     expect(labels('cam').slice(0, 2)).toEqual(['Toyota Camry', 'Chevrolet Camaro']);
     expect(labels('cam', camaros).slice(0, 2)).toEqual(['Chevrolet Camaro', 'Toyota Camry']);
   });
 
-  it('follows a make with its models in stock', () => {
+  it('follows a make with its listed models', () => {
     expect(labels('honda')).toEqual(['Honda', 'Honda Civic', 'Honda Accord', 'Honda CR-V']);
   });
 
@@ -188,14 +191,14 @@ describe('typos', () => {
   });
 });
 
-describe('words around the car', () => {
+describe('words around the vehicle', () => {
   readsFirst([
     ['door for a 2003 silverado', '2003 Chevrolet Silverado'],
-    ['left front fender 2004 ford f-150 xlt 4x4', '2004 Ford F-150'],
-    ['2003 silverado 5.3 engine', '2003 Chevrolet Silverado'],
+    ['left front fender 2004 ford f-150 xlt 4x4', '2004 Ford F-150, 4WD'],
+    ['2003 silverado 5.3 engine', '2003 Chevrolet Silverado, 5.3L'],
     ['spark plug for civic', 'Honda Civic'],
     ['door to fit honda accord', 'Honda Accord'],
-    ['2 door civic 99', '1999 Honda Civic'],
+    ['2 door civic 99', '1999 Honda Civic, 2-door'],
     ['hood for a honda fit', 'Honda Fit'],
     ['2014 spark', '2014 Chevrolet Spark'],
     ['mirror for 99 town car', '1999 Lincoln Town Car'],

@@ -297,7 +297,7 @@ GMC:
     Yukon: { years: 1992-, editions: [Denali] }
     Yukon XL:
       years: 2000-
-      editions: [Denali XL]
+      editions: [Denali XL, Yukon Denali XL]
       variants: { Yukon XL 1500: 2000-, Yukon XL 2500: 2000-2013 }
 
 Hummer:

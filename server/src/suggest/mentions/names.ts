@@ -1,8 +1,8 @@
-import { once } from '../once';
-import { catalogueData } from '../catalogue/data/loaded';
-import type { Make, Model } from '../catalogue/data/entries';
-import { Origin, spellingsOf } from '../catalogue/text/spellings';
-import { joinTokens, tokenize } from '../catalogue/text/tokens';
+import { once } from '../../once';
+import { catalogueData } from '../../catalogue/data/loaded';
+import type { Make, Model } from '../../catalogue/data/entries';
+import { Origin, spellingsOf } from '../../catalogue/text/spellings';
+import { tokenize } from '../../catalogue/text/tokens';
 
 /** One way to type a make or, with `model`, one of its models. */
 export interface TypedName {
@@ -15,12 +15,13 @@ export interface TypedName {
   kind: 'name' | 'nickname' | 'ending';
 }
 
-/** Text in the form in which the catalogue compares spellings. */
-export function keyOf(text: string): string {
-  return joinTokens(tokenize(text));
-}
-
 const SHORTEST_ENDING = 4;
+
+/** C1500 is the C/K 1500's own badge, and only a nickname of the trucks that followed it. */
+function isOwnBadge([letter = '', number]: readonly string[], { name }: Model): boolean {
+  const [, letters, series] = /^(\w\/\w) (\d+)$/.exec(name) ?? [];
+  return number !== undefined && number === series && !!letters?.includes(letter);
+}
 
 function namesOf(make: Make): TypedName[] {
   const named = (words: string[], model: Model | null, kind: TypedName['kind']): TypedName => ({
@@ -37,7 +38,7 @@ function namesOf(make: Make): TypedName[] {
   return [
     ...[make.name, ...make.also].map((text) => named(wordsOf(text), null, 'name')),
     ...spellingsOf(make).map(({ words, model, origin }) =>
-      named(words, model, origin === Origin.name ? 'name' : 'nickname'),
+      named(words, model, origin === Origin.name || isOwnBadge(words, model) ? 'name' : 'nickname'),
     ),
     ...endings.filter(({ key }) => key.length >= SHORTEST_ENDING),
   ];
