@@ -93,8 +93,8 @@ export function createReader(catalogue: Catalogue, countOf: CountOf): Reader {
     if (!best) return { words, candidates, isConfident: false };
     const spare = spareNames(names, best);
     // The Z24 of a Cavalier is its trim, and no engine.
- const own = bitsOf(names.filter(({ model }) => model === best.model));
-const codes = bitsOf([...engines, ...generations.map(({ run }) => run)]) & ~own;
+    const own = bitsOf(names.filter(({ model }) => model === best.model));
+    const codes = bitsOf([...engines, ...generations.map(({ run }) => run)]) & ~own;
     const meaningful = bitsOf([
       ...spare,
       ...yearWords,

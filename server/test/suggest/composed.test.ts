@@ -74,6 +74,6 @@ it('puts the right model and year first for 99% of phrases composed from the cat
       catalogue.matcher(first.make, first.model)(make, name) === 'exact';
     return isRight ? [] : `${text}: ${first?.label}`;
   });
-  
+
   expect(missed.length / sample.length, missed.join('\n')).toBeLessThan(0.01);
 });

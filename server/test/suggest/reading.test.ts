@@ -11,7 +11,7 @@ const reads = (rows) =>
   });
 
 it.each(['phrases.txt', 'more-phrases.txt'])('reads the ads and posts of %s', (file) => {
-expect(misreadPhrases(file)).toEqual([]);
+  expect(misreadPhrases(file)).toEqual([]);
 });
 
 describe('a model that is spelled out', () => {
@@ -25,8 +25,8 @@ describe('a model that is spelled out', () => {
     ['camry 17 in wheels', 'Toyota Camry', '17 in wheels'],
     ['camaro 10 bolt', 'Chevrolet Camaro', '10 bolt'],
     ['civic 98 valve cover', '1998 Honda Civic', 'valve cover'],
-['door for a 90 accord', '1990 Honda Accord', 'door for a'],
-['tacoma 6.5 bed', 'Toyota Tacoma', '6.5 bed'],
+    ['door for a 90 accord', '1990 Honda Accord', 'door for a'],
+    ['tacoma 6.5 bed', 'Toyota Tacoma', '6.5 bed'],
     ['f150 pilot bearing', 'Ford F-150', 'pilot bearing'],
     ['k1500', 'Chevrolet C/K 1500'],
     ['gl450', 'Mercedes-Benz GL-Class'],

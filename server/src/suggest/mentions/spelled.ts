@@ -18,7 +18,11 @@ interface Context {
 }
 
 /** What a run is worth as a name with no make before it. Null if it needs none. */
-function weakWorth({ words, key }: Run, { kind, firstWordLength }: TypedName, { isPlain }: Context): number | null {
+function weakWorth(
+  { words, key }: Run,
+  { kind, firstWordLength }: TypedName,
+  { isPlain }: Context,
+): number | null {
   const [only, second] = words;
   if (only && !second) {
     if (isPlain(only))
