@@ -1,4 +1,4 @@
-const VIN_LENGTH = 17;
+export const VIN_LENGTH = 17;
 export const FIRST_VIN_YEAR = 1981;
 export const VIN_CHARACTERS = '0123456789ABCDEFGHJKLMNPRSTUVWXYZ';
 
