@@ -1,6 +1,6 @@
 /** The value under a key, which is created if there is none. */
 export function entryOf<Key, Value>(
-  map: Map<Key, Value>,
+  map: { get(key: Key): Value | undefined; set(key: Key, value: NoInfer<Value>): unknown },
   key: Key,
   create: () => NoInfer<Value>,
 ): Value {

@@ -35,7 +35,7 @@ export function doubtAbout(figures: SnapshotFigures): string | null {
   }
   if (lastImport === null) return null;
   if (at < lastImport && at < now) {
-    return `it is older than the last load, of ${lastImport.toISOString()}`;
+    return `it is older than the last import, of ${lastImport.toISOString()}`;
   }
   if (inventory > SMALL_INVENTORY && inventory - size > inventory * MOST_SHRINKAGE) {
     return `it has ${size} cars, over 30% fewer than the ${inventory} in stock; the file may be cut short`;
@@ -46,7 +46,7 @@ export function doubtAbout(figures: SnapshotFigures): string | null {
     inventory >= FEWEST_TO_COMPARE &&
     shared <= Math.min(inventory, size) * LEAST_SHARED
   ) {
-    return `it shares only ${shared} of its ${size} cars with the last load; it may be another yard's file`;
+    return `it shares only ${shared} of its ${size} cars with the last import; it may be another yard's file`;
   }
   if (renamed > SMALL_INVENTORY && renamed > shared / 2) {
     return `it changes the make, model or year of ${renamed} of ${shared} known cars; a column may be mapped wrongly`;

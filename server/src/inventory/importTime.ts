@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
+import { entryOf } from '../collections';
 
 export const dayIn = (instant: Date, zone: string): string =>
   DateTime.fromJSDate(instant, { zone }).toFormat('yyyy-MM-dd');
@@ -8,12 +9,7 @@ export const dayIn = (instant: Date, zone: string): string =>
 const dayStarts = new LRUCache<string, Date>({ max: 20_000 });
 
 export function dayStart(day: string, zone: string): Date {
-  const key = day + zone;
-  const known = dayStarts.get(key);
-  if (known) return known;
-  const start = DateTime.fromISO(day, { zone }).toJSDate();
-  dayStarts.set(key, start);
-  return start;
+  return entryOf(dayStarts, day + zone, () => DateTime.fromISO(day, { zone }).toJSDate());
 }
 
 interface ImportedYard {

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { chunksOf } from '../collections';
+import { chunksOf, entryOf } from '../collections';
 import type { VehicleTable } from '../db/tables';
 import type { Change } from './change';
 import { DERIVED_COLUMNS, LISTED_COLUMNS } from './vehicle';
@@ -21,11 +21,16 @@ const ASSIGNMENTS = sql.raw(CHANGEABLE_COLUMNS.map((c) => `"${c}" = excluded."${
 
 const ROWS_PER_STATEMENT = 500;
 
+/** Rows share their few dates, which are slow to write. */
+const dateTexts = new WeakMap<Date, string>();
+
 /** A field of a row literal. Its quoting is JSON's, since no stored text holds a control character. */
-function fieldOf(value: unknown): string {
+function fieldOf(value: VehicleTable[keyof VehicleTable]): string {
+  if (typeof value === 'string') return /["\\]/.test(value) ? JSON.stringify(value) : `"${value}"`;
+  if (typeof value !== 'object') return `${value}`;
   if (value === null) return '';
-  const isJson = typeof value === 'object' && !(value instanceof Date);
-  return JSON.stringify(isJson ? JSON.stringify(value) : value);
+  if (!(value instanceof Date)) return fieldOf(JSON.stringify(value));
+  return entryOf(dateTexts, value, () => value.toISOString());
 }
 
 /**

@@ -1,3 +1,3 @@
 export { fillWithSample } from './fill';
-export { sampleSnapshot, sampleSnapshot as sampleStock } from './inventory';
+export { sampleSnapshot } from './inventory';
 export { sampleYards } from './yards';

@@ -18,7 +18,7 @@ describe('the guard', () => {
   it.each([
     ['empty', [], {}, /is empty/],
     ['over 30% smaller', numbered(69), {}, /69 cars, over 30% fewer than the 100/],
-    ['older', numbered(100), { as_of: '2025-05-31' }, /older than the last load/],
+    ['older', numbered(100), { as_of: '2025-05-31' }, /older than the last import/],
     ['dated in the future', numbered(100), { as_of: '2199-01-01' }, /in the future/],
     ["another yard's", numbered(100, 'X'), {}, /shares only 0/],
     ['renaming most cars', swapped, {}, /mapped wrongly/],

@@ -36,6 +36,13 @@ describe('replaying a yard', () => {
     expect(recall).toBeGreaterThan(0.6);
   });
 
+  it('that crushes many early foresees most departures all the same', () => {
+    const twoPaces = (chance) => (chance() < 0.45 ? 45 : 62) + Math.floor(chance() * 15);
+    const { lift, recall } = scoreOf(replayHistory(madeUpYard(twoPaces)));
+    expect(lift).toBeGreaterThan(5);
+    expect(recall).toBeGreaterThan(0.6);
+  });
+
   it.each([
     ['one by one', { perDay: 6 }],
     ['from a small lot', { perDay: 1 }],

@@ -13,10 +13,10 @@ export const SOON_DAYS = 7;
 export const FEWEST_REMOVALS = 6;
 const FEWEST_DEPARTURES = 40;
 
-/** The mark comes a week before the typical stay, or sooner if more than this share leave first. */
+/** The share of departures that may come before the mark. */
 const MOST_UNMARKED = 0.3;
 /** How many times as often the old must leave as the young, at the least. */
-const LEAST_LIFT = { forTypicalStay: 1.5, forLeaving: 4 };
+const LEAST_LIFT = { forTypicalStay: 1.5, forMark: 4, forEarlyMark: 5 };
 /** Nothing "may leave soon" if fewer of its age than this go in a week. */
 const LEAST_WEEKLY_SHARE = 0.15;
 /** How far the median of the departures may fall short of the median of all stays. */
@@ -85,12 +85,20 @@ export function learnStays(cohorts: readonly Cohort[], now: number): Stays {
   const typical = quantile(ages, 0.5);
   if (medianSurvival(table) > typical * (1 + MOST_CENSORING) + 1) return UNKNOWN;
 
-  const leavingAfter = Math.max(0, Math.min(typical - SOON_DAYS, quantile(ages, MOST_UNMARKED)));
   // Yards crush by the row, so vehicles that came together leave together.
   const batch = sumOf(departures, ({ count }) => count ** 2) / ages.length;
-  const old = leavingRate(table.slice(leavingAfter + 1), batch).least;
-  const lift = old / leavingRate(table.slice(0, leavingAfter + 1), batch).most;
-  const isTelling = lift >= LEAST_LIFT.forLeaving && old * SOON_DAYS >= LEAST_WEEKLY_SHARE;
+  const oldRate = (age: number): number => leavingRate(table.slice(age + 1), batch).least;
+  const liftAt = (age: number): number =>
+    oldRate(age) / leavingRate(table.slice(0, age + 1), batch).most;
+
+  // A week before the typical stay, or sooner where many would go unmarked and it costs little.
+  const latest = Math.max(0, typical - SOON_DAYS);
+  let leavingAfter = Math.min(latest, quantile(ages, MOST_UNMARKED));
+  while (leavingAfter < latest && liftAt(leavingAfter) < LEAST_LIFT.forEarlyMark) leavingAfter++;
+
+  const lift = liftAt(leavingAfter);
+  const isTelling =
+    lift >= LEAST_LIFT.forMark && oldRate(leavingAfter) * SOON_DAYS >= LEAST_WEEKLY_SHARE;
   return {
     typical_stay_days: lift >= LEAST_LIFT.forTypicalStay ? typical : null,
     leaving_after_days: isTelling ? leavingAfter : null,
