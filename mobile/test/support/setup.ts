@@ -5,6 +5,7 @@ import { resetBackgroundTasks } from './fakes/backgroundTasks';
 import { resetGps } from './fakes/location';
 import { resetNotifications } from './fakes/notifications';
 import { phoneListeners, resetPhone } from './fakes/phone';
+import './timers';
 
 jest.mock(
   '@react-native-async-storage/async-storage',
