@@ -1,11 +1,21 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import { NO_FILTERS } from '@/utils/results/filters';
 import { criteriaFor } from '@/utils/search/criteria';
+import { ANY_VEHICLE } from '@/utils/search/vehicleChoice';
 import { never, returnToForeground, setOnline } from '../support/app';
 import { phone, resetPhone } from '../support/fakes/phone';
 import { HONDAS, HOUR, startProcess, travelTo, withWorld } from './world';
 
 const world = withWorld();
+
+const CARS = [
+  { make: 'Honda', model: 'Civic', year_from: 1996, year_to: 2000 },
+  { make: 'Chevrolet', attributes: { drive: ['4WD'] } },
+  { make: 'GMC', year_from: 1990 },
+  { make: 'Toyota', model: 'Tacoma' },
+  { make: 'Mazda' },
+].map((choice) => ({ ...ANY_VEHICLE, ...choice }));
 
 /** The rules, written a second time with none of the app's code. */
 class Model {
@@ -75,10 +85,12 @@ async function restart() {
   await meetServer();
 }
 
-async function searchAtOnce(taps: number) {
+const myCarStore = () => require('@/store/myCars/myCarStore');
+
+async function searchAtOnce(taps: number, request = HONDAS) {
   if (!model.premium) model.askStore();
   const granted = model.premium ? taps : Math.min(taps, model.left);
-  const outcomes = await Promise.all(Array.from({ length: taps }, () => app.search()));
+  const outcomes = await Promise.all(Array.from({ length: taps }, () => app.search(request)));
   const expected = [...Array(granted).fill('found'), ...Array(taps - granted).fill('limit')];
   expect(outcomes.sort()).toEqual(expected);
   if (model.premium && model.left === 0) seen.add('a subscriber past the limit');
@@ -94,6 +106,36 @@ async function searchInVain(signal?: AbortSignal) {
 
 const ACTIONS = {
   search: searchAtOnce,
+  searchSeveral: (count) =>
+    searchAtOnce(1, { kind: 'search', criteria: { vehicles: CARS.slice(-count), yard_ids: [] } }),
+  async keepCar(index) {
+    myCarStore().saveMyCar({ id: String(index), name: '', choice: CARS[index], kept_at: index });
+  },
+  async searchMyCars() {
+    const vehicles = myCarStore()
+      .useMyCarStore.getState()
+      .cars.map(({ choice }) => choice);
+    if (vehicles.length === 0) return;
+    if (vehicles.length > 1) seen.add('My cars in one search');
+    await searchAtOnce(2, { kind: 'search', criteria: { vehicles, yard_ids: [] } });
+  },
+  /** Filters are free, so none may reach a vehicle that the search did not name. */
+  async filter(change) {
+    const [search] = app.state().searches;
+    if (!search) return;
+    const list = { ...search, filters: { ...NO_FILTERS, ...change }, place: null };
+    const { items } = await require('@/store/results/resultList').fetchFirstPage(list);
+    const wasSearched = ({ make, model, year }) =>
+      search.criteria.vehicles.some(
+        (one) =>
+          one.make === make &&
+          model.startsWith(one.model ?? '') &&
+          year >= (one.year_from ?? 0) &&
+          year <= (one.year_to ?? Infinity),
+      );
+    expect(items.filter((vehicle) => !wasSearched(vehicle))).toEqual([]);
+    if (items.length > 0 && search.criteria.vehicles.length > 1) seen.add('a free filter');
+  },
   async serverFails(failure) {
     await world.setSwitches({ failure, path: '/vehicles' });
     await searchInVain();
@@ -223,7 +265,11 @@ function step(name: keyof typeof ACTIONS, weight: number, ...values: unknown[]) 
 
 // Clocks move in steps of five hours from half past, so no step ends on a boundary.
 const steps = fc.oneof(
-  step('search', 22, 1, 1, 2, 3),
+  step('search', 16, 1, 1, 2, 3),
+  step('searchSeveral', 4, 2, 5),
+  step('keepCar', 5, 0, 1, 3),
+  step('searchMyCars', 4),
+  step('filter', 5, {}, { vehicle: 1 }, { vehicle: 9 }, { view: 'yards', with_unknown: true }),
   step('serverFails', 3, '500', '400', 'malformed', 'cut'),
   step('tokenExpires', 1),
   step('offline', 1),
@@ -253,7 +299,7 @@ function expectAgreement() {
   if (heldAlerts().length > 1) seen.add('a downgrade with several alerts');
 }
 
-test('random use finds no sixth free search, lost search, second free alert or blocked subscriber', async () => {
+test('random use finds no sixth free search, lost search, free look, second free alert or blocked subscriber', async () => {
   const property = fc.asyncProperty(
     fc.array(steps, { maxLength: 90, size: 'max' }),
     async (plan) => {
@@ -274,7 +320,9 @@ test('random use finds no sixth free search, lost search, second free alert or b
   const { MODEL_SEED = '1', MODEL_RUNS = '15' } = process.env;
   await fc.assert(property, { seed: Number(MODEL_SEED), numRuns: Number(MODEL_RUNS) });
   expect([...seen].sort()).toEqual([
+    'My cars in one search',
     'a downgrade with several alerts',
+    'a free filter',
     'a race for the last search',
     'a refusal',
     'a subscriber past the limit',
