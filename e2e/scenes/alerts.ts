@@ -17,11 +17,11 @@ export const ALERT_TOURS: Tours = {
   },
 
   async 'an alert and its matches'({ page, server, scene }) {
-    await page.goto(CIVIC_LINK);
+    await page.goto(`${CIVIC_LINK}&body=Coupe`);
     await scene('alert editor', radio(page, /^1996–2000/));
     await button(page, 'Save alert').click();
     await openTab(page, 'Alerts');
-    await server.addVehicles(YARD_A, Array(5).fill(CIVIC));
+    await server.addVehicles(YARD_A, [...Array(4).fill(CIVIC), { ...CIVIC, body: 'Coupe' }]);
     await runCheck(page);
     await scene('alerts, with a notification', button(page, 'View'));
     const fail = await holdAnswers(page, '/vehicles');
@@ -50,7 +50,9 @@ export const ALERT_TOURS: Tours = {
     await scene('settings, premium', shown(page, /^Premium active until/));
     await page.context().clearCookies();
     await page.goto('/alerts');
-    await button(page, 'See plans').waitFor();
+    await button(page, /^Mercedes-Benz, Premium/).click();
+    await scene('alert editor, held', shown(page, 'This alert is off'));
+    await button(page, 'Back').click();
     await page.context().setOffline(true);
     await scene('alerts, locked and offline', shown(page, "You're offline"));
   },

@@ -24,6 +24,7 @@ export const PREMIUM_TOURS: Tours = {
     await button(page, 'Test store switches').click();
     for (const [outcome, words] of [
       ['Failed', 'The purchase failed'],
+      ['Canceled', 'Canceled. Nothing was charged.'],
       ['Pending', 'Waiting for approval'],
     ]) {
       await radio(page, outcome).click();
@@ -31,9 +32,22 @@ export const PREMIUM_TOURS: Tours = {
       await button(page, /^Buy for/).click();
       await scene(`paywall, ${outcome.toLowerCase()}`, shown(page, words));
     }
+    await radio(page, 'Failed').click();
+    await scene('paywall, declined', shown(page, 'The purchase was declined'));
+    await radio(page, 'Paid monthly').click();
+    await shown(page, /^Premium active until/)
+      .first()
+      .waitFor();
     await page.getByRole('switch', { name: /^Store unreachable/ }).click();
     await page.getByRole('switch', { checked: true }).waitFor();
+    await page.evaluate(() => {
+      const stored = JSON.parse(localStorage.getItem('entitlement'));
+      stored.data.checked_at = new Date(Date.now() - 73 * 3_600_000).toISOString();
+      localStorage.setItem('entitlement', JSON.stringify(stored));
+    });
     await page.reload();
     await scene('paywall, store unreachable', shown(page, "The store can't be reached"));
+    await page.goto('/');
+    await scene('search, premium paused', shown(page, /^Premium is paused/));
   },
 };

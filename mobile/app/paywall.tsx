@@ -26,17 +26,17 @@ export default function PaywallRoute(): ReactElement {
 
   const footer = (
     <>
-      <PurchaseNotice news={news} />
-      {premium ? (
-        <ManageButton />
-      ) : (
-        <ActionButton
-          size="large"
-          label={plan ? `Buy for ${plan.price} a ${PLAN_WORDS[chosen].period}` : 'Buy'}
-          disabled={!plan || news === 'pending'}
-          busy={busy === 'buy'}
-          onPress={() => buy(chosen)}
-        />
+      {!premium && (
+        <>
+          <PurchaseNotice news={news} />
+          <ActionButton
+            size="large"
+            label={plan ? `Buy for ${plan.price} a ${PLAN_WORDS[chosen].period}` : 'Buy'}
+            disabled={!plan || news === 'pending'}
+            busy={busy === 'buy'}
+            onPress={() => buy(chosen)}
+          />
+        </>
       )}
       <ActionButton
         variant="plain"
@@ -53,6 +53,8 @@ export default function PaywallRoute(): ReactElement {
       {premium ? (
         <Panel>
           <ActivePlan />
+          <PurchaseNotice news={news} />
+          <ManageButton />
         </Panel>
       ) : (
         <LimitNotice reason={reason} />

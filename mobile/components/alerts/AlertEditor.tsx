@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { CriteriaFields } from '@/components/search/CriteriaFields';
+import { VehicleFields } from '@/components/search/VehicleFields';
+import { YardPicker } from '@/components/search/YardPicker';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
@@ -13,7 +14,8 @@ import {
   MAX_ALERT_NAME_LENGTH,
   type AlertDraft,
 } from '@/utils/alerts/alert';
-import { describeCriteria } from '@/utils/search/criteria';
+import { criteriaFor, describeCriteria } from '@/utils/search/criteria';
+import { changeChoice, type VehicleChoice } from '@/utils/search/vehicleChoice';
 import { AlertStatusNotice } from './AlertStatusNotice';
 import { DiscardDialog } from './DiscardDialog';
 
@@ -31,6 +33,9 @@ export function AlertEditor({ id, title, initial }: AlertEditorProps): ReactElem
   const question = useDiscardGuard(!busy && !isSameDraft(draft, initial));
 
   const { name, criteria } = draft;
+  const [choice] = criteria.vehicles;
+  const setCriteria = (vehicle: VehicleChoice, yardIds: string[]): void =>
+    setDraft({ name, criteria: criteriaFor(vehicle, yardIds) });
   const error = draftError(draft);
   const submit = (): void => {
     setSubmitted(true);
@@ -54,22 +59,17 @@ export function AlertEditor({ id, title, initial }: AlertEditorProps): ReactElem
     <ScreenFrame title={title} back footer={footer}>
       <AlertStatusNotice id={id} />
       <Panel>
-        <CriteriaFields
+        <VehicleFields
           purpose="alert"
-          criteria={criteria}
-          onChange={(changed) => setDraft({ name, criteria: changed })}
-          makeError={
-            submitted && criteria.vehicles[0].make === null ? 'An alert needs a make.' : null
-          }
+          choice={choice}
+          onChange={(change) => setCriteria(changeChoice(choice, change), criteria.yard_ids)}
+          makeError={submitted && choice.make === null ? 'An alert needs a make.' : null}
         />
+        <YardPicker yardIds={criteria.yard_ids} onChange={(ids) => setCriteria(choice, ids)} />
         <TextField
           label="Name (optional)"
           icon="create-outline"
-          placeholder={
-            criteria.vehicles[0].make === null
-              ? 'Such as “Project car”'
-              : describeCriteria(criteria)
-          }
+          placeholder={choice.make === null ? 'Such as “Project car”' : describeCriteria(criteria)}
           maxLength={MAX_ALERT_NAME_LENGTH}
           returnKeyType="done"
           value={name}

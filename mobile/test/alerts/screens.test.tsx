@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
-import { never, returnToForeground, setOnline } from '../support/app';
+import { never, returnToForeground, setOnline, uninstallApp } from '../support/app';
 import { fireBackgroundTasks, taskScheduler } from '../support/fakes/backgroundTasks';
 import { notificationSystem, tapNotification, trayTitles } from '../support/fakes/notifications';
 import { phone } from '../support/fakes/phone';
@@ -243,6 +243,19 @@ it('a related car says "check fit" in its notification, its details and Matches'
   expect(screen.getAllByText('Related: check fit')).not.toHaveLength(0);
   await openApp('/matches');
   expect(await screen.findByTestId('vehicle-card')).toHaveTextContent(/Related: check fit/);
+});
+
+it('after a reinstall from a backup, an alert reports what came meanwhile and asks to notify', async () => {
+  await watch('civic');
+  const backup = new Map(phone.storage);
+  uninstallApp();
+  phone.storage = backup;
+  await server.addVehicles(YARD_A, [CIVIC]);
+  await openApp('/alerts');
+  await screen.findByText('Show 1 recent match');
+  await press('Turn on');
+  await waitFor(() => expect(notificationSystem.permission).toBe('granted'));
+  expect(taskScheduler.registered.size).toBe(1);
 });
 
 it('Matches loads by itself when the connection is back', async () => {
