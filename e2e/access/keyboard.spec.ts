@@ -90,7 +90,7 @@ test('keys set the location and radius, type a search, filter and sort', async (
   await keyPress(button(page, 'Remove filter: Red'));
   await expect(cards(page)).toHaveText([/5 mi/, /5 mi/, /20 mi/, /20 mi/, /60 mi/]);
   await keyPress(button(page, 'By yard'));
-  await keyPress(radio(page, 'Most matches'), 'Space');
+  await keyPress(button(page, 'Sort by most matches'));
   await keyPress(button(page, /^Row 14, 2000 Honda Civic/));
   await expect(heading(page, 'Vehicle details')).toBeFocused();
 });

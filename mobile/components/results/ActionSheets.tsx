@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { Notice } from '@/components/ui/Notice';
@@ -14,7 +15,8 @@ import type { ResultsSheetProps } from './sheets';
 
 interface WhichSheetProps {
   title: string;
-  question: string;
+  /** Null when the list has one vehicle, and the sheet is only for the caveats. */
+  question: string | null;
   icon: GlyphName;
   actions: (VehicleAction & { note?: string })[];
   onClose: () => void;
@@ -27,20 +29,19 @@ function WhichSheet({ title, question, icon, actions, onClose }: WhichSheetProps
       {[...caveats].map((caveat) => (
         <Notice key={caveat} tone="caution" text={caveat} />
       ))}
-      <AppText color="inkSoft">{question}</AppText>
+      {question !== null && <AppText color="inkSoft">{question}</AppText>}
       <View>
-        {actions.map((action, at) => (
-          <OptionRow
-            key={at}
-            icon={icon}
-            label={action.title}
-            note={action.note}
-            onPress={() => {
-              onClose();
-              action.run();
-            }}
-          />
-        ))}
+        {actions.map(({ title: label, note, run }, at) => {
+          const onPress = (): void => {
+            onClose();
+            run();
+          };
+          return question === null ? (
+            <ActionButton key={at} icon={icon} label="Continue" onPress={onPress} />
+          ) : (
+            <OptionRow key={at} icon={icon} label={label} note={note} onPress={onPress} />
+          );
+        })}
       </View>
     </Sheet>
   );
@@ -53,7 +54,7 @@ export function AlertSheet({ results, onClose }: ResultsSheetProps): ReactElemen
   return (
     <WhichSheet
       title="Create alert"
-      question={length > 1 ? `An alert watches ${rule}. Which one?` : 'Tap the car to go on.'}
+      question={length > 1 ? `An alert watches ${rule}. Which one?` : null}
       icon="notifications-outline"
       actions={offers.map((offer) => ({
         ...offer,

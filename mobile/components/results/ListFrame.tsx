@@ -73,7 +73,7 @@ export function ListFrame<Row>({
           {lead}
         </>
       }
-      ListHeaderComponentStyle={!rows.stickyHeaderIndices?.length && styles.aboveCards}
+      ListHeaderComponentStyle={!lead && !rows.stickyHeaderIndices?.length && styles.aboveCards}
       ListFooterComponent={<ListEnd results={results} onOpen={onOpen} />}
       ListFooterComponentStyle={styles.end}
     />

@@ -71,6 +71,12 @@ export function ResultsToolbar({ results, onOpen }: SheetOpenerProps): ReactElem
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tool: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: GAP.xs + 2 },
+  tool: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: GAP.xs + 2,
+  },
   label: { fontWeight: '700', textAlign: 'center' },
 });

@@ -11,8 +11,7 @@ import { usePalette } from '@/hooks/ui/usePalette';
 import type { SearchRecord } from '@/store/search/searchStore';
 import { yardName } from '@/utils/location/yardName';
 import type { ResultFilters } from '@/utils/results/filters';
-import { scopeLine, searchedTitle } from '@/utils/results/headline';
-import { countOf } from '@/utils/wording';
+import { scopeLine, listTitle } from '@/utils/results/headline';
 import { AlertSheet, KeepSheet } from './ActionSheets';
 import { FiltersSheet } from './FiltersSheet';
 import { ResultsBanner } from './ResultsBanner';
@@ -39,12 +38,7 @@ export function ResultsView({ search, onFilters, isSideList }: ResultsViewProps)
   const [sheet, setSheet] = useState<ResultsSheet | null>(null);
   const sheetProps = { results, onClose: () => setSheet(null) };
   const { criteria, kind, filters } = results.list;
-  const { length } = criteria.vehicles;
   const yard = useYards().byId[(kind === 'yard' && criteria.yard_ids[0]) || ''];
-  const title =
-    length > 2
-      ? `Search for ${countOf(length, 'car')}`
-      : criteria.vehicles.map(searchedTitle).join(' + ');
   const List = filters.view === 'yards' ? YardsList : ResultsList;
   return (
     <ScreenFrame
@@ -52,7 +46,7 @@ export function ResultsView({ search, onFilters, isSideList }: ResultsViewProps)
       bar
       scroll={false}
       wide={selection.hasPane}
-      title={yard ? yardName(yard) : title}
+      title={yard ? yardName(yard) : listTitle(results.shown, results.vehicleNames)}
       subtitle={scopeLine(search, filters, results.active.length)}
       actions={
         <GlyphButton icon="options-outline" label="Filters" onPress={() => setSheet('filters')} />

@@ -1,7 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { VehicleRow } from '@/components/vehicle/VehicleRow';
 import { CORNER, GAP } from '@/constants/theme';
 import { useYards } from '@/hooks/location/useYards';
@@ -10,21 +8,17 @@ import { usePalette } from '@/hooks/ui/usePalette';
 import { groupByYard, toYardRows, type YardGroup, type YardRow } from '@/utils/results/yardGroups';
 import { ListFrame, type ListViewProps } from './ListFrame';
 import { YardGroupEnd, YardGroupHead } from './YardGroupParts';
+import { YardOrder } from './YardOrder';
 
 /** With more vehicles than this, only the first yard starts open, so that yards can be compared. */
 const MOST_OPEN_AT_FIRST = 12;
-
-const YARD_ORDERS = [
-  { value: 'nearest', label: 'Nearest' },
-  { value: 'most', label: 'Most matches' },
-] as const;
 
 const rowKey = (row: YardRow): string =>
   row.kind === 'vehicle' ? row.vehicle.id : `${row.kind} ${row.group.yard.id}`;
 
 /** The yards that hold a match, each with its vehicles in walking order. */
 export function YardsList({ results, selection, onOpen }: ListViewProps): ReactElement {
-  const { list, pages, change } = results;
+  const { list, pages } = results;
   const { card, hairline } = usePalette();
   const { byId } = useYards();
   const propsOf = useListedProps(results, selection);
@@ -60,22 +54,7 @@ export function YardsList({ results, selection, onOpen }: ListViewProps): ReactE
           {drawRow(item)}
         </View>
       )}
-      lead={
-        groups.length > 1 &&
-        list.place !== null && (
-          <ChipRow label="Order of the yards" role="radiogroup" inset={GAP.lg} wrap>
-            {YARD_ORDERS.map(({ value, label }) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={label}
-                selected={value === yard_order}
-                onPress={() => change({ yard_order: value })}
-              />
-            ))}
-          </ChipRow>
-        )
-      }
+      lead={groups.length > 1 && <YardOrder results={results} count={groups.length} />}
     />
   );
 }

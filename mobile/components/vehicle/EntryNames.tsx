@@ -7,19 +7,20 @@ import type { EntryWords } from '@/utils/vehicle/listEntry';
 
 interface EntryNamesProps {
   words: EntryWords;
-  titleVariant: 'cardTitle' | 'strong';
+  /** For a row, which has less room than a card. */
+  compact?: boolean;
 }
 
 /** A vehicle's title and dense line, each with its pills at the right while there is room. */
-export function EntryNames({ words, titleVariant }: EntryNamesProps): ReactElement {
+export function EntryNames({ words, compact }: EntryNamesProps): ReactElement {
   const { title, status, build, doubts } = words;
   return (
     <>
       <View style={styles.line}>
-        <AppText variant={titleVariant} style={styles.title}>
+        <AppText variant={compact ? 'strong' : 'cardTitle'} style={styles.title}>
           {title}
         </AppText>
-        {status && <Pill {...status} />}
+        {status && <Pill {...status} compact={compact} />}
       </View>
       <View style={styles.line}>
         {build !== '' && (

@@ -55,7 +55,7 @@ export const VehicleCard = memo(function VehicleCard(props: VehicleCardProps): R
         <View style={styles.top}>
           <VehicleTile body={vehicle.body} imageUrl={vehicle.image_url} size={44} />
           <View style={styles.names}>
-            <EntryNames words={words} titleVariant="cardTitle" />
+            <EntryNames words={words} />
           </View>
         </View>
         <View style={[styles.facts, { borderTopColor: hairline }]}>

@@ -19,9 +19,8 @@ export const VehicleRow = memo(function VehicleRow(props: VehicleRowProps): Reac
   const { hairline, brand, brandTint } = usePalette();
   const words = entryWords(props);
   const { title, status, build, doubts, row, added, unseen } = words;
-  const spoken = [row ?? 'No row', title, status?.label, build, ...doubts, added, unseen];
-  const color = selected ? 'onBrand' : 'brandText';
-  const isBare = row !== vehicle.row_label;
+  const marker = row ?? 'No row';
+  const spoken = [marker, title, status?.label, build, ...doubts, added, unseen];
   return (
     <View style={[styles.row, { borderTopColor: hairline }]}>
       <Tappable
@@ -32,19 +31,16 @@ export const VehicleRow = memo(function VehicleRow(props: VehicleRowProps): Reac
         style={styles.target}
       >
         <View style={[styles.marker, { backgroundColor: selected ? brand : brandTint }]}>
-          {(isBare || row === null) && (
-            <AppText variant="pill" color={color}>
-              {row === null ? 'No row' : 'Row '}
-            </AppText>
-          )}
-          {row !== null && (
-            <AppText variant={isBare ? 'section' : 'label'} color={color} style={styles.label}>
-              {vehicle.row_label}
-            </AppText>
-          )}
+          <AppText
+            variant="cardTitle"
+            color={selected ? 'onBrand' : 'brandText'}
+            style={styles.label}
+          >
+            {marker.replace(' ', '\n')}
+          </AppText>
         </View>
         <View style={styles.names}>
-          <EntryNames words={words} titleVariant="strong" />
+          <EntryNames words={words} compact />
           <AppText variant="small" color={unseen ? 'goodText' : 'inkMuted'}>
             {[added, unseen].filter(Boolean).join(' · ')}
           </AppText>
@@ -70,8 +66,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: textWidth(48),
     maxWidth: '100%',
-    minHeight: 46,
     paddingHorizontal: GAP.xs,
+    paddingVertical: 2,
     borderRadius: CORNER.control,
   },
   label: { maxWidth: '100%', textAlign: 'center' },

@@ -112,7 +112,7 @@ test('the view by yard covers every page, follows the radius, and lasts with no 
   await press('By yard');
   await screen.findByText('4 matches: Civic ×3, Silverado ×1');
   expect(rows()).toEqual(['Row 12', 'Row 14', 'Row 15', 'Row 31']);
-  await press('Most matches');
+  await press('Sort by most matches');
   const listed = () =>
     screen.getByTestId('results-list').props.data.flatMap((row) => row.vehicle?.row_label ?? []);
   expect(listed()).toEqual(['3', '4', ...more.map((car) => car.row_label).reverse()]);

@@ -1,15 +1,23 @@
 import type { VehicleSummary } from '@junkyard/contract';
 import { formatDistance, type DistanceUnit } from '@/utils/location/units';
 import { describeYardScope, type SearchCriteria } from '@/utils/search/criteria';
-import { describeChoice, type VehicleChoice } from '@/utils/search/vehicleChoice';
+import { describeChoice } from '@/utils/search/vehicleChoice';
 import { countOf, formatCount } from '@/utils/wording';
 import type { ResultFilters } from './filters';
-import { shownChoices } from './shownVehicles';
+import { shownChoices, type ShownChoices } from './shownVehicles';
 import { SORT_LABELS } from './sorts';
 
-/** Without what the filters can take off, which their chips show for as long as it holds. */
-export function searchedTitle(choice: VehicleChoice): string {
-  return describeChoice({ ...choice, attributes: {}, related: false });
+const LONGEST_JOINED_TITLE = 50;
+
+/** "2004 Honda Civic", "Civic + Silverado". What a filter can take off is left to its chip. */
+export function listTitle(shown: ShownChoices, vehicleNames: readonly string[]): string {
+  if (shown.length === 1) {
+    return describeChoice({ ...shown[0].choice, attributes: {}, related: false });
+  }
+  const names = vehicleNames.join(' + ');
+  return names.length <= LONGEST_JOINED_TITLE
+    ? names
+    : `Search for ${countOf(shown.length, 'car')}`;
 }
 
 /** "15 vehicles", or under a distance limit "12 within 50 mi · 340 anywhere". */
