@@ -1,4 +1,9 @@
-import { ATTRIBUTE_NAMES, mapAttributes, type AttributeValue } from '@junkyard/contract';
+import {
+  ATTRIBUTE_NAMES,
+  compareValues,
+  mapAttributes,
+  type AttributeValue,
+} from '@junkyard/contract';
 import { entryOf } from '../../collections';
 import { GROUP_NAMES, readGroup, type Group, type GroupFields } from '../../db/vehicleRows';
 import { Fragments } from '../replies/fragments';
@@ -13,6 +18,10 @@ class Dictionary<Name extends Group> {
     private readonly name: Name,
     private readonly onAdd?: (fields: GroupFields<Name>) => void,
   ) {}
+
+  get size(): number {
+    return this.codes.size;
+  }
 
   codeOf(text: string): number {
     const known = this.codes.get(text);
@@ -32,6 +41,12 @@ class Dictionary<Name extends Group> {
   }
 }
 
+const ROW_DIGITS = 10;
+
+/** Keys sort as rows are walked: 2 before 10, in any case. */
+export const rowKey = (label: string | null): string | null =>
+  label?.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(ROW_DIGITS, '0')) ?? null;
+
 /** A make and model as they are stored. */
 export interface StoredModel {
   make: string;
@@ -50,6 +65,8 @@ export interface AttributeColumn {
   values: (AttributeValue | null)[];
   /** By a combination's code, the place of its value in `values`. */
   valueCodes: number[];
+  /** The places in `values`, in the order in which values are listed. */
+  inOrder: number[];
 }
 
 /**
@@ -58,10 +75,14 @@ export interface AttributeColumn {
  */
 export class Dictionaries {
   readonly models: StoredModel[] = [];
-  readonly attributes = mapAttributes((): AttributeColumn => ({ values: [null], valueCodes: [] }));
+  readonly attributes = mapAttributes((): AttributeColumn => ({
+    values: [null],
+    valueCodes: [],
+    inOrder: [0],
+  }));
   // Each is indexed by the codes of one group.
   readonly modelYears: ModelYear[] = [];
-  readonly rowLabels: (string | null)[] = [];
+  readonly rowKeys: (string | null)[] = [];
   readonly addedMinutes: number[] = [];
   readonly isArrival: boolean[] = [];
 
@@ -70,7 +91,7 @@ export class Dictionaries {
   readonly groups: { [Name in Group]: Dictionary<Name> } = {
     modelYear: new Dictionary('modelYear', (fields) => this.addModelYear(fields)),
     attributes: new Dictionary('attributes', (fields) => this.addCombination(fields)),
-    row: new Dictionary('row', ({ row_label }) => this.rowLabels.push(row_label)),
+    row: new Dictionary('row', ({ row_label }) => this.rowKeys.push(rowKey(row_label))),
     dates: new Dictionary('dates', ({ added_at, added_known }) =>
       this.addedMinutes.push(added_known ? minuteOf(Date.parse(added_at)) : NO_DATE),
     ),
@@ -95,9 +116,14 @@ export class Dictionaries {
 
   private addCombination(fields: GroupFields<'attributes'>): void {
     for (const name of ATTRIBUTE_NAMES) {
-      const { values, valueCodes } = this.attributes[name];
-      const known = values.indexOf(fields[name]);
-      valueCodes.push(known >= 0 ? known : values.push(fields[name]) - 1);
+      const { values, valueCodes, inOrder } = this.attributes[name];
+      if (!values.includes(fields[name])) {
+        inOrder.push(values.push(fields[name]) - 1);
+        inOrder.sort((first, second) =>
+          compareValues(name, values[first] ?? null, values[second] ?? null),
+        );
+      }
+      valueCodes.push(values.indexOf(fields[name]));
     }
   }
 }

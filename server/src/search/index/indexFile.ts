@@ -15,7 +15,7 @@ import { VehicleList } from './vehicleList';
 // a checksum, the header's length, the header, and then the index's arrays as they are in memory.
 
 /** Raise it when the bytes of a list or a record change in a way that the rest of `LAYOUT` misses. */
-const FORMAT = 1;
+const FORMAT = 2;
 const LAYOUT = [FORMAT, ROW_LAYOUT, GROUP_NAMES, OWN_FIELDS.map(({ field }) => field)].join();
 const PREFIX_BYTES = 8;
 const BYTES_PER_WRITE = 4 * 1024 * 1024;

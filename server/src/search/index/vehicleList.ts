@@ -17,15 +17,18 @@ export interface Entry {
   modelYear: number;
   /** The code of its combination of attributes. */
   combination: number;
-  /** See `vinMakerCode`. */
-  vinMaker: number;
+  /** See `vinStartCode`. */
+  vinStart: number;
 }
 
-const ENTRY_BYTES = 8 + 5 * 4 + 2;
+const ENTRY_BYTES = 8 + 6 * 4;
 
-/** The first three characters of a VIN, as a number. */
-export const vinMakerCode = (vin: string | null): number =>
-  parseInt(vin?.slice(0, 3) ?? '', 36) || 0;
+/** As many as fit 32 bits. */
+const VIN_START_LENGTH = 6;
+
+/** A VIN's first characters as a number, so that those with one prefix lie in one range. */
+export const vinStartCode = (vin: string | null, filler = '0'): number =>
+  parseInt((vin ?? '').slice(0, VIN_START_LENGTH).padEnd(VIN_START_LENGTH, filler), 36) || 0;
 
 /** Negative when the first is the older. Ties in date go by `seq`. */
 const compareAge = (first: Entry, second: Entry): number =>
@@ -45,7 +48,7 @@ export class VehicleList implements Record<keyof Entry, ArrayLike<number>> {
   readonly slot: Int32Array;
   readonly modelYear: Int32Array;
   readonly combination: Int32Array;
-  readonly vinMaker: Uint16Array;
+  readonly vinStart: Uint32Array;
 
   constructor(readonly buffer: ArrayBuffer) {
     const size = (this.size = buffer.byteLength / ENTRY_BYTES);
@@ -55,7 +58,7 @@ export class VehicleList implements Record<keyof Entry, ArrayLike<number>> {
     this.slot = new Int32Array(buffer, 16 * size, size);
     this.modelYear = new Int32Array(buffer, 20 * size, size);
     this.combination = new Int32Array(buffer, 24 * size, size);
-    this.vinMaker = new Uint16Array(buffer, 28 * size, size);
+    this.vinStart = new Uint32Array(buffer, 28 * size, size);
   }
 
   entryAt(at: number): Entry {
@@ -66,7 +69,7 @@ export class VehicleList implements Record<keyof Entry, ArrayLike<number>> {
       slot: this.slot[at] as number,
       modelYear: this.modelYear[at] as number,
       combination: this.combination[at] as number,
-      vinMaker: this.vinMaker[at] as number,
+      vinStart: this.vinStart[at] as number,
     };
   }
 
@@ -108,6 +111,6 @@ export class VehicleList implements Record<keyof Entry, ArrayLike<number>> {
     this.slot[at] = entry.slot;
     this.modelYear[at] = entry.modelYear;
     this.combination[at] = entry.combination;
-    this.vinMaker[at] = entry.vinMaker;
+    this.vinStart[at] = entry.vinStart;
   }
 }

@@ -4,7 +4,7 @@ import type { Dictionaries } from './dictionaries';
 import type { YardVehicles } from './inventoryIndex';
 import { inSlices } from './pacing';
 import { packRecord, Records } from './records';
-import { VehicleList, vinMakerCode, type Entry } from './vehicleList';
+import { VehicleList, vinStartCode, type Entry } from './vehicleList';
 
 export const NO_VEHICLES: YardVehicles = {
   list: VehicleList.EMPTY,
@@ -25,7 +25,7 @@ interface Changes {
   ids: Set<string>;
   /** Those that are listed, by their slot in `records`. */
   listed: Pick<VehicleRow, 'seq' | 'earlier_dates'>[];
-  vinMakers: number[];
+  vinStarts: number[];
   records: Records;
 }
 
@@ -35,7 +35,7 @@ async function readChanges(
 ): Promise<Changes> {
   const ids = new Set<string>();
   const listed: Changes['listed'] = [];
-  const vinMakers: number[] = [];
+  const vinStarts: number[] = [];
   const writer = new ByteWriter();
   const starts = [0];
   await inSlices(rows, (row) => {
@@ -44,12 +44,12 @@ async function readChanges(
     packRecord(writer, row, dictionaries);
     starts.push(writer.length);
     listed.push({ seq: row.seq, earlier_dates: row.earlier_dates });
-    vinMakers.push(vinMakerCode(row.vin));
+    vinStarts.push(vinStartCode(row.vin));
   });
   return {
     ids,
     listed,
-    vinMakers,
+    vinStarts,
     records: new Records(writer.written(), Uint32Array.from(starts)),
   };
 }
@@ -61,7 +61,7 @@ export async function updateVehicles(
   yard: number,
   dictionaries: Dictionaries,
 ): Promise<YardUpdate> {
-  const { ids, listed, vinMakers, records } = await readChanges(rows, dictionaries);
+  const { ids, listed, vinStarts, records } = await readChanges(rows, dictionaries);
   if (ids.size === 0) return { vehicles: before, joined: [], left: [] };
 
   // A vehicle that stays keeps its slot, since its model's list refers to it.
@@ -89,7 +89,7 @@ export async function updateVehicles(
       slot,
       modelYear: records.codeOf(from, 'modelYear'),
       combination: records.codeOf(from, 'attributes'),
-      vinMaker: vinMakers[from] as number,
+      vinStart: vinStarts[from] as number,
     });
   });
 

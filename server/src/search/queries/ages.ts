@@ -17,12 +17,14 @@ export const ageLimits = remembered(({ yards }, now: number) => {
   const allZones = [...new Set(yards.flatMap(({ row }) => (row.active ? row.timezone : [])))];
   const since = (days: number, zones = allZones): number =>
     minuteOf(earliestWithin(days, now, zones));
+  const leavingBefore = yards.map(({ row: { leaving_after_days: days, timezone } }) =>
+    days === null ? NO_DATE : since(days - 1, [timezone]),
+  );
   return {
     newSince: since(NEW_FOR_DAYS),
     addedWithin: ADDED_WITHIN_DAYS.map((days) => since(days)),
     /** By a yard's code: a vehicle added before this may leave soon. */
-    leavingBefore: yards.map(({ row: { leaving_after_days: days, timezone } }) =>
-      days === null ? NO_DATE : since(days - 1, [timezone]),
-    ),
+    leavingBefore,
+    anyLeavingBefore: leavingBefore.reduce((latest, minute) => Math.max(latest, minute), NO_DATE),
   };
 });

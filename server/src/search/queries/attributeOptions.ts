@@ -1,5 +1,4 @@
 import {
-  ATTRIBUTE_NAMES,
   compareValues,
   mapAttributes,
   namedValues,
@@ -11,7 +10,7 @@ import {
 import { offeredAttributes } from '../../vin';
 import type { InventoryIndex } from '../index/inventoryIndex';
 import { namesOf } from './choices';
-import { countValues } from './facets';
+import { countValues, groupAlike } from './facets';
 import { planFor } from './plan';
 import { remembered } from './remembered';
 import { select } from './selection';
@@ -32,12 +31,9 @@ function builtWith({ catalogue }: InventoryIndex, choice: ChoiceQuery): Offer[] 
  */
 export const attributeOptions = remembered((index, choice: ChoiceQuery): AttributeOptions => {
   const offers = builtWith(index, choice);
-  const counts = countValues(planFor(index, select(index, choice)), ATTRIBUTE_NAMES);
+  const groups = groupAlike(planFor(index, select(index, choice)));
   return mapAttributes((name) => {
-    const countOf = counts[ATTRIBUTE_NAMES.indexOf(name)] as number[];
-    const listed = index.dictionaries.attributes[name].values.filter(
-      (value, code) => value !== null && countOf[code],
-    );
+    const listed = countValues(index, groups, name).flatMap(({ value }) => value ?? []);
     const built = offers.flatMap((offer) => offer[name] ?? namedValues(name) ?? []);
     return [...new Set([...built, ...listed])].sort((first, second) =>
       compareValues(name, first, second),

@@ -1,63 +1,92 @@
 import {
-  ATTRIBUTE_NAMES,
-  compareValues,
   mapAttributes,
   type AttributeCounts,
   type AttributeName,
   type AttributeValue,
   type VehicleFilter,
 } from '@junkyard/contract';
+import type { InventoryIndex } from '../index/inventoryIndex';
 import { attributeTests } from './choices';
-import { choicesAt, zeros, type Plan } from './plan';
+import { findMatches } from './matches';
+import { zeros, type Plan } from './plan';
 
-/** By the code of a combination of attributes. It is large, so it is kept, and left all zero. */
-const combinationCounts: number[] = [];
-
-/** For each attribute named, the matches by the code of their value. */
-export function countValues(plan: Plan, names: readonly AttributeName[]): number[][] {
-  const columns = names.map((name) => plan.index.dictionaries.attributes[name]);
-  while (combinationCounts.length < (columns[0]?.valueCodes.length ?? 0)) combinationCounts.push(0);
-  const met: number[] = [];
-  for (const source of names.length > 0 ? plan.sources : []) {
-    const { list } = source;
-    for (let at = list.startOfDate(plan.selection.addedSince); at < list.size; at++) {
-      if (choicesAt(plan, source, at) === 0) continue;
-      const combination = list.combination[at] as number;
-      if ((combinationCounts[combination] as number)++ === 0) met.push(combination);
-    }
-  }
-  const byAttribute = columns.map(({ values, valueCodes }) => {
-    const counts = zeros(values.length);
-    for (const combination of met) {
-      (counts[valueCodes[combination] as number] as number) += combinationCounts[
-        combination
-      ] as number;
-    }
-    return counts;
-  });
-  for (const combination of met) combinationCounts[combination] = 0;
-  return byAttribute;
+/** Vehicles that no attribute filter can tell apart. */
+export interface Alike {
+  combination: number;
+  choices: number;
+  count: number;
 }
 
-/** The same lists, with the attribute filters of another query. */
-export const withFiltersOf = (plan: Plan, query: VehicleFilter): Plan => ({
-  ...plan,
-  selection: { ...plan.selection, attributes: attributeTests(plan.index, query) },
-});
+/** Counts by combination and set of choices. It is large, so it is kept, and left all zero. */
+let scratch = new Int32Array(0);
+
+/** A plan's matches, before any attribute filter. They are far fewer groups than vehicles. */
+export function groupAlike(plan: Plan): Alike[] {
+  const unfiltered = { ...plan, selection: { ...plan.selection, attributes: [] } };
+  const sets = plan.selection.choices + 1;
+  const size = plan.index.dictionaries.groups.attributes.size * sets;
+  const counts = scratch.length < size ? (scratch = new Int32Array(2 * size)) : scratch;
+  const keys: number[] = [];
+  for (const source of plan.sources) {
+    const { combination } = source.list;
+    const { places, choices, count } = findMatches(unfiltered, source);
+    for (let match = 0; match < count; match++) {
+      const key =
+        (combination[places[match] as number] as number) * sets + (choices[match] as number);
+      if ((counts[key] as number)++ === 0) keys.push(key);
+    }
+  }
+  return keys.map((key) => {
+    const count = counts[key] as number;
+    counts[key] = 0;
+    return { combination: (key / sets) | 0, choices: key % sets, count };
+  });
+}
+
+/** The groups that pass a query's attribute filters, each with the choices that it is left with. */
+export function passing(index: InventoryIndex, groups: Alike[], query: VehicleFilter): Alike[] {
+  const tests = attributeTests(index, query);
+  if (tests.length === 0) return groups;
+  const passed: Alike[] = [];
+  for (const { combination, choices: before, count } of groups) {
+    let choices = before;
+    for (const { passes, valueCodes } of tests)
+      choices &= passes[valueCodes[combination] as number] as number;
+    if (choices !== 0) passed.push({ combination, choices, count });
+  }
+  return passed;
+}
+
+/** The values that some groups have of an attribute, in order, with their counts. */
+export function countValues(
+  { dictionaries }: InventoryIndex,
+  groups: readonly Alike[],
+  name: AttributeName,
+): { value: AttributeValue | null; count: number }[] {
+  const { values, valueCodes, inOrder } = dictionaries.attributes[name];
+  const counts = zeros(values.length);
+  for (const { combination, count } of groups)
+    (counts[valueCodes[combination] as number] as number) += count;
+  const found = [];
+  for (const code of inOrder) {
+    const count = counts[code] as number;
+    if (count > 0) found.push({ value: values[code] ?? null, count });
+  }
+  return found;
+}
 
 /** Each attribute's values among the matches, leaving aside that attribute's own top-level filter. */
-export function countAttributes(plan: Plan, query: VehicleFilter): AttributeCounts {
-  const unfiltered = ATTRIBUTE_NAMES.filter((name) => query[name] === undefined);
-  const together = countValues(plan, unfiltered);
+export function countAttributes(
+  index: InventoryIndex,
+  groups: Alike[],
+  matching: Alike[],
+  query: VehicleFilter,
+): AttributeCounts {
   return mapAttributes((name) => {
-    const counts =
-      together[unfiltered.indexOf(name)] ??
-      (countValues(withFiltersOf(plan, { ...query, [name]: undefined }), [name])[0] as number[]);
-    const { values } = plan.index.dictionaries.attributes[name];
-    const found: { value: AttributeValue | null; count: number }[] = [];
-    counts.forEach((count, code) => {
-      if (count > 0) found.push({ value: values[code] ?? null, count });
-    });
-    return found.sort((first, second) => compareValues(name, first.value, second.value));
+    const counted =
+      query[name] === undefined
+        ? matching
+        : passing(index, groups, { ...query, [name]: undefined });
+    return countValues(index, counted, name);
   }) as AttributeCounts;
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, distanceKm, type Point, type VehicleSort } from '@junkyard/contract';
-import { perVersion, yardAt, type IndexedYard, type InventoryIndex } from '../index/inventoryIndex';
+import { perVersion, type IndexedYard, type InventoryIndex } from '../index/inventoryIndex';
 import { minuteOf, NO_DATE } from '../index/vehicleList';
-import type { Listed } from './plan';
+import type { Listed, Plan } from './plan';
 
 /** All that any order reads of a vehicle. */
 export interface SortFacts {
@@ -9,7 +9,7 @@ export interface SortFacts {
   year: number;
   added: number;
   seq: number;
-  /** Read only for the order by row. */
+  /** As `rowKey` gives it. Read only for the order by row. */
   row: string | null;
 }
 
@@ -19,22 +19,34 @@ export interface Position extends SortFacts {
 }
 
 export interface Order {
-  leadOf(yard: number, year: number, added: number): number;
+  /** What a vehicle's lead is: its model year, its yard's number, or that number plus its date. */
+  lead: 'none' | 'year' | 'yard' | 'yardAndDate';
+  /** By a yard's code. */
+  yardLeads: readonly number[];
   /** Negative when the first comes first. Only a vehicle ties with itself. */
-  compareTied(first: Position, second: Position): number;
+  compareTied: (first: Position, second: Position) => number;
   /** The end of a list that comes first. Either way, unknown dates come last. */
   from: 'newest' | 'oldest';
   /** The lists that are in this order when read from that end. */
   sorted: readonly Listed[];
-  /** Set when a yard's vehicles all have one lead. */
-  keepsYardsTogether?: true;
-  readsRow?: true;
+  readsRow: boolean;
+}
+
+export function leadOf(
+  { lead, yardLeads }: Order,
+  yard: number,
+  year: number,
+  added: number,
+): number {
+  if (lead === 'none') return 0;
+  if (lead === 'year') return year;
+  if (lead === 'yard') return yardLeads[yard] as number;
+  return added === NO_DATE ? Infinity : (yardLeads[yard] as number) + added;
 }
 
 export const compareIn = (order: Order, first: Position, second: Position): number =>
   first.lead === second.lead ? order.compareTied(first, second) : first.lead - second.lead;
 
-const noLead = (): number => 0;
 const undatedLast = (added: number): number => (added === NO_DATE ? -NO_DATE : added);
 const newestFirst = (first: Position, second: Position): number =>
   second.added - first.added || second.seq - first.seq;
@@ -42,14 +54,16 @@ const oldestFirst = (first: Position, second: Position): number =>
   undatedLast(first.added) - undatedLast(second.added) || first.seq - second.seq;
 
 const NEWEST: Order = {
-  leadOf: noLead,
+  lead: 'none',
+  yardLeads: [],
   compareTied: newestFirst,
   from: 'newest',
   sorted: ['yard', 'modelYear'],
+  readsRow: false,
 };
 const OLDEST: Order = { ...NEWEST, compareTied: oldestFirst, from: 'oldest' };
-const BY_YEAR: Order = { ...NEWEST, leadOf: (_, year) => year, sorted: ['modelYear'] };
-export const BY_ARRIVAL: Order = {
+const BY_YEAR: Order = { ...NEWEST, lead: 'year', sorted: ['modelYear'] };
+const BY_ARRIVAL: Order = {
   ...OLDEST,
   compareTied: (first, second) => first.seq - second.seq,
   sorted: [],
@@ -62,35 +76,30 @@ export const compareYardNames = (
 
 /** By a yard's code, its place in the order of names. */
 const nameRanks = perVersion(({ yards }) => {
-  const ranks = new Int32Array(yards.length);
+  const ranks = yards.map(() => 0);
   yards.toSorted(compareYardNames).forEach(({ code }, rank) => (ranks[code] = rank));
   return ranks;
 });
 
-function byDistance(index: InventoryIndex, near: Point): Order {
-  const km = new Array<number>(index.yards.length).fill(NaN);
-  const leadOf = (yard: number): number => {
-    if (Number.isNaN(km[yard])) km[yard] = distanceKm(near, yardAt(index, yard).row);
-    return km[yard] as number;
-  };
-  return { ...NEWEST, leadOf, sorted: ['yard'], keepsYardsTogether: true };
+function distances({ index, selection }: Plan, near: Point): number[] {
+  const km = index.yards.map(() => Infinity);
+  for (const { code, row } of selection.yards ?? index.yards) km[code] = distanceKm(near, row);
+  return km;
 }
-
-const naturalOrder = new Intl.Collator('en', { numeric: true }).compare;
 
 function compareRows(first: string | null, second: string | null): number {
   if (first === second) return 0;
-  if (first === null || second === null) return first === null ? 1 : -1;
-  return naturalOrder(first, second);
+  return first === null || (second !== null && first > second) ? 1 : -1;
 }
 
-function byRow(index: InventoryIndex, near?: Point): Order {
-  const ranks = nameRanks(index);
-  const rankOf = (yard: number): number => ranks[yard] as number;
+function byRow(plan: Plan, near?: Point): Order {
+  const ranks = nameRanks(plan.index);
   return {
-    ...(near ? byDistance(index, near) : { ...NEWEST, leadOf: rankOf, keepsYardsTogether: true }),
+    ...NEWEST,
+    lead: 'yard',
+    yardLeads: near ? distances(plan, near) : ranks,
     compareTied: (first, second) =>
-      rankOf(first.yard) - rankOf(second.yard) ||
+      (ranks[first.yard] as number) - (ranks[second.yard] as number) ||
       compareRows(first.row, second.row) ||
       newestFirst(first, second),
     sorted: [],
@@ -98,35 +107,28 @@ function byRow(index: InventoryIndex, near?: Point): Order {
   };
 }
 
-/** By a yard's code, how many minutes its vehicles usually stayed as of a version. */
-function staysAt({ yards }: InventoryIndex, version: number): number[] {
-  return yards.map(({ row, earlierLeaving }) => {
-    const { days } = earlierLeaving.find(({ until }) => until > version) ?? {
-      days: row.leaving_after_days,
-    };
+/** The vehicle furthest past its yard's `leaving_after_days` is the one that reached it first. */
+function byLeavingAt({ yards }: InventoryIndex, version: number): Order {
+  const yardLeads = yards.map(({ row, earlierLeaving }) => {
+    const then = earlierLeaving.find(({ until }) => until > version);
+    const days = then ? then.days : row.leaving_after_days;
     return days === null ? Infinity : minuteOf(days * DAY_MS);
   });
+  if (!yardLeads.some(Number.isFinite)) return OLDEST;
+  return { ...OLDEST, lead: 'yardAndDate', yardLeads, sorted: ['yard'] };
 }
 
-const currentStays = perVersion((index) => staysAt(index, index.state.version));
-
-/** The vehicle furthest past its yard's `leaving_after_days` is the one that reached it first. */
-function byLeaving(index: InventoryIndex, version: number): Order {
-  const stays = version === index.state.version ? currentStays(index) : staysAt(index, version);
-  return {
-    ...OLDEST,
-    leadOf: (yard, _, added) => (added === NO_DATE ? Infinity : added + (stays[yard] as number)),
-    sorted: ['yard'],
-  };
-}
+const byLeaving = perVersion((index) => byLeavingAt(index, index.state.version));
 
 /** An order as it was at the version of the first page. */
 export function orderFor(
-  index: InventoryIndex,
+  plan: Plan,
   sort: VehicleSort,
   near: Point | undefined,
   version: number,
 ): Order {
+  const { index, selection } = plan;
+  if (selection.arrivals) return BY_ARRIVAL;
   switch (sort) {
     case 'newest':
       return NEWEST;
@@ -135,10 +137,12 @@ export function orderFor(
     case 'year':
       return BY_YEAR;
     case 'distance':
-      return near ? byDistance(index, near) : NEWEST;
+      return near
+        ? { ...NEWEST, lead: 'yard', yardLeads: distances(plan, near), sorted: ['yard'] }
+        : NEWEST;
     case 'row':
-      return byRow(index, near);
+      return byRow(plan, near);
     case 'leaving':
-      return byLeaving(index, version);
+      return version === index.state.version ? byLeaving(index) : byLeavingAt(index, version);
   }
 }

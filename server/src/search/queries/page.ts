@@ -2,7 +2,7 @@ import { PAGE_SIZE, type Vehicle, type VehicleSort } from '@junkyard/contract';
 import { yardAt, type InventoryIndex } from '../index/inventoryIndex';
 import { pageJson } from '../replies/pageJson';
 import { writeCursor, type Cursor } from './cursor';
-import { BY_ARRIVAL, orderFor } from './orders';
+import { orderFor } from './orders';
 import { planFor } from './plan';
 import type { Ranked } from './ranking';
 import { rankVehicles } from './rankVehicles';
@@ -31,7 +31,7 @@ function writePage(index: InventoryIndex, [filter, paging]: [SelectingQuery, Pag
     headSeq: index.state.head_seq,
     total: countMatches(index, filter, () => plan),
   };
-  const order = selection.arrivals ? BY_ARRIVAL : orderFor(index, sort, filter.near, version);
+  const order = orderFor(plan, sort, filter.near, version);
   const ranked = total === 0 || index.yards.length === 0 ? [] : rankVehicles(plan, order, cursor);
   const last = ranked.length > PAGE_SIZE ? ranked[PAGE_SIZE - 1] : undefined;
   const items = ranked.slice(0, PAGE_SIZE).map((vehicle) => ({

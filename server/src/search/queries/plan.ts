@@ -1,4 +1,4 @@
-import { yardAt, type InventoryIndex } from '../index/inventoryIndex';
+import { type InventoryIndex } from '../index/inventoryIndex';
 import type { VehicleList } from '../index/vehicleList';
 import { choicesOf } from './choices';
 import type { Selection } from './selection';
@@ -22,8 +22,6 @@ export interface Plan {
   sources: Source[];
   /** By code, the choices that it passes. Undefined when all pass. */
   passes: number[] | undefined;
-  /** Whether some test needs more than a vehicle's codes. */
-  readsRecords: boolean;
 }
 
 export function vehiclesIn(lists: readonly { list: VehicleList }[]): number {
@@ -35,14 +33,12 @@ export function vehiclesIn(lists: readonly { list: VehicleList }[]): number {
 // A typed array takes far longer to make and to collect.
 export const zeros = (length: number): number[] => new Array<number>(length).fill(0);
 
-const readsRecords = ({ vins, arrivals }: Selection): boolean => vins.length > 0 || !!arrivals;
-
 function yardPlan(index: InventoryIndex, selection: Selection): Plan {
   const { yards = index.yards, modelYears, choices } = selection;
   const sources = yards.map(({ list }) => ({ list, choices, codes: list.modelYear }));
   const passes = modelYears && zeros(index.modelYearLists.length);
   if (passes) for (const [code, matches] of modelYears) passes[code] = choicesOf(matches);
-  return { index, selection, by: 'yard', sources, passes, readsRecords: readsRecords(selection) };
+  return { index, selection, by: 'yard', sources, passes };
 }
 
 function modelYearPlan(index: InventoryIndex, selection: Selection): Plan {
@@ -63,7 +59,6 @@ function modelYearPlan(index: InventoryIndex, selection: Selection): Plan {
     by: 'modelYear',
     sources,
     passes,
-    readsRecords: readsRecords(selection),
   };
 }
 
@@ -78,45 +73,11 @@ export function planFor(index: InventoryIndex, selection: Selection, by?: Listed
 }
 
 /** Whether every vehicle of the plan's lists matches, its date aside. */
-export const takesWholeLists = (plan: Plan): boolean =>
-  !plan.passes && !plan.readsRecords && plan.selection.attributes.length === 0;
+export const takesWholeLists = ({ passes, selection }: Plan): boolean =>
+  !passes && !selection.arrivals && selection.attributes.length + selection.vins.length === 0;
 
-/** Whether a vehicle came after its yard's first import. */
-export function isArrival(index: InventoryIndex, list: VehicleList, at: number): boolean {
-  const { records } = yardAt(index, list.yard[at] as number);
-  return index.dictionaries.isArrival[records.codeOf(list.slot[at] as number, 'origin')] as boolean;
-}
-
-function testRecord(
-  { index, selection }: Plan,
-  list: VehicleList,
-  at: number,
-  passed: number,
-): number {
-  const { arrivals, vins } = selection;
-  if (arrivals && (list.seq[at] as number) <= arrivals.afterSeq) return 0;
-  const { records } = yardAt(index, list.yard[at] as number);
-  const slot = list.slot[at] as number;
-  if (
-    arrivals &&
-    !(isArrival(index, list, at) && records.firstSeenAt(slot) >= arrivals.firstSeenSince)
-  )
-    return 0;
-  let left = passed;
-  for (const { prefix, maker, choices } of vins) {
-    if (list.vinMaker[at] !== maker || !records.vinStartsWith(slot, prefix)) left &= ~choices;
-  }
-  return left;
-}
-
-/** The choices that a vehicle matches, its date aside. With none it is no match. */
-export function choicesAt(plan: Plan, source: Source, at: number): number {
-  const { passes } = plan;
-  let { choices } = source;
-  if (passes && (choices &= passes[source.codes[at] as number] as number) === 0) return 0;
-  const combination = source.list.combination[at] as number;
-  for (const test of plan.selection.attributes) {
-    choices &= test.passes[test.valueCodes[combination] as number] as number;
-  }
-  return plan.readsRecords && choices !== 0 ? testRecord(plan, source.list, at, choices) : choices;
-}
+/** The same plan, with another date filter. */
+export const addedSince = (plan: Plan, minute: number): Plan => ({
+  ...plan,
+  selection: { ...plan.selection, addedSince: minute },
+});

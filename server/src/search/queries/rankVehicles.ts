@@ -1,121 +1,152 @@
 import TinyQueue from 'tinyqueue';
+import { rowKey } from '../index/dictionaries';
 import { yardAt } from '../index/inventoryIndex';
 import { minuteOf, NO_DATE } from '../index/vehicleList';
 import type { Cursor } from './cursor';
-import { compareIn, type Order } from './orders';
-import { choicesAt, planFor, vehiclesIn, type Plan, type Source } from './plan';
+import { findMatches } from './matches';
+import { compareIn, leadOf, type Order } from './orders';
+import { planFor, takesWholeLists, vehiclesIn, type Plan, type Source } from './plan';
 import { Ranking, type Ranked } from './ranking';
 
-/** With more vehicles than this, merging lists that are in order beats looking at every one. */
+/** With more vehicles than this, reading lists that are in order beats looking at every vehicle. */
 const MOST_VEHICLES_TO_SCAN = 40_000;
 
-/** The part of a list that the date filter leaves, read in steps from the end that comes first. */
+/** What is left to read of a list that is in the page's order, from one of its ends. */
 class Run {
-  readonly steps: number;
-  step = 0;
-  private readonly first: number;
-  private readonly direction: 1 | -1;
-
   constructor(
     readonly source: Source,
-    addedSince: number,
-    { from }: Order,
-  ) {
-    const { list } = source;
-    const start = list.startOfDate(addedSince);
-    this.steps = list.size - start;
-    this.direction = from === 'newest' ? -1 : 1;
-    this.first = from === 'newest' ? list.size - 1 : Math.max(start, list.startOfDate(NO_DATE + 1));
-  }
+    private start: number,
+    private end: number,
+    private readonly from: Order['from'],
+  ) {}
 
-  /** A list begins with its unknown dates, so from the oldest end they are reached by going round. */
-  indexAt(step: number): number {
-    const at = this.first + step * this.direction;
-    return at < this.source.list.size ? at : at - this.source.list.size;
-  }
-}
-
-/** Moves a run that is in order past the pages before. They are few, so it strides from the start. */
-function skipSent(run: Run, ranking: Ranking): void {
-  for (let high = run.steps, stride = 1; run.step < high; stride *= 2) {
-    const probe = Math.min(run.step + stride - 1, (run.step + high) >>> 1);
-    if (ranking.wasSent(ranking.vehicleAt(run.source.list, run.indexAt(probe), 0)))
-      run.step = probe + 1;
-    else high = probe;
-  }
-}
-
-/** For runs that are each in order: takes the best of their next vehicles, in turn. */
-function merge(plan: Plan, runs: Run[], ranking: Ranking): void {
-  const nextOf = (run: Run): { run: Run; vehicle: Ranked } | undefined => {
-    while (run.step < run.steps) {
-      const at = run.indexAt(run.step++);
-      const choices = choicesAt(plan, run.source, at);
-      if (choices !== 0) return { run, vehicle: ranking.vehicleAt(run.source.list, at, choices) };
+  /** Drops the vehicles of the pages before. They are few, so it strides from the front. */
+  skipSent(ranking: Ranking): void {
+    let low = 0;
+    for (let high = this.end - this.start, stride = 1; low < high; stride *= 2) {
+      const probe = Math.min(low + stride - 1, (low + high) >>> 1);
+      const at = this.from === 'oldest' ? this.start + probe : this.end - 1 - probe;
+      if (ranking.wasSent(ranking.vehicleAt(this.source.list, at, 0))) low = probe + 1;
+      else high = probe;
     }
-  };
-  if (ranking.after) for (const run of runs) skipSent(run, ranking);
-  const heads = runs.map(nextOf).filter((head) => head !== undefined);
+    this.drop(low);
+  }
+
+  /** Takes the next match, looking twice as far ahead each time that it finds none. */
+  take(plan: Plan, ranking: Ranking): Ranked | undefined {
+    const isForward = this.from === 'oldest';
+    for (let reach = takesWholeLists(plan) ? 1 : 8; this.start < this.end; reach *= 2) {
+      const start = isForward ? this.start : Math.max(this.start, this.end - reach);
+      const end = isForward ? Math.min(this.end, this.start + reach) : this.end;
+      const { places, choices, count } = findMatches(plan, this.source, start, end);
+      if (count === 0) {
+        this.drop(end - start);
+        continue;
+      }
+      const match = isForward ? 0 : count - 1;
+      const at = places[match] as number;
+      this.drop(isForward ? at + 1 - start : end - at);
+      return ranking.vehicleAt(this.source.list, at, choices[match] as number);
+    }
+  }
+
+  private drop(count: number): void {
+    if (this.from === 'oldest') this.start += count;
+    else this.end -= count;
+  }
+}
+
+function runsOf({ sources, selection }: Plan, { from }: Order): Run[] {
+  const runs: Run[] = [];
+  for (const source of sources) {
+    const { list } = source;
+    const start = list.startOfDate(selection.addedSince);
+    // A list begins with its unknown dates, which come last from the oldest end too.
+    const dated = from === 'oldest' ? Math.max(start, list.startOfDate(NO_DATE + 1)) : start;
+    if (start < dated) runs.push(new Run(source, start, dated, from));
+    runs.push(new Run(source, dated, list.size, from));
+  }
+  return runs;
+}
+
+/** For lists that are each in order: takes the best of their next vehicles, in turn. */
+function merge(plan: Plan, ranking: Ranking): void {
+  const heads: { run: Run; vehicle: Ranked }[] = [];
+  for (const run of runsOf(plan, ranking.order)) {
+    if (ranking.after) run.skipSent(ranking);
+    const vehicle = run.take(plan, ranking);
+    if (vehicle) heads.push({ run, vehicle });
+  }
   const queue = new TinyQueue(heads, (first, second) =>
     compareIn(ranking.order, first.vehicle, second.vehicle),
   );
   for (let best = queue.pop(); best && !ranking.isFull; best = queue.pop()) {
     ranking.offer(best.vehicle);
-    const next = nextOf(best.run);
-    if (next) queue.push(next);
+    const vehicle = best.run.take(plan, ranking);
+    if (vehicle) queue.push({ run: best.run, vehicle });
   }
 }
 
-function scan(plan: Plan, run: Run, ranking: Ranking): void {
-  const { source, steps } = run;
-  for (let step = 0; step < steps; step++) {
-    const at = run.indexAt(step);
-    const choices = choicesAt(plan, source, at);
-    if (choices === 0) continue;
-    const lead = ranking.leadAt(source.list, at);
-    if (lead < ranking.lowestLead || lead > ranking.highestLead) continue;
-    ranking.offer(ranking.vehicleAt(source.list, at, choices));
+function scan(plan: Plan, source: Source, ranking: Ranking): void {
+  const { list } = source;
+  const { yard, added } = list;
+  const { lead, yardLeads, from } = ranking.order;
+  const leadsByYard = lead === 'yard' || lead === 'yardAndDate';
+  const dateWeight = lead === 'yardAndDate' ? 1 : 0;
+  const isForward = from === 'oldest';
+  const { places, choices, count } = findMatches(plan, source);
+  for (let step = 0; step < count; step++) {
+    const match = isForward ? step : count - 1 - step;
+    const at = places[match] as number;
+    // Most vehicles are ruled out by their yard, with nothing else looked up.
+    const leastLead = leadsByYard
+      ? (yardLeads[yard[at] as number] as number) + dateWeight * (added[at] as number)
+      : 0;
+    if (leastLead <= ranking.highestLead)
+      ranking.offer(ranking.vehicleAt(list, at, choices[match] as number));
   }
 }
 
 /** For an order that takes one yard after another: reads only the yards that the page reaches. */
-function scanYardByYard(plan: Plan, runs: Run[], ranking: Ranking): void {
-  const yards = runs
-    .filter(({ steps }) => steps > 0)
-    .map((run) => ({ run, lead: ranking.leadAt(run.source.list, 0) }))
+function scanYardByYard(plan: Plan, ranking: Ranking): void {
+  const yards = plan.sources
+    .filter(({ list }) => list.size > 0)
+    .map((source) => ({ source, lead: ranking.vehicleAt(source.list, 0, 0).lead }))
     .sort((first, second) => first.lead - second.lead);
-  for (const { run, lead } of yards) {
-    if (lead >= ranking.lowestLead && lead <= ranking.highestLead) scan(plan, run, ranking);
+  for (const { source, lead } of yards) {
+    if (lead >= (ranking.after?.lead ?? 0) && lead <= ranking.highestLead)
+      scan(plan, source, ranking);
   }
 }
 
-/** The matches that were corrected after the first page, as they were then. */
+/** The matches that were corrected after the first page, as they were then, whatever their dates. */
 function formerPositions({ index, selection }: Plan, ranking: Ranking, version: number): Ranked[] {
   const yards = (selection.yards ?? index.yards).filter(
     ({ row, corrections }) => row.version > version && corrections.size > 0,
   );
   if (yards.length === 0) return [];
-  const plan = planFor(index, { ...selection, yards }, 'yard');
+  const plan = planFor(index, { ...selection, yards, addedSince: NO_DATE }, 'yard');
   const former: Ranked[] = [];
   for (const source of plan.sources) {
     const { list } = source;
-    list.slot.forEach((slot, at) => {
+    const { places, choices, count } = findMatches(plan, source);
+    places.subarray(0, count).forEach((at, match) => {
       const { corrections } = yardAt(index, list.yard[at] as number);
-      const then = corrections.get(slot)?.find(({ until }) => until > version);
+      const then = corrections.get(list.slot[at] as number)?.find(({ until }) => until > version);
       if (!then) return;
-      const now = ranking.vehicleAt(list, at, choicesAt(plan, source, at));
-      const { added_ms, year = now.year, row_label = now.row } = then;
+      const now = ranking.vehicleAt(list, at, choices[match] as number);
+      const { added_ms, year = now.year, row_label } = then;
       const added = added_ms === null ? NO_DATE : minuteOf(added_ms);
-      const row = ranking.order.readsRow ? row_label : null;
-      former.push({ ...now, lead: ranking.order.leadOf(now.yard, year, added), year, added, row });
+      const row = ranking.order.readsRow && row_label !== undefined ? rowKey(row_label) : now.row;
+      former.push({ ...now, lead: leadOf(ranking.order, now.yard, year, added), year, added, row });
     });
   }
   return former;
 }
 
 /** The lists to read: those with the fewest vehicles, unless others save looking at very many. */
-function planForOrder(narrowest: Plan, { sorted, keepsYardsTogether }: Order): Plan {
-  const [by] = keepsYardsTogether ? (['yard'] as const) : sorted;
+function planForOrder(narrowest: Plan, { sorted, lead }: Order): Plan {
+  const by = lead === 'yard' ? 'yard' : sorted[0];
   const isGood = !by || by === narrowest.by || sorted.includes(narrowest.by);
   if (isGood || vehiclesIn(narrowest.sources) <= MOST_VEHICLES_TO_SCAN) return narrowest;
   return planFor(narrowest.index, narrowest.selection, by);
@@ -124,19 +155,16 @@ function planForOrder(narrowest: Plan, { sorted, keepsYardsTogether }: Order): P
 /** The next page's vehicles, and one more if there is a page after it. */
 export function rankVehicles(narrowest: Plan, order: Order, cursor?: Cursor): Ranked[] {
   const plan = planForOrder(narrowest, order);
-  const { addedSince } = plan.selection;
   const ranking = new Ranking(plan.index, order, cursor);
   const former = cursor ? formerPositions(plan, ranking, cursor.version) : [];
   for (const { seq } of former) ranking.moved.add(seq);
 
-  const runs = plan.sources.map((source) => new Run(source, addedSince, order));
-  if (order.sorted.includes(plan.by)) merge(plan, runs, ranking);
-  else if (order.keepsYardsTogether && plan.by === 'yard') scanYardByYard(plan, runs, ranking);
-  else for (const run of runs) scan(plan, run, ranking);
+  if (order.sorted.includes(plan.by)) merge(plan, ranking);
+  else if (order.lead === 'yard' && plan.by === 'yard') scanYardByYard(plan, ranking);
+  else for (const source of plan.sources) scan(plan, source, ranking);
 
   ranking.moved.clear();
-  for (const vehicle of former) {
-    if (vehicle.choices !== 0 && vehicle.added >= addedSince) ranking.offer(vehicle);
-  }
+  for (const vehicle of former)
+    if (vehicle.added >= plan.selection.addedSince) ranking.offer(vehicle);
   return ranking.vehicles;
 }

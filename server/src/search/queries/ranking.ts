@@ -3,7 +3,7 @@ import { yardAt, yardsById, type InventoryIndex } from '../index/inventoryIndex'
 import type { ModelYear } from '../index/dictionaries';
 import type { VehicleList } from '../index/vehicleList';
 import type { Cursor } from './cursor';
-import { compareIn, type Order, type Position } from './orders';
+import { compareIn, leadOf, type Order, type Position } from './orders';
 
 export interface Ranked extends Position {
   slot: number;
@@ -20,8 +20,7 @@ export class Ranking {
   readonly vehicles: Ranked[] = [];
   /** The last vehicle of the page before. */
   readonly after: Position | undefined;
-  /** Only a vehicle with a lead between these can have a place. */
-  readonly lowestLead: number;
+  /** No vehicle with a higher lead has room. */
   highestLead = Infinity;
   /** The `seq` of each vehicle that was offered at the position that it had earlier. */
   readonly moved = new Set<number>();
@@ -36,37 +35,27 @@ export class Ranking {
     if (cursor) {
       const { yardId, year, added, seq, row } = cursor.last;
       const yard = yardsById(index).get(yardId)?.code ?? 0;
-      this.after = { lead: order.leadOf(yard, year, added), yard, year, added, seq, row };
+      this.after = { lead: leadOf(order, yard, year, added), yard, year, added, seq, row };
     }
-    this.lowestLead = this.after?.lead ?? -Infinity;
   }
 
   get isFull(): boolean {
     return this.vehicles.length === SIZE;
   }
 
-  leadAt(list: VehicleList, at: number): number {
-    return this.order.leadOf(
-      list.yard[at] as number,
-      this.yearAt(list, at),
-      list.added[at] as number,
-    );
-  }
-
   vehicleAt(list: VehicleList, at: number, choices: number): Ranked {
+    const { order, index } = this;
+    const { modelYears, rowKeys } = index.dictionaries;
     const yard = list.yard[at] as number;
     const slot = list.slot[at] as number;
-    return {
-      lead: this.leadAt(list, at),
-      yard,
-      year: this.yearAt(list, at),
-      added: list.added[at] as number,
-      seq: list.seq[at] as number,
-      row: this.order.readsRow ? this.rowOf(yard, slot) : null,
-      slot,
-      modelYear: list.modelYear[at] as number,
-      choices,
-    };
+    const added = list.added[at] as number;
+    const modelYear = list.modelYear[at] as number;
+    const { year } = modelYears[modelYear] as ModelYear;
+    const row = order.readsRow
+      ? (rowKeys[yardAt(index, yard).records.codeOf(slot, 'row')] ?? null)
+      : null;
+    const lead = leadOf(order, yard, year, added);
+    return { lead, yard, year, added, seq: list.seq[at] as number, row, slot, modelYear, choices };
   }
 
   wasSent(position: Position): boolean {
@@ -89,14 +78,5 @@ export class Ranking {
       vehicles[at] = vehicles[at - 1] as Ranked;
     vehicles[low] = vehicle;
     if (this.isFull) this.highestLead = (vehicles[SIZE - 1] as Ranked).lead;
-  }
-
-  private yearAt(list: VehicleList, at: number): number {
-    return (this.index.dictionaries.modelYears[list.modelYear[at] as number] as ModelYear).year;
-  }
-
-  private rowOf(yard: number, slot: number): string | null {
-    const { index } = this;
-    return index.dictionaries.rowLabels[yardAt(index, yard).records.codeOf(slot, 'row')] ?? null;
   }
 }

@@ -1,6 +1,6 @@
 import { distanceKm, isInRange, type VehicleFilter, type VehicleQuery } from '@junkyard/contract';
 import { yardsById, type IndexedYard, type InventoryIndex } from '../index/inventoryIndex';
-import { minuteOf, NO_DATE, vinMakerCode } from '../index/vehicleList';
+import { minuteOf, NO_DATE, vinStartCode } from '../index/vehicleList';
 import {
   allChoices,
   attributeTests,
@@ -17,7 +17,9 @@ export type SelectingQuery = VehicleFilter & Pick<VehicleQuery, 'after_seq' | 'f
 
 export interface VinTest {
   prefix: string;
-  maker: number;
+  /** The range of `vinStartCode` that it lies in. */
+  lowest: number;
+  highest: number;
   /** The choices that ask for it. */
   choices: number;
 }
@@ -52,7 +54,13 @@ function vinTests(query: VehicleFilter): VinTest[] {
   const tests: VinTest[] = [];
   for (const { filters, choices } of filterScopes(query)) {
     const prefix = filters.vin_prefix;
-    if (prefix) tests.push({ prefix, maker: vinMakerCode(prefix), choices });
+    if (prefix)
+      tests.push({
+        prefix,
+        lowest: vinStartCode(prefix),
+        highest: vinStartCode(prefix, 'Z'),
+        choices,
+      });
   }
   return tests;
 }

@@ -1,9 +1,10 @@
 import type { SummaryQuery, VehicleFilter, VehicleSummary } from '@junkyard/contract';
 import { yardAt, type InventoryIndex } from '../index/inventoryIndex';
-import { NO_DATE } from '../index/vehicleList';
+import { NO_DATE, type VehicleList } from '../index/vehicleList';
 import { ageLimits, ageTickOf } from './ages';
-import { countAttributes, withFiltersOf } from './facets';
-import { choicesAt, isArrival, planFor, zeros, type Plan } from './plan';
+import { countAttributes, groupAlike, passing, type Alike } from './facets';
+import { findMatches, isArrival } from './matches';
+import { addedSince, planFor, zeros, type Plan } from './plan';
 import { remembered } from './remembered';
 import { select, selectYards } from './selection';
 import { countMatches, countVehicles, isBroad, namesYards } from './tally';
@@ -15,19 +16,8 @@ interface Asked {
   seen: (number | null)[];
 }
 
-/** The matches, and the unseen among them, counted by the set of choices that each is found by. */
-interface Tally {
-  matches: number[];
-  unseen: number[];
-  leaving: number;
-}
-
-function unseenChoices(
-  plan: Plan,
-  list: Plan['sources'][number]['list'],
-  at: number,
-  seen: Asked['seen'],
-): number {
+/** The choices for which a vehicle is an arrival that has not been seen. */
+function unseenChoices(plan: Plan, list: VehicleList, at: number, seen: Asked['seen']): number {
   if (!isArrival(plan.index, list, at)) return 0;
   const seq = yardAt(plan.index, list.yard[at] as number).records.arrivalSeq(
     list.slot[at] as number,
@@ -38,30 +28,47 @@ function unseenChoices(
   );
 }
 
-function tally(plan: Plan, { tick, seen }: Asked): Tally {
-  const { leavingBefore } = ageLimits(plan.index, tick);
+/** For each match that some choice has not seen, those choices. */
+function findUnseen(plan: Plan, seen: Asked['seen']): number[] {
   const leastSeen = Math.min(...seen.map((last) => last ?? Infinity));
-  const [matches, unseen] = [zeros(plan.selection.choices + 1), zeros(plan.selection.choices + 1)];
-  let leaving = 0;
-  for (const source of plan.sources) {
+  const unseen: number[] = [];
+  for (const source of leastSeen < Infinity ? plan.sources : []) {
     const { list } = source;
-    for (let at = list.startOfDate(plan.selection.addedSince); at < list.size; at++) {
-      const choices = choicesAt(plan, source, at);
-      if (choices === 0) continue;
-      (matches[choices] as number)++;
-      const added = list.added[at] as number;
-      if (added < (leavingBefore[list.yard[at] as number] as number) && added !== NO_DATE)
-        leaving++;
-      if ((list.seq[at] as number) > leastSeen)
-        (unseen[choices & unseenChoices(plan, list, at, seen)] as number)++;
+    const { places, choices, count } = findMatches(plan, source);
+    for (let match = 0; match < count; match++) {
+      const at = places[match] as number;
+      if ((list.seq[at] as number) <= leastSeen) continue;
+      const left = (choices[match] as number) & unseenChoices(plan, list, at, seen);
+      if (left !== 0) unseen.push(left);
     }
   }
-  return { matches, unseen, leaving };
+  return unseen;
 }
 
-/** How many of the counted vehicles are found by any of some choices. */
-const sumFor = (counts: readonly number[], choices: number): number =>
-  counts.reduce((sum, count, set) => (set & choices ? sum + count : sum), 0);
+function countLeaving(plan: Plan, tick: number): number {
+  const { leavingBefore, anyLeavingBefore } = ageLimits(plan.index, tick);
+  const earliest = Math.max(plan.selection.addedSince, NO_DATE + 1);
+  let leaving = 0;
+  for (const source of earliest < anyLeavingBefore ? plan.sources : []) {
+    const { list } = source;
+    const { places, count } = findMatches(
+      plan,
+      source,
+      list.startOfDate(earliest),
+      list.startOfDate(anyLeavingBefore),
+    );
+    for (let match = 0; match < count; match++) {
+      const at = places[match] as number;
+      if ((list.added[at] as number) < (leavingBefore[list.yard[at] as number] as number))
+        leaving++;
+    }
+  }
+  return leaving;
+}
+
+/** How many of the vehicles are found by any of some choices. */
+const sumOf = (groups: readonly Alike[], wanted = -1): number =>
+  groups.reduce((sum, { choices, count }) => (choices & wanted ? sum + count : sum), 0);
 
 /** The query with a change made to its top level and to every entry of `any_of`. */
 const throughout = (filter: VehicleFilter, change: VehicleFilter): VehicleFilter => ({
@@ -70,13 +77,10 @@ const throughout = (filter: VehicleFilter, change: VehicleFilter): VehicleFilter
   any_of: filter.any_of?.map((entry) => ({ ...entry, ...change })),
 });
 
-function countUnknown(plan: Plan, filter: VehicleFilter, total: number): number {
-  if (plan.selection.attributes.length === 0) return 0;
+function countUnknown({ index, selection }: Plan, groups: Alike[], filter: VehicleFilter): number {
   const countWith = (or_unknown: boolean): number =>
-    !filter.any_of && or_unknown === (filter.or_unknown ?? false)
-      ? total
-      : countVehicles(withFiltersOf(plan, throughout(filter, { or_unknown })));
-  return countWith(true) - countWith(false);
+    sumOf(passing(index, groups, throughout(filter, { or_unknown })));
+  return selection.attributes.length === 0 ? 0 : countWith(true) - countWith(false);
 }
 
 function countRelated({ index, selection }: Plan, filter: VehicleFilter, total: number): number {
@@ -97,33 +101,32 @@ function countAnywhere({ index, selection }: Plan, filter: VehicleFilter, total:
   );
 }
 
-function writeSummary(index: InventoryIndex, asked: Asked): VehicleSummary {
-  const { filter, tick } = asked;
+function writeSummary(index: InventoryIndex, { filter, tick, seen }: Asked): VehicleSummary {
   const selection = select(index, filter);
   const plan = planFor(index, selection);
-  const { matches, unseen, leaving } = tally(plan, asked);
-  const total = sumFor(matches, selection.choices);
-  const since = (addedSince: number): number =>
-    addedSince === selection.addedSince
-      ? total
-      : countVehicles({ ...plan, selection: { ...selection, addedSince } });
+  const groups = groupAlike(plan);
+  const matching = passing(index, groups, filter);
+  const total = sumOf(matching);
+  const unseen = findUnseen(plan, seen);
+  const since = (minute: number): number =>
+    minute === selection.addedSince ? total : countVehicles(addedSince(plan, minute));
   const { newSince, addedWithin } = ageLimits(index, tick);
   const [day = 0, week = 0, month = 0] = addedWithin.map(since);
-  const attributes = countAttributes(plan, filter);
+  const attributes = countAttributes(index, groups, matching, filter);
   return {
     total,
     total_anywhere: countAnywhere(plan, filter, total),
     new_count: since(Math.max(newSince, selection.addedSince)),
     related_count: countRelated(plan, filter, total),
-    unseen_count: sumFor(unseen, selection.choices),
+    unseen_count: unseen.length,
     added_within: { any: since(NO_DATE), 1: day, 7: week, 30: month },
     colors: attributes.color.flatMap(({ value, count }) => (value ? { name: value, count } : [])),
     attributes,
-    unknown_count: countUnknown(plan, filter, total),
-    leaving_count: leaving,
+    unknown_count: countUnknown(plan, groups, filter),
+    leaving_count: countLeaving(plan, tick),
     vehicles: (filter.any_of ?? []).map((_, entry) => ({
-      count: sumFor(matches, 1 << entry),
-      unseen_count: sumFor(unseen, 1 << entry),
+      count: sumOf(matching, 1 << entry),
+      unseen_count: unseen.filter((choices) => choices & (1 << entry)).length,
     })),
   };
 }

@@ -1,34 +1,30 @@
 import type { VehicleFilter } from '@junkyard/contract';
 import type { InventoryIndex } from '../index/inventoryIndex';
-import { choicesAt, planFor, takesWholeLists, zeros, type Plan } from './plan';
+import { findMatches } from './matches';
+import { planFor, takesWholeLists, zeros, type Plan, type Source } from './plan';
 import { remembered } from './remembered';
 import { select, selectYards, type SelectingQuery } from './selection';
 
-export function countVehicles(plan: Plan): number {
-  const isWhole = takesWholeLists(plan);
-  let count = 0;
-  for (const source of plan.sources) {
-    const { size } = source.list;
-    const start = source.list.startOfDate(plan.selection.addedSince);
-    if (isWhole) count += size - start;
-    else for (let at = start; at < size; at++) if (choicesAt(plan, source, at) !== 0) count++;
-  }
-  return count;
+function countIn(plan: Plan, source: Source): number {
+  const { list } = source;
+  return takesWholeLists(plan)
+    ? list.size - list.startOfDate(plan.selection.addedSince)
+    : findMatches(plan, source).count;
 }
+
+export const countVehicles = (plan: Plan): number =>
+  plan.sources.reduce((sum, source) => sum + countIn(plan, source), 0);
 
 /** The matches at each yard, by its code. */
 export function countAtYards(plan: Plan): number[] {
   const counts = zeros(plan.index.yards.length);
-  const isByWholeLists = plan.by === 'yard' && takesWholeLists(plan);
   for (const source of plan.sources) {
     const { size, yard } = source.list;
-    const start = source.list.startOfDate(plan.selection.addedSince);
-    if (isByWholeLists && size > 0) counts[yard[0] as number] = size - start;
-    else {
-      for (let at = start; at < size; at++) {
-        if (choicesAt(plan, source, at) !== 0) (counts[yard[at] as number] as number)++;
-      }
-    }
+    if (plan.by === 'modelYear') {
+      const { places, count } = findMatches(plan, source);
+      for (let match = 0; match < count; match++)
+        (counts[yard[places[match] as number] as number] as number)++;
+    } else if (size > 0) counts[yard[0] as number] = countIn(plan, source);
   }
   return counts;
 }
@@ -40,7 +36,7 @@ export const isBroad = (query: SelectingQuery): boolean =>
 export const namesYards = ({ yard_ids, within_km }: VehicleFilter): boolean =>
   yard_ids !== undefined || within_km !== undefined;
 
-export const atAnyYard = <Query extends VehicleFilter>(query: Query): Query => ({
+const atAnyYard = <Query extends VehicleFilter>(query: Query): Query => ({
   ...query,
   yard_ids: undefined,
   near: undefined,

@@ -2,7 +2,8 @@ import type { CountQuery, VehicleFilter } from '@junkyard/contract';
 import type { InventoryIndex } from '../index/inventoryIndex';
 import { yardCountsJson } from '../replies/yardCountsJson';
 import { ageLimits, ageTickOf } from './ages';
-import { choicesAt, planFor, zeros, type Plan } from './plan';
+import { findMatches } from './matches';
+import { addedSince, planFor, zeros, type Plan } from './plan';
 import { remembered } from './remembered';
 import { select } from './selection';
 import { countAtYards, isBroad, namesYards } from './tally';
@@ -11,13 +12,14 @@ import { countAtYards, isBroad, namesYards } from './tally';
 function countEachChoice(plan: Plan, entries: number): number[][] {
   const counts = Array.from({ length: entries }, () => zeros(plan.index.yards.length));
   for (const source of entries > 0 ? plan.sources : []) {
-    const { list } = source;
-    for (let at = list.startOfDate(plan.selection.addedSince); at < list.size; at++) {
-      const yard = list.yard[at] as number;
-      for (let left = choicesAt(plan, source, at), entry = 0; left !== 0; left >>= 1, entry++) {
-        ((counts[entry] as number[])[yard] as number) += left & 1;
+    const { yard } = source.list;
+    const { places, choices, count } = findMatches(plan, source);
+    counts.forEach((atYards, entry) => {
+      for (let match = 0; source.choices & (1 << entry) && match < count; match++) {
+        (atYards[yard[places[match] as number] as number] as number) +=
+          ((choices[match] as number) >> entry) & 1;
       }
-    }
+    });
   }
   return counts;
 }
@@ -28,10 +30,10 @@ function writeCounts(
 ): Buffer {
   const selection = select(index, filter);
   const plan = planFor(index, selection);
-  const addedSince = Math.max(selection.addedSince, ageLimits(index, tick).newSince);
+  const newSince = Math.max(selection.addedSince, ageLimits(index, tick).newSince);
   return yardCountsJson(index, {
     all: countAtYards(plan),
-    fresh: countAtYards({ ...plan, selection: { ...selection, addedSince } }),
+    fresh: countAtYards(addedSince(plan, newSince)),
     byChoice: countEachChoice(plan, filter.any_of?.length ?? 0),
   });
 }
