@@ -15,6 +15,8 @@ export default defineConfig({
     timezoneId: 'America/Chicago',
     actionTimeout: 15_000,
     launchOptions: chromiumLaunchOptions(),
+    // It would answer in place of the faults that tests set up. Its own tests allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

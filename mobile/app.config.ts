@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import { readBuildProfile } from './buildProfile';
 
 // Stops a `store` build that is not fit for release.
-const allowsPlainHttp = readBuildProfile().name === 'local';
+const profile = readBuildProfile().name;
+const isLocal = profile === 'local';
 
 const NAVY = '#0D3150';
 const APP_ID = process.env.JUNKYARD_APP_ID ?? 'org.example.junkyardpartssearch';
@@ -39,7 +40,7 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Junkyard Parts Search',
   slug: 'junkyard-parts-search',
-  version: '1.1.0',
+  version: '1.2.0',
   scheme: 'junkyard',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -50,7 +51,11 @@ const config: ExpoConfig = {
     // So that bookmarks and alerts reach a new phone.
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: false,
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp },
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: isLocal },
+      ...(isLocal && {
+        NSLocalNetworkUsageDescription:
+          'The app reaches your own inventory server on this network.',
+      }),
     },
   },
   android: {
@@ -61,6 +66,8 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withoutUnusedCapabilities',
     // Android draws only an icon's outline, and the app's own is a solid square.
     ['expo-notifications', { icon: './assets/notification.png', color: NAVY }],
@@ -79,9 +86,10 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withAndroidBackup',
-    ['./plugins/withPlainHttp', { allowed: allowsPlainHttp }],
+    ['./plugins/withPlainHttp', { allowed: isLocal }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
   ],
+  extra: { profile },
   experiments: { typedRoutes: true },
 };
 

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { buildZod } from './buildZod.js';
-import { ROOT, run, TOOL_SETTINGS } from './run.js';
+import { ROOT, run } from './run.js';
 
 const EXPO = createRequire(join(ROOT, 'mobile/package.json')).resolve('expo/bin/cli');
 const APP_PORT = process.env.JUNKYARD_APP_PORT ?? '8081';
@@ -28,9 +28,15 @@ const server = spawn(
   },
 );
 // With no shell in between, which would take the signal and leave Expo running.
-const expo = spawn(process.execPath, [EXPO, 'start', '--port', APP_PORT], {
+const expo = spawn(process.execPath, [EXPO, 'start', '--go', '--port', APP_PORT], {
   cwd: join(ROOT, 'mobile'),
-  env: { ...TOOL_SETTINGS, EXPO_PUBLIC_DEV_API_PORT: values.port?.toString() },
+  env: {
+    ...process.env,
+    EXPO_NO_TELEMETRY: '1',
+    // It needs no internet then. EXPO_OFFLINE would also sign Expo out, which an iPhone refuses.
+    EXPO_NO_DEPENDENCY_VALIDATION: '1',
+    EXPO_PUBLIC_DEV_API_PORT: values.port?.toString(),
+  },
   stdio: 'inherit',
 });
 

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { bundleHost } from './bundleHost';
 
 const DEVELOPMENT_PORT = String(process.env.EXPO_PUBLIC_DEV_API_PORT ?? 8080);
 
@@ -11,6 +12,10 @@ export function apiAddress(): string {
   const configured: unknown = process.env.EXPO_PUBLIC_API_URL;
   if (typeof configured === 'string' && configured !== '') return configured;
   if (Platform.OS === 'web' && !__DEV__) return '';
-  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  return `http://${host}:${DEVELOPMENT_PORT}`;
+  return `http://${bundleHost() ?? 'localhost'}:${DEVELOPMENT_PORT}`;
+}
+
+/** Whoever runs a `local` build also runs its server, and can act on the address that failed. */
+export function addressToShow(): string | undefined {
+  return (Constants.expoConfig?.extra?.profile === 'local' && apiAddress()) || undefined;
 }

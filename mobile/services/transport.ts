@@ -3,7 +3,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from '@junkyard/contract/zod';
 import { ApiFailure } from '@/utils/failure';
 import { noteServerTime } from './clock';
-import { apiAddress } from './config';
+import { addressToShow, apiAddress } from './config';
 
 const DEADLINE_MS = 10_000;
 
@@ -35,7 +35,8 @@ export async function exchange<Reply>(
   const response = await client
     .request<unknown>({ ...request, baseURL: apiAddress() })
     .catch((error: unknown) => {
-      throw new ApiFailure(axios.isCancel(error) ? 'cancelled' : 'offline');
+      if (axios.isCancel(error)) throw new ApiFailure('cancelled');
+      throw Object.assign(new ApiFailure('offline'), { triedAddress: addressToShow() });
     });
   return readReply(response, schema);
 }

@@ -5,6 +5,9 @@
 export type FailureKind = 'offline' | 'rejected' | 'malformed' | 'cancelled';
 
 export class ApiFailure extends Error {
+  /** The server's address, where the user can act on it. */
+  triedAddress?: string;
+
   constructor(
     readonly kind: FailureKind,
     message: string = kind,
@@ -26,7 +29,13 @@ export interface FailureText {
 
 export function describeFailure(error: unknown): FailureText {
   if (failureKind(error) === 'offline') {
-    return { title: "You're offline", detail: 'Check your connection, then retry.', offline: true };
+    const { triedAddress } = error as ApiFailure;
+    const tried = triedAddress ? `No answer from ${triedAddress}. ` : '';
+    return {
+      title: "You're offline",
+      detail: `${tried}Check your connection, then retry.`,
+      offline: true,
+    };
   }
   const detail =
     error instanceof ApiFailure && error.kind === 'rejected'

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAlertLifecycle } from '@/hooks/alerts/useAlertLifecycle';
 import { useLimitsLifecycle } from '@/hooks/limits/useLimitsLifecycle';
@@ -8,11 +8,13 @@ import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useQueryTriggers } from '@/hooks/shell/useQueryTriggers';
 import { useYards } from '@/hooks/location/useYards';
+import { enableOfflineStart } from '@/services/offlineStart';
 import { NavigationRail } from './NavigationRail';
 import { ToastHost } from './ToastHost';
 
 /** The root stack, and the work that goes on for as long as the app is open. */
 export function AppNavigator(): ReactElement {
+  useEffect(enableOfflineStart, []);
   useQueryTriggers();
   useYards();
   useAlertLifecycle();

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     columnGap: GAP.lg,
     paddingVertical: GAP.sm,
   },
-  value: { flexShrink: 1 },
+  value: { minWidth: 0, flexShrink: 1 },
 });

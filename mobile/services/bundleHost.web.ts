@@ -1,0 +1,3 @@
+export function bundleHost(): string {
+  return window.location.hostname;
+}
