@@ -38,7 +38,7 @@ asides: >
 
 # Trim levels beyond the catalogue's own list. Like those, they are reported as not used.
 trims: >
-  aero amg eddie bauer exl express fx4 gxp gsr hd king ranch laramie n nismo off-road overland r sahara spyder sr5 trd type x xrs xt z z71 zr2
+  aero amg eddie bauer exl express fx4 gxp gsr hd king ranch laramie n nismo off-road overland r sahara sls spyder sr5 trd type x xrs xt z z71 zr2
 
 # Read as neither a name, a year nor an attribute, though a part of each looks like one.
 phrases: >

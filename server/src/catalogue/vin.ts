@@ -1,3 +1,6 @@
+import { groupBy } from '../collections';
+import { once } from '../once';
+import { codedYears, VIN_LENGTH } from '../vin/standard';
 import { catalogueData } from './data/loaded';
 import type { Make } from './data/entries';
 import { nameKey } from './text/tokens';
@@ -5,13 +8,18 @@ import { nameKey } from './text/tokens';
 const FULL_VIN = /^[A-HJ-NPR-Z\d]{17}$/;
 /** What a spreadsheet leaves of a long serial: 1.23457E+16. */
 const SPREADSHEET_NUMBER = /^\s*\d[.,]\d+E\+?\d+\s*$/i;
-const VIN_LENGTH = 17;
 /** Before 1981 each maker had its own form, some only a few digits long. */
 const MIN_SERIAL_LENGTH = 5;
-const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
-const FIRST_CODED_YEAR = 1980;
-const MAKER_CODE_LENGTHS = [6, 5, 4, 3];
+const MAKER_CODE_LENGTH = 3;
 const NO_MAKES: readonly Make[] = [];
+
+/** The longest first: JF1ZN is a Scion's, and the rest of JF1 Subaru's. */
+const makerCodesByStart = once(() =>
+  groupBy(
+    [...catalogueData().makerCodes].sort(([a], [b]) => b.length - a.length),
+    ([code]) => code.slice(0, MAKER_CODE_LENGTH),
+  ),
+);
 
 /** The VIN in capitals without separators, or null for a placeholder. Short VINs are kept. */
 export function cleanVin(text: string | null | undefined): string | null {
@@ -29,20 +37,12 @@ export function cleanVin(text: string | null | undefined): string | null {
 /** The makes that use a clean VIN's maker code. Yards that hide the serial keep the code. */
 export function makesOfVin(vin: string | null): readonly Make[] {
   if (!vin || vin.length < 8) return NO_MAKES;
-  const { makerCodes } = catalogueData();
-  for (const length of MAKER_CODE_LENGTHS) {
-    const makes = makerCodes.get(vin.slice(0, length));
-    if (makes) return makes;
-  }
-  return NO_MAKES;
+  const codes = makerCodesByStart().get(vin.slice(0, MAKER_CODE_LENGTH));
+  return codes?.find(([code]) => vin.startsWith(code))?.[1] ?? NO_MAKES;
 }
 
-/** The tenth character repeats every 30 years. From 2010, the seventh is a letter. */
+/** The model year of a whole VIN, which is the likelier of the two that its code stands for. */
 export function yearOfVin(vin: string | null): number | null {
-  const code = vin && FULL_VIN.test(vin) ? YEAR_CODES.indexOf(vin.charAt(9)) : -1;
-  if (!vin || code < 0) return null;
-  const early = FIRST_CODED_YEAR + code;
-  const late = early + YEAR_CODES.length;
-  const isLate = /[A-Z]/.test(vin.charAt(6)) && late <= new Date().getUTCFullYear() + 1;
-  return isLate ? late : early;
+  if (!vin || !FULL_VIN.test(vin)) return null;
+  return codedYears(vin).find((year) => year <= new Date().getUTCFullYear() + 1) ?? null;
 }

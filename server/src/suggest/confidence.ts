@@ -1,4 +1,4 @@
-import { nameBits, type Candidate } from './candidates';
+import { nameBits, type Interpretation } from './interpretations';
 import type { CountOf } from './counts';
 import { belongsTo } from './mentions/mention';
 import { CLOSE_CALL, TIE } from './ranking';
@@ -16,12 +16,14 @@ interface Leftovers {
   meaningful: number;
 }
 
-function isRival(best: Candidate, other: Candidate, countOf: CountOf): boolean {
+function isRival(best: Interpretation, other: Interpretation, countOf: CountOf): boolean {
   // "Olds 98".
   if (other.yearBits & best.bits & ~best.yearBits) return true;
   const lead = best.score - other.score;
   const isSameKind = !best.model === !other.model && best.years.year_from === other.years.year_from;
-  if (lead > (isSameKind ? TIE : CLOSE_CALL)) return false;
+  // A name beats a nickname, unless it is a bare number: 2500.
+ const isBare = best.basis === 'weak' && best.make !== other.make;
+ if (lead > (isSameKind && !isBare ? TIE : CLOSE_CALL)) return false;
   if (best.model && other.model && belongsTo(other.model, best.model)) return false;
   const [first, second] = [best.model ?? best.make, other.model ?? other.make];
   if (!first || !second) return true;
@@ -32,9 +34,9 @@ function isRival(best: Candidate, other: Candidate, countOf: CountOf): boolean {
   return countOf(first) <= countOf(second) * DOMINANCE;
 }
 
-/** Whether the best reading may be searched without asking. */
+/** Whether the best interpretation may be searched without asking. */
 export function isConfident(
-  [best, ...others]: readonly Candidate[],
+  [best, ...others]: readonly Interpretation[],
   words: readonly Word[],
   { unknown, meaningful }: Leftovers,
   countOf: CountOf,

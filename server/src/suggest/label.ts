@@ -52,7 +52,8 @@ export function labelOf(vehicles: readonly TypedVehicle[]): string {
   );
   const [shared = ''] = facts;
   if (facts.every((each) => each === shared)) {
-    const list = (vehicles.some(({ model }) => model) ? allOf : oneOf).format(names);
+    const joiner = vehicles.some(({ model }) => model) ? allOf : oneOf;
+    const list = names.length > 1 ? joiner.format(names) : names[0];
     return [list, shared]
       .filter(Boolean)
       .join(', ')

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_CHOICES, type Suggestion } from '@junkyard/contract';
-import type { Candidate } from './candidates';
+import type { Interpretation } from './interpretations';
 import { checkTerms } from './filters/offered';
 import { filtersOf, type Filters } from './filters/terms';
 import { describeName, labelOf, type TypedVehicle } from './label';
@@ -10,7 +11,7 @@ const TRANSMISSION =
 const NO_TRANSMISSION = 'Yards do not list the transmission.';
 const TOO_MANY = `A search holds up to ${MAX_CHOICES} vehicles.`;
 
-/** A candidate as it is searched: several vehicles for an engine that several makes used. */
+/** An interpretation as it is searched: several vehicles for an engine that several makes used. */
 interface Search {
   vehicles: TypedVehicle[];
   bits: number;
@@ -18,10 +19,10 @@ interface Search {
   warnings: string[];
 }
 
-function toSearch(candidate: Candidate, words: readonly Word[]): Search {
-  const { make, model, years, terms } = candidate;
+function toSearch(interpretation: Interpretation, words: readonly Word[]): Search {
+  const { make, model, years, terms } = interpretation;
   const { kept, unlikely } = checkTerms(terms, model, years);
-  const filters = { ...candidate.filters, ...filtersOf(kept) };
+  const filters = { ...interpretation.filters, ...filtersOf(kept) };
   const makes = make ? [make] : (kept.find((term) => term.makes)?.makes ?? [null]);
   const vehicles = makes.map((each) => ({
     make: each?.name ?? null,
@@ -29,21 +30,21 @@ function toSearch(candidate: Candidate, words: readonly Word[]): Search {
     ...years,
     filters,
   }));
-  const warnings = candidate.warning ? [candidate.warning] : [];
+  const warnings = interpretation.warning ? [interpretation.warning] : [];
   const [vehicle] = vehicles;
   if (vehicle && unlikely.length) {
     warnings.push(
       `No ${describeName(vehicle)} is known to match "${textOf(wordsIn(words, bitsOf(unlikely)))}".`,
     );
   }
-  if (vehicle && !candidate.isPlausible)
+  if (vehicle && !interpretation.isPlausible)
     warnings.push(`No ${describeName(vehicle)} is known to have been sold.`);
-  return { vehicles, bits: (candidate.bits & ~bitsOf(terms)) | bitsOf(kept), warnings };
+  return { vehicles, bits: (interpretation.bits & ~bitsOf(terms)) | bitsOf(kept), warnings };
 }
 
 /** Where the best is unlikely, the same without its attributes follows. No other unlikely one does. */
 export function toSearches(
-  [best, ...others]: readonly Candidate[],
+  [best, ...others]: readonly Interpretation[],
   words: readonly Word[],
 ): Search[] {
   if (!best) return [];
@@ -52,13 +53,17 @@ export function toSearches(
     first.warnings.length && best.terms.length
       ? [{ ...best, bits: best.bits & ~bitsOf(best.terms), terms: [] }]
       : [];
-  const rest = [...plainer, ...others].flatMap((candidate) => {
-    const search = toSearch(candidate, words);
-    return search.warnings.length && candidate.isPlausible && !candidate.warning ? [] : [search];
+  const rest = [...plainer, ...others].flatMap((interpretation) => {
+    const search = toSearch(interpretation, words);
+    return search.warnings.length && interpretation.isPlausible && !interpretation.warning
+      ? []
+      : [search];
   });
   // Says why the typed year is not used.
   const unsold = others.filter(({ isPlausible }) => !isPlausible).slice(0, 1);
-  const reasons = unsold.flatMap((candidate) => toSearch(candidate, words).warnings.slice(-1));
+  const reasons = unsold.flatMap((interpretation) =>
+    toSearch(interpretation, words).warnings.slice(-1),
+  );
   return [{ ...first, warnings: [...first.warnings, ...reasons] }, ...rest];
 }
 
@@ -77,43 +82,50 @@ function asParameters(filters: Filters): Record<string, string> {
   return Object.fromEntries(Object.entries(filters).map(([name, values]) => [name, values.join()]));
 }
 
-function toEntry({ filters, ...named }: TypedVehicle): Record<string, string | number> {
-  const given = Object.entries(named).filter(
-    (entry): entry is [string, string | number] => entry[1] !== null,
+/** `any_of`, and beside it the filters that all of its entries share. */
+function severalFields(vehicles: readonly TypedVehicle[]): Partial<Suggestion> {
+  const filters = vehicles.map((vehicle) => asParameters(vehicle.filters));
+  const shared = Object.entries(filters[0] ?? {}).filter(([name, value]) =>
+    filters.every((each) => each[name] === value),
   );
-  return { ...Object.fromEntries(given), ...asParameters(filters) };
+  const entries = vehicles.map(({ make, model, year_from, year_to }, at) => {
+    const given = Object.entries({ make, model, year_from, year_to }).filter(
+      ([, value]) => value !== null,
+    );
+    return { ...Object.fromEntries(given), ...filters[at] };
+  });
+  return { ...Object.fromEntries(shared), any_of: entries };
 }
 
-/** One suggestion for all of the searches together. */
+/** One suggestion for as many of the searches as one search can hold. */
 export function toSuggestion(
   searches: readonly Search[],
   words: readonly Word[],
   isConfident: boolean,
 ): Suggestion {
-  const byLabel = new Map<string, TypedVehicle>();
+  const vehicles: TypedVehicle[] = [];
   const taken: Search[] = [];
   for (const search of searches) {
-    const added = search.vehicles.map((vehicle) => [labelOf([vehicle]), vehicle] as const);
-    if (new Map([...byLabel, ...added]).size > MAX_CHOICES) break;
-    for (const [label, vehicle] of added) byLabel.set(label, vehicle);
+    const added = search.vehicles.filter(
+      (each) => !vehicles.some((other) => isDeepStrictEqual(each, other)),
+    );
+    if (vehicles.length + added.length > MAX_CHOICES) break;
+    vehicles.push(...added);
     taken.push(search);
   }
-  const vehicles = [...byLabel.values()];
-  const [{ filters, ...first }] = vehicles as [TypedVehicle];
-  const entries = vehicles.map(toEntry);
-  const shared = Object.entries(asParameters(filters)).filter(([name, value]) =>
-    entries.every((entry) => entry[name] === value),
-  );
+  const [{ make, model, year_from, year_to, filters }] = vehicles as [TypedVehicle];
   const unused = unusedWords(words, bitsOf(taken));
   const warnings = [...new Set(taken.flatMap((search) => search.warnings))];
   if (taken.length < searches.length) warnings.push(TOO_MANY);
   return {
     label: labelOf(vehicles),
-    ...first,
-    ...Object.fromEntries(shared),
-    ...(vehicles.length > 1 && { any_of: entries }),
+    make,
+    model,
+    year_from,
+    year_to,
     unused: unused.map(({ text }) => text),
     notes: TRANSMISSION.test(textOf(unused)) ? [...warnings, NO_TRANSMISSION] : warnings,
     confident: isConfident && warnings.length === 0,
+    ...(vehicles.length > 1 ? severalFields(vehicles) : asParameters(filters)),
   };
 }

@@ -83,7 +83,7 @@ function engineTerm(run: Run, words: readonly Word[], sizes: readonly number[]):
   const [first, last = first] = [run.words[0], run.words.at(-1)];
   if (!engine || !first || !last) return null;
 
-  // LS is also a trim, and 350 a model, so each needs more said.
+  // LS is also a trim, so it needs more said.
   const isTrim =
     run.words.every(({ kind }) => kind === 'trim') && !engine.filters.fuel?.includes('Diesel');
   if (isTrim && sizes.length && !sized) return null;
@@ -93,16 +93,15 @@ function engineTerm(run: Run, words: readonly Word[], sizes: readonly number[]):
     engine.makes.some((each) => each === make || each.kin.includes(make));
   const suits = (make: Make | null, model: Model | null): boolean => {
     if (make && !isOwn(make)) return false;
-    if (isTrim && model) return following[0]?.text === 'swap';
-    return !isNumber(run.key) || make !== null || isCalledEngine;
+    return !(isTrim && model) || following[0]?.text === 'swap';
   };
   const isCode = /\d/.test(run.key) && !isNumber(run.key);
-  const worth = isTrim && !sized && !isCalledEngine ? BARE_TRIM_WORTH : TERM_WORTH;
+  const worth = isTrim && !sized ? BARE_TRIM_WORTH : TERM_WORTH;
   return {
     bits: run.bits,
     filters: {},
     defaults: engine.filters,
-    score: (isCode && !isTrim ? CODE_WORTH : worth) + run.words.length - 1,
+    score: (isCode || isCalledEngine ? CODE_WORTH : worth) + run.words.length - 1,
     makes: engine.anyMake ? undefined : engine.makes,
     model: engine.model,
     suits,

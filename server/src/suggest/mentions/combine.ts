@@ -1,10 +1,15 @@
-import type { Model } from '../../catalogue/data/entries';
+import type { Make, Model } from '../../catalogue/data/entries';
 import { codeMentions, withGenerations, type GenerationWords } from './generations';
 import { belongsTo, isSpelledModel, NEEDS_MAKE, type Mention } from './mention';
 import type { Word } from '../text/words';
 
 /** A truck's series, whatever its letter: 2500, K2500, 250. */
 const SERIES = /^[CKDW]?([1-5])(?:500|50)$/;
+
+/** A name in two pieces loses to the same name in one. */
+const APART_COST = 0.02;
+/** Enough to choose among the models that share a number. */
+const IMPLIED_WORTH = 0.1;
 
 /** A model that is spelled out beats any that other words only hint at. */
 function withoutHints(mentions: Mention[]): Mention[] {
@@ -39,7 +44,7 @@ function variantOfSeries(family: Model, { key }: Word): Model[] {
 /** A family and its variant, named apart or in any order: "2500 suburban", "golf mk4 gti". */
 function withVariants(named: Mention, all: readonly Mention[], words: readonly Word[]): Mention[] {
   const { model: family, bits, score, basis } = named;
-  if (!family?.variants.length || named.years) return [];
+  if (!family || named.years) return [];
   const joined = (model: Model, more: number, worth: number): Mention => ({
     make: model.make,
     model,
@@ -50,25 +55,28 @@ function withVariants(named: Mention, all: readonly Mention[], words: readonly W
   const free = words.filter(({ bit }) => !(bit & bits));
   return [
     ...free.flatMap((word) =>
-      variantOfSeries(family, word).map((model) => joined(model, word.bit, 0.98)),
+      variantOfSeries(family, word).map((model) => joined(model, word.bit, 1 - APART_COST)),
     ),
     ...all.flatMap((other) =>
-      other.model?.family === family && !(other.bits & bits) && isSpelledModel(other)
-        ? joined(other.model, other.bits, other.score - 0.02)
+      other.model?.family === family && !(other.bits & bits)
+        ? joined(other.model, other.bits, other.score - APART_COST)
         : [],
     ),
   ];
 }
 
+function isSoldBy(model: Model | null, make: Make | null): boolean {
+  for (const same of model?.same ?? []) if (same.make === make) return true;
+  return false;
+}
+
 function withMake(named: Mention, makes: readonly Mention[]): Mention {
-  const sold = [...(named.model?.same ?? [])].map(({ make }) => make);
-  const make = makes.find(
-    (each) => !(each.bits & named.bits) && each.make && sold.includes(each.make),
-  );
+  const make = makes.find((each) => !(each.bits & named.bits) && isSoldBy(named.model, each.make));
   if (!make) return named;
   const followsMake = make.bits < named.bits && named.scoreAfterMake !== undefined;
   const score = (followsMake ? (named.scoreAfterMake ?? 0) : named.score) + make.score;
-  return { ...named, bits: named.bits | make.bits, score };
+  const { model, basis, years } = named;
+  return { make: named.make, model, basis, years, bits: named.bits | make.bits, score };
 }
 
 /**
@@ -93,14 +101,16 @@ export function combineMentions(
     make: model.make,
     model,
     bits: 0,
-    score: 0.1,
+    score: IMPLIED_WORTH,
     basis: 'name',
   }));
 
-  const variants = [...models, ...unsaid].flatMap((named) => withVariants(named, models, words));
-  const narrowed = [...models, ...variants, ...unsaid].flatMap((named) =>
-    withGenerations(named, generations),
-  );
+  const spelledVariants = models.filter((named) => isSpelledModel(named) && named.model?.family);
+  const series = words.filter(({ key }) => SERIES.test(key));
+  const families = spelledVariants.length || series.length ? [...models, ...unsaid] : [];
+  const variants = families.flatMap((named) => withVariants(named, spelledVariants, series));
+  const dated = generations.length ? [...models, ...variants, ...unsaid] : [];
+  const narrowed = dated.flatMap((named) => withGenerations(named, generations));
   const whole = [...models, ...variants, ...narrowed].map((named) => withMake(named, makes));
   return [...makes, ...whole.filter(({ score }) => score > NEEDS_MAKE)];
 }

@@ -29,12 +29,20 @@ const NUMBERED = new RegExp(
   `^(?:(\\d\\d?)(?:ST|ND|RD|TH)?|(${ORDINALS.join('|')}))GEN(?:ERATION)?$|^GEN(?:ERATION)?(\\d\\d?)$`,
 );
 
+const ROMAN = 'I II III IV V VI VII'.split(' ');
+
+/** Mk4 is also written MkIV and Mark 4. */
+function formsOf(code: string): string[] {
+  const mark = Number(/^Mk(\d)$/.exec(code)?.[1]);
+  return mark ? [code, `Mk${ROMAN[mark - 1]}`, `Mark ${mark}`] : [code];
+}
+
 const generationsByCode = once(() => {
   const byCode = new Map<string, Generation[]>();
   for (const { code, make, model: name, years, leads } of codedGenerations()) {
     for (const model of storedEntries(make, name).models) {
       const generation = { model, years: searchYears(years.year_from, years.year_to), leads };
-      entryOf(byCode, keyOf(code), () => []).push(generation);
+      for (const form of formsOf(code)) entryOf(byCode, keyOf(form), () => []).push(generation);
     }
   }
   return byCode;

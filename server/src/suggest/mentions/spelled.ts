@@ -6,7 +6,7 @@ import { namesStartingWith, type TypedName } from './names';
 
 const KIND_COST = { name: 0, nickname: 0.01, ending: 0.03 };
 const PLAIN_NAME_WORTH = 0.5;
-/** What a guess loses to the reading that leaves its last word out. It is offered second. */
+/** What a guess loses to the interpretation that leaves its last word out. It is offered second. */
 const AFTERTHOUGHT_COST = 0.1;
 
 const SHORT_KEY = 3;
@@ -55,11 +55,12 @@ function wholeMention(run: Run, name: TypedName, context: Context): Mention {
   const weak = model && weakWorth(run, name, context);
   const full = run.words.length - KIND_COST[kind];
   const score = weak ? weak - KIND_COST[kind] : full;
-  const mention = { make, model, bits: run.bits, score };
+  const { bits } = run;
   if (kind === 'ending' || mayGoOn(run, name, context)) {
-    return { ...mention, score: score - GUESS_COST, basis: 'guess' };
+    return { make, model, bits, score: score - GUESS_COST, basis: 'guess' };
   }
-  return weak ? { ...mention, scoreAfterMake: full, basis: 'weak' } : { ...mention, basis: 'name' };
+  if (!weak) return { make, model, bits, score, basis: 'name' };
+  return { make, model, bits, score, basis: 'weak', scoreAfterMake: full };
 }
 
 function completions(run: Run, names: readonly TypedName[], context: Context): Mention[] {

@@ -93,12 +93,12 @@ export function splitWords(typed: string): Word[] {
   const texts = splitText(typed);
   return texts.map((text, index): Word => {
     const [before = '', after = '', later = ''] = [-1, 1, 2].map((step) => texts[index + step]);
-    const place = { text, bit: 1 << index, isLast: index === texts.length - 1 };
+    const [bit, isLast] = [1 << index, index === texts.length - 1];
     if (isLiteral(before, text, after, later)) {
-      return { ...place, key: '', kind: 'literal', years: null };
+      return { text, bit, isLast, key: '', kind: 'literal', years: null };
     }
     const key = /^\$|"$/.test(text) ? '' : (SERIES_BY_RATING[text] ?? keyOf(text));
-    return { ...place, key, kind: kindOf(text, key), years: readYears(text, lastYear) };
+    return { text, bit, isLast, key, kind: kindOf(text, key), years: readYears(text, lastYear) };
   });
 }
 

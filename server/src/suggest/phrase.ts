@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 import type { Model } from '../catalogue/data/entries';
 import { isNumber } from '../catalogue/text/tokens';
-import { candidatesOf, wasSold, type Candidate } from './candidates';
+import { interpretationsOf, wasSold, type Interpretation } from './interpretations';
 import { isConfident } from './confidence';
 import type { CountOf } from './counts';
 import { engineTerms } from './filters/engines';
@@ -15,18 +15,22 @@ import { vinMentions, vinPrefixTerms } from './mentions/vin';
 import { rank } from './ranking';
 import { bitsOf, firstBit, runsOf, wordsIn, type Word } from './text/words';
 
-/** What some words could mean as one vehicle. */
-export interface Reading {
+/** The words for one vehicle, and what they could mean. */
+export interface Phrase {
   words: readonly Word[];
   /** Best first. */
-  candidates: Candidate[];
+  interpretations: Interpretation[];
   isConfident: boolean;
-  /** Another model that is spelled out in the words that the best candidate left. */
+  /** Another model that is spelled out in the words that the best interpretation left. */
   otherModel?: Mention;
 }
 
 /** `family` is that of the vehicle named before, so that "1500 or 2500" is two of its variants. */
-export type Reader = (words: readonly Word[], family?: Model | null) => Reading;
+export type PhraseParser = (words: readonly Word[], family?: Model | null) => Phrase;
+
+export function bestOf(phrase: Phrase | undefined): Interpretation | undefined {
+  return phrase?.interpretations[0];
+}
 
 /** Bounds the work of the resolver, which is slower than a look-up of spellings. */
 const MOST_RESOLVED_WORDS = 6;
@@ -49,8 +53,8 @@ function findMeanings(words: readonly Word[], countOf: CountOf) {
   };
 }
 
-/** The names that are spelled out beside the best reading, and that it could have been instead. */
-function spareNames(names: readonly Mention[], best: Candidate): Mention[] {
+/** The names that are spelled out beside the best interpretation, and that it could have been instead. */
+function spareNames(names: readonly Mention[], best: Interpretation): Mention[] {
   const isSpare = ({ basis, bits, make, model }: Mention): boolean => {
     if (basis !== 'name' || bits & best.bits || make?.rare) return false;
     if (!model) return true;
@@ -61,36 +65,36 @@ function spareNames(names: readonly Mention[], best: Candidate): Mention[] {
     .sort((a, b) => firstBit(a.bits) - firstBit(b.bits) || b.score - a.score);
 }
 
-export function createReader(catalogue: Catalogue, countOf: CountOf): Reader {
+export function createPhraseParser(catalogue: Catalogue, countOf: CountOf): PhraseParser {
   return (words, family) => {
     const { engines, terms, generations, vins, names, telling } = findMeanings(words, countOf);
     const implied = [family, ...engines.map(({ model }) => model)].flatMap((model) => model ?? []);
-    const rankWith = (all: readonly Mention[]): Candidate[] => {
+    const rankWith = (all: readonly Mention[]): Interpretation[] => {
       const mentions = [...vins, ...combineMentions(all, generations, implied, words)];
-      return rank(candidatesOf(mentions, terms, words, bitsOf(telling), countOf), countOf);
+      return rank(interpretationsOf(mentions, terms, words, bitsOf(telling), countOf), countOf);
     };
     const yearWords = words.filter(({ years }) => years);
     const lettered = telling.filter(({ key, years }) => !years && !isNumber(key));
     const unknown = bitsOf(lettered) & ~bitsOf(terms);
 
-    let candidates = rankWith(names);
-    const unexplained = unknown & ~(candidates[0]?.bits ?? 0);
+    let interpretations = rankWith(names);
+    const unexplained = unknown & ~(interpretations[0]?.bits ?? 0);
     if (unexplained && !vins.length) {
       const [dated] = yearWords;
       const resolved = resolvedMentions(
         telling.filter((word) => word !== dated).slice(0, MOST_RESOLVED_WORDS),
         dated?.years?.year_from ?? null,
         catalogue,
-      ).filter(({ bits, model }) => bits & unexplained && model !== candidates[0]?.model);
-      candidates = rankWith([
+      ).filter(({ bits, model }) => bits & unexplained && model !== interpretations[0]?.model);
+      interpretations = rankWith([
         ...names,
         ...wordsIn(words, unexplained).flatMap(nearMentions),
         ...resolved,
       ]);
     }
 
-    const [best] = candidates;
-    if (!best) return { words, candidates, isConfident: false };
+    const [best] = interpretations;
+    if (!best) return { words, interpretations, isConfident: false };
     const spare = spareNames(names, best);
     // The Z24 of a Cavalier is its trim, and no engine.
     const own = bitsOf(names.filter(({ model }) => model === best.model));
@@ -103,8 +107,8 @@ export function createReader(catalogue: Catalogue, countOf: CountOf): Reader {
     ]);
     return {
       words,
-      candidates,
-      isConfident: isConfident(candidates, words, { unknown, meaningful }, countOf),
+      interpretations,
+      isConfident: isConfident(interpretations, words, { unknown, meaningful }, countOf),
       otherModel: spare.find(isSpelledModel),
     };
   };

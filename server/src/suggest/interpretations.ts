@@ -5,8 +5,8 @@ import { GUESS_COST, isSpelledModel, type Mention } from './mentions/mention';
 import { bitsOf, type Word } from './text/words';
 import { ANY_YEAR, commonYears, type TypedYears } from './text/years';
 
-/** A whole reading of the words as a search for one vehicle. */
-export interface Candidate extends Mention {
+/** A whole interpretation of the words as a search for one vehicle. */
+export interface Interpretation extends Mention {
   years: TypedYears;
   terms: Term[];
   /** The word that gave the years, if one did. */
@@ -25,12 +25,17 @@ const MOST_YEAR_WORDS = 3;
 const ANY_VEHICLE: Mention = { make: null, model: null, bits: 0, score: 0, basis: 'name' };
 
 /** The words that name the vehicle. */
-export function nameBits({ bits, yearBits, terms }: Candidate): number {
+export function nameBits({ bits, yearBits, terms }: Interpretation): number {
   return bits & ~yearBits & ~bitsOf(terms);
 }
 
 export function wasSold(model: Model, { year_from, year_to }: TypedYears): boolean {
   return model.years.some(({ from, to }) => from <= (year_to ?? from) && to >= (year_from ?? to));
+}
+
+/** The model under the make that sold it then: a Ram 1500 is a Dodge until 2010. */
+function soldAs(model: Model, years: TypedYears): Model | undefined {
+  return wasSold(model, years) ? model : [...model.same].find((same) => wasSold(same, years));
 }
 
 /** The terms that the vehicle's words leave free. Of two for one word, the earlier stands. */
@@ -43,13 +48,17 @@ function termsBeside({ make, model }: Mention, taken: number, terms: readonly Te
   return used;
 }
 
-function toCandidate(mention: Mention, dated: Word | null, allTerms: readonly Term[]): Candidate {
+function interpret(
+  mention: Mention,
+  dated: Word | null,
+  allTerms: readonly Term[],
+): Interpretation {
   const typed = dated?.years ?? ANY_YEAR;
   const common = commonYears(typed, mention.years ?? ANY_YEAR);
   const years = common ?? typed;
-  // The vehicle under the make that sold it then: a Ram 1500 is a Dodge until 2010.
+
   const named = mention.model;
-  const sold = named && [named, ...named.same].find((same) => wasSold(same, years));
+  const sold = named && soldAs(named, years);
   const isPlausible = common !== null && (!named || !!sold || mention.basis === 'vin');
   const model = sold ?? named;
   const yearBits = dated?.bit ?? 0;
@@ -61,8 +70,11 @@ function toCandidate(mention: Mention, dated: Word | null, allTerms: readonly Te
       ? YEAR_WORTH + (isSpelledModel(mention) ? SOLD_THEN_WORTH : 0)
       : -NO_MODEL_COST;
   else if (!isPlausible) score -= 1;
+  // Field by field, since a spread here took a quarter of each keystroke's time.
   return {
-    ...mention,
+    basis: mention.basis,
+    filters: mention.filters,
+    warning: mention.warning,
     make: model?.make ?? mention.make,
     model,
     years,
@@ -78,31 +90,40 @@ function toCandidate(mention: Mention, dated: Word | null, allTerms: readonly Te
  * Every search that the words make, for each choice of which word gives the years: in "Olds 98",
  * none may. `telling` are the words that are neither parts nor trims.
  */
-export function candidatesOf(
+export function interpretationsOf(
   mentions: readonly Mention[],
   terms: readonly Term[],
   words: readonly Word[],
   telling: number,
   countOf: CountOf,
-): Candidate[] {
-  const datings = [...words.filter(({ years }) => years).slice(0, MOST_YEAR_WORDS), null];
-  return datings.flatMap((dated) =>
-    [...mentions, ANY_VEHICLE].flatMap((mention): Candidate[] => {
-      if (mention.bits & (dated?.bit ?? 0)) return [];
-      const candidate = toCandidate(mention, dated, terms);
-      if (mention.model || mention.basis === 'vin') return [candidate];
-      const isAllSaid = (telling & ~candidate.bits) === 0;
-      if (!mention.make) {
-        const skipsModel = mentions.some(
-          (other) => isSpelledModel(other) && !other.make?.rare && !(other.bits & candidate.bits),
-        );
-        return !skipsModel && (candidate.terms.length || (dated && isAllSaid)) ? [candidate] : [];
+): Interpretation[] {
+  const spelled = mentions.filter((mention) => isSpelledModel(mention) && !mention.make?.rare);
+  const interpretations: Interpretation[] = [];
+  for (const dated of [...words.filter(({ years }) => years).slice(0, MOST_YEAR_WORDS), null]) {
+    for (const mention of mentions) {
+      if (mention.bits & (dated?.bit ?? 0)) continue;
+      const interpretation = interpret(mention, dated, terms);
+      const { make, model, bits, score, basis } = mention;
+      interpretations.push(interpretation);
+      if (model || basis === 'vin') continue;
+      if (telling & ~interpretation.bits) interpretation.score -= NO_MODEL_COST;
+      else if (make && basis === 'name') {
+        // A make by itself is followed by its models that are listed.
+        for (const listed of make.models.filter((each) => !each.family && countOf(each) > 0)) {
+          const guess = {
+            make,
+            model: listed,
+            bits,
+            score: score - GUESS_COST,
+            basis: 'guess',
+          } as const;
+          interpretations.push(interpret(guess, dated, terms));
+        }
       }
-      if (!isAllSaid) return [{ ...candidate, score: candidate.score - NO_MODEL_COST }];
-
-      const listed = mention.make.models.filter((model) => !model.family && countOf(model) > 0);
-      const guess = { ...mention, score: mention.score - GUESS_COST, basis: 'guess' } as const;
-      return [candidate, ...listed.map((model) => toCandidate({ ...guess, model }, dated, terms))];
-    }),
-  );
+    }
+    const any = interpret(ANY_VEHICLE, dated, terms);
+    const saysEnough = any.terms.length > 0 || (dated && !(telling & ~any.bits));
+    if (saysEnough && spelled.every(({ bits }) => bits & any.bits)) interpretations.push(any);
+  }
+  return interpretations;
 }
