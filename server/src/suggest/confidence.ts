@@ -22,8 +22,8 @@ function isRival(best: Interpretation, other: Interpretation, countOf: CountOf):
   const lead = best.score - other.score;
   const isSameKind = !best.model === !other.model && best.years.year_from === other.years.year_from;
   // A name beats a nickname, unless it is a bare number: 2500.
- const isBare = best.basis === 'weak' && best.make !== other.make;
- if (lead > (isSameKind && !isBare ? TIE : CLOSE_CALL)) return false;
+  const isBare = best.basis === 'weak' && best.make !== other.make;
+  if (lead > (isSameKind && !isBare ? TIE : CLOSE_CALL)) return false;
   if (best.model && other.model && belongsTo(other.model, best.model)) return false;
   const [first, second] = [best.model ?? best.make, other.model ?? other.make];
   if (!first || !second) return true;

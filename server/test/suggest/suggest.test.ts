@@ -79,7 +79,7 @@ describe('years', () => {
     ['civic 2005+', 'Honda Civic, 2005 or newer'],
     ['civic 05 and up', 'Honda Civic, 2005 or newer'],
     ['2005 civic or newer', 'Honda Civic, 2005 or newer'],
-['civic after 2005', 'Honda Civic, 2006 or newer'],
+    ['civic after 2005', 'Honda Civic, 2006 or newer'],
     ['pre-2000 civic', 'Honda Civic, 1999 or older'],
     ['civic 2000 or older', 'Honda Civic, 2000 or older'],
     ['1948 ford', 'Ford, 1950 or older'],

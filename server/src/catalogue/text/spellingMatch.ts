@@ -129,8 +129,8 @@ export function spellingMatcher(
 
   return (spelling) => {
     // Every match starts a token with the first word's letter, or, swapped, with the second's.
- const [first = '', second = ''] = spelling.words;
-if (!initials.has(first.charAt(0)) && !initials.has(second.charAt(0))) return NO_MATCHES;
+    const [first = '', second = ''] = spelling.words;
+    if (!initials.has(first.charAt(0)) && !initials.has(second.charAt(0))) return NO_MATCHES;
     const matches: Omit<SpellingMatch, 'code'>[] = [];
     for (const run of runs) {
       const fuzziness = fuzzinessOfRun(run, spelling);

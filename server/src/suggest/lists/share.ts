@@ -37,15 +37,24 @@ function sharedBits(vehicles: readonly Interpretation[], hasComma: boolean): [nu
 }
 
 /** What is said once, before or after a list, is said of all of it: "00-06 tahoe or yukon". */
-export function shareWords(phrases: Phrase[], words: readonly Word[], parse: PhraseParser): Phrase[] {
+export function shareWords(
+  phrases: Phrase[],
+  words: readonly Word[],
+  parse: PhraseParser,
+): Phrase[] {
   const vehicles = phrases.flatMap((phrase) => bestOf(phrase) ?? []);
-  const [years, attributes] = sharedBits(vehicles, words.some(({ text }) => text === ','));
+  const [years, attributes] = sharedBits(
+    vehicles,
+    words.some(({ text }) => text === ','),
+  );
   return phrases.map((phrase, at) => {
     const own = bestOf(phrase);
     const [before, after] = [bestOf(phrases[at - 1]), bestOf(phrases[at + 1])];
     const lender = after ?? before;
     const family = before?.model?.family;
-    let wider = lender?.model ? borrowName(phrase, wordsIn(words, nameBits(lender)), parse) : phrase;
+    let wider = lender?.model
+      ? borrowName(phrase, wordsIn(words, nameBits(lender)), parse)
+      : phrase;
     if (own?.make && !own.yearBits) wider = borrow(wider, wordsIn(words, years), parse, family);
     return own?.terms.length ? wider : borrow(wider, wordsIn(words, attributes), parse, family);
   });

@@ -28,7 +28,9 @@ function namesVehicle({ words, interpretations: [best] }: Phrase, hasOr: boolean
   if (best.basis === 'guess') {
     return named.some(({ key, kind }) => kind === 'other' && key.length > (isWhole ? 2 : 5));
   }
-  return named.length > 1 || named.some(({ kind }) => kind === 'other' || (kind === 'aside' && isWhole));
+  return (
+    named.length > 1 || named.some(({ kind }) => kind === 'other' || (kind === 'aside' && isWhole))
+  );
 }
 
 /** A part that names no vehicle belongs to the one before it, or else to the first. */
@@ -42,7 +44,10 @@ function groupParts(parts: readonly Word[][], hasOr: boolean, parse: PhraseParse
     const phrase = parse(part, family);
     // "Honda, Civic".
     const endsName = before?.make && !before.model && before.make === bestOf(phrase)?.model?.make;
-    const isNew = !endsName && namesVehicle(phrase, hasOr);
+    // "Any 4.8 or 5.3 Vortec".
+    const endsSizes =
+      before && !before.make && !before.terms.some(({ makes }) => makes) && !bestOf(phrase)?.make;
+    const isNew = !endsName && !endsSizes && namesVehicle(phrase, hasOr);
     if (isNew) groups.push({ words: [...leading.splice(0), ...part], family });
     else (groups.at(-1)?.words ?? leading).push(...part);
     if (isNew || endsName) previous = phrase;
@@ -78,7 +83,9 @@ function splitAtModels(phrase: Phrase, parse: PhraseParser): Phrase[] {
   while (leadsName(words[cut - 1])) cut--;
   const isIntroduced = cut < nameStart || words.filter(({ years }) => years).length > 1;
   if (cut <= 0 || !(isIntroduced || areRelated(best.model, other))) return [phrase];
-  return [words.slice(0, cut), words.slice(cut)].flatMap((part) => splitAtModels(parse(part), parse));
+  return [words.slice(0, cut), words.slice(cut)].flatMap((part) =>
+    splitAtModels(parse(part), parse),
+  );
 }
 
 /** One phrase for each vehicle that the words name, and always at least one. */

@@ -23,7 +23,7 @@ const YEAR_PHRASES: [RegExp, string][] = [
   [phrase(String.raw`${YEAR}\s*(?:\+|-up\b|(?:or|and|&) (?:newer|later|up)\b)`), '$1+ '],
   [phrase(String.raw`${YEAR} (?:or|and|&) (?:older|earlier)\b`), '<=$1'],
   [phrase(String.raw`${YEAR} ([a-z][^,]*?) (?:or|and|&) (?:newer|later|up)\b`), '$1+ $2'],
-[phrase(String.raw`${YEAR} ([a-z][^,]*?) (?:or|and|&) (?:older|earlier)\b`), '<=$1 $2'],
+  [phrase(String.raw`${YEAR} ([a-z][^,]*?) (?:or|and|&) (?:older|earlier)\b`), '<=$1 $2'],
   [phrase(String.raw`\bsince ${LAST_YEAR}`), '$1+'],
   [phrase(String.raw`\b(?:after|newer than) ${LAST_YEAR}`), '>$1'],
   [phrase(String.raw`\b(?:up to|until) ${LAST_YEAR}`), '<=$1'],
@@ -63,7 +63,8 @@ function readSpan(word: string, lastYear: number): [from: number, to: number] | 
   if (before) return [-Infinity, before === '<' ? year - 1 : year];
   if (after === '+') return [year, Infinity];
   // "20s" are wheels.
- if (after === 's') return year % 10 === 0 && digits !== '20' ? [year, Math.min(year + 9, lastYear)] : null;
+  if (after === 's')
+    return year % 10 === 0 && digits !== '20' ? [year, Math.min(year + 9, lastYear)] : null;
   // The end of a range that is still being typed is no year yet.
   const end = fullYear(after?.slice(1) ?? '', lastYear) ?? year;
   return [Math.min(year, end), Math.max(year, end)];
