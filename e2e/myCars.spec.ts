@@ -19,11 +19,11 @@ test('My cars are checked in two taps and one search, edited, removed and restor
   await expect(shown(page, 'Searches left today: 4/5')).toBeVisible();
 
   await button(page, 'Edit My cars').click();
-  await button(page, 'Edit Track car').click();
+  await button(page, /^Edit Track car/).click();
   await pick(page, 'To year', '1997');
   await button(page, 'Save car').click();
   await button(page, 'Remove Track car').click();
-  await expect(button(page, 'Edit Track car')).toHaveCount(0);
+  await expect(button(page, /^Edit Track car/)).toHaveCount(0);
   await button(page, 'Undo').click();
   await button(page, 'Back').click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Track car/, /Tacoma/]);

@@ -18,18 +18,19 @@ interface MyCarRowProps {
 
 export function MyCarRow({ car }: MyCarRowProps): ReactElement {
   const { id, name, choice } = car;
+  const title = name || nameChoice(choice);
   const detail = name ? describeChoice(choice) : describeDetails(choice).join(' · ');
   const remove = (): void => removeMyCarWithUndo(car);
   return (
     <SwipeRow onRemove={remove}>
       <Panel style={styles.row}>
         <Tappable
-          aria-label={`Edit ${myCarTitle(car)}`}
+          aria-label={[`Edit ${title}`, detail].filter(Boolean).join(': ')}
           onPress={() => router.push(`/my-cars/${id}`)}
           style={styles.edit}
         >
           <View style={styles.words}>
-            <AppText variant="cardTitle">{name || nameChoice(choice)}</AppText>
+            <AppText variant="cardTitle">{title}</AppText>
             {detail !== '' && (
               <AppText variant="note" color="inkMuted">
                 {detail}

@@ -28,7 +28,7 @@ export function SearchFooter({ form }: SearchFooterProps): ReactElement {
         size="large"
         icon="search"
         label="Search"
-        note={count > 1 && !typing ? `${count} vehicles in one search` : undefined}
+        note={count > 1 && !typing ? `${count} vehicles at once` : undefined}
         busy={form.pending}
         disabled={yearsReversed && !typing}
         onPress={submit}
