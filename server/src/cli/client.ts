@@ -38,6 +38,8 @@ export async function connect({ server, data }: ServerOptions): Promise<Operator
       method,
       redirect: 'error',
       headers: {
+        // A long read may follow, and the server may close an idle connection unnoticed.
+        ...(method === 'GET' && { connection: 'close' }),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },

@@ -42,7 +42,7 @@ function printStatus(
 ): void {
   if (shown.length > 0) {
     terminal.table(
-      ['Yard', 'Code', 'Cars', 'Last import', 'State'],
+      ['Yard', 'Code', 'Cars', 'Last load', 'State'],
       shown.map((yard) => [
         yard.name,
         yard.code ?? '',

@@ -90,10 +90,10 @@ async function checkFailure(
   context: RunContext,
 ): Promise<PageRun> {
   const last = pages.at(-1);
-  if (!(error instanceof FetchProblem) || !last || last.paging.more) throw error;
-  if (error.status === 400 && meetTheirTotal(pages)) return { pages };
-  if (!isNotFound(error)) throw error;
-  if (endsShort(pages) || meetTheirTotal(pages)) return { pages };
+  if (!(error instanceof FetchProblem) || !last) throw error;
+  if ((isNotFound(error) || error.status === 400) && meetTheirTotal(pages)) return { pages };
+  if (!isNotFound(error) || last.paging.more) throw error;
+  if (endsShort(pages)) return { pages };
   await refuseGap(positionAfter(last, at, context), error.message, context);
   return { pages };
 }

@@ -16,10 +16,16 @@ export function runsOf({ each }: Feed): Record<string, string>[] {
   );
 }
 
-export const secretsOf = (feed: Feed, environment: Environment): string[] =>
-  placeholdersOf(feed).flatMap(
+/** What a feed takes from the environment, and any key that is written into its headers. */
+export function secretsOf(feed: Feed, environment: Environment): string[] {
+  const taken = placeholdersOf(feed).flatMap(
     ({ name, isSecret }) => (isSecret && environment[name]?.trim()) || [],
   );
+  const written = Object.entries(feed.headers ?? {}).flatMap(([name, value]) =>
+    /auth|key|token|cookie|secret/i.test(name) ? value.replace(/^(?:bearer|basic) /i, '') : [],
+  );
+  return [...taken, ...written];
+}
 
 export function refuseUnset(feed: Feed, environment: Environment): void {
   const unset = placeholdersOf(feed).find(

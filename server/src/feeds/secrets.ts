@@ -1,46 +1,43 @@
 /** Shorter values are store numbers and the like. Hiding them would garble every message. */
 const SHORTEST_SECRET = 4;
-/** Messages cut long values short, so a piece of a secret is hidden too. */
-const SHORTEST_PIECE = 8;
+const SHORTEST_KEY = 8;
+const HIDDEN = '***';
 
-/** The values that a feed takes from the environment. */
+const spellingsOf = (value: string): string[] => [
+  value,
+  encodeURIComponent(value),
+  new URLSearchParams([['', value]]).toString().slice(1),
+];
+
+/** The values that a feed sends, and that nobody else may see. */
 export class Secrets {
-  private readonly pieces: string[];
+  private readonly spellings: string[];
 
-  constructor(private readonly values: readonly string[]) {
-    const spellings = values
-      .filter(({ length }) => length >= SHORTEST_SECRET)
-      .flatMap((value) => [
-        value,
-        encodeURIComponent(value),
-        new URLSearchParams([['', value]]).toString().slice(1),
-      ]);
-    this.pieces = [...new Set(spellings)].flatMap((spelling) =>
-      Array.from({ length: Math.max(1, spelling.length - SHORTEST_PIECE + 1) }, (_, at) =>
-        spelling.slice(at, at + SHORTEST_PIECE),
-      ),
-    );
+  constructor(values: readonly string[]) {
+    const all = values.filter(({ length }) => length >= SHORTEST_SECRET).flatMap(spellingsOf);
+    this.spellings = [...new Set(all)].sort((a, b) => b.length - a.length);
   }
 
-  readonly hide = (text: string): string => {
-    const isHidden = new Uint8Array(text.length);
-    for (const piece of this.pieces) {
-      for (let at = text.indexOf(piece); at >= 0; at = text.indexOf(piece, at + 1)) {
-        isHidden.fill(1, at, at + piece.length);
+  readonly hide = (text: string): string =>
+    this.spellings.reduce((rest, secret) => {
+      let hidden = rest.replaceAll(secret, HIDDEN);
+      // A message cuts a long value short, perhaps in the middle of a secret.
+      for (
+        let length = secret.length - 1;
+        length >= SHORTEST_SECRET && /…|\.{3}/.test(hidden);
+        length--
+      ) {
+        const start = secret.slice(0, length);
+        hidden = hidden.replaceAll(`${start}…`, HIDDEN).replaceAll(`${start}...`, HIDDEN);
       }
-    }
-    return text.replace(/[^]/g, (character, at: number) =>
-      !isHidden[at] ? character : isHidden[at - 1] ? '' : '***',
-    );
-  };
+      return hidden;
+    }, text);
 
-  /** Whether an address carries a secret, which would then reach users' phones. */
+  /** Whether an address carries a key, which would then reach users' phones. */
   areIn(address: string): boolean {
-    return this.values.some(
-      (value) =>
-        value.length >= SHORTEST_PIECE &&
-        !URL.canParse(value) &&
-        (address.includes(value) || address.includes(encodeURIComponent(value))),
+    return this.spellings.some(
+      (secret) =>
+        secret.length >= SHORTEST_KEY && !/^https?:/.test(secret) && address.includes(secret),
     );
   }
 }

@@ -32,7 +32,7 @@ export async function syncFeed(feed: Feed, context: SyncContext): Promise<FeedOu
     recordFailure: (attempt) =>
       destination.recordFailure({
         ...attempt,
-        reason: hide(attempt.reason).slice(0, attempt.reason.length),
+        reason: hide(attempt.reason),
       }),
   };
   const report = await importInventory(

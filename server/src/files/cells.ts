@@ -59,10 +59,13 @@ export function httpsLink(text: string, longest: number): string | undefined {
   return isPlain && href.length <= longest && !href.includes(' ') ? href : undefined;
 }
 
-/** A value as a message quotes it. */
-export function quoted(text: string): string {
-  return `"${text.length > 40 ? `${shortened(text, 40)}…` : text}"`;
+/** Text for a message, with a mark where it is cut. */
+export function abridged(text: string, longest: number): string {
+  return text.length > longest ? `${shortened(text, longest - 1)}…` : text;
 }
+
+/** A value as a message quotes it. */
+export const quoted = (text: string): string => `"${abridged(text, 41)}"`;
 
 /** Cuts text to a limit without splitting a character. */
 export function shortened(text: string | undefined, longest: number): string | undefined {

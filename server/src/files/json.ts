@@ -1,12 +1,13 @@
 import type { Json } from './fields';
 import { DEEPEST_LIST } from './recordLists';
-import { FileProblem } from './sheet';
+import { FileProblem, refuseMore } from './sheet';
 
 const DEEPEST_NESTING = 100;
 /** Far more than 100 MB of real records has. Past these, parsing takes gigabytes. */
 const MOST_OBJECTS = 2_000_000;
 const MOST_VALUES = 10_000_000;
-const MOST_KEYS_IN_OBJECT = 500_000;
+const MOST_KEYS = 500_000;
+const KEY_SLOTS = 2 ** 22;
 
 const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = [
   ...Buffer.from('"\\,:[]{}'),
@@ -14,35 +15,31 @@ const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE
 
 /** Counts before `JSON.parse` does its work, since that cannot be stopped. */
 function refuseUnwieldy(text: string): void {
-  const keysAt = new Uint32Array(DEEPEST_NESTING + 1);
-  let [depth, objects, values] = [0, 0, 0];
-  const refuse = (what: string): never => {
-    throw new FileProblem(`it ${what}`);
-  };
-  const tooMany = (most: number, what: string): never =>
-    refuse(`has over ${most.toLocaleString('en-US')} ${what}. Split it by yard`);
+  // Keys are told apart by a hash, which is exact enough for a limit.
+  const seenKeys = new Uint8Array(Math.min(text.length + 1, KEY_SLOTS));
+  let [depth, objects, values, keys, hash] = [0, 0, 0, 0, 0];
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
     if (code === QUOTE) {
-      for (at++; at < text.length; at++) {
+      for (hash = 0, at++; at < text.length; at++) {
         const inner = text.charCodeAt(at);
         if (inner === QUOTE) break;
         if (inner === BACKSLASH) at++;
+        hash = Math.imul(hash ^ inner, 0x01000193);
       }
     } else if (code === COMMA) {
-      if (++values > MOST_VALUES) tooMany(MOST_VALUES, 'values');
+      refuseMore(++values, MOST_VALUES, 'values');
     } else if (code === COLON) {
-      keysAt[depth] = (keysAt[depth] ?? 0) + 1;
-      if ((keysAt[depth] ?? 0) > MOST_KEYS_IN_OBJECT)
-        tooMany(MOST_KEYS_IN_OBJECT, 'keys in one object');
+      const slot = (hash >>> 1) % seenKeys.length;
+      if (!seenKeys[slot]) refuseMore(++keys, MOST_KEYS, 'different keys');
+      seenKeys[slot] = 1;
     } else if (code === OPEN_LIST || code === OPEN_OBJECT) {
-      if (++objects > MOST_OBJECTS) tooMany(MOST_OBJECTS, 'objects and lists');
+      refuseMore(++objects, MOST_OBJECTS, 'objects and lists');
       if (++depth > DEEPEST_NESTING) {
-        refuse(
-          `is nested over ${DEEPEST_NESTING} levels deep, and its records must be within ${DEEPEST_LIST} levels of its top`,
+        throw new FileProblem(
+          `it is nested over ${DEEPEST_NESTING} levels deep, and its records must be within ${DEEPEST_LIST} levels of its top`,
         );
       }
-      keysAt[depth] = 0;
     } else if (code === CLOSE_LIST || code === CLOSE_OBJECT) {
       depth--;
     }
@@ -53,10 +50,12 @@ export function parseJson(text: string): Json {
   refuseUnwieldy(text);
   try {
     // JSON Lines: a whole object on the first line, and another on the next.
-    const isLines = /^\s*\{[^\n]*\}[ \t\r]*\n\s*\{/.test(text);
-    const lines = (): string[] => text.match(/[^\s][^\n]*/g) ?? [];
+    const isLines = /^\s*\{[^\r\n]*\}[ \t]*[\r\n]\s*\{/.test(text);
+    const lines = (): string[] => text.match(/\S[^\r\n]*/g) ?? [];
     return JSON.parse(isLines ? `[${lines().join(',\n')}]` : text) as Json;
   } catch (error) {
-    throw new FileProblem(`it is not valid JSON, or is cut short: ${(error as Error).message}`);
+    // Without the excerpt, which may hold a part of a key.
+    const why = (error as Error).message.replace(/, (?:\.{3})?".*/s, '');
+    throw new FileProblem(`it is not valid JSON, or is cut short: ${why}`);
   }
 }

@@ -142,6 +142,9 @@ export function pagingOf(envelopes: readonly JsonObject[], size: number): Paging
   };
   if (flags.includes(true)) paging.more = SAYS_MORE;
   else if (flags.includes(false) && !link) paging.more = false;
+  // Some services give the next offset even when it is past the end.
+  else if (wholeNumber(next) !== undefined && size >= (paging.total ?? Infinity))
+    paging.more = undefined;
   else if (next || token) paging.more = 'points to a next page';
   else if (values('next').length > 0) paging.more = false;
   return paging;

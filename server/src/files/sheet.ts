@@ -71,6 +71,11 @@ export function refuseLarger(bytes: number, most: number, what: string): void {
   );
 }
 
+export function refuseMore(count: number, most: number, things: string): void {
+  if (count <= most) return;
+  throw new FileProblem(`it has over ${most.toLocaleString('en-US')} ${things}. Split it by yard`);
+}
+
 export const cutShort = (where: string): FileProblem =>
   new FileProblem(
     `it stops in the middle of ${where}, so it looks cut short. Fetch it again, or use --force if it is whole`,

@@ -82,9 +82,8 @@ export function spread<Item>(items: readonly Item[], most: number): Item[] {
   return items.filter((_, index) => index % step === 0);
 }
 
-/** A year or a coordinate. A row of values may hold "CAR" or "YARD" too, and is still no header. */
-const isValue = (cell: string): boolean =>
-  /^(?:(?:19|20)\d\d(?: \p{L}.*)?|-?\d+\.\d+)$/u.test(cell);
+/** A number, a date or "2003 HONDA". A row of values may hold "CAR" or "YARD" too, and is still no header. */
+const isValue = (cell: string): boolean => /^(?:-?\d[\d./-]*|(?:19|20)\d\d \p{L}.*)$/u.test(cell);
 
 /** How much a row looks like the header. */
 export function headerScore<Field extends string>(
@@ -92,8 +91,7 @@ export function headerScore<Field extends string>(
   cells: readonly string[],
 ): number {
   const names = cells.slice(0, MAX_COLUMNS);
-  const score = finder.score(names);
-  return score < 4 && names.some(isValue) ? 0 : score;
+  return names.some(isValue) && !finder.isHeader(names, []) ? 0 : finder.score(names);
 }
 
 /** The header of rows that have none: the columns' positions, or their usual names. */

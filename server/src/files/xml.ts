@@ -1,9 +1,11 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { abridged } from './cells';
 import { isObject, OWN_TEXT, type Json } from './fields';
-import { FileProblem } from './sheet';
+import { FileProblem, refuseMore } from './sheet';
 
 const DEEPEST_NESTING = 100;
-const MOST_TAGS = 2_000_000;
+const MOST_ELEMENTS = 1_000_000;
+const LONGEST_VALUE = 100_000;
 
 const RECORD_NAME = /^(?:car|vehicle|auto|unit|item|row|record|asset|entry|listing)$/i;
 
@@ -33,12 +35,17 @@ function refuseUnwieldy(text: string): void {
       'it defines XML entities of its own, which are never expanded or fetched',
     );
   }
-  let tags = 0;
-  for (let at = text.indexOf('<'); at >= 0; at = text.indexOf('<', at + 1)) {
-    if (++tags <= MOST_TAGS) continue;
-    throw new FileProblem(
-      `it has over ${MOST_TAGS.toLocaleString('en-US')} tags. Split it by yard`,
-    );
+  let [elements, attributes] = [0, 0];
+  for (let at = 0; at >= 0;) {
+    const next = text.indexOf('<', at + 1);
+    if (text[at + 1] !== '/') refuseMore(++elements, MOST_ELEMENTS, 'elements');
+    if ((next < 0 ? text.length : next) - at > LONGEST_VALUE) {
+      throw new FileProblem('it has a tag or a value of over 100,000 characters');
+    }
+    at = next;
+  }
+  for (let at = text.indexOf('='); at >= 0; at = text.indexOf('=', at + 1)) {
+    refuseMore(++attributes, MOST_ELEMENTS, 'attributes');
   }
 }
 
@@ -51,7 +58,7 @@ export function parseXml(source: string): Json {
   if (verdict !== true) {
     const { line, msg } = verdict.err;
     throw new FileProblem(
-      `it is not valid XML, or is cut short: line ${line}: ${msg.slice(0, 100)}`,
+      `it is not valid XML, or is cut short: line ${line}: ${abridged(msg, 100)}`,
     );
   }
   const parser = new XMLParser({
@@ -75,7 +82,7 @@ export function parseXml(source: string): Json {
     throw new FileProblem(
       /nested/i.test(message)
         ? `it is nested over ${DEEPEST_NESTING} levels deep`
-        : `it is not valid XML: ${message.slice(0, 100)}`,
+        : `it is not valid XML: ${abridged(message, 100)}`,
     );
   }
 }

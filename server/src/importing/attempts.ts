@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { cleanText, shortened } from '../files/cells';
+import { abridged, cleanText, shortened } from '../files/cells';
 import type { YardEntry } from '../inventory/directory';
 import { MAX_TEXT_LENGTH, type FailedAttempt } from '../inventory/records';
 import type { RowSource } from './source';
@@ -50,7 +50,7 @@ export function attemptsOf(failures: readonly Failure[]): FailedAttempt[] {
   return [...groupBy(failures, ({ reason, feed }) => `${feed}\t${reason}`).values()].map(
     (alike) => ({
       yard_ids: [...new Set(alike.map(({ yard }) => yard.id))],
-      reason: shortened(cleanText(alike[0]?.reason ?? ''), MAX_TEXT_LENGTH) ?? '',
+      reason: abridged(cleanText(alike[0]?.reason ?? ''), MAX_TEXT_LENGTH),
       feed: alike[0]?.feed,
     }),
   );

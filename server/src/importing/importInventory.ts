@@ -10,7 +10,7 @@ import { attemptsOf, originOf, vanishedYards, yardsFrom, type Failure } from './
 import { ImportReport } from './report';
 import { RowGroups } from './rowGroups';
 import { snapshotOf, type SnapshotOptions } from './snapshots';
-import type { RowSource } from './source';
+import { onPage, type RowSource } from './source';
 import { sourceTables } from './sourceTables';
 import { vehicleLayout } from './vehicleLayout';
 import { YardLookup } from './yardLookup';
@@ -74,7 +74,11 @@ class Import {
       ? [...this.refusedYards(), ...this.noteVanished()]
       : this.refusedSource();
     if (options.dryRun) return;
-    for (const attempt of attemptsOf(failures)) await this.destination.recordFailure(attempt);
+    try {
+      for (const attempt of attemptsOf(failures)) await this.destination.recordFailure(attempt);
+    } catch (error) {
+      report.fault = `${(error as Error).message}. What went wrong is not recorded for "junkyard status"`;
+    }
   }
 
   private async read(): Promise<YardRows[]> {
@@ -91,7 +95,7 @@ class Import {
       options.onProgress?.(`Read ${(count += more).toLocaleString('en-US')} rows`);
     for (const from of sourceTables(pages, finder, lookup, findings)) {
       report.columns = { ...describeColumns(from.table), ...report.columns };
-      await rows.add(from, onRows);
+      await onPage(from.page, () => rows.add(from, onRows));
     }
     if (shortfall && !options.force) throw new FileProblem(shortfall);
     const context = { rows, lookup, findings };
@@ -143,8 +147,11 @@ class Import {
 
   private refusedSource(): Failure[] {
     const reason = this.report.findings.refused.at(-1)?.reason ?? '';
-    const earlier = this.target ? [] : yardsFrom(this.origin, this.yards);
-    return [...this.namedYards(), ...earlier].map((yard) => ({ yard, reason }));
+    const named = this.namedYards();
+    return [...(named.size > 0 ? named : yardsFrom(this.origin, this.yards))].map((yard) => ({
+      yard,
+      reason,
+    }));
   }
 
   private refusedYards(): Failure[] {

@@ -8,6 +8,7 @@ import {
 } from '../inventory/records';
 import { labelOf, quoted, shortened, valueOf, yesOrNo } from '../files/cells';
 import type { Columns } from '../files/columns';
+import { orderShownBy } from '../files/dates';
 import { RowProblem, type Row } from '../files/sheet';
 import { codedYears, isValidVin } from '../vin/standard';
 import { photoIn } from './photos';
@@ -131,7 +132,12 @@ function addedOn(row: Row, { columns, dayOf, importDay, warn }: RowContext): str
   if (day && day >= FIRST_REAL_DAY && day <= importDay) return day;
   const isPlaceholder = day ? day < FIRST_REAL_DAY : !/[1-9a-z]/i.test(cell);
   const fault = isPlaceholder ? 'is a placeholder' : day ? 'is in the future' : 'cannot be read';
-  warn(row.line, `its date, ${quoted(cell)}, ${fault}, and counts as missing`);
+  const order = day ? undefined : orderShownBy(cell);
+  const hint =
+    order && order !== 'either'
+      ? `. If all the dates are in its order, set --date-order ${order}`
+      : '';
+  warn(row.line, `its date, ${quoted(cell)}, ${fault}, and counts as missing${hint}`);
   return undefined;
 }
 

@@ -42,7 +42,7 @@ const isDate = (value: string): boolean =>
 
 /** "V6, 3.5L", "2.4L", "4 cyl". */
 export const describesEngine = (value: string): boolean =>
-  /(?<![\w.])(?:\d{1,2}\.\d ?(?:l(?:it(?:er|re))?\b|v\d)|\d ?l$|[vlihw]-?(?:[34568]|1[02])(?:$|[, ])|\d{1,2}[ -]?cyl|diesel\b|hemi\b|^\d\.\d$)/i.test(
+  /(?<![\w.])(?:\d{1,2}\.\d ?(?:l(?:it(?:er|re))?\b|v\d)|\d ?l$|[vlihw]-?(?:[34568]|1[02])(?:$|[, ])|\d{1,2}[ -]?cyl|(?:diesel|hemi|hybrid|electric)$|^\d\.\d$)/i.test(
     value,
   );
 
@@ -54,12 +54,12 @@ const atLeast =
     values.length > 0 && values.filter(fits).length >= values.length * share;
 const most = (pattern: RegExp): Agreement => atLeast(0.5, (value) => pattern.test(value));
 
-/** One word with a digit, and another on nearly every row. */
+/** One word with a digit, that few rows share. */
 const areStockNumbers: Agreement = (values) =>
   atLeast(
     0.9,
     (value) => /^\S*\d\S*$|^\w{1,4} \d+$/.test(value) && !describesEngine(value),
-  )(values) && new Set(values).size > values.length * 0.7;
+  )(values) && new Set(values).size >= values.length / 2;
 
 /** Headers that may hold the day of the export as well as the day of arrival. */
 export const VAGUE_DATE_HEADER = 'date|timestamp|created(?:date|at|on)?|datecreated|fecha';

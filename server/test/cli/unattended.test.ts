@@ -18,7 +18,7 @@ const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISO
 
 it('syncs the feeds that work, and shows the one that does not until it does', async () => {
   const { api, junkyard } = await operatorDesk();
-  vi.stubEnv('RIVER_KEY', 'a-long-secret');
+  vi.stubEnv('RIVER_KEY', 'river-bend-secret');
   let isLocked = true;
   const site = await startSite(({ path, page, headers }) => {
     if (path === '/river') return isLocked ? { error: `Wrong key ${headers.key}` } : carsOf(9);

@@ -57,7 +57,11 @@ describe('tables', () => {
   it('gives each table to the yard in its heading, and reads only a chosen one', async () => {
     const page = `<h2>Pine Hollow</h2>${table('TAURUS')}<div id="b"><h2>River Bend</h2>${table('FOCUS', 'RIO')}</div>`;
     expect((await readInventory(page)).sizes).toEqual({ 'Pine Hollow': 1, 'River Bend': 2 });
-    expect((await readInventory(page, { rows: '#b table' })).sizes).toEqual({ 'River Bend': 2 });
+    for (const rows of ['#b table', '#b tr']) {
+      expect((await readInventory(page, { rows })).sizes).toEqual({ 'River Bend': 2 });
+    }
+    const choices = { year: 'td:first-child', model: 'td:nth-child(2)' };
+    expect(await modelsIn(page, { rows: '#b tr', choices })).toEqual(['FOCUS', 'RIO']);
   });
 
   it('reads pictures, exact times and entities', async () => {
@@ -100,6 +104,7 @@ describe('cards', () => {
       {},
     ],
     [`<div class="car" data-car="${JSON_CAR}"></div>`, '.car', { stock: 'tag.a' }],
+    [`<div class="car"><a data-car="${JSON_CAR}"></a></div>`, '.car', { stock: 'tag.a' }],
     [`<div class="car"><button car="${JSON_CAR}"></button></div>`, '.car@car', { stock: 'tag.a' }],
   ])('reads %s', async (card, rows, choices) => {
     expect((await readInventory(card, { yard, rows, choices })).cars).toEqual([CAR]);
@@ -117,6 +122,10 @@ describe('cards', () => {
     );
     expect((await read('.cra', '')).refused[0].reason).toMatch(/nothing that matches ".cra"/);
     expect((await read('[', '')).refused[0].reason).toMatch(/not a CSS selector/);
+    expect(await refusalOf(card, { yard, rows: '.car' })).toMatch(/name no fields/);
+    expect(
+      await refusalOf(`<main>${card}`, { yard, rows: '.car', choices: { vehicle: 'h3' } }),
+    ).toMatch(/cut short/);
     expect(await refusalOf(card, { yard })).toMatch(/For cards.*--rows/);
   });
 });

@@ -58,6 +58,7 @@ it.each([
   reply({ recordsTotal: 900, recordsFiltered: 2 }),
   reply({ next_update: '2026-06-16', facets: { make: { count: 40 } }, error: null, errors: [] }),
   reply({ has_more: false, cursor: 'eyJ9' }),
+  reply({ total: 2, next_offset: 2 }),
   reply({ total: 3 }, [...cars(1, 2), {} as never]),
   page('Showing 1 to 2 of 2 entries <li class="disabled"><a href="?page=2">Next</a></li>'),
   page('<a href="#">Next</a> Over 2,000 vehicles in stock! <a href="/photos">Photos &raquo;</a>'),

@@ -24,7 +24,9 @@ export function absenceIn(
 ): Absence {
   const named = (pattern: RegExp): ReturnType<typeof elementsIn> =>
     elementsIn(root, ({ name }) => pattern.test(name));
-  const titles = named(/^(?:title|h1)$/).map((element) => textOf(element));
+  const titles = named(/^(?:title|h1)$/)
+    .slice(0, 3)
+    .map((element) => textOf(element));
   const saysEmpty = NOTHING_FOUND.test(frame);
   const body = textOf(root, ({ name }) => /^(?:nav|header|footer|a)$/.test(name));
   const notice = [...titles, body.length < LONGEST_NOTICE && !saysEmpty ? body : ''].join(' ');

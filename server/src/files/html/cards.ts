@@ -1,7 +1,7 @@
 import { load } from 'cheerio/slim';
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
 import { quoted } from '../cells';
-import { flatten, gridOf, isObject, type Fields } from '../fields';
+import { flatten, gridOf, type Fields } from '../fields';
 import { parseJson } from '../json';
 import { FileProblem, type Row, type Wanted } from '../sheet';
 import { elementsIn, pictureOf, textOf, type Dom } from './dom';
@@ -34,16 +34,13 @@ export function selectRows(dom: Dom, selector: string): Element[] {
   return found;
 }
 
-function addJson(fields: Fields, text: string): boolean {
-  if (!/^\s*\{/.test(text)) return false;
+/** The fields of an attribute that holds a JSON object. A broken one leaves its card to be reported. */
+function jsonFields(text = ''): Fields | undefined {
+  if (!/^\s*\{/.test(text)) return undefined;
   try {
-    const value = parseJson(text);
-    if (isObject(value)) flatten(value, fields);
-    return true;
+    return flatten(parseJson(text));
   } catch {
-    // The card then lacks its year, and is reported as a skipped row.
-    fields.set('attribute', text);
-    return true;
+    return new Map([['attribute', text]]);
   }
 }
 
@@ -65,25 +62,28 @@ function addLabeled(fields: Fields, card: Element): void {
 }
 
 /** What a card says by itself: JSON in an attribute, `data-` attributes and labeled values. */
-function ownFields(card: Element, attribute: string | undefined): Fields {
+function ownFields(card: Element, attribute: string | undefined, { isHeader }: Wanted): Fields {
   const fields: Fields = new Map();
-  if (attribute) {
-    const [holder = card] =
-      attribute in card.attribs ? [] : elementsIn(card, ({ attribs }) => attribute in attribs);
-    addJson(fields, holder.attribs[attribute] ?? '');
-  }
-  for (const [name, value] of Object.entries(card.attribs)) {
-    if (name === attribute || !name.startsWith('data-') || addJson(fields, value)) continue;
-    fields.set(name.slice('data-'.length), value);
+  for (const element of [card, ...elementsIn(card, () => true)]) {
+    for (const [name, value] of Object.entries(element.attribs)) {
+      const json = jsonFields(value);
+      const isOwnData = element === card && name.startsWith('data-');
+      if (!json && isOwnData) fields.set(name.slice('data-'.length), value);
+      const isWanted = attribute
+        ? name === attribute
+        : isOwnData || (json && isHeader([...json.keys()]));
+      if (isWanted) json?.forEach((inner, key) => fields.set(key, inner));
+    }
   }
   addLabeled(fields, card);
   return fields;
 }
 
 /** Cards as a grid. A chosen column is one of the card's own fields, or else a selector. */
-export function readCards(dom: Dom, cards: Element[], { rows = '', chosen }: Wanted): Row[] {
+export function readCards(dom: Dom, cards: Element[], wanted: Wanted): Row[] {
+  const { rows = '', chosen } = wanted;
   const select = selectorsOf(dom);
-  const records = cards.map((card) => ownFields(card, splitSelector(rows).attribute));
+  const records = cards.map((card) => ownFields(card, splitSelector(rows).attribute, wanted));
   const selectors = chosen.filter(
     (choice) => choice && !records.some((fields) => fields.has(choice)),
   );
@@ -101,6 +101,11 @@ export function readCards(dom: Dom, cards: Element[], { rows = '', chosen }: Wan
         : element && (textOf(element).replace(LEADING_LABEL, '') || pictureOf(element));
       records[index]?.set(selector, value ?? '');
     }
+  }
+  if (records.every(({ size }) => size === 0)) {
+    throw new FileProblem(
+      'its cards name no fields. Give a selector for each, as in --column vehicle=h3',
+    );
   }
   return gridOf(records);
 }

@@ -1,6 +1,6 @@
 import { DomHandler, isTag, isText, type Element, type ParentNode } from 'domhandler';
 import { Parser } from 'htmlparser2';
-import { FileProblem } from '../sheet';
+import { FileProblem, refuseMore } from '../sheet';
 
 const DEEPEST_NESTING = 500;
 const MOST_ELEMENTS = 1_000_000;
@@ -18,13 +18,14 @@ class BoundedHandler extends DomHandler {
     return [...this.tagStack];
   }
 
+  /** Comments are never read, so they are not kept. */
+  override oncomment(): void {}
+
   override onopentag(name: string, attributes: Record<string, string>): void {
     if (this.tagStack.length > DEEPEST_NESTING) {
       throw new FileProblem(`it is nested over ${DEEPEST_NESTING} levels deep`);
     }
-    if (++this.elements > MOST_ELEMENTS) {
-      throw new FileProblem(`it has over ${MOST_ELEMENTS.toLocaleString('en-US')} elements`);
-    }
+    refuseMore(++this.elements, MOST_ELEMENTS, 'elements');
     super.onopentag(name, attributes);
   }
 }
@@ -82,7 +83,7 @@ export function textOf(
   skips: (element: Element) => boolean = () => false,
 ): string {
   return ((isTag(node) ? exactTime(node) : undefined) ?? rawText(node, skips))
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 }
 

@@ -9,9 +9,11 @@ interface Found {
   sheets: Sheet[];
   /** The elements of the rows or cards. */
   rows: Element[];
+  /** How many of them hold anything. */
+  size: number;
   /** Elements that a whole page closes. */
   mustClose: ParentNode[];
-  hasEmptyTable?: boolean;
+  hasFittingTable?: boolean;
 }
 
 const startsWithYear = (cell: string): boolean => /^(?:19|20)\d\d\b(?![-/]\d)/.test(cell);
@@ -33,36 +35,51 @@ function inTables(tables: HtmlTable[], wanted: Wanted): Found {
       batches: [header ? [{ line: 0, cells: header }, ...rows] : rows],
     })),
     rows: chosen.flatMap(({ elements }) => elements),
+    size: chosen.reduce((sum, { rows }) => sum + rows.length, 0),
     mustClose: chosen.map(({ node }) => node).filter((node) => isTag(node)),
-    hasEmptyTable: fitting.length > 0,
+    hasFittingTable: fitting.length > 0,
   };
+}
+
+function ancestorsOf(element: Element | undefined): Element[] {
+  const parent = element?.parent;
+  return parent && isTag(parent) ? [parent, ...ancestorsOf(parent)] : [];
 }
 
 async function findRows(dom: Dom, wanted: Wanted): Promise<Found> {
   if (wanted.rows === undefined) return inTables(tablesIn(dom.root, wanted), wanted);
   const { readCards, selectRows } = await import('./cards');
   const selected = selectRows(dom, wanted.rows);
-  if (selected.every(({ name }) => name === 'table')) {
-    return inTables(
-      tablesIn(dom.root, wanted).filter(({ node }) => selected.includes(node as Element)),
-      wanted,
+  const isRow = ({ name }: Element): boolean => name === 'tr';
+  if (selected.every((element) => isRow(element) || element.name === 'table')) {
+    const chosen = new Set<ParentNode>(selected);
+    const tables = tablesIn(dom.root, wanted).filter(
+      ({ node, elements }) => chosen.has(node) || elements.some((row) => chosen.has(row)),
     );
+    const found = inTables(tables, wanted);
+    // Rows whose header does not name the columns are cards, with a selector for each cell.
+    if (found.hasFittingTable || !selected.some(isRow)) return found;
   }
-  const sheets = [{ name: '', batches: [readCards(dom, selected, wanted)] }];
-  const mustClose = selected.filter(({ name }) => !/^(?:li|tr|p)$/.test(name));
-  return { sheets, rows: selected, mustClose };
+  const grid = readCards(dom, selected, wanted);
+  const around = [...selected.slice(-1), ...ancestorsOf(selected.at(-1))];
+  return {
+    sheets: [{ name: '', batches: [grid] }],
+    rows: selected,
+    size: grid.filter(({ line, cells }) => line > 0 && cells.some(Boolean)).length,
+    mustClose: around.filter(({ name }) => !/^(?:html|body|li|tr|p)$/.test(name)),
+  };
 }
 
 /** The tables or cards of a web page. No script is run, and nothing that it names is fetched. */
 export async function readHtml(text: string, wanted: Wanted): Promise<Content> {
   const dom = parseHtml(text);
-  const { sheets, rows, mustClose, hasEmptyTable = false } = await findRows(dom, wanted);
+  const { sheets, rows, size, mustClose, hasFittingTable = false } = await findRows(dom, wanted);
   if (!wanted.force && mustClose.some((node) => dom.unclosed.includes(node)))
     throw cutShort('its list');
   const listed = new Set(rows);
   const frame = textOf(dom.root, (element) => listed.has(element));
-  const paging = pagingOfPage(dom.root, listed, frame);
+  const paging = { ...pagingOfPage(dom.root, listed, frame), size };
   const absence =
-    sheets.length > 0 ? undefined : absenceIn(dom.root, frame, hasEmptyTable, wanted.rows);
+    sheets.length > 0 ? undefined : absenceIn(dom.root, frame, hasFittingTable, wanted.rows);
   return { sheets, paging, frame, absence };
 }

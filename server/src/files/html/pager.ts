@@ -11,18 +11,23 @@ const RANGE = new RegExp(
 const PAGE_OF = new RegExp(String.raw`\bpage:? ${NUMBER} ?(?:of|/) ?${NUMBER}\b`, 'i');
 const TOTALS = [
   String.raw`\b(?:showing|displaying|viewing)(?: the)?(?: first)? [\d,]+(?: ${THINGS})? (?:out )?of ${NUMBER}\b`,
-  String.raw`\b\d+ of ${NUMBER} ${THINGS}`,
-  String.raw`\b${NUMBER} (?:total |matching )?(?:${THINGS} (?:were )?found|results\b|result\(s\))`,
+  String.raw`\b\d{1,6} of ${NUMBER} ${THINGS}`,
+  String.raw`\b${NUMBER} (?:total |matching )?(?:${THINGS} (?:were )?found|results\b(?! per)|result\(s\))`,
   String.raw`\b(?:found|total(?: of)?:?) ${NUMBER} ${THINGS}`,
   String.raw`\btotal ${THINGS}:? ${NUMBER}\b`,
 ].map((pattern) => new RegExp(pattern, 'i'));
-const CAPPED =
-  /\b(?:only the first \d+|first \d+ \w+ (?:only|are shown|shown)|results (?:are |were )?(?:limited|truncated)|too many (?:results|matches))/i;
+const CAPPED = new RegExp(
+  String.raw`\b(?:(?:only|showing) the first \d+ ${THINGS}|first \d+ ${THINGS} (?:only|(?:are )?shown)|results (?:are |were )?(?:limited|truncated)|too many (?:results|matches))`,
+  'i',
+);
 
-const NEXT = /^(?:(?:go to )?(?:the )?next(?: page| \d+| results)?|suivante?|siguiente)?\W*$/i;
+const NEXT = /^\W*(?:(?:go to )?(?:the )?next(?: page| \d+| results)?|suivante?|siguiente)\W*$/i;
+const NEXT_ARROW = /^[›»>→]$/;
+const NEXT_CLASS = /(?:^|[\s_-])next(?:\s|$|-page)/i;
+const PREVIOUS = /^\W*prev(?:ious)?(?: page)?\W*$/i;
 const LOAD_MORE = new RegExp(`^(?:load more|(?:show|view|see) more ${THINGS})`, 'i');
-const NOT_A_PAGER =
-  /carousel|slid(?:e|er)|slick|swiper|gallery|lightbox|calendar|datepicker|post-nav/i;
+const NOT_A_PAGER = /carousel|slid(?:e|er)|slick|swiper|lightbox|calendar|datepicker|post-nav/i;
+const MOST_CONTROLS = 20_000;
 
 const toNumber = (text: string | undefined): number | undefined =>
   text === undefined ? undefined : Number(text.replaceAll(',', ''));
@@ -39,73 +44,82 @@ function pagingInWords(text: string): Paging {
   };
 }
 
-const withParent = (element: Element): Element[] =>
-  element.parent && isTag(element.parent) ? [element, element.parent] : [element];
+/** A link or a button. */
+interface Control {
+  text: string;
+  href: string;
+  /** 2 when it says "next", 1 for a bare arrow or a class, which may also lead to the last page. */
+  nextness: number;
+  isDisabled: boolean;
+  /** It sends a form, where a link with no address only pages a table that has all its rows. */
+  submits: boolean;
+}
 
-const isDisabled = (control: Element): boolean =>
-  withParent(control).some(
-    ({ attribs }) =>
-      'disabled' in attribs ||
-      attribs['aria-disabled'] === 'true' ||
-      /(?:^|[\s_-])disabled\b/.test(attribs.class ?? ''),
-  );
+const isControl = ({ name }: Element): boolean => /^(?:a|link|button|input)$/.test(name);
 
-function isNext(control: Element): boolean {
-  const { rel = '', title, 'aria-label': label } = control.attribs;
+function controlOf(element: Element): Control {
+  const { name, attribs, parent } = element;
+  const text = textOf(element, isControl) || (attribs.value ?? '');
+  const href = attribs.href?.trim() ?? '';
+  const own =
+    parent && isTag(parent) && parent.name !== 'body' ? [attribs, parent.attribs] : [attribs];
   // A blog's head links to its next article, with that article's title.
-  if (control.name === 'link') return rel === 'next' && title === undefined;
-  const says = (text = ''): boolean => /^(?:[›»>→]|.*\p{L}.*)$/u.test(text) && NEXT.test(text);
-  return (
-    /\bnext\b/.test(rel) ||
-    [textOf(control), label, title, control.attribs.value].some(says) ||
-    withParent(control).some(({ attribs }) =>
-      /(?:^|[\s_-])next(?:\s|$|-page)/i.test(attribs.class ?? ''),
-    )
-  );
+  const isRelated = /\bnext\b/.test(attribs.rel ?? '') && !(name === 'link' && 'title' in attribs);
+  const saysNext =
+    isRelated ||
+    [text, attribs['aria-label'], attribs.title].some((words = '') => NEXT.test(words));
+  const hintsNext =
+    NEXT_ARROW.test(text) ||
+    NEXT_CLASS.test(attribs.class ?? '') ||
+    (parent !== null &&
+      isTag(parent) &&
+      parent.name === 'li' &&
+      NEXT_CLASS.test(parent.attribs.class ?? ''));
+  return {
+    text,
+    href,
+    nextness: saysNext ? 2 : Number(hintsNext && /\d/.test(href)),
+    isDisabled: own.some(
+      (each) =>
+        'disabled' in each ||
+        each['aria-disabled'] === 'true' ||
+        /(?:^|[\s_-])disabled\b/.test(each.class ?? ''),
+    ),
+    submits: /postback|submit/i.test(href) || (name !== 'a' && 'name' in attribs),
+  };
 }
 
 function pagingInControls(root: ParentNode, rows: ReadonlySet<Element>): Paging {
-  const isOutsideList = (element: Element): boolean =>
-    !rows.has(element) && !isHidden(element) && !NOT_A_PAGER.test(element.attribs.class ?? '');
+  const isOutsideList = (element: Element): boolean => !rows.has(element) && !isHidden(element);
+  // The classes of a page's outer elements name all that the site uses.
+  const mayHoldPager = (element: Element): boolean =>
+    isOutsideList(element) &&
+    (/^(?:html|body)$/.test(element.name) || !NOT_A_PAGER.test(element.attribs.class ?? ''));
   const controls = elementsIn(
     root,
-    (element) => /^(?:a|link|button|input)$/.test(element.name) && isOutsideList(element),
-    isOutsideList,
-  );
-  const enabled = controls.filter((control) => !isDisabled(control));
-  const hrefOf = ({ attribs }: Element): string => attribs.href?.trim() ?? '';
-  const isAddress = (control: Element): boolean => /^(?!#|javascript:)./i.test(hrefOf(control));
+    (element) => isControl(element) && mayHoldPager(element),
+    mayHoldPager,
+  )
+    .slice(-MOST_CONTROLS)
+    .map(controlOf);
+  const enabled = controls.filter(({ isDisabled }) => !isDisabled);
+  const links = enabled.filter(({ href }) => /^(?!#|javascript:)./i.test(href));
 
-  // Of an arrow to the last page and a "Next", the one that says so.
-  const nexts = enabled
-    .filter(isNext)
-    .sort((a, b) => Number(/next/i.test(textOf(b))) - Number(/next/i.test(textOf(a))));
-  const next = [...nexts, ...enabled.filter((control) => LOAD_MORE.test(textOf(control)))].find(
-    isAddress,
-  );
-  // A "Next" that leads nowhere pages a table in the browser, which has all its rows.
-  const asksServer = (control: Element): boolean =>
-    LOAD_MORE.test(textOf(control)) ||
-    (nexts.includes(control) &&
-      (/postback|submit/i.test(hrefOf(control)) || 'name' in control.attribs));
-  const numbered = enabled.filter((control) => /^\d+$|last/i.test(textOf(control)));
+  const next =
+    links.find(({ nextness }) => nextness === 2) ??
+    links.find(({ nextness, text }) => nextness === 1 || LOAD_MORE.test(text));
+  const numbered = links.filter((link) => link === next || /^\d+$|^last\b/i.test(link.text));
   const paging: Paging = {
-    next: next && hrefOf(next),
-    leastPages: [...numbered, ...(next ? [next] : [])].reduce(
-      (most, link) => Math.max(most, pageNumberIn(hrefOf(link))),
-      0,
-    ),
-    isLater: enabled.some(
-      (control) =>
-        isAddress(control) &&
-        control.name === 'a' &&
-        /^\W*prev(?:ious)?(?: page)?\W*$/i.test(textOf(control)) &&
-        pageNumberIn(hrefOf(control)) > 0,
-    ),
+    next: next?.href,
+    leastPages: Math.max(0, ...numbered.map(({ href }) => pageNumberIn(href))),
+    isLater: links.some(({ text, href }) => PREVIOUS.test(text) && pageNumberIn(href) > 1),
   };
+  const asksServer = ({ text, href, nextness, submits }: Control): boolean =>
+    LOAD_MORE.test(text) || (nextness > 0 && submits) || /Page\$\d/.test(href);
   if (next) paging.more = 'links to a next page';
   else if (enabled.some(asksServer)) paging.more = 'has a button for more';
-  else if (controls.some((control) => isDisabled(control) && isNext(control))) paging.more = false;
+  else if (controls.some(({ isDisabled, nextness }) => isDisabled && nextness > 0))
+    paging.more = false;
   return paging;
 }
 
@@ -113,15 +127,13 @@ function pagingInControls(root: ParentNode, rows: ReadonlySet<Element>): Paging 
 function pagingInAttributes(row: Element | undefined, size: number): Paging {
   const envelopes = [];
   for (let node = row?.parent; node && isTag(node); node = node.parent) {
-    const data = Object.entries(node.attribs).filter(([name]) =>
-      /^data-(?:total|pages?|max|has-more|next)/.test(name),
-    );
-    envelopes.unshift(
-      Object.fromEntries(data.map(([name, value]) => [name.slice('data-'.length), value])),
-    );
+    const signs = Object.entries(node.attribs).flatMap(([name, value]) => {
+      const [, sign] = /^data-((?:total|pages|page-count|max|has-more|next).*)$/.exec(name) ?? [];
+      return sign ? [[sign, value] as const] : [];
+    });
+    envelopes.unshift(Object.fromEntries(signs));
   }
-  // A bare `data-page` is often the id of the site's page.
-  return { ...pagingOf(envelopes, size), leastPages: 0 };
+  return pagingOf(envelopes, size);
 }
 
 /** What a web page shows of other pages. `frame` is its text outside the rows. */

@@ -13,6 +13,7 @@ export interface HtmlTable {
   node: ParentNode;
 }
 
+const LONGEST_NAME = 100;
 const MOST_CELLS = 5_000_000;
 const PHOTO_HEADER = /^$|\b(?:images?|img|photos?|pic(?:ture)?s?|thumb\w*)\b/i;
 
@@ -97,10 +98,12 @@ function readTable(node: ParentNode, trs: Element[], name: string, wanted: Wante
 export function tablesIn(root: ParentNode, wanted: Wanted): HtmlTable[] {
   const found = new Map<ParentNode, { name: string; trs: Element[] }>();
   let heading = '';
-  for (const element of elementsIn(root, ({ name }) => /^(?:tr|h[1-6]|caption)$/.test(name))) {
+  const isRowOrHeading = ({ name }: Element): boolean => /^(?:tr|h[1-6]|caption)$/.test(name);
+  for (const element of elementsIn(root, isRowOrHeading)) {
     if (element.name !== 'tr') {
       const { parent } = element;
-      if (!(parent && isTag(parent) && isCell(parent))) heading = textOf(element, isTablePart);
+      if (!(parent && isTag(parent) && isCell(parent)))
+        heading = textOf(element, isRowOrHeading).slice(0, LONGEST_NAME);
       continue;
     }
     let node: ParentNode = element;
