@@ -92,7 +92,7 @@ export const pageNumberIn = (link: string): number =>
 
 const wholeNumber = (value: Json | undefined): number | undefined =>
   /^\d{1,3}(?:,?\d{3}){0,2}$/.test(typeof value === 'object' ? '' : String(value))
-    ? Number(String(value as string).replaceAll(',', ''))
+    ? Number(String(value).replaceAll(',', ''))
     : undefined;
 
 function truth(value: Json | undefined): boolean | undefined {
@@ -114,7 +114,7 @@ export function pagingOf(envelopes: readonly JsonObject[], size: number): Paging
       .map(wholeNumber)
       .find((value) => value !== undefined);
   const isSet = (value: Json): boolean =>
-    Boolean(value) && truth(value) !== false && String(value as string) !== '-1';
+    Boolean(value) && truth(value) !== false && String(value) !== '-1';
 
   const [count = 0, page = 0, pages] = [number('count'), number('page'), number('pages')];
   const next = values('next').find(isSet);

@@ -9,7 +9,7 @@ const BOT_CHECK =
 const SIGN_IN =
   /\b(?:sign|log)[ -]?(?:in|on)\b|session (?:has )?(?:expired|timed out)|unauthori[sz]ed/i;
 const FAULT =
-  /\berror\b|exception|unavailable|maintenance|went wrong|try again later|too many requests|bad gateway|timed? ?out|\b5\d\d\b(?![-.,]?\d)/i;
+  /\berror\b|exception|unavailable|maintenance|went wrong|try again later|too many requests|bad gateway|timed? ?out|\b50[0234]\b(?![-.,)\d])/i;
 const BY_SCRIPT =
   'may draw its list by script, which is never run. Find the address that the script asks for, in the Network tab of a browser';
 /** A notice is short. A site's usual page says "Log in" in its menu. */
@@ -29,7 +29,7 @@ export function absenceIn(
     .map((element) => textOf(element));
   const saysEmpty = NOTHING_FOUND.test(frame);
   const body = textOf(root, ({ name }) => /^(?:nav|header|footer|a)$/.test(name));
-  const notice = [...titles, body.length < LONGEST_NOTICE && !saysEmpty ? body : ''].join(' ');
+  const notice = [...titles, body.length < LONGEST_NOTICE ? body : ''].join(' ');
   const refuse = (what: string): never => {
     const title = titles.find(Boolean);
     throw new FileProblem(
