@@ -1,7 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { labelPattern } from '../../mobile/test/support/labels';
 
+/** By its label, with or without the note under it. */
 export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+  page.getByRole('button', { name: typeof name === 'string' ? labelPattern(name) : name });
 
 export const radio = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true });

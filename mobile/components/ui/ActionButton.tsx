@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CORNER, GAP, type Palette } from '@/constants/theme';
 import { usePalette } from '@/hooks/ui/usePalette';
@@ -44,11 +44,9 @@ export function ActionButton({
   const palette = usePalette();
   const { text, fill, edge }: ButtonLook = LOOKS[variant];
   const large = size === 'large';
-  const noteId = useId();
   return (
     <Tappable
-      aria-label={label}
-      {...(note && { accessibilityHint: note, 'aria-describedby': noteId })}
+      aria-label={note ? `${label} ${note}` : label}
       aria-busy={busy}
       {...props}
       onPress={busy ? () => undefined : onPress}
@@ -71,7 +69,7 @@ export function ActionButton({
           {label}
         </AppText>
         {note && (
-          <AppText id={noteId} variant="small" color={text} style={styles.label}>
+          <AppText variant="small" color={text} style={styles.label}>
             {note}
           </AppText>
         )}

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { labelPattern } from './labels';
 
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(
+    await screen.findByRole(role, { name: typeof name === 'string' ? labelPattern(name) : name }),
+  );
 }
 
 export const openTab = (name: string) => press(name, 'tab');
