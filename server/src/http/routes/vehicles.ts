@@ -47,10 +47,10 @@ export const vehicleRoutes: Routes = (app, { db, inventory }, done) => {
         return lookupPage(await inventory(), ids, found);
       }
       const index = await inventory();
-      const json = findPage(index, filter, { sort, page });
       reply.type(JSON_TYPE);
-      if (!summary || page) return json;
-      return withSummary(json, summarize(index, { now, seen_seq, ...filter }));
+      if (!summary || page) return findPage(index, filter, { sort, page });
+      const counts = summarize(index, { now, seen_seq, ...filter });
+      return withSummary(findPage(index, filter, { sort, total: counts.total }), counts);
     },
   );
 

@@ -49,6 +49,7 @@ export class VehicleList implements Record<keyof Entry, ArrayLike<number>> {
   readonly modelYear: Int32Array;
   readonly combination: Int32Array;
   readonly vinStart: Uint32Array;
+  private distinctVinStarts?: number[];
 
   constructor(readonly buffer: ArrayBuffer) {
     const size = (this.size = buffer.byteLength / ENTRY_BYTES);
@@ -82,6 +83,11 @@ export class VehicleList implements Record<keyof Entry, ArrayLike<number>> {
       else high = middle;
     }
     return low;
+  }
+
+  hasVinStartBetween(lowest: number, highest: number): boolean {
+    this.distinctVinStarts ??= [...new Set(this.vinStart)];
+    return this.distinctVinStarts.some((start) => start >= lowest && start <= highest);
   }
 
   /** A new list of the vehicles that stay and those that join. */

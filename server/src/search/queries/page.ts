@@ -13,6 +13,8 @@ import { countMatches, isBroad, namesYards } from './tally';
 interface Paging {
   sort?: VehicleSort;
   page?: Cursor;
+  /** When the matches have been counted already. */
+  total?: number;
 }
 
 /** The closest way in which any of a vehicle's choices finds it. */
@@ -29,7 +31,7 @@ function writePage(index: InventoryIndex, [filter, paging]: [SelectingQuery, Pag
   const { version, headSeq, total } = cursor ?? {
     version: index.state.version,
     headSeq: index.state.head_seq,
-    total: countMatches(index, filter, () => plan),
+    total: paging.total ?? countMatches(index, filter, () => plan),
   };
   const order = orderFor(plan, sort, filter.near, version);
   const ranked = total === 0 || index.yards.length === 0 ? [] : rankVehicles(plan, order, cursor);

@@ -44,7 +44,12 @@ function yardPlan(index: InventoryIndex, selection: Selection): Plan {
 function modelYearPlan(index: InventoryIndex, selection: Selection): Plan {
   const { yards, modelYears } = selection;
   const sources: Source[] = [];
-  const add = (list: VehicleList, choices: number): void => {
+  const add = (list: VehicleList, named: number): void => {
+    let choices = named;
+    // A model has few beginnings of VINs, so most lists are ruled out whole.
+    for (const vin of selection.vins) {
+      if (!list.hasVinStartBetween(vin.lowest, vin.highest)) choices &= ~vin.choices;
+    }
     if (list.size > 0 && choices !== 0) sources.push({ list, choices, codes: list.yard });
   };
   if (!modelYears) for (const list of index.modelYearLists) add(list, selection.choices);
@@ -64,7 +69,8 @@ function modelYearPlan(index: InventoryIndex, selection: Selection): Plan {
 
 /** The plan over one kind of list, or by default the one with the fewest vehicles to look at. */
 export function planFor(index: InventoryIndex, selection: Selection, by?: Listed): Plan {
-  if (by === 'yard' || (!by && !selection.modelYears)) return yardPlan(index, selection);
+  const narrowsModels = selection.modelYears !== undefined || selection.vins.length > 0;
+  if (by === 'yard' || (!by && !narrowsModels)) return yardPlan(index, selection);
   const plan = modelYearPlan(index, selection);
   const { yards } = selection;
   return !by && yards && vehiclesIn(yards) < vehiclesIn(plan.sources)

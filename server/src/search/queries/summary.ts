@@ -4,10 +4,10 @@ import { NO_DATE, type VehicleList } from '../index/vehicleList';
 import { ageLimits, ageTickOf } from './ages';
 import { countAttributes, groupAlike, passing, type Alike } from './facets';
 import { findMatches, isArrival } from './matches';
-import { addedSince, planFor, zeros, type Plan } from './plan';
+import { planFor, type Plan } from './plan';
 import { remembered } from './remembered';
 import { select, selectYards } from './selection';
-import { countMatches, countVehicles, isBroad, namesYards } from './tally';
+import { countMatches, countSince, countVehicles, isBroad, namesYards } from './tally';
 
 interface Asked {
   filter: VehicleFilter;
@@ -108,18 +108,19 @@ function writeSummary(index: InventoryIndex, { filter, tick, seen }: Asked): Veh
   const matching = passing(index, groups, filter);
   const total = sumOf(matching);
   const unseen = findUnseen(plan, seen);
-  const since = (minute: number): number =>
-    minute === selection.addedSince ? total : countVehicles(addedSince(plan, minute));
-  const { newSince, addedWithin } = ageLimits(index, tick);
-  const [day = 0, week = 0, month = 0] = addedWithin.map(since);
+  const limits = ageLimits(index, tick);
+  const newSince = Math.max(limits.newSince, selection.addedSince);
+  const anyDate = selection.addedSince === NO_DATE ? [] : [NO_DATE];
+  const since = countSince(plan, [newSince, ...limits.addedWithin, ...anyDate]);
+  const [day = 0, week = 0, month = 0] = limits.addedWithin.map((minute) => since.get(minute));
   const attributes = countAttributes(index, groups, matching, filter);
   return {
     total,
     total_anywhere: countAnywhere(plan, filter, total),
-    new_count: since(Math.max(newSince, selection.addedSince)),
+    new_count: since.get(newSince) ?? 0,
     related_count: countRelated(plan, filter, total),
     unseen_count: unseen.length,
-    added_within: { any: since(NO_DATE), 1: day, 7: week, 30: month },
+    added_within: { any: since.get(NO_DATE) ?? total, 1: day, 7: week, 30: month },
     colors: attributes.color.flatMap(({ value, count }) => (value ? { name: value, count } : [])),
     attributes,
     unknown_count: countUnknown(plan, groups, filter),

@@ -5,15 +5,36 @@ import { planFor, takesWholeLists, zeros, type Plan, type Source } from './plan'
 import { remembered } from './remembered';
 import { select, selectYards, type SelectingQuery } from './selection';
 
-function countIn(plan: Plan, source: Source): number {
-  const { list } = source;
-  return takesWholeLists(plan)
-    ? list.size - list.startOfDate(plan.selection.addedSince)
-    : findMatches(plan, source).count;
+function countIn(
+  plan: Plan,
+  source: Source,
+  start = source.list.startOfDate(plan.selection.addedSince),
+  end = source.list.size,
+): number {
+  return takesWholeLists(plan) ? end - start : findMatches(plan, source, start, end).count;
 }
 
 export const countVehicles = (plan: Plan): number =>
   plan.sources.reduce((sum, source) => sum + countIn(plan, source), 0);
+
+/** For each of some minutes, the matches added in or after it, whatever the plan's own date filter. */
+export function countSince(plan: Plan, minutes: readonly number[]): Map<number, number> {
+  const counts = new Map<number, number>();
+  let [count, later] = [0, Infinity];
+  // From the latest back, so that no vehicle is tested twice.
+  for (const minute of minutes.toSorted((first, second) => second - first)) {
+    for (const source of plan.sources) {
+      count += countIn(
+        plan,
+        source,
+        source.list.startOfDate(minute),
+        source.list.startOfDate(later),
+      );
+    }
+    counts.set((later = minute), count);
+  }
+  return counts;
+}
 
 /** The matches at each yard, by its code. */
 export function countAtYards(plan: Plan): number[] {

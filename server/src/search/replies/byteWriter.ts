@@ -1,19 +1,25 @@
 const MOST_BYTES_PER_UNIT = 3;
 const WORD = 4;
 
-/** Each byte's two hex digits, as one number. */
-const HEX_PAIRS = Uint16Array.from({ length: 256 }, (_, byte) =>
-  Buffer.from(byte.toString(16).padStart(2, '0')).readUInt16LE(),
-);
-export const UUID_BYTES = 16;
-const UUID_LENGTH = 36;
-const DASH = 0x2d;
+/** Each number's two digits in a base, as one number. */
+const pairsIn = (base: number): Uint16Array =>
+  Uint16Array.from({ length: base * base }, (_, value) =>
+    Buffer.from(value.toString(base).padStart(2, '0')).readUInt16LE(),
+  );
+const HEX_PAIRS = pairsIn(16);
+const DIGIT_PAIRS = pairsIn(10);
 const ZERO = 0x30;
 const BILLION_DIGITS = 9;
 const BILLION = 10 ** BILLION_DIGITS;
 
+export const UUID_BYTES = 16;
+
 export const viewOf = (bytes: Uint8Array): DataView =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+const UUID = viewOf(Buffer.from('"xxxxxxxx-xxxx-xxxx-xxxx-xxxxxxxxxxxx"'));
+const UUID_PAIRS_AT = [1, 3, 5, 7, 10, 12, 15, 17, 20, 22, 25, 27, 29, 31, 33, 35];
+const TIME = viewOf(Buffer.from('hh:mm:ss.sssZ"'));
 
 /** Gathers bytes. Copying ready-made UTF-8 is cheaper than joining texts and encoding them. */
 export class ByteWriter {
@@ -49,19 +55,36 @@ export class ByteWriter {
     for (let bound = 10; count < least || value >= bound; bound *= 10) count++;
     const start = this.reserve(count);
     const { view } = this;
-    for (let at = start + count - 1, rest = value | 0; at >= start; at--, rest = (rest / 10) | 0) {
-      view.setUint8(at, ZERO + (rest % 10));
+    let rest = value | 0;
+    for (let at = start + count - 2; at >= start; at -= 2, rest = (rest / 100) | 0) {
+      view.setUint16(at, DIGIT_PAIRS[rest % 100] as number, true);
+    }
+    if (count % 2 === 1) view.setUint8(start, ZERO + rest);
+  }
+
+  /** A UUID's bytes as its JSON. */
+  uuid(source: DataView, start: number): void {
+    const at = this.length;
+    this.copy(UUID, 0, UUID.byteLength);
+    const { view } = this;
+    for (let byte = 0; byte < UUID_BYTES; byte++) {
+      const pair = HEX_PAIRS[source.getUint8(start + byte)] as number;
+      view.setUint16(at + (UUID_PAIRS_AT[byte] as number), pair, true);
     }
   }
 
-  /** A UUID's bytes as its usual text. */
-  uuid(source: DataView, start: number): void {
-    let at = this.reserve(UUID_LENGTH);
+  /** The end of an instant's JSON, from the milliseconds since midnight. */
+  timeOfDay(ms: number): void {
+    const at = this.length;
+    this.copy(TIME, 0, TIME.byteLength);
     const { view } = this;
-    for (let byte = 0; byte < UUID_BYTES; byte++, at += 2) {
-      if (byte === 4 || byte === 6 || byte === 8 || byte === 10) view.setUint8(at++, DASH);
-      view.setUint16(at, HEX_PAIRS[source.getUint8(start + byte)] as number, true);
-    }
+    const pairOf = (unit: number, most: number): number =>
+      DIGIT_PAIRS[((ms / unit) | 0) % most] as number;
+    view.setUint16(at, pairOf(3_600_000, 24), true);
+    view.setUint16(at + 3, pairOf(60_000, 60), true);
+    view.setUint16(at + 6, pairOf(1000, 60), true);
+    view.setUint16(at + 9, pairOf(10, 100), true);
+    view.setUint8(at + 11, ZERO + ((ms | 0) % 10));
   }
 
   /** For a few dozen bytes, a loop beats a call to `Buffer.copy`. */
