@@ -19,7 +19,7 @@ const CHANGEABLE_COLUMNS = [
 ] as const satisfies (keyof VehicleTable)[];
 const ASSIGNMENTS = sql.raw(CHANGEABLE_COLUMNS.map((c) => `"${c}" = excluded."${c}"`).join(', '));
 
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 2000;
 
 /** Rows share their few dates, which are slow to write. */
 const dateTexts = new WeakMap<Date, string>();
