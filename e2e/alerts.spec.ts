@@ -19,7 +19,7 @@ async function saveCivicAlert(page) {
 
 test('a swipe removes an alert, and Undo brings it back', async ({ page }) => {
   await saveCivicAlert(page);
-  await swipeLeft(page, button(page, /^Honda Civic/));
+  await swipeLeft(page, button(page, /^1996–2000 Honda Civic/));
   await expect(page.getByText('No alerts yet')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(page.getByRole('switch')).toBeChecked();
@@ -65,7 +65,7 @@ test('the cars of missed notifications are listed from Alerts', async ({ page, s
   await expect(cards(page)).toHaveText([/1999 Honda Civic/, /1997 Honda Civic/]);
 
   await openFully(page, '/alerts');
-  await swipeLeft(page, button(page, /^Honda Civic/));
+  await swipeLeft(page, button(page, /^1996–2000 Honda Civic/));
   await expect(page.getByText('No alerts yet')).toBeVisible();
   await expect(button(page, 'Show 2 recent matches')).toBeVisible();
 });

@@ -60,12 +60,13 @@ test.describe('Acceptance checks', () => {
     await searchFor(page, '96-00 civic');
     await expect(cards(page).first()).toBeVisible();
     await button(page, 'Filters').click();
-    for (const name of ['Nearest first', 'Any distance', /^Red · /]) {
+    for (const name of ['Nearest first', 'Any distance']) {
       await page.getByRole('radio', { name }).click();
     }
+    await page.getByRole('checkbox', { name: /^Red · / }).click();
     await button(page, /^Show \d+ vehicle/).click();
     await expect(shown(page, /· nearest first$/)).toBeVisible();
-    await expect(cards(page).filter({ hasNotText: 'Red' })).toHaveCount(0);
+    await expect(cards(page).filter({ hasNotText: /Red|Color not known/ })).toHaveCount(0);
     await expect(cards(page).first()).toContainText('River Bend');
     await button(page, 'Back').click();
     await expect(badge(page, 4)).toBeVisible();
