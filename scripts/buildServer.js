@@ -11,7 +11,7 @@ export async function buildServer(folder) {
   rmSync(join(ROOT, folder), { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'server/src/cli/main.ts', loader: 'server/src/loader.ts' },
+    entryPoints: { cli: 'server/src/cli/main.ts', worker: 'server/src/worker.ts' },
     outdir: folder,
     bundle: true,
     // Each command then loads only the libraries that it uses.

@@ -3,17 +3,15 @@ import { createServer, type AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import type { FastifyInstance } from 'fastify';
 import { localUrl, networkUrls } from './addresses';
-import { openDatabase } from './db/open';
-import type { Database } from './db/tables';
+import { openBackend } from './backend';
 import { embeddedUpkeep } from './db/upkeep';
-import { forgetOldUsage } from './db/usage';
 import { buildApp } from './http/app';
 import { rederiveInventory } from './inventory';
 import { ensureOperatorToken } from './operatorToken';
 import { WEB_FOLDER } from './paths';
 import { STOP_SIGNALS } from './processes';
-import { fillWithSample } from './sample';
 import { readServerSettings } from './settings';
+import type { RunJob } from './worker/jobs';
 
 const UPKEEP_INTERVAL_MS = 60_000;
 /** After a stop is asked for, requests have this long to finish. */
@@ -67,8 +65,8 @@ function repeatChores(
   };
 }
 
-async function addSample(db: Database): Promise<void> {
-  if ((await fillWithSample(db)) === 'has-real-yards') {
+async function addSample(runJob: RunJob): Promise<void> {
+  if ((await runJob('fillWithSample')) === 'has-real-yards') {
     console.log('This database has real yards, so they are served in place of sample data.');
   }
 }
@@ -78,7 +76,8 @@ export async function serve(options: ServeOptions): Promise<RunningServer> {
   const { port, host, dataFolder, sample } = options;
   const settings = readServerSettings(process.env);
   await checkAddress(port, host);
-  const db = await openDatabase({ url: settings.databaseUrl, folder: dataFolder });
+  const backend = await openBackend(dataFolder, settings.databaseUrl);
+  const { db, runJob, usage } = backend;
   let app: FastifyInstance;
   try {
     await rederiveInventory(db, (yards) =>
@@ -86,28 +85,39 @@ export async function serve(options: ServeOptions): Promise<RunningServer> {
         `Bringing the stored cars up to this release's names and details: ${yards} yards.`,
       ),
     );
-    if (sample) await addSample(db);
+    if (sample) await addSample(runJob);
     const operatorToken = await ensureOperatorToken(dataFolder);
-    app = await buildApp({ ...settings, db, dataFolder, operatorToken, webFolder: WEB_FOLDER });
+    app = await buildApp({
+      ...settings,
+      db,
+      runJob,
+      usage,
+      dataFolder,
+      operatorToken,
+      webFolder: WEB_FOLDER,
+    });
     await app.listen({ port, host });
   } catch (error) {
-    await db.destroy();
+    await backend.close();
     throw error;
   }
 
   const endChores = repeatChores(app, [
-    () => forgetOldUsage(db, Date.now()),
-    ...(sample ? [() => fillWithSample(db)] : []),
+    () => usage.forgetOld(Date.now()),
+    ...(sample ? [() => runJob('fillWithSample')] : []),
     ...(settings.databaseUrl ? [] : [embeddedUpkeep(db)]),
   ]);
   let closing: Promise<void> | undefined;
   const onSignal = (): void => void close();
   const close = (): Promise<void> =>
     (closing ??= (async () => {
-      const cutOff = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+      const cutOff = setTimeout(() => {
+        app.server.closeAllConnections();
+        backend.abort();
+      }, STOP_GRACE_MS);
       await Promise.all([app.close(), endChores()]);
+      await backend.close();
       clearTimeout(cutOff);
-      await db.destroy();
       for (const signal of STOP_SIGNALS) process.off(signal, onSignal);
     })());
   for (const signal of STOP_SIGNALS) process.on(signal, onSignal);

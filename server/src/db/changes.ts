@@ -1,10 +1,17 @@
 import { sql, type Kysely } from 'kysely';
+import { deadline } from './postgres';
 import type { Database, InventoryStateTable, Tables } from './tables';
 
+// Searches wait for these reads, so they soon give up on a connection that has gone silent.
+const VERSION_DEADLINE_MS = 3000;
+const INDEX_DEADLINE_MS = 20_000;
+
+/** The first read of a transaction that brings the search index up to date. */
 export function readState(db: Kysely<Tables>): Promise<InventoryStateTable> {
   return db
     .selectFrom('inventory_state')
     .select(['dataset_id', 'sample', 'version', 'head_seq', 'alias_version'])
+    .modifyEnd(deadline(INDEX_DEADLINE_MS))
     .executeTakeFirstOrThrow();
 }
 
@@ -17,6 +24,7 @@ export function readVersion(db: Database, apartFrom: string[]): Promise<Inventor
   return db
     .selectFrom('inventory_state')
     .select(['dataset_id', apartFrom.length > 0 ? ofOthers.as('version') : 'version'])
+    .modifyEnd(deadline(VERSION_DEADLINE_MS))
     .executeTakeFirstOrThrow();
 }
 

@@ -7,3 +7,11 @@ const CONNECTION_MESSAGE = /^Connection terminated|connection error|timeout exce
 export function isConnectionFailure({ code, message }: Error & { code?: string }): boolean {
   return CONNECTION_CODE.test(code ?? '') || CONNECTION_MESSAGE.test(message);
 }
+
+export const isTimeout = ({ message }: Error): boolean => message === 'Query read timeout';
+
+/** The system's own words, which PostgreSQL and Node both pass on. */
+const DISK_FULL = /no space left on device|quota exceeded|file too large/i;
+
+export const whyDiskIsFull = ({ message }: Error): string | undefined =>
+  DISK_FULL.exec(message)?.[0];

@@ -4,7 +4,7 @@ import type { Database } from './tables';
 /**
  * The embedded database has no background workers: left alone, it never trims its log or reuses
  * the room of replaced rows. Gives a function to call every minute or so. A vacuum holds up
- * searches, so it waits for a call that finds the loads over.
+ * imports and look-ups by id, so it waits for a call that finds the imports over.
  */
 export function embeddedUpkeep(db: Database): () => Promise<void> {
   let lastSeen: number | undefined;

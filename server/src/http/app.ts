@@ -10,6 +10,8 @@ import { signingSecret } from '../db/secret';
 import type { Database } from '../db/tables';
 import { operatorRoutes } from '../operator/routes';
 import type { ServerSettings } from '../settings';
+import { storedUsage, type UsageCounts } from '../usage/counts';
+import { jobsOn, type RunJob } from '../worker/jobs';
 import { bearerToken, requireOperator, requireUser } from './access';
 import { answerError, HttpError } from './errors';
 import { followChangesOf, openIndex } from './searchIndex';
@@ -40,6 +42,10 @@ export interface AppOptions extends ServerSettings {
   webFolder: string;
   /** Where a copy of the search index is kept, for a quick start. */
   dataFolder?: string;
+  /** By default, imports and aliases run on this thread. */
+  runJob?: RunJob;
+  /** By default, each report goes straight to the database. */
+  usage?: UsageCounts;
   now?: () => number;
   log?: { write(line: string): void };
   /** Runs before any route is added, so the hooks that it adds see every request first. */
@@ -79,8 +85,9 @@ async function limitRate(
 
 async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> {
   const { db, databaseUrl, operatorToken, now = Date.now } = options;
+  const { runJob = jobsOn(db), usage = storedUsage(db) } = options;
   const follower = await openIndex(api, options);
-  const context: RouteContext = { db, inventory: () => follower.current(), now };
+  const context: RouteContext = { db, usage, inventory: () => follower.current(), now };
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
@@ -100,7 +107,7 @@ async function addApi(api: FastifyInstance, options: AppOptions): Promise<void> 
   await api.register(async (operator) => {
     operator.addHook('onRequest', requireOperator(operatorToken));
     if (databaseUrl) followChangesOf(operator, follower);
-    await operator.register(operatorRoutes, { prefix: '/operator', db, databaseUrl });
+    await operator.register(operatorRoutes, { prefix: '/operator', db, runJob });
   });
 }
 

@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { ErrorReply } from '@junkyard/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isConnectionFailure } from '../db/failures';
+import { isConnectionFailure, whyDiskIsFull } from '../db/failures';
 
 export class HttpError extends Error {
   constructor(
@@ -40,6 +40,11 @@ export function answerError(
   if (error.statusCode && error.statusCode < 500) return answer(error.statusCode, error.message);
   // The address holds the user's position, and a database error's other fields hold row values.
   const route = request.routeOptions.url;
+  const full = whyDiskIsFull(error);
+  if (full) {
+    request.log.error({ route }, `The database's disk is full: ${error.message}`);
+    return answer(507, `The database's disk is full (${full}). Free some space, and try again.`);
+  }
   if (isConnectionFailure(error)) {
     request.log.error({ route }, `The database cannot be reached: ${error.message}`);
     return answer(503, 'The database cannot be reached. Try again shortly.');

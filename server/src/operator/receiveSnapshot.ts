@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
 import type { Database } from '../db/tables';
 import { recordFailure } from '../inventory/attempts';
@@ -6,19 +5,16 @@ import { isSample } from '../inventory/directory';
 import { Refusal, snapshotSchema, type Snapshot } from '../inventory/records';
 import { importSnapshot, type ImportResult } from '../inventory/snapshot';
 
-/** Imports a yard from a request's body, a `Snapshot` in JSON. */
-export type SnapshotReceiver = (yardId: string, body: Buffer) => Promise<ImportResult>;
-
 class InvalidSnapshot extends Error {
   readonly statusCode = 400;
 }
 
 const compiledSnapshot = z.compile(snapshotSchema);
 
-function readSnapshot(body: Buffer): Snapshot {
+function readSnapshot(body: Uint8Array): Snapshot {
   let given: unknown;
   try {
-    given = JSON.parse(body.toString());
+    given = JSON.parse(new TextDecoder().decode(body));
   } catch {
     throw new InvalidSnapshot('body: is not valid JSON');
   }
@@ -30,18 +26,20 @@ function readSnapshot(body: Buffer): Snapshot {
   throw new InvalidSnapshot(`${place}: ${message}`);
 }
 
-export function receiveInto(db: Database): SnapshotReceiver {
-  return async (yardId, body) => {
-    const snapshot = readSnapshot(body);
-    await nextTurn();
-    if (await isSample(db)) throw new Refusal('it is a sample yard, and takes no real cars');
-    try {
-      return await importSnapshot(db, yardId, snapshot);
-    } catch (error) {
-      if (error instanceof Refusal && !snapshot.dry_run) {
-        await recordFailure(db, { yard_ids: [yardId], reason: error.message, feed: snapshot.feed });
-      }
-      throw error;
+/** Imports a yard from a request's body, a `Snapshot` in JSON. */
+export async function receiveSnapshot(
+  db: Database,
+  yardId: string,
+  body: Uint8Array,
+): Promise<ImportResult> {
+  const snapshot = readSnapshot(body);
+  if (await isSample(db)) throw new Refusal('it is a sample yard, and takes no real cars');
+  try {
+    return await importSnapshot(db, yardId, snapshot);
+  } catch (error) {
+    if (error instanceof Refusal && !snapshot.dry_run) {
+      await recordFailure(db, { yard_ids: [yardId], reason: error.message, feed: snapshot.feed });
     }
-  };
+    throw error;
+  }
 }

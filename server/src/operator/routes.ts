@@ -3,7 +3,6 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Database } from '../db/tables';
 import { upsertYards } from '../inventory';
-import { removeAlias, saveAlias, saveAliases } from '../inventory/aliases';
 import { recordFailure } from '../inventory/attempts';
 import { readAliases } from '../inventory/currentCatalogue';
 import { listYards, yardStatuses } from '../inventory/directory';
@@ -14,8 +13,7 @@ import {
   MAX_YARDS_PER_FILE,
   yardRecordSchema,
 } from '../inventory/records';
-import { LoaderProcess } from './loaderProcess';
-import { receiveInto } from './receiveSnapshot';
+import type { RunJob } from '../worker/jobs';
 
 const bodyLimit = 64 * 1024 * 1024;
 const dryRun = { dry_run: z.boolean().optional() };
@@ -30,19 +28,15 @@ const aliasesBody = z.object({ items: z.array(aliasSchema).max(MAX_ALIASES_PER_F
 
 interface OperatorContext {
   db: Database;
-  /** Set for PostgreSQL, which a second process can open too. */
-  databaseUrl?: string;
+  runJob: RunJob;
 }
 
 function snapshotRoute(
   server: FastifyInstance,
-  { db, databaseUrl }: OperatorContext,
+  { runJob }: OperatorContext,
   done: () => void,
 ): void {
-  const loader = databaseUrl === undefined ? undefined : new LoaderProcess(databaseUrl);
-  const receive = loader?.receive ?? receiveInto(db);
-  server.addHook('onClose', () => loader?.stop());
-  // The receiver parses the body, which is a good part of the work.
+  // The job parses the body, which is a good part of the work.
   server.removeAllContentTypeParsers();
   server.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, parsed) =>
     parsed(null, body),
@@ -52,7 +46,7 @@ function snapshotRoute(
     .put(
       '/yards/:id/snapshot',
       { bodyLimit, schema: { params: z.object({ id: z.uuid() }), body: z.instanceof(Buffer) } },
-      ({ params, body }) => receive(params.id, body),
+      ({ params, body }) => runJob('receiveSnapshot', params.id, body),
     );
   done();
 }
@@ -60,7 +54,7 @@ function snapshotRoute(
 /** The routes behind the command line. Whoever mounts them checks the operator's token. */
 export function operatorRoutes(
   server: FastifyInstance,
-  { db, databaseUrl }: OperatorContext,
+  { db, runJob }: OperatorContext,
   done: () => void,
 ): void {
   const app = server.withTypeProvider<ZodTypeProvider>();
@@ -73,7 +67,7 @@ export function operatorRoutes(
     items: await upsertYards(db, body.items, { force: body.force, dry_run: body.dry_run }),
   }));
 
-  app.register(snapshotRoute, { db, databaseUrl });
+  app.register(snapshotRoute, { db, runJob });
 
   app.post('/attempts', { schema: { body: failedAttemptSchema } }, async ({ body }) => {
     await recordFailure(db, body);
@@ -82,20 +76,20 @@ export function operatorRoutes(
   });
 
   app.post('/aliases', { bodyLimit, schema: { body: aliasesBody } }, ({ body }) =>
-    saveAliases(db, body.items, body.dry_run),
+    runJob('saveAliases', body.items, body.dry_run),
   );
 
   app.get('/aliases', async () => ({ items: await readAliases(db) }));
 
   app.put('/aliases', { schema: { body: aliasSchema.extend(dryRun) } }, ({ body }) => {
     const { dry_run, ...alias } = body;
-    return saveAlias(db, alias, dry_run);
+    return runJob('saveAlias', alias, dry_run);
   });
 
   app.delete(
     '/aliases',
     { schema: { body: aliasSchema.omit({ make: true, model: true }).extend(dryRun) } },
-    ({ body }) => removeAlias(db, body, body.dry_run),
+    ({ body }) => runJob('removeAlias', body, body.dry_run),
   );
   done();
 }

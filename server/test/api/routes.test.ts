@@ -6,7 +6,7 @@ import { nameListSchema, yardListSchema } from '@junkyard/contract';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import type { Database } from '../../src/db/tables';
-import { forgetOldUsage } from '../../src/db/usage';
+import { forgetOldUsage } from '../../src/usage/counts';
 import { embeddedUpkeep } from '../../src/db/upkeep';
 import type { AppOptions } from '../../src/http/app';
 import { upsertYards } from '../../src/inventory';

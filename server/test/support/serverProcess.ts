@@ -21,7 +21,6 @@ export function startServer(folder: string, settings: Record<string, string | un
   });
   let errors = '';
   child.stderr.on('data', (text) => (errors += text));
-  // A loading process shares these pipes, so they close only once it has ended too.
   const ended = once(child, 'close').then(([code]) => ({ code, errors }));
   const stop = (signal: NodeJS.Signals) => (child.kill(signal), ended);
   onTestFinished(async () => void (await stop('SIGKILL')));
