@@ -5,7 +5,7 @@ import { databaseOn, type DatabaseLocation } from './db/open';
 import { postgresPool } from './db/postgres';
 import type { SingleSessionPool } from './db/singleSession';
 import { giveWayToSearches } from './processes';
-import { jobsOn } from './worker/jobs';
+import { jobsOn, type RunJob } from './worker/jobs';
 import type { Call, Crash, Failure, Operation, Reply } from './worker/messages';
 
 const server = parentPort as MessagePort;
@@ -24,16 +24,19 @@ async function openEmbedded(folder?: string): Promise<SingleSessionPool> {
   );
 }
 
-// Only on Linux has a thread a priority of its own.
-if (process.platform === 'linux') giveWayToSearches();
-
 const { url, folder } = workerData as DatabaseLocation;
 const pool = url ? postgresPool(url) : await openEmbedded(folder);
+const runJob = jobsOn(databaseOn(pool));
 /** The server's turn at the embedded database. */
 let session: PostgresPoolClient;
 
 const operations: Record<Operation, (...values: never[]) => unknown> = {
-  runJob: jobsOn(databaseOn(pool)),
+  runJob(name: Parameters<RunJob>[0], ...values: never[]) {
+    // It cannot be undone, so it waits for an import: on a busy machine it would slow a start.
+    // Only on Linux has a thread a priority of its own.
+    if (name === 'receiveSnapshot' && process.platform === 'linux') giveWayToSearches();
+    return Reflect.apply(runJob, undefined, [name, ...values]) as unknown;
+  },
   // No call is answered before the database is open.
   open: () => undefined,
   connect: async () => void (session = await (pool as SingleSessionPool).connectFirst()),

@@ -4,6 +4,9 @@ import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
 import { z } from 'zod';
 
+// Node lets a write past the file size limit fail, but proper-lockfile would exit on its signal.
+process.on('SIGXFSZ', () => undefined);
+
 const HEARTBEAT_MS = 1000;
 /** How long a lock must go untouched before it is taken over. */
 const STALE_MS = { sameHost: 3000, otherHost: 30_000 };

@@ -46,10 +46,11 @@ describeWithPostgres('a PostgreSQL restart under load', () => {
   test('gives 503s, then the same answers, and logs nothing private', async () => {
     const cluster = await startCluster(findPostgres());
     onTestFinished(cluster.remove);
-    const db = await openDatabase({ url: `${cluster.url}/postgres` });
+    const databaseUrl = `${cluster.url}/postgres`;
+    const db = await openDatabase({ url: databaseUrl });
     onTestFinished(() => db.destroy());
     await loadSeed(db, false);
-    const api = await openApi(db);
+    const api = await openApi(db, { databaseUrl });
     const query = { make: 'Honda', near: { lat: 38.582, lng: -121.494 } };
     const before = await api.page(query);
 

@@ -29,5 +29,5 @@ export function startServer(folder: string, settings: Record<string, string | un
       once(child.stdout, 'data').then(([line]) => /http:\S+/.exec(line)[0]),
       ended.then(() => expect.fail(errors)),
     ]);
-  return { ended, ready, stop };
+  return { pid: child.pid, ended, ready, stop };
 }
