@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { labelPattern } from '../../mobile/test/support/labels';
+import { labelPattern } from './labels';
 
 /** By its label, with or without the note under it. */
 export const button = (page: Page, name: string | RegExp) =>

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { labelPattern } from './labels';
+import { labelPattern } from '../../../e2e/support/labels';
 
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(
