@@ -5,20 +5,17 @@ import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP } from '@/constants/theme';
 import type { Results } from '@/hooks/results/useResults';
 import { usePalette } from '@/hooks/ui/usePalette';
-import { addedWithinChoices } from '@/utils/results/filterChips';
 import { formatCount } from '@/utils/wording';
 
 /** The date filter, one tap away: each choice stands over its count, so that all four fit. */
-export function AddedWithinSwitch({ results }: { results: Results }): ReactElement | null {
+export function AddedWithinSwitch({ results }: { results: Results }): ReactElement {
   const { brand, card, controlEdge } = usePalette();
-  const { list, pages, hasAged, change } = results;
+  const { list, dateChoices, change } = results;
   const chosen = list.filters.added_within_days;
-  const choices = addedWithinChoices(chosen, hasAged ? undefined : pages.lastSummary);
-  if (choices.length === 0) return null;
   return (
     <View role="radiogroup" aria-label="Added within" style={styles.group}>
       <View style={[styles.track, { backgroundColor: card, borderColor: controlEdge }]} />
-      {choices.map(({ value, label, words, count }) => {
+      {dateChoices.map(({ value, label, words, count }) => {
         const isOn = value === chosen;
         return (
           <Tappable

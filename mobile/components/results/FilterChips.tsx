@@ -13,14 +13,19 @@ const NOT_PLAIN_CHIPS = ['vehicle', 'max_distance', 'added_within_days'];
 
 /** Filters lead, so that none hides vehicles from beyond the edge of the screen. */
 export function FilterChips({ results, onOpen }: SheetOpenerProps): ReactElement {
-  const { list, active, change, pages } = results;
+  const { list, active, change, pages, dateChoices } = results;
   const { filters, criteria } = list;
   const related = filters.hide_related ? 0 : (pages.lastSummary?.related_count ?? 0);
-  const removable = active.filter(({ key }) => !NOT_PLAIN_CHIPS.includes(key));
+  const hasSeveral = criteria.vehicles.length > 1;
+  const plain = active.filter(({ key }) => !NOT_PLAIN_CHIPS.includes(key));
+  // Behind other chips, the four dates would run off a phone's screen, so they fold into one.
+  const foldsDates = hasSeveral || plain.length > 0;
+  const date = active.filter(({ key }) => foldsDates && key === 'added_within_days');
+  const removable = [...plain, ...date];
   const place = <PlaceChip results={results} onPress={() => onOpen('location')} />;
   return (
     <ChipRow label="Active filters" inset={GAP.lg} leadKey={removable.length}>
-      {criteria.vehicles.length > 1 && <VehicleChips results={results} />}
+      {hasSeveral && <VehicleChips results={results} />}
       {removable.map(({ key, label, removal }) => (
         <Chip key={key} removable label={label} onPress={() => change(removal)} />
       ))}
@@ -32,7 +37,10 @@ export function FilterChips({ results, onOpen }: SheetOpenerProps): ReactElement
           onPress={() => onOpen('name')}
         />
       )}
-      <AddedWithinSwitch results={results} />
+      {dateChoices.length > 0 && !foldsDates && <AddedWithinSwitch results={results} />}
+      {dateChoices.length > 0 && foldsDates && date.length === 0 && (
+        <Chip icon="time-outline" label="Added" onPress={() => onOpen('date')} />
+      )}
       {related > 0 && (
         <Chip
           icon="eye-off-outline"

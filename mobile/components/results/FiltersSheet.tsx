@@ -11,7 +11,7 @@ import type { Results } from '@/hooks/results/useResults';
 import { useYardCounts } from '@/hooks/results/useSideCounts';
 import { useLocationStore } from '@/store/location/locationStore';
 import { attributeGroups } from '@/utils/results/attributeChoices';
-import { addedWithinChoices, distanceChoices, withValues } from '@/utils/results/filterChips';
+import { distanceChoices, withValues } from '@/utils/results/filterChips';
 import { searchedFilters, shownYardIds } from '@/utils/results/filters';
 import { offeredSorts, SORT_LABELS } from '@/utils/results/sorts';
 import { countOf } from '@/utils/wording';
@@ -79,10 +79,9 @@ function PlaceGroups({ results, yardCounts }: GroupProps): ReactElement {
 
 /** Each choice applies at once, so the button always gives the count that it leads to. */
 export function FiltersSheet({ results, onClose }: ResultsSheetProps): ReactElement {
-  const { list, change, pages } = results;
+  const { list, change, pages, dateChoices } = results;
   const { criteria, filters } = list;
   const yardCounts = useYardCounts(results);
-  const dates = addedWithinChoices(filters.added_within_days, pages.lastSummary);
   const show = pages.first ? countOf(pages.first.total, 'vehicle') : 'vehicles';
   const reset = (): void => change({ ...searchedFilters(criteria), view: filters.view });
   return (
@@ -102,12 +101,12 @@ export function FiltersSheet({ results, onClose }: ResultsSheetProps): ReactElem
           }
         />
       ))}
-      {dates.length > 0 && (
+      {dateChoices.length > 0 && (
         <ChoiceGroup
           label="Added within"
           value={filters.added_within_days}
           onChange={(added_within_days) => change({ added_within_days })}
-          choices={dates}
+          choices={dateChoices}
         />
       )}
       {criteria.yard_ids.length !== 1 && <PlaceGroups results={results} yardCounts={yardCounts} />}

@@ -13,6 +13,7 @@ import { yardName } from '@/utils/location/yardName';
 import type { ResultFilters } from '@/utils/results/filters';
 import { scopeLine, listTitle } from '@/utils/results/headline';
 import { AlertSheet, KeepSheet } from './ActionSheets';
+import { AddedWithinSheet } from './AddedWithinSheet';
 import { FiltersSheet } from './FiltersSheet';
 import { ResultsBanner } from './ResultsBanner';
 import { ResultsList } from './ResultsList';
@@ -71,6 +72,7 @@ export function ResultsView({ search, onFilters, isSideList }: ResultsViewProps)
       </View>
       {/* Outside the list: in a browser, a sheet's list that is mounted in another cannot scroll. */}
       {sheet === 'filters' && <FiltersSheet {...sheetProps} />}
+      {sheet === 'date' && <AddedWithinSheet {...sheetProps} />}
       {sheet === 'location' && <LocationSheet onClose={sheetProps.onClose} />}
       {sheet === 'name' && <YardNameSheet {...sheetProps} />}
       {sheet === 'alert' && <AlertSheet {...sheetProps} />}

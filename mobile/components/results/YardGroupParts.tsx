@@ -8,7 +8,6 @@ import { IconFact } from '@/components/vehicle/IconFact';
 import { GAP, textWidth } from '@/constants/theme';
 import { useYardDistance } from '@/hooks/location/useYardDistance';
 import type { Results } from '@/hooks/results/useResults';
-import { usePalette } from '@/hooks/ui/usePalette';
 import { openDirections } from '@/services/location/directions';
 import { yardName } from '@/utils/location/yardName';
 import { filtersAtYard } from '@/utils/results/filters';
@@ -22,90 +21,91 @@ interface YardGroupProps {
   group: YardGroup;
 }
 
-/** Whether a yard is worth the drive. */
-export function YardGroupHead({ results, group: { yard, counts } }: YardGroupProps): ReactElement {
+/** Leads to a yard's vehicles when the list was too long to fetch them all. */
+export function AllByRowButton({ results, group }: YardGroupProps): ReactElement | null {
+  const { yard, counts, vehicles } = group;
+  const { id, filters } = results.list;
+  if (vehicles.length >= counts.count) return null;
+  const label = `All ${countOf(counts.count, 'car')} by row`;
+  return (
+    <ActionButton
+      variant="plain"
+      icon="list-outline"
+      label={label}
+      aria-label={`${label} at ${yardName(yard)}`}
+      onPress={() => router.push(sideListHref(id, filtersAtYard(filters, yard.id)))}
+      style={styles.action}
+    />
+  );
+}
+
+interface YardGroupHeadProps extends YardGroupProps {
+  open: boolean;
+  onToggle: () => void;
+}
+
+/** Whether a yard is worth the drive, and how to get there. */
+export function YardGroupHead({
+  results,
+  group,
+  open,
+  onToggle,
+}: YardGroupHeadProps): ReactElement {
+  const { yard, counts, vehicles } = group;
+  const name = yardName(yard);
   const distance = useYardDistance(yard);
   const warning = listWarning(yard, results.now);
-  const names = results.shown.map(({ index }) => results.vehicleNames[index] ?? '');
+  const vehicleNames = results.shown.map(({ index }) => results.vehicleNames[index] ?? '');
+  const toggleLabel = open ? 'Hide rows' : 'Show rows';
   return (
-    <View testID="yard-group" style={styles.head}>
+    <View style={styles.head}>
       <View style={styles.line}>
         <AppText variant="cardTitle" heading={2} style={styles.name}>
-          {yardName(yard)}
+          {name}
         </AppText>
         {counts.new_count > 0 && !results.hasAged && (
           <Pill tone="good" label={`${formatCount(counts.new_count)} new`} />
         )}
       </View>
       <AppText variant="strong" color="brandText">
-        {describeMatches(counts, names)}
+        {describeMatches(counts, vehicleNames)}
       </AppText>
       <View style={styles.line}>
-        {distance && <IconFact icon="navigate-outline" text={distance} />}
+        {distance && <IconFact icon="location-outline" text={distance} />}
         {yard.hours !== null && <IconFact icon="time-outline" text={yard.hours} />}
         {warning && <IconFact icon="warning-outline" color="cautionText" text={warning} />}
+      </View>
+      <View style={[styles.line, styles.actions]}>
+        {vehicles.length === 0 ? (
+          <AllByRowButton results={results} group={group} />
+        ) : (
+          <ActionButton
+            variant="plain"
+            icon={open ? 'chevron-up' : 'chevron-down'}
+            label={toggleLabel}
+            aria-label={`${toggleLabel} at ${name}`}
+            aria-expanded={open}
+            onPress={onToggle}
+            style={styles.action}
+          />
+        )}
+        <ActionButton
+          variant="plain"
+          icon="navigate-outline"
+          label="Directions"
+          aria-label={`Directions to ${name}`}
+          onPress={() => void openDirections(yard)}
+          style={styles.action}
+        />
       </View>
     </View>
   );
 }
 
-interface YardGroupEndProps extends YardGroupProps {
-  open: boolean;
-  onToggle: () => void;
-}
-
-export function YardGroupEnd({ results, group, open, onToggle }: YardGroupEndProps): ReactElement {
-  const { hairline } = usePalette();
-  const { yard, counts, vehicles } = group;
-  const { id, filters } = results.list;
-  const name = yardName(yard);
-  const toggleLabel = open ? 'Hide rows' : 'Show rows';
-  const allLabel = `All ${countOf(counts.count, 'car')} by row`;
-  const showAll = (): void => router.push(sideListHref(id, filtersAtYard(filters, yard.id)));
-  return (
-    <View style={[styles.end, { borderTopColor: hairline }]}>
-      {vehicles.length > 0 && (
-        <ActionButton
-          variant="plain"
-          icon={open ? 'chevron-up' : 'chevron-down'}
-          label={toggleLabel}
-          aria-label={`${toggleLabel} at ${name}`}
-          aria-expanded={open}
-          onPress={onToggle}
-          style={styles.action}
-        />
-      )}
-      {vehicles.length < counts.count && (open || vehicles.length === 0) && (
-        <ActionButton
-          variant="plain"
-          icon="list-outline"
-          label={allLabel}
-          aria-label={`${allLabel} at ${name}`}
-          onPress={showAll}
-          style={styles.action}
-        />
-      )}
-      <ActionButton
-        variant="plain"
-        icon="navigate-outline"
-        label="Directions"
-        aria-label={`Directions to ${name}`}
-        onPress={() => void openDirections(yard)}
-        style={styles.action}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  head: { gap: 2, paddingTop: GAP.md, paddingRight: GAP.md, paddingBottom: GAP.sm },
+  head: { gap: 2, paddingTop: GAP.md, paddingRight: GAP.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.md },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140), maxWidth: '100%' },
-  end: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    borderTopWidth: 1,
-  },
-  action: { paddingLeft: 0, paddingRight: GAP.md },
+  actions: { justifyContent: 'space-between' },
+  action: { paddingHorizontal: 0 },
 });

@@ -7,14 +7,13 @@ import { useListedProps } from '@/hooks/results/useListedProps';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { groupByYard, toYardRows, type YardGroup, type YardRow } from '@/utils/results/yardGroups';
 import { ListFrame, type ListViewProps } from './ListFrame';
-import { YardGroupEnd, YardGroupHead } from './YardGroupParts';
+import { AllByRowButton, YardGroupHead } from './YardGroupParts';
 import { YardOrder } from './YardOrder';
 
-/** With more vehicles than this, only the first yard starts open, so that yards can be compared. */
-const MOST_OPEN_AT_FIRST = 12;
+/** With more vehicles than this, several yards start folded, so that they can be compared. */
+const MOST_OPEN_AT_FIRST = 15;
 
-const rowKey = (row: YardRow): string =>
-  row.kind === 'vehicle' ? row.vehicle.id : `${row.kind} ${row.group.yard.id}`;
+const rowKey = (row: YardRow): string => row.vehicle?.id ?? `${row.kind} ${row.group.yard.id}`;
 
 /** The yards that hold a match, each with its vehicles in walking order. */
 export function YardsList({ results, selection, onOpen }: ListViewProps): ReactElement {
@@ -31,14 +30,14 @@ export function YardsList({ results, selection, onOpen }: ListViewProps): ReactE
 
   const [opened, setOpened] = useState<Record<string, boolean>>({});
   const isOpen = (group: YardGroup): boolean =>
-    opened[group.yard.id] ?? (group === groups[0] || vehicles.length <= MOST_OPEN_AT_FIRST);
+    opened[group.yard.id] ?? (groups.length === 1 || vehicles.length <= MOST_OPEN_AT_FIRST);
 
-  const drawRow = (row: YardRow): ReactElement => {
-    const { group } = row;
-    if (row.kind === 'vehicle') return <VehicleRow {...propsOf(row.vehicle)} />;
-    if (row.kind === 'yard') return <YardGroupHead results={results} group={group} />;
-    const toggle = (): void => setOpened({ ...opened, [group.yard.id]: !row.open });
-    return <YardGroupEnd results={results} group={group} open={row.open} onToggle={toggle} />;
+  const drawRow = ({ kind, group, vehicle }: YardRow): ReactElement => {
+    if (vehicle) return <VehicleRow {...propsOf(vehicle)} />;
+    if (kind === 'more') return <AllByRowButton results={results} group={group} />;
+    const open = isOpen(group);
+    const toggle = (): void => setOpened({ ...opened, [group.yard.id]: !open });
+    return <YardGroupHead results={results} group={group} open={open} onToggle={toggle} />;
   };
 
   return (
@@ -49,7 +48,12 @@ export function YardsList({ results, selection, onOpen }: ListViewProps): ReactE
       keyExtractor={rowKey}
       renderItem={({ item }) => (
         <View
-          style={[styles.row, styles[item.kind], { backgroundColor: card, borderColor: hairline }]}
+          style={[
+            styles.row,
+            item.kind === 'yard' && styles.start,
+            item.endsGroup && styles.end,
+            { backgroundColor: card, borderColor: hairline },
+          ]}
         >
           {drawRow(item)}
         </View>
@@ -62,8 +66,7 @@ export function YardsList({ results, selection, onOpen }: ListViewProps): ReactE
 // A yard's rows join up into one card.
 const styles = StyleSheet.create({
   row: { marginHorizontal: GAP.lg, paddingLeft: GAP.md, borderLeftWidth: 1, borderRightWidth: 1 },
-  yard: { borderTopWidth: 1, borderTopLeftRadius: CORNER.card, borderTopRightRadius: CORNER.card },
-  vehicle: {},
+  start: { borderTopWidth: 1, borderTopLeftRadius: CORNER.card, borderTopRightRadius: CORNER.card },
   end: {
     marginBottom: GAP.sm,
     borderBottomWidth: 1,

@@ -1,7 +1,7 @@
 import type { VehicleAction } from '@/hooks/results/useResultActions';
 import type { Results } from '@/hooks/results/useResults';
 
-export type ResultsSheet = 'filters' | 'location' | 'name' | 'alert' | 'keep';
+export type ResultsSheet = 'filters' | 'date' | 'location' | 'name' | 'alert' | 'keep';
 
 export interface SheetOpenerProps {
   results: Results;

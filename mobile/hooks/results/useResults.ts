@@ -6,7 +6,12 @@ import { useNow } from '@/hooks/shell/useNow';
 import { useLocationStore, type UserPlace } from '@/store/location/locationStore';
 import { useMyCarStore } from '@/store/myCars/myCarStore';
 import type { SearchRecord } from '@/store/search/searchStore';
-import { activeFilters, type ActiveFilter } from '@/utils/results/filterChips';
+import {
+  activeFilters,
+  addedWithinChoices,
+  type ActiveFilter,
+  type AddedWithinChoice,
+} from '@/utils/results/filterChips';
 import { usableFilters, type ResultFilters } from '@/utils/results/filters';
 import { shownChoices, type ShownChoices } from '@/utils/results/shownVehicles';
 import { shortNames } from '@/utils/results/vehicleNames';
@@ -21,6 +26,7 @@ export interface Results {
   /** A short name for each searched vehicle. */
   vehicleNames: string[];
   active: ActiveFilter[];
+  dateChoices: AddedWithinChoice[];
   change: (change: Partial<ResultFilters>) => void;
   pages: PagedList;
   /** The counts of the vehicles on show. Undefined until they have come. */
@@ -61,6 +67,7 @@ export function useResults(search: SearchRecord, setFilters: SetFilters): Result
   const vehicleNames = useMemo(() => shortNames(criteria.vehicles, myCars), [criteria, myCars]);
   const list = { ...search, filters, place };
   const pages = useListPages(list);
+  const hasAged = useHasAged(list, pages, yards.byId, now);
   const lacksYard = pages.vehicles.some(({ yard_id }) => !(yard_id in yards.byId));
 
   return {
@@ -69,10 +76,14 @@ export function useResults(search: SearchRecord, setFilters: SetFilters): Result
     shown,
     vehicleNames,
     active: activeFilters(filters, { yards: yards.byId, unit, vehicleNames }),
+    dateChoices: addedWithinChoices(
+      filters.added_within_days,
+      hasAged ? undefined : pages.lastSummary,
+    ),
     change: (change) => setFilters({ ...filters, ...change }),
     pages,
     summary: pages.first?.summary,
-    hasAged: useHasAged(list, pages, yards.byId, now),
+    hasAged,
     update: useListUpdate(pages),
     yardsFailure: useMissingYards(lacksYard),
   };

@@ -5,7 +5,7 @@ import { ANY_VEHICLE } from '@/utils/search/vehicleChoice';
 import { SACRAMENTO, storeLocation } from '../map/openMap';
 import { launchApp, returnToForeground, setOnline } from '../support/app';
 import { openResults } from '../support/search';
-import { CIVIC, CIVICS, YARD_A, YARD_B } from '../support/seed';
+import { CIVIC, civics, CIVICS, YARD_A, YARD_B } from '../support/seed';
 import { withStandIn } from '../support/server';
 
 const server = withStandIn();
@@ -23,10 +23,10 @@ const spent = () => Object.values(searchStore().spent).reduce((a: number, b: num
 
 test('attributes filter and loosen for free, and the unknown are never hidden in silence', async () => {
   await openResults(criteriaFor({ ...CIVICS.vehicles[0], attributes: { body: ['Coupe'] } }));
-  await screen.findByText('Includes 5 with body not known.');
+  await screen.findByText('5 included: body not known');
   expect(labels('vehicle-card').filter((label) => /Body not known/.test(label))).toHaveLength(5);
   await press('Hide them');
-  await screen.findByText('Leaves out 5 with body not known.');
+  await screen.findByText('5 left out: body not known');
   await press('Filters');
   expect(screen.queryByText('Fuel')).toBeNull();
   await press('Sedan · 2');
@@ -111,16 +111,27 @@ test('the view by yard covers every page, follows the radius, and lasts with no 
   const id = await openResults(BOTH);
   await press('By yard');
   await screen.findByText('4 matches: Civic ×3, Silverado ×1');
+  await press(`Show rows at ${YARD_A}`);
   expect(rows()).toEqual(['Row 12', 'Row 14', 'Row 15', 'Row 31']);
   await press('Sort by most matches');
+  await press(`Show rows at ${YARD_B}`);
   const listed = () =>
     screen.getByTestId('results-list').props.data.flatMap((row) => row.vehicle?.row_label ?? []);
-  expect(listed()).toEqual(['3', '4', ...more.map((car) => car.row_label).reverse()]);
+  expect(listed()).toEqual([
+    '3',
+    '4',
+    ...more.map((car) => car.row_label).reverse(),
+    '12',
+    '14',
+    '15',
+    '31',
+  ]);
 
   await setOnline(false);
   storeLocation({ ...SACRAMENTO, lat: 38.871 }, 25);
   await launchApp(`/results/${id}`);
   await screen.findByText(/^These cars are as of/);
+  await press(`Show rows at ${YARD_B}`);
   expect(listed()).toHaveLength(62);
   await press(/^Row 3, 1997 Honda Civic/);
   await screen.findByText('This car is as last seen.');
@@ -174,4 +185,15 @@ test('a yard that turns out to be empty costs nothing, and has no alert to offer
   await openResults(criteriaFor({}, [empty]), 'yard');
   await screen.findByText('No vehicles match');
   expect([spent(), screen.queryByText(/Create alert/)]).toEqual([0, null]);
+});
+
+test('a view by yard of over 500 counts them all, and leads to those that it did not fetch', async () => {
+  await server.addVehicles(YARD_A, civics(510));
+  storeLocation(SACRAMENTO, 25);
+  await openResults(CIVICS);
+  await press('By yard');
+  await screen.findByText('513 matches');
+  await press(`All 2 cars by row at ${YARD_B}`);
+  await screen.findByText('2 vehicles');
+  expect(spent()).toBe(1);
 });

@@ -95,12 +95,12 @@ test('"With related" goes when they are hidden', () => {
 });
 
 test.each([
-  [[COUPE], null, 'Includes 3 with body not known.'],
-  [[COUPE], false, 'Leaves out 3 with body not known.'],
-  [[ANY_V8], null, 'Leaves out 3 with engine not known.'],
-  [[ANY_V8, SILVERADO], null, 'Leaves out 3 with engine not known.'],
-  [[ANY_V8, COUPE], null, 'Leaves out up to 3 with engine not known.'],
-  [[ANY_V8, COUPE], true, 'Includes 3 with engine or body not known.'],
+  [[COUPE], null, '3 included: body not known'],
+  [[COUPE], false, '3 left out: body not known'],
+  [[ANY_V8], null, '3 left out: engine not known'],
+  [[ANY_V8, SILVERADO], null, '3 left out: engine not known'],
+  [[ANY_V8, COUPE], null, 'Up to 3 left out: engine not known'],
+  [[ANY_V8, COUPE], true, '3 included: engine or body not known'],
 ])('the unknown are accounted for: %#', (vehicles, with_unknown, text) => {
   const criteria = several(...vehicles);
   const filters = { ...searchedFilters(criteria), with_unknown };

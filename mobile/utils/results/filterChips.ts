@@ -128,7 +128,7 @@ export function withCount(label: string, count: number | undefined): string {
   return count === undefined ? label : `${label} · ${formatCount(count)}`;
 }
 
-interface AddedWithinChoice {
+export interface AddedWithinChoice {
   value: AddedWithinDays | null;
   words: string;
   count: number | undefined;

@@ -22,9 +22,9 @@ export function describeUnknown(
   const strict = filtered.filter(({ passes }) => !passes);
   const included = strict.length === 0;
   const names = (included ? filtered : strict).flatMap((each) => each.names);
-  const which = `with ${nameSubjects(names, 'or')} not known`;
-  if (included) return { included, text: `Includes ${formatCount(count)} ${which}.` };
+  const which = `${nameSubjects(names, 'or')} not known`;
+  if (included) return { included, text: `${formatCount(count)} included: ${which}` };
   // The server counts those that are left out together with those that are not.
-  const most = strict.length < filtered.length ? 'up to ' : '';
-  return { included, text: `Leaves out ${most}${formatCount(count)} ${which}.` };
+  const most = strict.length < filtered.length ? 'Up to ' : '';
+  return { included, text: `${most}${formatCount(count)} left out: ${which}` };
 }

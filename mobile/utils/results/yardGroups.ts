@@ -35,23 +35,27 @@ export function groupByYard(
   });
 }
 
-export type YardRow =
-  | { kind: 'yard' | 'end'; group: YardGroup; open: boolean }
-  | { kind: 'vehicle'; group: YardGroup; vehicle: Vehicle };
+export interface YardRow {
+  /** `more` follows the vehicles of a yard that has others. */
+  kind: 'yard' | 'vehicle' | 'more';
+  group: YardGroup;
+  vehicle?: Vehicle;
+  endsGroup: boolean;
+}
 
 /** One flat list, so that a yard with hundreds of matches draws only those in sight. */
 export function toYardRows(
   groups: readonly YardGroup[],
   isOpen: (group: YardGroup) => boolean,
 ): YardRow[] {
-  return groups.flatMap((group): YardRow[] => {
-    const open = isOpen(group);
-    const vehicles = open ? group.vehicles : [];
-    return [
-      { kind: 'yard', group, open },
-      ...vehicles.map((vehicle) => ({ kind: 'vehicle' as const, group, vehicle })),
-      { kind: 'end', group, open },
+  return groups.flatMap((group) => {
+    const vehicles = isOpen(group) ? group.vehicles : [];
+    const rows: Pick<YardRow, 'kind' | 'vehicle'>[] = [
+      { kind: 'yard' },
+      ...vehicles.map((vehicle) => ({ kind: 'vehicle' as const, vehicle })),
     ];
+    if (vehicles.length > 0 && vehicles.length < group.counts.count) rows.push({ kind: 'more' });
+    return rows.map((row, at) => ({ ...row, group, endsGroup: at === rows.length - 1 }));
   });
 }
 
