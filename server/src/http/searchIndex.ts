@@ -3,21 +3,9 @@ import { onChange } from '../db/changes';
 import type { Database } from '../db/tables';
 import { readIndex } from '../search/index/catchUp';
 import { InventoryFollower } from '../search/index/follower';
-import type { InventoryIndex } from '../search/index/inventoryIndex';
 import { SavedIndex } from '../search/index/savedIndex';
-import { countModels } from '../search/queries/names';
-import { findPage } from '../search/queries/page';
 
 const FOLLOW_INTERVAL_MS = 1000;
-const REHEARSED_MODELS = 500;
-
-/** A first search reads the catalogue, works out a name and runs uncompiled. No user should wait for that. */
-function rehearse(index: InventoryIndex): void {
-  const commonest = countModels(index).toSorted((first, second) => second.count - first.count);
-  for (const { make, model } of commonest.slice(0, REHEARSED_MODELS)) {
-    for (const related of [false, true]) findPage(index, { make, model, related });
-  }
-}
 
 /** Reads the inventory, and follows it until the server closes. */
 export async function openIndex(
@@ -32,7 +20,8 @@ export async function openIndex(
     await readIndex(db, copy?.read()),
     databaseUrl !== undefined,
   );
-  rehearse(follower.index);
+  // This reads the catalogue's files, which the first search would otherwise wait for.
+  follower.index.catalogue.makes();
   const stopListening = onChange(db, follower.catchUp);
   // Another server's import is then mostly read before a search has to wait for it. A failure is
   // left for the next request to meet and report.

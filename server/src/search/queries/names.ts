@@ -14,7 +14,7 @@ interface NameList {
 }
 
 /** How many vehicles each stored model has, in a fixed order, leaving out those with none. */
-export const countModels = perVersion(({ dictionaries, modelYearLists }): ModelCount[] =>
+const countModels = perVersion(({ dictionaries, modelYearLists }): ModelCount[] =>
   dictionaries.models
     .map(({ make, model, years }) => {
       const count = years.reduce((sum, { code }) => sum + (modelYearLists[code]?.size ?? 0), 0);
