@@ -44,7 +44,12 @@ const TABLE = {
     subject: 'Color',
     format: (name) => (name === 'Grey' ? 'Gray' : name),
   }),
-  body: attribute({ schema: z.enum(BODY_STYLES), label: 'Body', subject: 'Body', format: String }),
+  body: attribute({
+    schema: z.enum(BODY_STYLES),
+    label: 'Body',
+    subject: 'Body',
+    format: (value) => value,
+  }),
   doors: attribute({
     schema: z.int().check(z.gte(1), z.lte(9)),
     expects: 'a whole number from 1 to 9',
@@ -71,11 +76,21 @@ const TABLE = {
     expects: 'an engine code or its beginning, such as LM7 or K24',
     label: 'Engine code',
     subject: 'Engine',
-    format: String,
+    format: (value) => value,
     matchesPrefix: true,
   }),
-  fuel: attribute({ schema: z.enum(FUELS), label: 'Fuel', subject: 'Fuel', format: String }),
-  drive: attribute({ schema: z.enum(DRIVES), label: 'Drive', subject: 'Drive', format: String }),
+  fuel: attribute({
+    schema: z.enum(FUELS),
+    label: 'Fuel',
+    subject: 'Fuel',
+    format: (value) => value,
+  }),
+  drive: attribute({
+    schema: z.enum(DRIVES),
+    label: 'Drive',
+    subject: 'Drive',
+    format: (value) => value,
+  }),
 };
 
 export type AttributeName = keyof typeof TABLE;

@@ -125,22 +125,24 @@ function* rowsIn(text: string): Generator<VehicleRow> {
 
 type Rows = Promise<Iterable<VehicleRow>>;
 
-async function readRows(db: Kysely<Tables>, source: RawBuilder<unknown>): Rows {
+/** Oldest first, which leaves the index little to sort. */
+async function readRows(db: Kysely<Tables>, condition: RawBuilder<unknown>): Rows {
   const { rows } = await sql<{ text: string | null }>`
-    select string_agg(${sql.raw(ROW_LAYOUT)}, '') as text from ${source}`.execute(db);
+    select string_agg(${sql.raw(ROW_LAYOUT)}, '' order by added_at, seq) as text
+    from vehicles where ${condition}`.execute(db);
   return rowsIn(rows[0]?.text ?? '');
 }
 
 export function readListedVehicles(db: Kysely<Tables>, yardId: string): Rows {
-  return readRows(db, sql`vehicles where yard_id = ${yardId} and removed_at is null`);
+  return readRows(db, sql`yard_id = ${yardId} and removed_at is null`);
 }
 
 export function readChangedVehicles(db: Kysely<Tables>, yardId: string, after: number): Rows {
-  return readRows(db, sql`vehicles where yard_id = ${yardId} and version > ${after}`);
+  return readRows(db, sql`yard_id = ${yardId} and version > ${after}`);
 }
 
 export function readVehiclesById(db: Kysely<Tables>, ids: readonly string[]): Rows {
-  return readRows(db, sql`vehicles where id = any(${ids}::uuid[])`);
+  return readRows(db, sql`id = any(${ids}::uuid[])`);
 }
 
 export function toVehicle(row: VehicleRow): Vehicle {

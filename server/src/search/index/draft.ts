@@ -77,8 +77,8 @@ export class IndexDraft {
       earlierLeaving: earlierLeaving(before, row),
     };
 
-    for (const entry of joined) this.changeOf(entry).joining.push(entry);
-    for (const entry of left) this.changeOf(entry).leaving.add(keyOf(code, entry.slot));
+    await inSlices(joined, (entry) => this.changeOf(entry).joining.push(entry));
+    await inSlices(left, (entry) => this.changeOf(entry).leaving.add(keyOf(code, entry.slot)));
     this.pendingEntries += joined.length + left.length;
     if (this.pendingEntries >= MOST_PENDING_ENTRIES) await this.rewriteLists();
   }

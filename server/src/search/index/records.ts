@@ -2,6 +2,7 @@ import { GROUP_NAMES, type Group, type VehicleRow } from '../../db/vehicleRows';
 import { UUID_BYTES, viewOf, type ByteWriter } from '../replies/byteWriter';
 import type { Dictionaries } from './dictionaries';
 import { LENGTH_BYTES, offsetOf, OWN_FIELDS } from './ownFields';
+import { inSlices } from './pacing';
 
 // A record is the code of each group, and then the vehicle's own fields.
 export const CODE_BYTES = 4;
@@ -18,6 +19,11 @@ export function packRecord(writer: ByteWriter, row: VehicleRow, { groups }: Dict
     writer.view.setUint32(at, groups[name].codeOf(row[name]), true);
   }
   for (const { field, codec } of OWN_FIELDS) codec.pack(writer, row[field]);
+}
+
+export interface RecordAt {
+  records: Records;
+  slot: number;
 }
 
 /**
@@ -38,13 +44,13 @@ export class Records {
   }
 
   /** Takes each slot's record from a slot of some `Records`, or leaves it free. */
-  static gather(sources: ({ records: Records; slot: number } | undefined)[]): Records {
+  static async gather(sources: readonly (RecordAt | undefined)[]): Promise<Records> {
     const starts = new Uint32Array(sources.length + 1);
-    sources.forEach((source, slot) => {
+    for (const [slot, source] of sources.entries()) {
       starts[slot + 1] = (starts[slot] as number) + (source?.records.sizeOf(source.slot) ?? 0);
-    });
+    }
     const bytes = Buffer.allocUnsafeSlow(starts[sources.length] as number);
-    sources.forEach((source, slot) => {
+    await inSlices(sources.entries(), ([slot, source]) => {
       if (!source) return;
       const { records, slot: from } = source;
       records.bytes.copy(bytes, starts[slot], records.startOf(from), records.startOf(from + 1));

@@ -3,7 +3,7 @@ import { ByteWriter } from '../replies/byteWriter';
 import type { Dictionaries } from './dictionaries';
 import type { YardVehicles } from './inventoryIndex';
 import { inSlices } from './pacing';
-import { packRecord, Records } from './records';
+import { packRecord, Records, type RecordAt } from './records';
 import { VehicleList, vinStartCode, type Entry } from './vehicleList';
 
 export const NO_VEHICLES: YardVehicles = {
@@ -65,7 +65,7 @@ export async function updateVehicles(
   if (ids.size === 0) return { vehicles: before, joined: [], left: [] };
 
   // A vehicle that stays keeps its slot, since its model's list refers to it.
-  const sources: Parameters<typeof Records.gather>[0] = [];
+  const sources: (RecordAt | undefined)[] = [];
   const corrections = new Map<number, EarlierValues[]>(before.corrections);
   const left: Entry[] = [];
   await inSlices(before.list.slot.entries(), ([at, slot]) => {
@@ -96,7 +96,7 @@ export async function updateVehicles(
   const leftSlots = new Set(left.map((entry) => entry.slot));
   const list = before.list.with(joined, (_, held) => leftSlots.has(held));
   return {
-    vehicles: { list, records: Records.gather(Array.from(sources)), corrections },
+    vehicles: { list, records: await Records.gather(sources), corrections },
     joined,
     left,
   };

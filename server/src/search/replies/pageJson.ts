@@ -6,13 +6,11 @@ import {
 } from '@junkyard/contract';
 import type { Dictionaries } from '../index/dictionaries';
 import { OWN_FIELDS } from '../index/ownFields';
-import { CODE_BYTES, OWN_FIELDS_AT, type Records } from '../index/records';
+import { CODE_BYTES, OWN_FIELDS_AT, type RecordAt } from '../index/records';
 import { ByteWriter } from './byteWriter';
 import { Fragments } from './fragments';
 
-export interface PageItem {
-  records: Records;
-  slot: number;
+export interface PageItem extends RecordAt {
   match?: Vehicle['match'];
   /** The entries of `any_of` that it matches, a bit for each. Without `any_of`, 0. */
   choices: number;
