@@ -37,7 +37,11 @@ export function MyCarChips({ vehicles, onChange }: MyCarChipsProps): ReactElemen
         />
       </View>
       {groups.map((group) => (
-        <ChipRow key={group.label} label={group.label} wrap={groups.length === 1}>
+        <ChipRow
+          key={group.label}
+          label={group.cars.length > 1 ? group.label : 'My cars'}
+          wrap={groups.length === 1}
+        >
           {group.cars.length > 1 && (
             <Chip
               icon="checkmark-done"

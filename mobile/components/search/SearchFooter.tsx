@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SearchesLeftBadge } from '@/components/limits/SearchesLeftBadge';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { FailureView } from '@/components/ui/FailureView';
+import { GAP } from '@/constants/theme';
+import { useSearchesLeft } from '@/hooks/limits/useSearchesLeft';
 import type { SearchForm } from '@/hooks/search/useSearchForm';
 import { distinctVehicles } from '@/utils/search/formVehicles';
 
@@ -12,6 +15,7 @@ interface SearchFooterProps {
 
 export function SearchFooter({ form }: SearchFooterProps): ReactElement {
   const { failure, yearsReversed, submit } = form;
+  const isLimited = useSearchesLeft() !== null;
   // Text in the box may yet change the vehicles and their years.
   const typing = form.typed.text !== '';
   const count = distinctVehicles(form.criteria.vehicles).length;
@@ -23,12 +27,20 @@ export function SearchFooter({ form }: SearchFooterProps): ReactElement {
           Check the years.
         </AppText>
       )}
-      <SearchesLeftBadge />
+      {isLimited && (
+        <View style={styles.cost}>
+          <SearchesLeftBadge />
+          {count > 1 && !typing && (
+            <AppText variant="small" color="inkMuted">
+              {count} vehicles, 1 search
+            </AppText>
+          )}
+        </View>
+      )}
       <ActionButton
         size="large"
         icon="search"
         label="Search"
-        note={count > 1 && !typing ? `${count} vehicles at once` : undefined}
         busy={form.pending}
         disabled={yearsReversed && !typing}
         onPress={submit}
@@ -36,3 +48,13 @@ export function SearchFooter({ form }: SearchFooterProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cost: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: GAP.sm,
+  },
+});
