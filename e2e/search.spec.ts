@@ -72,6 +72,18 @@ test('a recent search refills the form', async ({ page }) => {
   }
 });
 
+test('Edit search returns to the top of the filled form', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await searchFor(page, '96-00 civic');
+  await button(page, 'Back').click();
+  await typedField(page).fill('miata');
+  await button(page, /^Reopen/).click();
+  await button(page, 'Edit search').click();
+  await expect(typedField(page)).toBeInViewport();
+  await expect(typedField(page)).toBeEmpty();
+  await expect(button(page, 'Model: Civic')).toBeVisible();
+});
+
 test('with no search left, recent results reopen for free until they expire', async ({ page }) => {
   await typedField(page).fill('96-00 civic');
   await spendAllSearches(page);

@@ -73,6 +73,7 @@ test('attributes follow the model, and work with no make', async ({ page }) => {
   await expect(button(page, 'Engine code: D16')).toBeVisible();
   await button(page, 'Clear').click();
 
+  await button(page, 'Engine, body, drive, color').click();
   await button(page, /^Color:/).click();
   await checkbox(page, 'Yellow').click();
   await button(page, 'Done').click();

@@ -38,7 +38,7 @@ export default function SearchTab(): ReactElement {
       <LocationBar />
       <Panel>
         <TypedSearchField typed={form.typed} placeholder="98 civic, 99-06 silverado" />
-        <SearchVehicles form={form} />
+        <SearchVehicles key={form.fills} form={form} />
         <YardPicker
           yardIds={criteria.yard_ids}
           onChange={(yard_ids) => changeSearchForm({ yard_ids })}

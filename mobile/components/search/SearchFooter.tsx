@@ -29,7 +29,9 @@ export function SearchFooter({ form }: SearchFooterProps): ReactElement {
       )}
       {isLimited && (
         <View style={styles.cost}>
-          <SearchesLeftBadge />
+          <View style={styles.badge}>
+            <SearchesLeftBadge />
+          </View>
           {count > 1 && !typing && (
             <AppText variant="small" color="inkMuted">
               {count} vehicles, 1 search
@@ -50,6 +52,7 @@ export function SearchFooter({ form }: SearchFooterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  badge: { flexShrink: 1 },
   cost: {
     flexDirection: 'row',
     flexWrap: 'wrap',

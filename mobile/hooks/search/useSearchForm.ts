@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { keepVehicle } from '@/hooks/myCars/keepVehicle';
@@ -23,6 +24,8 @@ export interface SearchForm {
   criteria: SearchCriteria;
   typed: TypedSearch;
   scrollRef: RefObject<ScrollView | null>;
+  /** How often the form has started over. As a key, it folds what was unfolded. */
+  fills: number;
   /** Shows the fields of one vehicle among several, or of none. */
   openVehicle: (index: number | null) => void;
   addVehicle: () => void;
@@ -51,13 +54,23 @@ export function useSearchForm(): SearchForm {
   const scrollRef = useRef<ScrollView>(null);
   const showTop = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
 
+  const [fills, setFills] = useState(0);
   const startOver = useEffectEvent(() => {
     typed.setText('');
     openVehicle(null);
     Keyboard.dismiss();
-    showTop();
+    setFills((count) => count + 1);
   });
   useEffect(() => onSearchFormFilled(() => startOver()), []);
+
+  // A screen that is behind another cannot be scrolled in a browser.
+  const focused = useIsFocused();
+  const shownFills = useRef(0);
+  useEffect(() => {
+    if (!focused || shownFills.current === fills) return;
+    shownFills.current = fills;
+    showTop();
+  }, [focused, fills]);
 
   // Text left in the box is what the user means, so each action waits for it to fill the fields.
   const afterText = (action: (settled: VehicleChoices, unused: string[]) => void) => (): void =>
@@ -87,6 +100,7 @@ export function useSearchForm(): SearchForm {
     criteria: withOpenYards(stored, yards),
     typed,
     scrollRef,
+    fills,
     openVehicle,
     addVehicle,
     removeVehicle(index) {

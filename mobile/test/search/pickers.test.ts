@@ -46,5 +46,5 @@ test('generations nearest to the chosen years lead, each with its code said once
   ].map((generation) => generationSchema.parse({ ...generation, related: [] }));
   expect(
     nearestGenerations(generations, { year_from: 1999, year_to: 2005 }).map(describeGeneration),
-  ).toEqual(['1999–2005 · 4th generation', '1992–1998 · E36 · 3rd generation', '1975–1983 · E21']);
+  ).toEqual(['1999–2005 · 4th generation', '1992–1998 · 3rd generation (E36)', '1975–1983 · E21']);
 });

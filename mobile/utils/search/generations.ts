@@ -1,14 +1,14 @@
 import { relatedWithin, type Generation, type RelatedModel } from '@junkyard/contract';
 import { describeYears, type YearRange } from './vehicleChoice';
 
-/** "1996–2000 · EK · 6th generation". */
+/** "1996–2000 · 6th generation (EK)". */
 export function describeGeneration(generation: Generation): string {
   const {
     label,
     codes: [code],
   } = generation;
   const unsaid = code !== undefined && !label.toLowerCase().includes(code.toLowerCase());
-  return [describeYears(generation), unsaid && code, label].filter(Boolean).join(' · ');
+  return `${describeYears(generation)} · ${unsaid ? `${label} (${code})` : label}`;
 }
 
 export function coversSameYears(a: YearRange, b: YearRange): boolean {
