@@ -89,5 +89,5 @@ Honda:
     - { years: 2006-2014, label: 1st generation }
     - { years: 2017-2025, label: 2nd generation, revived: true }
   S2000:
-    - { years: 2000-2003, label: AP1, codes: [AP1], facelifts: { AP1: 2000-2003, AP2: 2004-2009 } }
+    - { years: 2000-2003, label: AP1, codes: [AP1] }
     - { years: 2004-2009, label: AP2, codes: [AP2] }

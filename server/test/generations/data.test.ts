@@ -85,6 +85,19 @@ describe('the generations files', () => {
     expect(unsold).toEqual([]);
   });
 
+  it('keep each facelift inside its generation, and mark as leading only one with a code', () => {
+    const wrong = histories.filter(({ eras }) =>
+      eras.some(
+        ({ years, facelifts, codes, leads }) =>
+          Object.values(facelifts).some(
+            (span) => span.year_from < years.year_from || span.year_to > years.year_to,
+          ) ||
+          (leads && codes.length + Object.keys(facelifts).length === 0),
+      ),
+    );
+    expect(wrong.map(nameOf)).toEqual([]);
+  });
+
   it('name no platform that relates a generation to nothing, as a misspelt one would', () => {
     const lonely = histories.flatMap((history) =>
       history.eras

@@ -108,7 +108,7 @@ export function spellingMatcher(
   const lead = firstName < 0 ? tokens : tokens.slice(0, firstName);
   const code = leadingCode(tokens.slice(lead.length));
   const starts = tokens.slice(0, lead.length + code.length + 1);
-  const initials = new Set(tokens.map(({ text }) => text.charAt(0)));
+  const letters = new Set(joinTokens(tokens));
   const runs = starts.flatMap((_, start) =>
     tokens.slice(start).map((__, extra): Run => {
       const used = tokens.slice(start, start + extra + 1);
@@ -128,9 +128,7 @@ export function spellingMatcher(
   };
 
   return (spelling) => {
-    // Every match starts a token with the first word's letter, or, swapped, with the second's.
-    const [first = '', second = ''] = spelling.words;
-    if (!initials.has(first.charAt(0)) && !initials.has(second.charAt(0))) return NO_MATCHES;
+    if (!letters.has(spelling.key.charAt(0))) return NO_MATCHES;
     const matches: Omit<SpellingMatch, 'code'>[] = [];
     for (const run of runs) {
       const fuzziness = fuzzinessOfRun(run, spelling);

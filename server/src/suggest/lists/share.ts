@@ -24,16 +24,18 @@ function borrowName(phrase: Phrase, name: Word[], parse: PhraseParser): Phrase {
 }
 
 /** The words for years and for attributes that stand before or after the whole list. */
-function sharedBits(vehicles: readonly Interpretation[], hasComma: boolean): [number, number] {
+function sharedBits(vehicles: readonly Interpretation[], words: readonly Word[]): [number, number] {
   const named = vehicles.filter(({ make }) => make);
   const names = named.reduce((bits, each) => bits | nameBits(each), 0);
   const isOutside = (bits: number): boolean => bits < firstBit(names) || firstBit(bits) > names;
+  const has = (text: string): boolean => words.some((word) => word.text === text);
   const [dated, another] = named.filter(({ yearBits }) => yearBits);
-  if (another) return [0, 0];
-  // "98 civic, miata" is two wishes, and "98 civic or accord" one.
-  const isOwnYear = hasComma && dated?.years.year_from === dated?.years.year_to;
-  const years = dated && isOutside(dated.yearBits) && !isOwnYear ? dated.yearBits : 0;
-  return [years, bitsOf(named.flatMap(({ terms }) => terms).filter(({ bits }) => isOutside(bits)))];
+  if (another || (dated && !isOutside(dated.yearBits))) return [0, 0];
+  // "98 civic, miata" is two wishes. "98 civic or accord" is one, as is "00-06 tahoe, yukon".
+  const isOneWish = !has(',') || has('or') || dated?.years.year_from !== dated?.years.year_to;
+  if (!isOneWish) return [0, 0];
+  const terms = named.flatMap((each) => each.terms).filter(({ bits }) => isOutside(bits));
+  return [dated?.yearBits ?? 0, bitsOf(terms)];
 }
 
 /** What is said once, before or after a list, is said of all of it: "00-06 tahoe or yukon". */
@@ -43,10 +45,7 @@ export function shareWords(
   parse: PhraseParser,
 ): Phrase[] {
   const vehicles = phrases.flatMap((phrase) => bestOf(phrase) ?? []);
-  const [years, attributes] = sharedBits(
-    vehicles,
-    words.some(({ text }) => text === ','),
-  );
+  const [years, attributes] = sharedBits(vehicles, words);
   return phrases.map((phrase, at) => {
     const own = bestOf(phrase);
     const [before, after] = [bestOf(phrases[at - 1]), bestOf(phrases[at + 1])];

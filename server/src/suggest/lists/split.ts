@@ -1,3 +1,4 @@
+import { MAX_CHOICES } from '@junkyard/contract';
 import type { Model } from '../../catalogue/data/entries';
 import { generationsOf } from '../../generations';
 import { nameBits } from '../interpretations';
@@ -66,11 +67,11 @@ function areRelated(model: Model, other: Model): boolean {
  * Ads list vehicles with nothing between: "tahoe yukon suburban", "98 civic 03 silverado". An
  * unrelated model needs a make or year of its own, since "Ranger Edge" is one truck.
  */
-function splitAtModels(phrase: Phrase, parse: PhraseParser): Phrase[] {
+function splitAtModels(phrase: Phrase, parse: PhraseParser, room = MAX_CHOICES): Phrase[] {
   const { words, otherModel } = phrase;
   const best = bestOf(phrase);
   const other = otherModel?.model;
-  if (!best?.model || !other || best.basis === 'vin') return [phrase];
+  if (room === 0 || !best?.model || !other || best.basis === 'vin') return [phrase];
 
   const [earlier = 0, later = 0] = [nameBits(best), otherModel.bits].sort((a, b) => a - b);
   const nameStart = words.findIndex(({ bit }) => bit & later && bit > earlier);
@@ -84,7 +85,7 @@ function splitAtModels(phrase: Phrase, parse: PhraseParser): Phrase[] {
   const isIntroduced = cut < nameStart || words.filter(({ years }) => years).length > 1;
   if (cut <= 0 || !(isIntroduced || areRelated(best.model, other))) return [phrase];
   return [words.slice(0, cut), words.slice(cut)].flatMap((part) =>
-    splitAtModels(parse(part), parse),
+    splitAtModels(parse(part), parse, room - 1),
   );
 }
 

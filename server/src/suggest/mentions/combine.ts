@@ -10,6 +10,8 @@ const SERIES = /^[CKDW]?([1-5])(?:500|50)$/;
 const APART_COST = 0.02;
 /** Enough to choose among the models that share a number. */
 const IMPLIED_WORTH = 0.1;
+/** Each kind multiplies the pairs to try, and one vehicle has no more than these. */
+const MOST_OF_A_KIND = 3;
 
 /** A model that is spelled out beats any that other words only hint at. */
 function withoutHints(mentions: Mention[]): Mention[] {
@@ -105,12 +107,16 @@ export function combineMentions(
     basis: 'name',
   }));
 
-  const spelledVariants = models.filter((named) => isSpelledModel(named) && named.model?.family);
-  const series = words.filter(({ key }) => SERIES.test(key));
+  const spelledVariants = models
+    .filter((named) => isSpelledModel(named) && named.model?.family)
+    .slice(0, MOST_OF_A_KIND);
+  const series = words.filter(({ key }) => SERIES.test(key)).slice(0, MOST_OF_A_KIND);
   const families = spelledVariants.length || series.length ? [...models, ...unsaid] : [];
   const variants = families.flatMap((named) => withVariants(named, spelledVariants, series));
   const dated = generations.length ? [...models, ...variants, ...unsaid] : [];
-  const narrowed = dated.flatMap((named) => withGenerations(named, generations));
+  const narrowed = dated.flatMap((named) =>
+    withGenerations(named, generations.slice(0, MOST_OF_A_KIND)),
+  );
   const whole = [...models, ...variants, ...narrowed].map((named) => withMake(named, makes));
   return [...makes, ...whole.filter(({ score }) => score > NEEDS_MAKE)];
 }

@@ -10,6 +10,8 @@ const PLAIN_NAME_WORTH = 0.5;
 const AFTERTHOUGHT_COST = 0.1;
 
 const SHORT_KEY = 3;
+/** Bounds the work, since each half-typed word may start dozens of names. */
+const MOST_HALF_TYPED = 6;
 
 interface Context {
   /** Whether a word has a meaning of its own: a part, a trim or an attribute. */
@@ -100,13 +102,17 @@ function completions(run: Run, names: readonly TypedName[], context: Context): M
 
 /** Every make and model that a run of the words spells, or starts to spell. */
 export function spelledMentions(runs: readonly Run[], context: Context): Mention[] {
-  return runs.flatMap((run) => {
+  const mentions: Mention[] = [];
+  let halfTyped = 0;
+  for (const run of runs) {
     const names = namesStartingWith(run.key);
-    if (!names.length) return [];
-    const whole = names.filter(({ key }) => key === run.key);
-    return [
-      ...whole.map((name) => wholeMention(run, name, context)),
-      ...completions(run, names, context),
-    ];
-  });
+    for (const name of names) {
+      if (name.key === run.key) mentions.push(wholeMention(run, name, context));
+    }
+    if (!names.length || (halfTyped >= MOST_HALF_TYPED && !run.words.at(-1)?.isLast)) continue;
+    const longer = completions(run, names, context);
+    if (longer.length) halfTyped++;
+    mentions.push(...longer);
+  }
+  return mentions;
 }
