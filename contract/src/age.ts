@@ -1,13 +1,13 @@
 import { DAY_MS, startOfDayAgo } from './calendar';
 
-/** A car is "New" up to and including this age. */
+/** A vehicle is "New" up to and including this age. */
 export const NEW_FOR_DAYS = 3;
 
 /** The choices of the added-within filter, besides "any". */
 export const ADDED_WITHIN_DAYS = [1, 7, 30] as const;
 export type AddedWithinDays = (typeof ADDED_WITHIN_DAYS)[number];
 
-/** A yard's list is stale from this age on: its cars may be gone. */
+/** A yard's list is stale from this age on: its vehicles may be gone. */
 const STALE_AFTER_DAYS = 3;
 
 /** Whole days from `since` to `now` (both in epoch ms), never negative. */
@@ -68,7 +68,7 @@ export function ageBand(age: number | null): AgeBand {
   return AGE_BANDS.find(([, days]) => isAgeWithin(age, days))?.[0] ?? 'unknown';
 }
 
-/** A yard that was never loaded has no cars to doubt, so it is not stale. */
+/** A yard with no import yet has no vehicles to doubt, so it is not stale. */
 export function isYardStale(yard: { inventory_updated_at: string | null }, now: number): boolean {
   const updatedAt = yard.inventory_updated_at;
   return updatedAt !== null && ageInDays(Date.parse(updatedAt), now) >= STALE_AFTER_DAYS;

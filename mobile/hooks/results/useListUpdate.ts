@@ -8,6 +8,7 @@ import type { ResultList } from '@/store/results/resultList';
 import { describeUpdate } from '@/utils/results/headline';
 import type { PagedList } from './useListPages';
 
+const JUST_FETCHED_MS = 5000;
 const CHECK_EVERY_MS = 5 * 60_000;
 
 /** What has changed on the server since the list was fetched, in words; else null. */
@@ -21,7 +22,9 @@ export function useListUpdate({ key, first }: PagedList): string | null {
         }
       : skipToken,
     initialData: null,
+    // So it also asks on the way back from a vehicle's details.
     enabled: useIsFocused(),
+    staleTime: JUST_FETCHED_MS,
     refetchInterval: CHECK_EVERY_MS,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',

@@ -33,7 +33,7 @@ export async function getVehiclePage(
   return { ...page, items };
 }
 
-/** Those of `ids` that the server knows, removed cars included. */
+/** Those of `ids` that the server knows, removed vehicles included. */
 export async function getVehiclesById(
   ids: readonly string[],
   signal?: AbortSignal,

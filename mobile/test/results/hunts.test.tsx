@@ -45,7 +45,7 @@ test('details tell the VIN from the yard, and find more of the build for one sea
   await press('Share');
   expect(share.mock.calls[0][0].message).toMatch(/^2000 Honda Civic\nSilver.*\nRow 14\n[^/]*$/);
   expect(screen.getByText('Uses 1 search · 4 left')).toBeOnTheScreen();
-  await press('More built like this');
+  await press(/^More built like this/);
   await screen.findByText(/^Honda Civic · VIN \w{8}…$/);
   expect([labels('vehicle-card'), spent()]).toEqual([[expect.stringMatching(/^2000 Honda/)], 2]);
 });

@@ -2,7 +2,7 @@ import { DAY_MS, type AgeBand, type Vehicle, type Yard } from '@junkyard/contrac
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { dateInWords } from '@/utils/wording';
 
-/** In days, as the cards are: a car from "this month" would often be from the last one. */
+/** In days, as the cards are: a vehicle from "this month" would often be from the last one. */
 export const AGE_HEADINGS: Record<AgeBand, string> = {
   today: 'Today',
   new: '1 to 3 days ago',
@@ -22,7 +22,7 @@ export const DATE_SOURCES: Record<Vehicle['added_source'], string | null> = {
 };
 
 /** "today", "1 day ago", "12 days ago". */
-function daysAgo(age: number): string {
+export function daysAgo(age: number): string {
   if (age === 0) return 'today';
   return formatDistanceStrict(0, age * DAY_MS, { unit: 'day', addSuffix: true });
 }

@@ -1,14 +1,13 @@
-import { ageInDays, DAY_MS, isYardStale, unchangedDays, type Yard } from '@junkyard/contract';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { ageInDays, isYardStale, unchangedDays, type Yard } from '@junkyard/contract';
 import { countOf, formatCount } from '@/utils/wording';
+import { daysAgo } from './addedDate';
 
 /** "2 days ago"; null for a yard with no list yet. */
 export function listUpdatedAgo(yard: Yard, now: number): string | null {
   if (yard.inventory_updated_at === null) return null;
   const age = ageInDays(Date.parse(yard.inventory_updated_at), now);
   // An import has a time of day, so last night's is under a day old and yet not "today".
-  if (age === 0) return 'less than a day ago';
-  return formatDistanceStrict(0, age * DAY_MS, { unit: 'day', addSuffix: true });
+  return age === 0 ? 'less than a day ago' : daysAgo(age);
 }
 
 /** Why a yard's list may be wrong: no new one has come, or the same one keeps coming. */
