@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isYardStale, unchangedDays } from '@junkyard/contract';
 import type { Database } from '../db/tables';
 
@@ -61,22 +60,18 @@ export async function listYards(db: Database): Promise<YardDirectory<YardEntry>>
 
 export async function yardStatuses(db: Database, now: number): Promise<YardDirectory<YardStatus>> {
   const { sample, items } = await listYards(db);
-  const statuses: YardStatus[] = [];
-  // Yard by yard, so that the embedded database never holds up searches for long.
-  for (const yard of items) {
-    await nextTurn();
-    const { cars } = await db
-      .selectFrom('vehicles')
-      .select(({ fn }) => fn.countAll().as('cars'))
-      .where('yard_id', '=', yard.id)
-      .where('removed_at', 'is', null)
-      .executeTakeFirstOrThrow();
-    statuses.push({
-      ...yard,
-      cars: Number(cars),
-      stale: yard.active && isYardStale(yard, now),
-      unchanged_days: yard.active ? unchangedDays(yard, now) : null,
-    });
-  }
+  const counts = await db
+    .selectFrom('vehicles')
+    .select(({ fn }) => ['yard_id', fn.countAll<number>().as('count')])
+    .where('removed_at', 'is', null)
+    .groupBy('yard_id')
+    .execute();
+  const listed = new Map(counts.map(({ yard_id, count }) => [yard_id, count]));
+  const statuses = items.map((yard) => ({
+    ...yard,
+    cars: listed.get(yard.id) ?? 0,
+    stale: yard.active && isYardStale(yard, now),
+    unchanged_days: yard.active ? unchangedDays(yard, now) : null,
+  }));
   return { sample, items: statuses };
 }

@@ -85,11 +85,11 @@ const sameDateAnd =
   ({ vehicle }) =>
     vehicle.added_on && `${vehicle.added_on}\t${keyOf(vehicle)}`;
 
-/** For vehicles seen lately, whose ids at least do not disagree. */
+/** The same vehicle with the same date, in its row or moved. Their ids must not disagree. */
+const BY_DATE: Pass[] = [{ key: sameDateAnd(placeKey) }, { key: sameDateAnd(modelKey) }];
+
+/** Weaker still, so only for vehicles that have missed one snapshot at most. */
 const BY_DESCRIPTION: Pass[] = [
-  { key: sameDateAnd(placeKey) },
-  // Moved, or named more fully, or both.
-  { key: sameDateAnd(modelKey) },
   { key: sameDateAnd(({ year }) => year), accepts: hasFullerName },
   // Its date was corrected, or more or less of its row is given.
   { key: ({ vehicle }) => placeKey(vehicle) },
@@ -128,6 +128,7 @@ export function pairVehicles<Listed extends Dated, Stored extends Dated>(
     }
   };
   for (const pass of BY_ID) pairBy(pass, () => true);
+  for (const pass of BY_DATE) pairBy(pass, idsAgree);
   for (const one of free) if (!isRecent(one.vehicle)) free.delete(one);
   for (const pass of BY_DESCRIPTION) pairBy(pass, idsAgree);
   return pairs;

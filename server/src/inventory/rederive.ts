@@ -49,7 +49,10 @@ export async function rederiveVehicles(
 export async function rederiveYard(change: Change, yard: YardTable): Promise<void> {
   if (yard.inventory_updated_at === null || yard.rules_version === rulesVersion()) return;
   const catalogue = await currentCatalogue(change.trx, change.state);
-  await rederiveVehicles(change, sql`yard_id = ${yard.id}`, catalogue);
+  // Most rows are long gone. One that returns is derived afresh then.
+  const isCurrent = sql`yard_id = ${yard.id} and (removed_at is null
+    or removed_at > ${yard.inventory_updated_at}::timestamptz - interval '30 days')`;
+  await rederiveVehicles(change, isCurrent, catalogue);
   const turnover = await readTurnover(change, yard, yard.inventory_updated_at);
   await touchYards(change, [yard.id], { ...turnover, rules_version: rulesVersion() });
 }

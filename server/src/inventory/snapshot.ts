@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Catalogue } from '../catalogue';
 import { groupBy } from '../collections';
 import type { Database } from '../db/tables';
@@ -31,22 +30,14 @@ export interface ImportResult {
   unrecognised: UnrecognisedName[];
 }
 
-/** About a millisecond of work: searches get their turn in between. */
-const LISTINGS_PER_TURN = 200;
-
 const noSuchYard = (): Refusal => new Refusal('no such yard');
 
-async function readListings(
+function readListings(
   listings: readonly Listing[],
   catalogue: Catalogue,
   importDay: string,
-): Promise<Identified<ListedVehicle>[]> {
-  const vehicles: ListedVehicle[] = [];
-  for (const listing of listings) {
-    vehicles.push(readListing(listing, catalogue, importDay));
-    if (vehicles.length % LISTINGS_PER_TURN === 0) await nextTurn();
-  }
-  return withoutRepeats(identify(vehicles));
+): Identified<ListedVehicle>[] {
+  return withoutRepeats(identify(listings.map((one) => readListing(one, catalogue, importDay))));
 }
 
 /**
@@ -57,7 +48,7 @@ async function readAhead(
   db: Database,
   yardId: string,
   { listings, as_of }: Snapshot,
-): Promise<(catalogue: Catalogue, importDay: string) => Promise<Identified<ListedVehicle>[]>> {
+): Promise<(catalogue: Catalogue, importDay: string) => Identified<ListedVehicle>[]> {
   const found = await db
     .selectFrom(['yards', 'inventory_state'])
     .select(['timezone', 'inventory_updated_at', 'dataset_id', 'alias_version'])
@@ -65,8 +56,8 @@ async function readAhead(
     .executeTakeFirstOrThrow(noSuchYard);
   const earlyCatalogue = await currentCatalogue(db, found);
   const earlyDay = dayIn(importTime(as_of, found, new Date()), found.timezone);
-  const vehicles = await readListings(listings, earlyCatalogue, earlyDay);
-  return async (catalogue, importDay) =>
+  const vehicles = readListings(listings, earlyCatalogue, earlyDay);
+  return (catalogue, importDay) =>
     catalogue === earlyCatalogue && importDay === earlyDay
       ? vehicles
       : readListings(listings, catalogue, importDay);
@@ -105,7 +96,7 @@ export async function importSnapshot(
     const now = new Date();
     const at = importTime(snapshot.as_of, yard, now);
 
-    const vehicles = await vehiclesFor(catalogue, dayIn(at, yard.timezone));
+    const vehicles = vehiclesFor(catalogue, dayIn(at, yard.timezone));
     const { listed, stored, inventory } = await compareWithStored(change, yard, vehicles);
     const plan = planImport({ listed, stored, unread: unread.concat(strays) }, yard, catalogue);
 

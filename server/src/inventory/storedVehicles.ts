@@ -3,6 +3,7 @@ import { groupBy } from '../collections';
 import type { VehicleTable, YardTable } from '../db/tables';
 import type { Change } from './change';
 import type { Identified } from './identity';
+import { dayStart } from './importTime';
 import { FINGERPRINT_LENGTH, type ListedVehicle } from './vehicle';
 
 /** Listed vehicles first, then the removed ones, latest first. */
@@ -66,6 +67,10 @@ function candidates(
 ): RawBuilder<unknown> {
   const stockNumbers = listed.flatMap(({ vehicle }) => vehicle.stock_number ?? []);
   const vins = listed.flatMap(({ vin }) => vin ?? []);
+  const days = listed.flatMap(({ stockNumber, vin, vehicle }) =>
+    stockNumber || vin ? [] : (vehicle.added_on ?? []),
+  );
+  const dates = [...new Set(days)].map((day) => dayStart(day, yard.timezone).toISOString());
   // Each part is served by an index of its own.
   const removedWith = (condition: RawBuilder<unknown>): RawBuilder<unknown> =>
     sql`select seq from vehicles
@@ -73,5 +78,7 @@ function candidates(
   return sql`seq = any(${missingSeqs}::bigint[] || array(
     ${removedWith(sql`removed_at = ${yard.inventory_updated_at}`)}
     union all ${removedWith(sql`stock_number = any(${stockNumbers}::text[])`)}
+    union all ${removedWith(sql`${dates.length > 0} and added_at = any(${dates}::timestamptz[])
+      and removed_at > ${yard.inventory_updated_at}::timestamptz - interval '7 days'`)}
     union all ${removedWith(sql`vin = any(${vins}::text[])`)}))`;
 }

@@ -11,14 +11,14 @@ interface FillOptions {
   now?: Date;
   yards?: number;
   /** In all yards together. */
-  cars?: number;
+  vehicles?: number;
 }
 
 type FillOutcome = 'filled' | 'refreshed' | 'current' | 'has-real-yards';
 
 async function bringUpToDate(
   db: Database,
-  { now = new Date(), yards: yardCount = 60, cars = 50_000 }: FillOptions,
+  { now = new Date(), yards: yardCount = 60, vehicles = 50_000 }: FillOptions,
 ): Promise<FillOutcome> {
   const yards = sampleYards(yardCount);
   const records = yards.map(({ record }) => record);
@@ -32,11 +32,11 @@ async function bringUpToDate(
     const { id, timezone, inventory_updated_at: lastImport, inventory_changed_at } = row;
     const at = new Date(now.getTime() - yard.daysBehind * DAY_MS);
     if (!lastImport) {
-      await writeHistory(db, { ...yard, id }, { cars: cars / yardCount, at });
+      await writeHistory(db, { ...yard, id }, { vehicles: vehicles / yardCount, at });
       outcome = 'filled';
     } else if (dayIn(lastImport, timezone) < dayIn(at, timezone)) {
       const day = dayIn((yard.isFrozen && inventory_changed_at) || at, timezone);
-      const listings = sampleSnapshot(yard, { cars: cars / yardCount, day });
+      const listings = sampleSnapshot(yard, { vehicles: vehicles / yardCount, day });
       await importSnapshot(db, id, { listings, as_of: at.toISOString(), force: true });
       outcome = 'refreshed';
     }

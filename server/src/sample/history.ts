@@ -24,7 +24,7 @@ const daysBefore = (instant: Date, days: number): Date =>
 export function writeHistory(
   db: Database,
   yard: SampleYard & { id: string },
-  { cars, at }: { cars: number; at: Date },
+  { vehicles, at }: { vehicles: number; at: Date },
 ): Promise<void> {
   return changeInventory(db, async (change) => {
     const { trx, state } = change;
@@ -44,7 +44,7 @@ export function writeHistory(
         daysBefore(changedAt, HISTORY_DAYS - import_count),
       ),
     );
-    const stays = sampleStays(yard, { cars, day }, HISTORY_DAYS).sort(
+    const stays = sampleStays(yard, { vehicles, day }, HISTORY_DAYS).sort(
       (first, second) => second.arrived - first.arrived,
     );
     await addVehicles(change, stays, ({ listing, arrived, left }) => {

@@ -5,8 +5,8 @@ import { sampleListing } from './listing';
 import type { SampleYard } from './yards';
 
 export interface InventoryOptions {
-  /** The inventory of an average yard. This one holds `cars * yard.size`. */
-  cars: number;
+  /** The inventory of an average yard. This one holds `vehicles * yard.size`. */
+  vehicles: number;
   /** A day of the yard's calendar, as YYYY-MM-DD. */
   day: string;
   /** The share that is replaced from one day to the next, in place of the yard's own. */
@@ -31,7 +31,7 @@ const PACE_SPREAD = 0.25;
  */
 export function sampleStays(
   yard: SampleYard,
-  { cars, day, dailyTurnover = 1 / yard.stay }: InventoryOptions,
+  { vehicles, day, dailyTurnover = 1 / yard.stay }: InventoryOptions,
   daysBack: number,
 ): SampleStay[] {
   const today = Date.parse(day) / DAY_MS;
@@ -40,7 +40,7 @@ export function sampleStays(
     (dates[age] ??= new Date((today - age) * DAY_MS).toISOString().slice(0, 10));
 
   const stays: SampleStay[] = [];
-  for (let space = 0; space < Math.round(cars * yard.size); space++) {
+  for (let space = 0; space < Math.round(vehicles * yard.size); space++) {
     const rhythm = seeded(yard.index, space);
     const perDay = dailyTurnover * (1 + PACE_SPREAD * (2 * rhythm() - 1));
     const offset = rhythm();

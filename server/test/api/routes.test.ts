@@ -11,7 +11,7 @@ import { embeddedUpkeep } from '../../src/db/upkeep';
 import type { AppOptions } from '../../src/http/app';
 import { upsertYards } from '../../src/inventory';
 import { readServerSettings } from '../../src/settings';
-import { removeCar } from '../inventory/edits';
+import { removeVehicle } from '../inventory/edits';
 import { loadSeed } from '../standIn/seed';
 import { bearer, openApi, OPERATOR_TOKEN } from '../support/api';
 import { freshEmbedded, onBothDatabases } from '../support/databases';
@@ -43,7 +43,7 @@ onBothDatabases('the routes', (freshDatabase) => {
     await upsertYards(db, [closed]);
     const changed = await api.get('/yards', { updated_since: synced_at });
     expect(changed.items).toMatchObject([{ id: closed.id, active: false }]);
-    await removeCar(db, red.id);
+    await removeVehicle(db, red.id);
     expect(await civics()).toBe(7);
     expect((await api.page({ ids: [black.id, red.id] })).items).toEqual([
       { ...black, removed_at: expect.any(String) },

@@ -30,7 +30,7 @@ export function addArrivals(db: Database, yardId: string, listings: Listing[], a
   });
 }
 
-export function removeCar(db: Database, id: string, at = new Date()) {
+export function removeVehicle(db: Database, id: string, at = new Date()) {
   return changeInventory(db, async (change) => {
     const { yard_id } = await change.trx
       .updateTable('vehicles')

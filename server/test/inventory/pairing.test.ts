@@ -59,6 +59,12 @@ it('follows a moved vehicle when its like takes its place', async () => {
   ]);
 });
 
+it('knows a vehicle with no number by its date when it returns within a week', async () => {
+  const yard = await newYard(await freshEmbedded());
+  for (const list of [[dated, car()], [car()], [car()], [car()]]) await yard.load(list);
+  expect(await yard.load([dated, car()])).toMatchObject({ added: 0, relisted: 1 });
+});
+
 it('drops a stock number that turns out to be the engine', async () => {
   const { before, after } = await importBoth(
     [{ ...undated, stock_number: 'V8' }],

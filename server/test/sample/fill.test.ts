@@ -5,7 +5,7 @@ import { fillWithSample } from '../../src/sample';
 import { onBothDatabases } from '../support/databases';
 
 const NOW = new Date('2026-03-14T20:00:00Z');
-const SMALL = { yards: 6, cars: 1200, now: NOW };
+const SMALL = { yards: 6, vehicles: 1200, now: NOW };
 const daysLater = (days) => ({ ...SMALL, now: new Date(NOW.getTime() + days * DAY_MS) });
 const REAL_YARD = { name: 'Cedar Flats', lat: 44.7, lng: -93.1 };
 
@@ -41,7 +41,7 @@ onBothDatabases('the sample fill', (freshDatabase) => {
         .filter(({ inventory_updated_at }) => inventory_updated_at >= now)
         .map((yard) => ({ inventory_changed_at: yard.inventory_changed_at.toISOString() }))
         .flatMap((yard) => unchangedDays(yard, now.getTime()) ?? []);
-    const options = { yards: 3, cars: 1200 };
+    const options = { yards: 3, vehicles: 1200 };
     await fillWithSample(db, { ...SMALL, ...options });
     const stays = new Set((await allYards(db)).map((yard) => yard.leaving_after_days));
     expect([...stays].filter(Boolean)).toHaveLength(3);
@@ -88,8 +88,8 @@ onBothDatabases('the sample fill', (freshDatabase) => {
 
   it('stops when a real yard replaces the sample in the middle of it', async () => {
     const db = await freshDatabase();
-    await fillWithSample(db, { ...SMALL, yards: 1, cars: 10 });
-    const filling = fillWithSample(db, { yards: 30, cars: 6000, now: NOW });
+    await fillWithSample(db, { ...SMALL, yards: 1, vehicles: 10 });
+    const filling = fillWithSample(db, { yards: 30, vehicles: 6000, now: NOW });
     await expect.poll(async () => (await allYards(db)).length, { interval: 1 }).toBe(30);
     await upsertYards(db, [REAL_YARD]);
     expect(await filling).toBe('has-real-yards');

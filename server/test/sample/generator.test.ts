@@ -64,7 +64,7 @@ describe('every kind of sample car, in each of its years', () => {
 describe('a sample inventory', () => {
   const listings = yards
     .slice(0, 12)
-    .flatMap((yard) => sampleSnapshot(yard, { cars: 1000, day: DAY }));
+    .flatMap((yard) => sampleSnapshot(yard, { vehicles: 1000, day: DAY }));
   const cars = listings.map((listing) => ({ ...listing, ...catalogue.resolveListing(listing) }));
 
   it('has the size asked for, in records that the importer takes', () => {
@@ -75,7 +75,7 @@ describe('a sample inventory', () => {
   });
 
   it('is the same each time', () => {
-    expect(sampleSnapshot(yards[0], { cars: 1000, day: DAY })).toEqual(listings.slice(0, 1200));
+    expect(sampleSnapshot(yards[0], { vehicles: 1000, day: DAY })).toEqual(listings.slice(0, 1200));
   });
 
   it('is mostly common cars, with a few classics and early Miatas', () => {
@@ -107,7 +107,7 @@ describe('a sample inventory', () => {
   });
 
   it("replaces the share asked for by the next day, with that day's arrivals", () => {
-    const on = (day) => sampleSnapshot(yards[0], { cars: 5000, day, dailyTurnover: 0.05 });
+    const on = (day) => sampleSnapshot(yards[0], { vehicles: 5000, day, dailyTurnover: 0.05 });
     const before = new Map(on(DAY).map((car) => [car.stock_number, car]));
     const after = on('2026-03-15');
     const arrived = after.filter(({ stock_number }) => !before.has(stock_number));

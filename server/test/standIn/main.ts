@@ -6,7 +6,7 @@ import { buildApp } from '../../src/http/app';
 import { upsertYards, type YardRecord } from '../../src/inventory';
 import { WEB_FOLDER } from '../../src/paths';
 import { fillWithSample } from '../../src/sample';
-import { removeCar, addArrivals } from '../inventory/edits';
+import { removeVehicle, addArrivals } from '../inventory/edits';
 import type { StandInOptions, Switches } from '../support/standInProcess';
 import { dated, loadSeed, type SeedCar } from './seed';
 import { obeySwitches, type SwitchBoard } from './switches';
@@ -66,7 +66,7 @@ const controls = {
       cars.map((car) => dated(car, timezone)),
     );
   },
-  removeVehicle: (id: string) => removeCar(db, id),
+  removeVehicle: (id: string) => removeVehicle(db, id),
 };
 
 const operatorToken = randomUUID();
