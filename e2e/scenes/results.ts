@@ -25,7 +25,7 @@ export const RESULT_TOURS: Tours = {
     await scene('filters', button(page, 'Show 2 vehicles'));
     await button(page, 'Show 2 vehicles').click();
     await scene('results, filtered', button(page, 'Remove filter: Red'));
-    await button(page, 'Added').click();
+    await button(page, 'Date added').click();
     await scene('added within', radio(page, /^1 day/));
     const fail = await holdAnswers(page, '/vehicles');
     await radio(page, /^1 day/).click();

@@ -39,7 +39,7 @@ export function FilterChips({ results, onOpen }: SheetOpenerProps): ReactElement
       )}
       {dateChoices.length > 0 && !foldsDates && <AddedWithinSwitch results={results} />}
       {dateChoices.length > 0 && foldsDates && date.length === 0 && (
-        <Chip icon="time-outline" label="Added" onPress={() => onOpen('date')} />
+        <Chip icon="time-outline" label="Date added" onPress={() => onOpen('date')} />
       )}
       {related > 0 && (
         <Chip
