@@ -43,7 +43,7 @@ export function answerError(
   const full = whyDiskIsFull(error);
   if (full) {
     request.log.error({ route }, `The database's disk is full: ${error.message}`);
-    return answer(507, `The database's disk is full (${full}). Free some space, and try again.`);
+    return answer(507, `The database's disk is full (${full}). Free some space, and try again`);
   }
   if (isConnectionFailure(error)) {
     request.log.error({ route }, `The database cannot be reached: ${error.message}`);
