@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import release11 from '../fixtures/phone-1-release-1.1.json';
+import format2 from '../fixtures/phone-2.json';
 import { allowNotifications, app, startHeadless } from '../alerts/support';
 import { openTab } from '../support/actions';
 import { launchApp } from '../support/app';
@@ -65,5 +66,20 @@ test("release 1.1's alert goes on reporting, and keeps its history", async () =>
   expect([await app().checkAlerts(), trayTitles()]).toEqual([true, [CIVIC_AT_A]]);
   await launchApp('/alerts');
   expect(await screen.findByText('Show 6 recent matches')).toBeOnTheScreen();
+  await expectNothingLost();
+});
+
+test("format 2's My cars, search by yard, bookmarks and alert open with no signal", async () => {
+  restore(format2);
+  phone.online = false;
+  await launchApp(`/results/${dataOf(format2, 'searches').searches[0].id}`);
+  expect(await screen.findAllByTestId('vehicle-row')).not.toHaveLength(0);
+  await launchApp();
+  await screen.findAllByText('Daily driver');
+  await openTab('Saved');
+  expect(await screen.findAllByTestId('vehicle-card')).toHaveLength(2);
+  await openTab('Alerts');
+  await screen.findByText('1996–2000 Honda Civic · Coupe');
+  await screen.findByText('Show 4 recent matches');
   await expectNothingLost();
 });
