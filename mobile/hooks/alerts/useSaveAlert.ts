@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { showToast } from '@/services/toast';
 import { saveAlert } from '@/store/alerts/alertActions';
 import { checkAlerts } from '@/store/alerts/alertCheck';
+import { useAlertStore } from '@/store/alerts/alertStore';
 import type { AlertDraft } from '@/utils/alerts/alert';
 import { askToNotify } from './useNotifyPermission';
 import { usePaywall } from '@/hooks/paywall/usePaywall';
@@ -42,7 +43,8 @@ export function useSaveAlert(id: string): AlertSaving {
     if (!focused || (phase !== 'saved' && phase !== 'saved-silent')) return;
     // This takes the place of the toast that confirms the purchase.
     showToast(purchased ? 'Premium is on, and your alert is saved' : 'Alert saved');
-    void checkAlerts();
+    // What an edit found for its former criteria is sent only now, or that toast would hide it.
+    if (useAlertStore.getState().outbox.length > 0) void checkAlerts();
     // The list is where the banner says that notifications are off.
     if (phase === 'saved' && router.canGoBack()) router.back();
     else router.dismissTo('/alerts');

@@ -82,6 +82,17 @@ describe('the editor', () => {
     expect(names()).toEqual(['First', 'Second']);
   });
 
+  it('tells of a car that arrived before an edit, as soon as the edit is saved', async () => {
+    allowNotifications();
+    await watch('civic');
+    await openApp('/alert/civic');
+    await app().checkAlerts();
+    await server.addVehicles(YARD_A, [CIVIC]);
+    await pick('From year', '2000');
+    await saveInEditor();
+    await waitFor(() => expect(trayTitles()).toEqual([CIVIC_AT_A]));
+  });
+
   it('asks before it drops a change, however it is left', async () => {
     await watch('civic', {}, 'Project car');
     await openApp('/alerts');
