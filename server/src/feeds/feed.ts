@@ -5,7 +5,7 @@ import { USUAL_PACE } from './visitor';
 
 /** `${NAME}` comes from the environment, and `{name}` from the paging or from `each`. */
 export const PLACEHOLDER = /(\$?)\{(\w+)\}/g;
-export const PAGING_NAMES = ['page', 'offset', 'cursor'];
+const PAGING_NAMES = ['page', 'offset', 'cursor'];
 const USUAL_MOST_PAGES = 500;
 const FIELDS = Object.keys(vehicleLayout(() => false).fields);
 

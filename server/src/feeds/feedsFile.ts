@@ -17,7 +17,7 @@ import { readText } from '../files/text';
 import { feedSchema, SETTING_NAMES, type Feed, type SettingPath } from './feed';
 
 /** Each line names a mistake, and where it is. */
-export class FeedsFileProblem extends Error {}
+class FeedsFileProblem extends Error {}
 
 const MOST_MISTAKES_SHOWN = 10;
 

@@ -1,4 +1,4 @@
-import { isObject, OWN_TEXT, type Json, type JsonObject } from './fields';
+import { isObject, OWN_TEXT, type JsonObject } from './fields';
 
 /** What a reply shows of the whole list that it is a part of. */
 export interface Paging {
@@ -38,15 +38,24 @@ const SIGNS = {
   ],
   page: [/^(?:(?:current|cur)?page(?:number|num|no|index)?|paged)$/],
   offset: [/^(?:offset|skip|start(?:at|index)?)$/],
-  next: [/^(?:odata)?next(?:page|records)?(?:url|link|uri|href|offset|start|skip|number)?$/],
-  cursor: [/^(?:next(?:page)?(?:cursor|token|key)|(?:end)?cursor|continuation(?:token)?|offset)$/],
+  next: [
+    /^(?:odata)?next(?:page|records)?(?:url|link|uri|href|offset|start|skip|number|cursor|token|key)?$/,
+  ],
+  cursor: [/^(?:(?:end)?cursor|continuation(?:token)?|offset)$/],
   previous: [/^(?:has)?prev(?:ious)?(?:page)?(?:url|link)?$/],
   hasMore: [
     new RegExp(
-      `^(?:(?:has|is|load|show)?more(?:${THINGS}|pages|data|available)?|hasnext(?:page)?|(?:is|was|${THINGS})?(?:truncated|partial|capped)|incomplete(?:results)?|limitreached|exceededtransferlimit)$`,
+      `^(?:(?:has|is|load|show)?more(?:${THINGS}|pages|data|available)?|hasnext(?:page)?)$`,
     ),
   ],
-  isLast: [/^(?:(?:is)?(?:last(?:page)?|complete|done)|atend)$/],
+  isLast: [/^(?:(?:is)?last(?:page)?|atend)$/],
+  // A page that is complete, or not truncated, may still be one of several.
+  isTruncated: [
+    new RegExp(
+      `^(?:(?:is|was|${THINGS})?(?:truncated|partial|capped)|incomplete(?:results)?|limitreached|exceededtransferlimit)$`,
+    ),
+  ],
+  isComplete: [/^(?:is)?(?:complete|done)$/],
 };
 /** Far fewer than would slow the search, and far more than a real envelope has. */
 const MOST_KEYS = 200;
@@ -58,7 +67,7 @@ export const isPagingKey = (key: string): boolean =>
     key,
   );
 
-type Signs = [key: string, value: Exclude<Json, object> | null][];
+type Signs = [key: string, value: string][];
 
 /** An envelope's simple values by their key's letters, with those of its `meta`, `links` and such. */
 function signsIn(envelope: JsonObject, parent = '', depth = 0): Signs {
@@ -70,7 +79,7 @@ function signsIn(envelope: JsonObject, parent = '', depth = 0): Signs {
       // As in {total: {value: 9}} and {next: {href: "…"}}.
       const isOwn = name === OWN_TEXT || /^(?:value|href|url)$/.test(letters);
       const key = isOwn && parent ? parent : letters;
-      if (typeof value !== 'object' || value === null) return [[key, value]];
+      if (typeof value !== 'object' || value === null) return [[key, String(value ?? '')]];
       if (depth >= DEEPEST_SIGN || !isPagingKey(name)) return [];
       return [value]
         .flat()
@@ -90,22 +99,18 @@ export const pageNumberIn = (link: string): number =>
     )?.[1] ?? 0,
   );
 
-const wholeNumber = (value: Json | undefined): number | undefined =>
-  /^\d{1,3}(?:,?\d{3}){0,2}$/.test(typeof value === 'object' ? '' : String(value))
-    ? Number(String(value).replaceAll(',', ''))
-    : undefined;
+const wholeNumber = (value = ''): number | undefined =>
+  /^\d{1,3}(?:,?\d{3}){0,2}$/.test(value) ? Number(value.replaceAll(',', '')) : undefined;
 
-function truth(value: Json | undefined): boolean | undefined {
-  const text = typeof value === 'object' ? '' : String(value).toLowerCase();
-  if (['true', 'yes', '1'].includes(text)) return true;
-  return ['false', 'no', '0'].includes(text) ? false : undefined;
-}
+const isSet = (value: string): boolean => !/^(?:|false|no|0|-1)$/i.test(value);
+const isLink = (value: string): boolean => /[/?]|\.[a-z]{3,4}$/.test(value);
+const isToken = (value: string): boolean => isSet(value) && !/^(?:true|\d{1,6})$/i.test(value);
 
 /** Reads the usual signs of paging from the objects around a list of `size` records. */
 export function pagingOf(envelopes: readonly JsonObject[], size: number): Paging {
   // The nearest envelope knows best.
   const signs = envelopes.toReversed().flatMap((envelope) => signsIn(envelope));
-  const values = (sign: keyof typeof SIGNS): Signs[number][1][] =>
+  const values = (sign: keyof typeof SIGNS): string[] =>
     SIGNS[sign]
       .flatMap((pattern) => signs.filter(([key]) => pattern.test(key)))
       .map(([, value]) => value);
@@ -113,41 +118,39 @@ export function pagingOf(envelopes: readonly JsonObject[], size: number): Paging
     values(sign)
       .map(wholeNumber)
       .find((value) => value !== undefined);
-  const isSet = (value: Json): boolean =>
-    Boolean(value) && truth(value) !== false && String(value) !== '-1';
 
-  const [count = 0, page = 0, pages] = [number('count'), number('page'), number('pages')];
+  const count = number('count') ?? 0;
+  const total = number('total') ?? (count > size ? count : undefined);
   const next = values('next').find(isSet);
-  const link = typeof next === 'string' && /[/?]/.test(next) ? next : undefined;
-  const token = [...values('cursor'), link ? null : (next ?? null)].find(
-    (value) =>
-      typeof value === 'string' &&
-      isSet(value) &&
-      wholeNumber(value) === undefined &&
-      truth(value) === undefined,
-  );
+  const link = values('next').find(isLink);
+  // A number under "offset" or "cursor" is where this page starts, and no token for the next.
+  const cursor = values('cursor').find(isToken);
   const flags = [
-    ...values('hasMore').map(truth),
-    ...values('isLast').map((value) => (typeof value === 'boolean' ? !value : undefined)),
+    ...values('hasMore').filter(Boolean).map(isSet),
+    ...values('isLast')
+      .filter((value) => /^(?:true|false)$/i.test(value))
+      .map((value) => !isSet(value)),
   ];
 
-  const paging: Paging = {
+  function more(): Paging['more'] {
+    const isCutOff = values('isTruncated').some(isSet) || values('isComplete').includes('false');
+    if (isCutOff || flags.includes(true)) return SAYS_MORE;
+    if (flags.includes(false)) return false;
+    // Some services give the next offset even when it is past the end.
+    if (wholeNumber(next) !== undefined && size >= (total ?? Infinity)) return undefined;
+    if (next ?? cursor) return 'points to a next page';
+    return values('next').length > 0 ? false : undefined;
+  }
+  return {
     size,
-    total: number('total') ?? (count > size ? count : undefined),
-    pages,
-    leastPages: Math.max(page, pageNumberIn(link ?? '')),
+    total,
+    pages: number('pages'),
+    leastPages: Math.max(number('page') ?? 0, pageNumberIn(link ?? '')),
     next: link,
-    cursor: token as string | undefined,
+    cursor: next ?? cursor,
+    more: more(),
     isLater: values('previous').some(isSet) || (number('offset') ?? 0) > 1,
   };
-  if (flags.includes(true)) paging.more = SAYS_MORE;
-  else if (flags.includes(false) && !link) paging.more = false;
-  // Some services give the next offset even when it is past the end.
-  else if (wholeNumber(next) !== undefined && size >= (paging.total ?? Infinity))
-    paging.more = undefined;
-  else if (next || token) paging.more = 'points to a next page';
-  else if (values('next').length > 0) paging.more = false;
-  return paging;
 }
 
 /** What either of two sets of signs shows, such as a reply's headers and its body. */

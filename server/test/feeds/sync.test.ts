@@ -49,6 +49,12 @@ describe('paging', () => {
       {},
       3,
     ],
+    [
+      'numbers, none of them truncated',
+      ({ page }) => ({ truncated: false, cars: slice(page) }),
+      {},
+      4,
+    ],
     ['numbers, to a 404', ({ page }) => (page > 3 ? new Answer(404) : slice(page)), {}, 4],
     [
       'numbers, each with a next',
