@@ -39,7 +39,10 @@ function toSearch(interpretation: Interpretation, words: readonly Word[]): Searc
   }
   if (vehicle && !interpretation.isPlausible)
     warnings.push(`No ${describeName(vehicle)} is known to have been sold.`);
-  return { vehicles, bits: (interpretation.bits & ~bitsOf(terms)) | bitsOf(kept), warnings };
+  const bits = (interpretation.bits & ~bitsOf(terms)) | bitsOf(kept);
+  // The first word of "any 5.3" or "any Honda" says that no model is meant.
+  const any = words.filter(({ text, bit }) => !model && text === 'any' && (bit << 1) & bits);
+  return { vehicles, bits: bits | bitsOf(any), warnings };
 }
 
 /** Where the best is unlikely, the same without its attributes follows. No other unlikely one does. */

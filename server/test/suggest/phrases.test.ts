@@ -55,7 +55,8 @@ describe('attributes', () => {
     ['f150 crew cab', 'Ford F-150', 'crew cab'],
     ['f250 not diesel', 'Ford F-250', 'not diesel'],
     ['cx-5 door', 'Mazda CX-5', 'door'],
-    ['diesel truck', 'body=Pickup fuel=Diesel'],
+    ['any honda', 'Honda'],
+    ['any diesel truck', 'body=Pickup fuel=Diesel'],
     ['need a 4 door', 'doors=4', 'need a'],
   ]);
 
@@ -131,7 +132,7 @@ describe('several vehicles', () => {
     ['f150/250', 'Ford F-150 + Ford F-250'],
     ['chevy/gmc 1500 01-06', '2001-2006 Chevrolet Silverado 1500 + 2001-2006 GMC Sierra 1500'],
     ['mk4 or mk5 jetta', '1999-2005 Volkswagen Jetta + 2005-2010 Volkswagen Jetta'],
-    ['98 civic, any 5.3', '1998 Honda Civic + engine_liters=5.3', 'any'],
+    ['98 civic, any 5.3', '1998 Honda Civic + engine_liters=5.3'],
     ['powerstroke or cummins', 'Ford fuel=Diesel + Dodge fuel=Diesel'],
     ['2006 ram, cummins', '2006 Dodge Ram fuel=Diesel'],
     ['5.3 tahoe, 98 civic', 'Chevrolet Tahoe engine_liters=5.3 + 1998 Honda Civic'],
