@@ -22,6 +22,11 @@ test('text changes only the fields that it names, and a later pick wins', async 
   await expect(button(page, 'From year: 1992')).toBeVisible();
   await expect(button(page, 'To year: 1997')).toBeVisible();
 
+  // No Prius was sold in those years.
+  await typedField(page).fill('prius');
+  await button(page, 'Search').click();
+  await expect(shown(page, 'Which did you mean?')).toBeVisible();
+
   await button(page, 'Clear').click();
   await typedField(page).fill('civic');
   await pick(page, 'Make', 'Toyota');
@@ -84,6 +89,14 @@ test('attributes follow the model, and work with no make', async ({ page }) => {
   await pick(page, 'Make', 'Honda');
   await pick(page, 'Model', 'Civic');
   await expect(checkbox(page, 'Pickup')).toHaveCount(0);
+
+  await button(page, 'Clear').click();
+  await typedField(page).fill('1HGEM2');
+  await button(page, 'Search').click();
+  await expect(cards(page)).toHaveText([/2004 Honda Civic/]);
+  await button(page, 'Edit search').click();
+  await button(page, 'Remove filter: VIN starts with 1HGEM2').click();
+  await expect(button(page, /VIN starts/)).toHaveCount(0);
 });
 
 test('what failed with no connection says so, and mends when it is back', async ({

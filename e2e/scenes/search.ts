@@ -46,10 +46,11 @@ export const SEARCH_TOURS: Tours = {
     await scene('search, no generations and no such body', shown(page, /not known to come in/));
     await button(page, 'Clear').click();
     await server.setSwitches({ failure: '500', path: '/attributes' });
+    await page.reload();
     await typedField(page).fill('1HGEM2');
     await typedField(page).press('Enter');
     await button(page, /^Engine, body/).click();
-    await scene('search, a VIN and no attributes', button(page, /VIN starts with 1HGEM2/));
+    await scene('search, a VIN and no attributes', shown(page, "You're offline"));
   },
 
   async 'the pickers'({ page, server, scene }) {

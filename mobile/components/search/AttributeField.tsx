@@ -36,6 +36,7 @@ export function AttributeField({
   const options = valuesToOffer(offered, chosen).map((value) => ({
     value,
     label: formatAttribute(name, value),
+    aliases: [String(value)],
   }));
   const toggle = (value: AttributeValue): void => onChange(toggled(chosen, value));
   if (options.length === 0 && !open) return null;

@@ -1,7 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useGenerationsQuery } from '@/hooks/search/useGenerations';
+import { generationsQuery } from '@/hooks/search/useGenerations';
 import { describeRelated, relatedModels } from '@/utils/search/generations';
 import type { VehicleChoice } from '@/utils/search/vehicleChoice';
 import { GenerationChips } from './GenerationChips';
@@ -17,7 +18,7 @@ export function GenerationFields({ choice, onChange }: GenerationFieldsProps): R
     data: generations = [],
     isError,
     refetch,
-  } = useGenerationsQuery(choice.make, choice.model);
+  } = useQuery(generationsQuery(choice.make, choice.model));
   const related = relatedModels(generations, choice)
     .map((model) => describeRelated(model, choice))
     .join(', ');

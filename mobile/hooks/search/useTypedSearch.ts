@@ -5,15 +5,14 @@ import { Keyboard } from 'react-native';
 import { useDebounced } from '@/hooks/ui/useDebounced';
 import { queryClient } from '@/services/queryClient';
 import { getSuggestions } from '@/services/repositories/catalogue';
-import { valuesNotOffered } from '@/utils/search/attributeOptions';
 import {
   replaceVehicle,
   type FormVehicles,
   type VehicleChoices,
 } from '@/utils/search/formVehicles';
-import { describeUnused, keptFromForm, withTyped } from '@/utils/search/typedChoices';
+import { describeUnused, withTyped } from '@/utils/search/typedChoices';
 import { ANY_VEHICLE, changeChoice, type VehicleChoice } from '@/utils/search/vehicleChoice';
-import { attributeOptionsQuery } from './attributeOptionsQuery';
+import { clashes } from './clashes';
 
 const TYPING_PAUSE_MS = 120;
 
@@ -49,20 +48,6 @@ function suggestionsFor(text: string) {
     queryFn: () => getSuggestions(text),
     refetchOnReconnect: true,
   });
-}
-
-/** As when "tahoe" meets the coupe of an earlier search: the two together would find nothing. */
-async function clashes(form: FormVehicles, suggestion: Suggestion): Promise<boolean> {
-  if (keptFromForm(form, suggestion).length === 0) return false;
-  const verdicts = withTyped(form, suggestion)
-    .filter(({ attributes }) => Object.keys(attributes).length > 0)
-    .map((choice) =>
-      queryClient.fetchQuery(attributeOptionsQuery(choice)).then(
-        (options) => valuesNotOffered(choice.attributes, options).length > 0,
-        () => true,
-      ),
-    );
-  return (await Promise.all(verdicts)).includes(true);
 }
 
 function withPicks(

@@ -15,6 +15,13 @@ export function coversSameYears(a: YearRange, b: YearRange): boolean {
   return a.year_from === b.year_from && a.year_to === b.year_to;
 }
 
+/** True too for a model whose generations are not known. */
+export function wasSoldIn(generations: readonly Generation[], years: YearRange): boolean {
+  const overlaps = ({ year_from, year_to }: Generation): boolean =>
+    year_from <= (years.year_to ?? Infinity) && year_to >= (years.year_from ?? -Infinity);
+  return generations.length === 0 || generations.some(overlaps);
+}
+
 /** The generations that a single chosen year can widen to: two in a changeover year. */
 export function widerGenerations(
   generations: readonly Generation[],
