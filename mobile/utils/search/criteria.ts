@@ -64,10 +64,6 @@ export function describeCriteria({ vehicles }: SearchCriteria): string {
   return vehicles.map(describeChoice).join(' + ');
 }
 
-export function withoutRelated(criteria: SearchCriteria): SearchCriteria {
-  return mapChoices(criteria, (choice) => ({ ...choice, related: false }));
-}
-
 export function describeYardScope(yardIds: readonly string[]): string {
   return yardIds.length === 0 ? 'All yards' : countOf(yardIds.length, 'yard');
 }
