@@ -3,6 +3,7 @@ import { AppState, Platform } from 'react-native';
 import { criteriaFor } from '@/utils/search/criteria';
 import { never, returnToForeground, setOnline } from '../support/app';
 import { phone } from '../support/fakes/phone';
+import { CIVIC } from '../support/seed';
 import { DAY, HONDAS, HOUR, nextTurn, startProcess, travelTo, withWorld } from './world';
 
 const world = withWorld();
@@ -14,6 +15,7 @@ async function requestsTo(path: string) {
 
 async function aYardInventory() {
   const id = await world.server.addYard({ name: 'Quarry Road', lat: 45, lng: -93 });
+  await world.server.addVehicles('Quarry Road', [CIVIC]);
   return { kind: 'yard', criteria: criteriaFor({}, [id]) };
 }
 
