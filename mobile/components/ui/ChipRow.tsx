@@ -1,5 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { GAP, MAX_CONTENT_WIDTH, MIN_TARGET } from '@/constants/theme';
 import { useMotionReduced } from '@/hooks/ui/useMotionReduced';
 import { usePalette } from '@/hooks/ui/usePalette';
@@ -17,6 +24,9 @@ interface ChipRowProps {
   leadKey?: unknown;
   children: ReactNode;
 }
+
+/** Without it, a browser leaves a chip with the focus half hidden at the edge. */
+const FOCUS_SCROLLING = Platform.OS === 'web' && ({ scrollPaddingInline: '45%' } as ViewStyle);
 
 type RailProps = Required<Pick<ChipRowProps, 'inset' | 'leadKey' | 'children'>>;
 
@@ -38,6 +48,7 @@ function Rail({ inset, leadKey, children }: RailProps): ReactElement {
       <ScrollView
         ref={rail}
         horizontal
+        style={FOCUS_SCROLLING}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={setContentWidth}
