@@ -35,7 +35,7 @@ const NAMES = [
 ];
 
 /** What filters ask for. The listings below have each of these. */
-export const ASKED: { [Name in AttributeName]: AttributeValue<Name>[] } = {
+const ASKED: { [Name in AttributeName]: AttributeValue<Name>[] } = {
   color: ['Red', 'Blue', 'Grey'],
   body: ['Sedan', 'Coupe', 'Pickup'],
   doors: [2, 4],

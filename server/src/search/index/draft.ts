@@ -13,6 +13,13 @@ const MOST_PENDING_ENTRIES = 50_000;
 const KEPT_LEAVING_VALUES = 32;
 const SLOTS_PER_YARD = 2 ** 20;
 
+/** A yard, with either all of its listed vehicles or those that changed. */
+export interface YardChange {
+  row: YardTable;
+  vehicles: Iterable<VehicleRow>;
+  given: 'all' | 'changed';
+}
+
 interface ListChange {
   joining: Entry[];
   leaving: Set<number>;
@@ -46,17 +53,8 @@ export class IndexDraft {
     this.yardsById = new Map(this.yards.map((yard) => [yard.row.id, yard]));
   }
 
-  /** A yard's row as the last version had it. */
-  rowBefore(id: string): YardTable | undefined {
-    return this.yardsById.get(id)?.row;
-  }
-
-  /** Takes a yard, once, with either all of its vehicles or those that changed. */
-  async updateYard(
-    row: YardTable,
-    vehicles: Iterable<VehicleRow>,
-    given: 'all' | 'changed',
-  ): Promise<void> {
+  /** Takes each yard once. */
+  async updateYard({ row, vehicles, given }: YardChange): Promise<void> {
     const before = this.yardsById.get(row.id);
     const code = before?.code ?? this.yards.length;
     const kept = (given === 'changed' && before) || NO_VEHICLES;

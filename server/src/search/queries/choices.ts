@@ -16,7 +16,7 @@ import { findModels } from './modelFinder';
 // with a bit for each. Every test gives the set that a vehicle passes, and it matches if any is left.
 
 /** Whether a query can find only some models or years. */
-export const narrowsModels = ({ make, model, year_from, year_to }: ChoiceQuery): boolean =>
+const narrowsModels = ({ make, model, year_from, year_to }: ChoiceQuery): boolean =>
   Boolean(make || model) || year_from !== undefined || year_to !== undefined;
 
 export const allChoices = ({ any_of }: VehicleFilter): number => (1 << (any_of?.length ?? 1)) - 1;
