@@ -30,27 +30,25 @@ const namesAnywhere = remembered((index, { make, all }: NameList): NameCount[] =
     : index.catalogue.countModels(make, countModels(index), all),
 );
 
-/** For each listed name, what a search for it finds at each yard. */
-const namesAtYards = remembered((index, make: string | null) => {
-  const counts = namesAnywhere(index, { make: make ?? undefined }).map(({ name }) => {
-    const query = make === null ? { make: name } : { make, model: name };
-    return [name, Uint32Array.from(countAtYards(planFor(index, select(index, query))))] as const;
-  });
-  return new Map(counts);
-});
+/** Each name with what a search for it finds at each yard, by the yard's code. */
+const namesAtYards = remembered((index, list: NameList) =>
+  namesAnywhere(index, list).map((item) => {
+    const query =
+      list.make === undefined ? { make: item.name } : { make: list.make, model: item.name };
+    const counts = item.count > 0 ? countAtYards(planFor(index, select(index, query))) : [];
+    return { item, counts: Uint32Array.from(counts) };
+  }),
+);
 
 export function listNames(
   index: InventoryIndex,
   { make, all, yard_ids }: NameList & { yard_ids?: string[] },
 ): NameCount[] {
-  const names = namesAnywhere(index, { make, all });
   const yards = selectYards(index, { yard_ids });
-  if (!yards) return names;
-  const atYards = namesAtYards(index, make ?? null);
-  return names.flatMap((item) => {
-    const counts = atYards.get(item.name);
+  if (!yards) return namesAnywhere(index, { make, all });
+  return namesAtYards(index, { make, all }).flatMap(({ item, counts }) => {
     let count = 0;
-    if (counts) for (const { code } of yards) count += counts[code] as number;
+    if (counts.length > 0) for (const { code } of yards) count += counts[code] as number;
     return count > 0 || (all && item.in_catalogue) ? { ...item, count } : [];
   });
 }
