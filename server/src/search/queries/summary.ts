@@ -19,9 +19,8 @@ interface Asked {
 /** The choices for which a vehicle is an arrival that has not been seen. */
 function unseenChoices(plan: Plan, list: VehicleList, at: number, seen: Asked['seen']): number {
   if (!isArrival(plan.index, list, at)) return 0;
-  const seq = yardAt(plan.index, list.yard[at] as number).records.arrivalSeq(
-    list.slot[at] as number,
-  );
+  const { records } = yardAt(plan.index, list.yard[at] as number);
+  const seq = records.arrivalSeq(list.slot[at] as number);
   return seen.reduce<number>(
     (choices, last, entry) => (seq > (last ?? Infinity) ? choices | (1 << entry) : choices),
     0,
@@ -66,7 +65,7 @@ function countLeaving(plan: Plan, tick: number): number {
   return leaving;
 }
 
-/** How many of the vehicles are found by any of some choices. */
+/** How many vehicles the groups hold, or how many of them are found by some choices. */
 const sumOf = (groups: readonly Alike[], wanted = -1): number =>
   groups.reduce((sum, { choices, count }) => (choices & wanted ? sum + count : sum), 0);
 
@@ -83,14 +82,11 @@ function countUnknown({ index, selection }: Plan, groups: Alike[], filter: Vehic
   return selection.attributes.length === 0 ? 0 : countWith(true) - countWith(false);
 }
 
-function countRelated({ index, selection }: Plan, filter: VehicleFilter, total: number): number {
-  if (!(filter.any_of ?? [filter]).some(({ related }) => related)) return 0;
-  const modelYears = new Map(
-    [...(selection.modelYears ?? [])].map(([code, matches]) => [code, { ...matches, related: 0 }]),
-  );
-  return selection.modelYears
-    ? total - countVehicles(planFor(index, { ...selection, modelYears }))
-    : 0;
+function countRelated({ index, selection }: Plan, total: number): number {
+  const named = [...(selection.modelYears ?? [])];
+  if (!named.some(([, { related }]) => related !== 0)) return 0;
+  const modelYears = new Map(named.map(([code, matches]) => [code, { ...matches, related: 0 }]));
+  return total - countVehicles(planFor(index, { ...selection, modelYears }));
 }
 
 function countAnywhere({ index, selection }: Plan, filter: VehicleFilter, total: number): number {
@@ -118,7 +114,7 @@ function writeSummary(index: InventoryIndex, { filter, tick, seen }: Asked): Veh
     total,
     total_anywhere: countAnywhere(plan, filter, total),
     new_count: since.get(newSince) ?? 0,
-    related_count: countRelated(plan, filter, total),
+    related_count: countRelated(plan, total),
     unseen_count: unseen.length,
     added_within: { any: since.get(NO_DATE) ?? total, 1: day, 7: week, 30: month },
     colors: attributes.color.flatMap(({ value, count }) => (value ? { name: value, count } : [])),
