@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { announceChange } from './changes';
 import type { Database } from './tables';
 
 /**
@@ -10,6 +11,8 @@ export function embeddedUpkeep(db: Database): () => Promise<void> {
   let lastSeen: number | undefined;
   let lastVacuumed: number | undefined;
   return async () => {
+    // In case the index failed to read a change.
+    await announceChange(db);
     const { version } = await db
       .selectFrom('inventory_state')
       .select('version')

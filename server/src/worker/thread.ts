@@ -5,8 +5,8 @@ import type { Call, Crash, Failure, Operation, Reply } from './messages';
 
 /** PostgreSQL's code for a crash, which requests answer with a 503. */
 const CRASH_CODE = '57P02';
-/** V8 lets garbage pile up in proportion to these. The largest snapshot fits. */
-const HEAP = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 1024 };
+/** V8 lets garbage pile up in proportion to these, and twice as high from 2,048 MB. */
+const HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 2000 };
 
 /** A snapshot's bytes are moved to the thread and not copied, unless they share their memory. */
 const movable = (values: unknown[]): ArrayBuffer[] =>

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openBackend } from '../../src/backend';
+import { announceChange } from '../../src/db/changes';
 import { WorkerThread } from '../../src/worker/thread';
 import { newYard, numbered } from '../inventory/yardUnderTest';
 import { bearer, openApi, OPERATOR_TOKEN } from '../support/api';
-import { describeWithPostgres, newPostgresUrl } from '../support/databases';
+import { describeWithPostgres, freshEmbedded, newPostgresUrl } from '../support/databases';
 import { newFolder } from '../support/serverProcess';
 
 async function serverOn(folder: string, databaseUrl?: string) {
@@ -69,6 +70,20 @@ function testTheThread(newUrl: () => Promise<string | undefined>) {
 
 describe('the worker thread, on PGlite', () => testTheThread(async () => undefined));
 describeWithPostgres('the worker thread, on PostgreSQL', () => testTheThread(newPostgresUrl));
+
+test('searches go on when the embedded database fails while the index reads it', async () => {
+  const db = await freshEmbedded();
+  const yard = await newYard(db);
+  await yard.load(numbered(30));
+  const api = await openApi(db);
+  await sql`alter table aliases rename to away`.execute(db);
+  await sql`update inventory_state set version = version + 1, alias_version = version + 1`.execute(
+    db,
+  );
+  await announceChange(db);
+  expect((await api.page()).total).toBe(30);
+  await sql`alter table away rename to aliases`.execute(db);
+});
 
 test('counts are answered while the embedded database is held, and outlast a stop', async () => {
   const folder = newFolder();

@@ -42,9 +42,9 @@ export class InventoryFollower {
     private readonly isShared: boolean,
   ) {}
 
-  /** The index that a search should read. */
+  /** The index that a search should read. While an embedded database is down, that is the last. */
   current(): InventoryIndex | Promise<InventoryIndex> {
-    return this.isShared || this.hasFallenBehind ? this.check() : this.index;
+    return this.isShared ? this.check() : this.index;
   }
 
   /** Brings in all that was committed before the call. */
