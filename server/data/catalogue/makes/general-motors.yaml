@@ -215,6 +215,7 @@ Chevrolet:
     SSR: 2003-2006
     Suburban:
       years: 1935-
+      also: [Burb]
       variants:
         Suburban 1500: { years: 1960-2020, also: [Suburban 10] }
         Suburban 2500: { years: 1967-2013, also: [Suburban 20] }

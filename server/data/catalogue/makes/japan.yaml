@@ -7,7 +7,7 @@ Acura:
     CSX: 2006-2011
     EL: 1997-2005
     ILX: 2013-2022
-    Integra: 1986-2001 2023-
+    Integra: { years: 1986-2001 2023-, also: [Teg] }
     Legend: 1986-1995
     MDX: 2001-
     NSX: 1991-2005 2017-2022
@@ -337,6 +337,7 @@ Mitsubishi:
     Van: { years: 1987-1990, also: [Wagon] }
 
 Subaru:
+  also: [Subie]
   vin: 4S3 4S4 JF1 JF2 JF3
   models:
     360: 1968-1970

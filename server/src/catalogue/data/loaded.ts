@@ -19,6 +19,7 @@ const vocabularySchema = z.strictObject({
   fillers: wordSetSchema,
   trims: wordSetSchema,
   otherGoods: wordSetSchema,
+  company: wordSetSchema,
   corporations: z.array(z.strictObject({ names: wordSetSchema, makes: z.array(z.string()) })),
 });
 

@@ -5,7 +5,7 @@ import { once } from '../../once';
 import { CATALOGUE_FOLDER } from './dataFile';
 
 /** Raise it with any change to the code that gives some listing another name. */
-const RULES_VERSION = 2;
+const RULES_VERSION = 3;
 
 /** Changes whenever a stored vehicle may be due another name. */
 export const catalogueVersion = once((): string => {

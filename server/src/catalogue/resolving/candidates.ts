@@ -145,6 +145,22 @@ function findWithoutMake(
   return [...split, ...findModels(modelColumn, owned)].map((each) => ({ ...each, isGuess: true }));
 }
 
+/** EAGLE TRAILERS, MERCURY MARINE: more words follow a make in its column, and nothing bears it out. */
+function isOtherMaker(
+  makeColumn: readonly Token[],
+  text: ParsedText,
+  vinMakes: readonly Make[],
+): boolean {
+  const { makes, rest, candidates } = text;
+  const isForeign = (token: Token): boolean =>
+    token.kind === 'name' && makeColumn.includes(token) && !vocabulary().company.has(token.text);
+  if (!makes.length || !rest.some(isForeign)) return false;
+  if (makes.some((make) => vinMakes.includes(make))) return false;
+  const isLikely = ({ fuzziness, hasUnknownWord }: Candidate): boolean =>
+    fuzziness === Fuzziness.exact || !hasUnknownWord;
+  return !candidates.some(isLikely) && !findInCode(text, vinMakes).length;
+}
+
 /**
  * Reads both columns as one text, since yards split and repeat the make freely. A word can be a
  * make or a model (RAM, GENESIS), so the model is looked for after each make that is found.
@@ -177,6 +193,7 @@ export function parseText(
     if (found.exact || fillsColumn || hasModel || isWholeText)
       Object.assign(text, { makes: unique(seen), rest });
   }
+  if (isOtherMaker(makeColumn, text, vinMakes)) return { makes: [], rest: tokens, candidates: [] };
   // Words that are all makes hide no shortened model.
   if (!text.rest.length)
     text.candidates = text.candidates.filter(({ fuzziness }) => fuzziness === Fuzziness.exact);
