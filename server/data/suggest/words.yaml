@@ -38,13 +38,13 @@ asides: >
 
 # Trim levels beyond the catalogue's own list. Like those, they are reported as not used.
 trims: >
-  aero amg eddie bauer exl express fx4 gxp gsr hd king ranch laramie n nismo off-road overland r sahara sls spyder sr5 trd type x xrs xt z z71 zr2
+  aero amg eddie bauer exl express fx4 gxp gsr hd king ranch laramie n nismo off-road overland prerunner r sahara sls spyder sr5 trd type x xrs xt z z71 zr2
 
 # Read as neither a name, a year nor an attribute, though a part of each looks like one.
 phrases: >
   10-bolt 12-bolt 14-bolt 12-valve 16-valve 20-valve 24-valve 32-valve 12-volt 15-passenger
   air-box battery-charger bolt-on bolt-pattern cd-changer cd-player cd-radio compass-mirror flex-pipe flex-plate fuse-box glove-box heater-box heater-element
-  leaf-pack leaf-spring pilot-bearing rally-wheel ram-air smart-key spark-plug steering-box
+  leaf-pack leaf-spring mini-spare pilot-bearing rally-wheel ram-air smart-key spark-plug steering-box
   super-charger that-fit to-fit turbo-charger will-fit would-fit
 
 # After a number, these make it a measure: 16 inch, 31 spline.

@@ -43,6 +43,9 @@ export function isConfident(
 ): boolean {
   if (!best || best.warning || meaningful & ~best.bits) return false;
   if (best.basis === 'vin') return best.model !== null || others.length === 0;
+  // "98 Z71" is a truck that is not named, and no search for all of 1998.
+  if (!best.make && words.some(({ kind, bit }) => kind === 'trim' && bit & ~best.bits))
+    return false;
   const [word, another] = wordsIn(words, nameBits(best));
   if (word && !another) {
     if (best.basis === 'guess' && word.key.length < LEAST_GUESSED) return false;

@@ -1,5 +1,5 @@
 import type { Suggestion } from '@junkyard/contract';
-import type { Catalogue, ModelCount } from '../catalogue';
+import { loadCatalogue, type Catalogue, type ModelCount } from '../catalogue';
 import { tallyCounts } from './counts';
 import { closeUpVin } from './mentions/vin';
 import { MOST_SUGGESTIONS } from './ranking';
@@ -9,6 +9,14 @@ import { toSearches, toSuggestion } from './suggestion';
 import { splitWords } from './text/words';
 
 export type Suggester = (text: string) => Suggestion[];
+
+/** Between them, these make typed search read and arrange all of its tables. */
+const FIRST_TEXTS = ['3rd gen camaro k24', 'hnda acord', '1HGEM21292L'];
+
+/** Takes about half a second, once in a process. The first user to type would otherwise wait. */
+export function prepareSuggestions(): void {
+  FIRST_TEXTS.forEach(createSuggester(loadCatalogue(), []));
+}
 
 /** Reads typed text as searches, best first. `inventory` orders the interpretations that are equally good. */
 export function createSuggester(catalogue: Catalogue, inventory: readonly ModelCount[]): Suggester {

@@ -56,6 +56,7 @@ describe('attributes', () => {
     ['f250 not diesel', 'Ford F-250', 'not diesel'],
     ['cx-5 door', 'Mazda CX-5', 'door'],
     ['any honda', 'Honda'],
+    ['any 5.3', 'engine_liters=5.3'],
     ['any diesel truck', 'body=Pickup fuel=Diesel'],
     ['need a 4 door', 'doors=4', 'need a'],
   ]);
@@ -187,5 +188,7 @@ describe('confidence', () => {
     '7.3 camry',
     '9th gen miata',
     '98 civic, xj',
+    '98 z71 ext cab',
+    '2005 lariat 4x4',
   ])('is lacking for %j', (text) => expect(isConfident(text)).toBe(false));
 });

@@ -48,6 +48,10 @@ describe('names', () => {
     ['grand cherokee 1999', '1999 Jeep Grand Cherokee'],
     ['honda camry', 'Toyota Camry'],
     ['neon', 'Dodge Neon'],
+    ['geo metro', 'Geo Metro'],
+    ['chevy metro', 'Chevrolet Metro'],
+    ['94-01 teg gsr', '1994–2001 Acura Integra'],
+    ['3/4 ton burb', 'Chevrolet Suburban 2500'],
   ]);
 
   it("knows the operator's aliases", () => {
@@ -75,6 +79,9 @@ describe('years', () => {
     ['civic 2000-1996', '1996–2000 Honda Civic'],
     ['civic between 96 and 00', '1996–2000 Honda Civic'],
     ['civic 1996-200', '1996 Honda Civic'],
+    ['early 2000s camry', '2000–2004 Toyota Camry'],
+    ['mid-90s ranger', '1993–1997 Ford Ranger'],
+    ["late 90's civic", '1996–1999 Honda Civic'],
     ['90s miata', '1990–1999 Mazda MX-5 Miata'],
     ['civic 2005+', 'Honda Civic, 2005 or newer'],
     ['civic 05 and up', 'Honda Civic, 2005 or newer'],
@@ -184,6 +191,7 @@ describe('typos', () => {
     ['carolla', 'Toyota Corolla'],
     ['miatta', 'Mazda MX-5 Miata'],
     ['chevorlet impalla', 'Chevrolet Impala'],
+    ['honda oddessy', 'Honda Odyssey'],
     ['gmc serria', 'GMC Sierra'],
   ]);
 

@@ -67,18 +67,21 @@ function withVariants(named: Mention, all: readonly Mention[], words: readonly W
   ];
 }
 
-function isSoldBy(model: Model | null, make: Make | null): boolean {
-  for (const same of model?.same ?? []) if (same.make === make) return true;
-  return false;
+/** The model under that make's badge, if it had one. */
+function soldBy(model: Model | null, make: Make | null): Model | undefined {
+  if (model?.make === make) return model;
+  for (const same of model?.same ?? []) if (same.make === make) return same;
+  return undefined;
 }
 
 function withMake(named: Mention, makes: readonly Mention[]): Mention {
-  const make = makes.find((each) => !(each.bits & named.bits) && isSoldBy(named.model, each.make));
+  const make = makes.find((each) => !(each.bits & named.bits) && soldBy(named.model, each.make));
   if (!make) return named;
   const followsMake = make.bits < named.bits && named.scoreAfterMake !== undefined;
   const score = (followsMake ? (named.scoreAfterMake ?? 0) : named.score) + make.score;
-  const { model, basis, years } = named;
-  return { make: named.make, model, basis, years, bits: named.bits | make.bits, score };
+  const { basis, years } = named;
+  const model = soldBy(named.model, make.make) ?? null;
+  return { make: make.make, model, basis, years, bits: named.bits | make.bits, score };
 }
 
 /**

@@ -25,6 +25,9 @@ export function badgeMentions({ key, bit: bits }: Word): Mention[] {
     .map(({ make, model }) => ({ make, model, bits, score: BADGE_WORTH, basis: 'guess' }));
 }
 
+/** What is left when vowels and doubled letters, which people spell by ear, are set aside. */
+const soundOf = (key: string): string => key.replace(/[AEIOUY]+/g, 'A').replace(/(.)\1/g, '$1');
+
 /**
  * The names that one word comes close to. The resolver allows less, since it decides what a vehicle
  * is stored as, and here a person still chooses.
@@ -32,9 +35,13 @@ export function badgeMentions({ key, bit: bits }: Word): Mention[] {
 export function nearMentions({ key, bit: bits }: Word): Mention[] {
   if (!/^[A-Z]{4,}$/.test(key)) return [];
   const slips = key.length >= TWO_SLIPS_FROM ? 2 : 1;
+  const sound = slips > 1 ? soundOf(key) : null;
   const near = namesStartingWith(key.charAt(0))
     .filter((name) => name.kind !== 'ending' && Math.abs(name.key.length - key.length) <= slips)
-    .map((name) => ({ name, off: distance(key, name.key) }))
+    .map((name) => {
+      const off = distance(key, name.key);
+      return { name, off: off === slips + 1 && soundOf(name.key) === sound ? slips : off };
+    })
     .filter(({ off }) => off <= slips);
   return lowest(near, ({ off }) => off).map(({ name: { make, model } }) => ({
     make,

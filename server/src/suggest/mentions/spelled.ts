@@ -12,6 +12,8 @@ const AFTERTHOUGHT_COST = 0.1;
 const SHORT_KEY = 3;
 /** Bounds the work, since each half-typed word may start dozens of names. */
 const MOST_HALF_TYPED = 6;
+/** One vehicle's words say a name twice at most, as in "Ram Ram 1500". More would only add work. */
+const MOST_REPEATS = 2;
 
 interface Context {
   /** Whether a word has a meaning of its own: a part, a trim or an attribute. */
@@ -104,7 +106,11 @@ function completions(run: Run, names: readonly TypedName[], context: Context): M
 export function spelledMentions(runs: readonly Run[], context: Context): Mention[] {
   const mentions: Mention[] = [];
   let halfTyped = 0;
+  const repeats = new Map<string, number>();
   for (const run of runs) {
+    const times = (repeats.get(run.key) ?? 0) + 1;
+    repeats.set(run.key, times);
+    if (times > MOST_REPEATS) continue;
     const names = namesStartingWith(run.key);
     for (const name of names) {
       if (name.key === run.key) mentions.push(wholeMention(run, name, context));

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { MAX_TYPED_LENGTH, MAX_VIN_PREFIX, MIN_VIN_PREFIX } from '@junkyard/contract';
 import { cleanVin, makesOfVin, yearOfVin } from '../../catalogue';
 import { storedEntries } from '../../catalogue/searching/storedNames';
@@ -86,11 +87,17 @@ export function vinMentions(words: readonly Word[]): Mention[] {
   return [];
 }
 
+/** A list reads each of its words many times, and this look-up goes through every model year. */
+const startsDesign = new LRUCache<string, boolean>({
+  max: 1000,
+  memoMethod: (text) => decodeVinStart(text.toUpperCase()) !== null,
+});
+
 /** With no "VIN" before it, a word must stand alone, or be long and hold a digit. */
 function mayStartVin({ text }: Word, isAlone: boolean): boolean {
   const isMixed = /\d/.test(text) && /\D/.test(text);
   if (text.length < TELLING_LENGTH) return isMixed && isAlone;
-  return (isMixed || isAlone) && decodeVinStart(text.toUpperCase()) !== null;
+  return (isMixed || isAlone) && startsDesign.memo(text);
 }
 
 /** The term for a VIN that is typed less far, if there is one. */

@@ -14,7 +14,7 @@ const YEAR = String.raw`(?<![\w$.-])((?:19|20)?\d\d)`;
 const LAST_YEAR = String.raw`((?:19|20)?\d\d)(?![\w-])`;
 const phrase = (pattern: string): RegExp => new RegExp(pattern, 'g');
 
-/** Rewrites of year phrases into one word each: `96-00`, `05+`, `>05`, `<=99`, `<99`. */
+/** Rewrites of year phrases into one word each: `96-00`, `05+`, `>05`, `<=99`, `mid-90s`. */
 const YEAR_PHRASES: [RegExp, string][] = [
   // A change in the middle of a model year, as in 1999.5.
   [phrase(String.raw`${YEAR}\.5(?![\w"])`), '$1'],
@@ -24,6 +24,7 @@ const YEAR_PHRASES: [RegExp, string][] = [
   [phrase(String.raw`${YEAR} (?:or|and|&) (?:older|earlier)\b`), '<=$1'],
   [phrase(String.raw`${YEAR} ([a-z][^,]*?) (?:or|and|&) (?:newer|later|up)\b`), '$1+ $2'],
   [phrase(String.raw`${YEAR} ([a-z][^,]*?) (?:or|and|&) (?:older|earlier)\b`), '<=$1 $2'],
+  [phrase(String.raw`\b(early|mid|late)[ -]((?:19|20)?\d0s)\b`), '$1-$2'],
   [phrase(String.raw`\bsince ${LAST_YEAR}`), '$1+'],
   [phrase(String.raw`\b(?:after|newer than) ${LAST_YEAR}`), '>$1'],
   [phrase(String.raw`\b(?:up to|until) ${LAST_YEAR}`), '<=$1'],
@@ -54,17 +55,26 @@ function fullYear(digits: string, lastYear: number): number | null {
   return year >= FIRST_MODEL_YEAR && year <= lastYear ? year : null;
 }
 
+/** The first and last year of each part of a decade. They overlap, since people mean them loosely. */
+const DECADE_PARTS: Record<string, [number, number]> = { early: [0, 4], mid: [3, 7], late: [6, 9] };
+
+function readDecade(word: string, lastYear: number): [from: number, to: number] | null {
+  const [, part = '', digits] = /^(?:(early|mid|late)-)?((?:\d\d)?\d0)s$/.exec(word) ?? [];
+  // "20s" are wheels.
+  const start = digits && digits !== '20' ? fullYear(digits, lastYear) : null;
+  if (start === null) return null;
+  const [from, to] = DECADE_PARTS[part] ?? [0, 9];
+  return [Math.min(start + from, lastYear), Math.min(start + to, lastYear)];
+}
+
 function readSpan(word: string, lastYear: number): [from: number, to: number] | null {
   const [, before, digits, after] =
-    /^(<=|<|>)?(\d\d|\d{4})(\+|s|-\d{0,4})?$/.exec(word) ?? ([] as undefined[]);
+    /^(<=|<|>)?(\d\d|\d{4})(\+|-\d{0,4})?$/.exec(word) ?? ([] as undefined[]);
   const year = digits === undefined ? null : fullYear(digits, lastYear);
   if (year === null) return null;
   if (before === '>') return year < lastYear ? [year + 1, Infinity] : null;
   if (before) return [-Infinity, before === '<' ? year - 1 : year];
   if (after === '+') return [year, Infinity];
-  // "20s" are wheels.
-  if (after === 's')
-    return year % 10 === 0 && digits !== '20' ? [year, Math.min(year + 9, lastYear)] : null;
   // The end of a range that is still being typed is no year yet.
   const end = fullYear(after?.slice(1) ?? '', lastYear) ?? year;
   return [Math.min(year, end), Math.max(year, end)];
@@ -80,7 +90,7 @@ export function searchYears(from: number, to: number): TypedYears {
 
 /** The years that a word could stand for, or null. `lastYear` is the newest model year. */
 export function readYears(word: string, lastYear: number): TypedYears | null {
-  const span = readSpan(word, lastYear);
+  const span = readSpan(word, lastYear) ?? readDecade(word, lastYear);
   return span && searchYears(...span);
 }
 
