@@ -8,5 +8,5 @@ export const MAX_VIN_PREFIX = 11;
 export const MAX_NAME_LENGTH = 100;
 export const MAX_TYPED_LENGTH = 120;
 
-/** The first year that the search form offers. Older cars are found when no first year is set. */
+/** The first year that the search form offers. Older ones are found with no first year. */
 export const FIRST_SEARCH_YEAR = 1950;

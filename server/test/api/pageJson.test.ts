@@ -54,8 +54,8 @@ function pageOf(dictionaries: Dictionaries, { list, records }: YardVehicles) {
 }
 
 test('a page gives back any text as it was stored, and outlasts the next page', async () => {
-  const stock = fc.uniqueArray(details, { maxLength: 50, selector: ({ id }) => id });
-  const givesBack = fc.asyncProperty(stock, async (stored) => {
+  const inventory = fc.uniqueArray(details, { maxLength: 50, selector: ({ id }) => id });
+  const givesBack = fc.asyncProperty(inventory, async (stored) => {
     const dictionaries = new Dictionaries();
     const { vehicles } = await updateVehicles(NO_VEHICLES, stored.map(toRow), 0, dictionaries);
     const page = pageOf(dictionaries, vehicles);

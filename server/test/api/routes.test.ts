@@ -209,7 +209,7 @@ test('the web app opens at any address, with compressed and long-lived assets', 
   expect((await app.inject('/missing.js')).statusCode).toBe(404);
 });
 
-test('upkeep of the embedded database vacuums once the loads are over', async () => {
+test('upkeep of the embedded database vacuums once the imports are over', async () => {
   const db = await freshEmbedded();
   await loadSeed(db, false);
   const vacuumedRows = async () =>
