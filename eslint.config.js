@@ -37,7 +37,7 @@ const layerRules = APP_LAYERS.map((layer, index) =>
 );
 
 export default defineConfig(
-  { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'mobile/expo-env.d.ts'] },
+  { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'test-results/', 'mobile/expo-env.d.ts'] },
   js.configs.recommended,
   { languageOptions: { globals: globals.node } },
   {

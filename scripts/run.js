@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 /** The project's own tools on PATH, and Expo kept off the network. */
-export const TOOL_SETTINGS = {
+const TOOL_SETTINGS = {
   ...process.env,
   PATH: [join(ROOT, 'node_modules', '.bin'), process.env.PATH].join(delimiter),
   EXPO_OFFLINE: '1',
