@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TextField } from '@/components/ui/TextField';
-import { useDiscardGuard } from '@/hooks/alerts/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSaveAlert } from '@/hooks/alerts/useSaveAlert';
 import {
   draftError,
@@ -17,7 +17,7 @@ import {
 import { criteriaFor, describeCriteria } from '@/utils/search/criteria';
 import { changeChoice, type VehicleChoice } from '@/utils/search/vehicleChoice';
 import { AlertStatusNotice } from './AlertStatusNotice';
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 
 interface AlertEditorProps {
   id: string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DiscardDialog } from '@/components/alerts/DiscardDialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { TypedSearchField } from '@/components/search/TypedSearchField';
 import { VehicleFields } from '@/components/search/VehicleFields';
 import { ActionButton } from '@/components/ui/ActionButton';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useDiscardGuard, type DiscardQuestion } from '@/hooks/alerts/useDiscardGuard';
+import { useDiscardGuard, type DiscardQuestion } from '@/hooks/ui/useDiscardGuard';
 import { useTypedSearch, type TypedSearch } from '@/hooks/search/useTypedSearch';
 import { saveMyCar } from '@/store/myCars/myCarStore';
 import { fillSearchForm, useSearchFormStore } from '@/store/search/searchFormStore';

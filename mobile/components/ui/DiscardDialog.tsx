@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
-import { Panel } from '@/components/ui/Panel';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Panel } from './Panel';
 import { GAP } from '@/constants/theme';
-import type { DiscardQuestion } from '@/hooks/alerts/useDiscardGuard';
+import type { DiscardQuestion } from '@/hooks/ui/useDiscardGuard';
 import { usePalette } from '@/hooks/ui/usePalette';
 
 const TITLE = 'Discard your changes?';

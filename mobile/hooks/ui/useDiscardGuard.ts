@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useBrowserLeaveGuard } from './useBrowserLeaveGuard';
-import { useCloseWhenCovered } from '@/hooks/ui/useCloseWhenCovered';
+import { useCloseWhenCovered } from './useCloseWhenCovered';
 
 export interface DiscardQuestion {
   discard: () => void;
