@@ -62,7 +62,7 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 
-/** The text colour and the tint that it sits on, for pills and notices. */
+/** The text color and the tint that it sits on, for pills and notices. */
 export const TONES = {
   neutral: { text: 'inkSoft', tint: 'neutralTint' },
   brand: { text: 'brandText', tint: 'brandTint' },

@@ -5,18 +5,18 @@ import { Notice } from '@/components/ui/Notice';
 import type { PositionFailure } from '@/services/location/devicePosition';
 
 const WORDS: Record<PositionFailure, { title: string; text: string }> = {
-  denied: { title: 'Location was not allowed', text: 'Enter a city or postcode instead.' },
+  denied: { title: 'Location was not allowed', text: 'Enter a city, ZIP or postal code instead.' },
   blocked: {
     title: 'Location is blocked for this app',
-    text: `Allow it in your ${Platform.OS === 'web' ? 'browser' : 'phone'}'s settings, or enter a city or postcode.`,
+    text: `Allow it in your ${Platform.OS === 'web' ? 'browser' : 'phone'}'s settings, or enter a city, ZIP or postal code.`,
   },
   servicesOff: {
     title: 'Location services are off',
-    text: 'Turn them on, or enter a city or postcode.',
+    text: 'Turn them on, or enter a city, ZIP or postal code.',
   },
   noFix: {
     title: 'Your position could not be found',
-    text: 'Try again in the open, or enter a city or postcode.',
+    text: 'Try again in the open, or enter a city, ZIP or postal code.',
   },
 };
 

@@ -8,7 +8,7 @@ import { AppProviders } from './AppProviders';
 export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <AppProviders>
-      <ScrollView role="main" contentContainerStyle={styles.centred}>
+      <ScrollView role="main" contentContainerStyle={styles.centered}>
         <StatusView
           heading={1}
           icon="construct-outline"
@@ -21,4 +21,4 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

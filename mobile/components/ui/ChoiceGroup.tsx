@@ -11,7 +11,7 @@ interface ChoiceGroupProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A labelled choice of one among a few. */
+/** A labeled choice of one among a few. */
 export function ChoiceGroup<Value>({
   label,
   choices,

@@ -31,11 +31,11 @@ export function StatusView({
       <View style={[styles.disc, { backgroundColor: usePalette().brandTint }]}>
         <Glyph name={icon} size={36} color="brandText" />
       </View>
-      <AppText variant="section" heading={heading} style={styles.centred}>
+      <AppText variant="section" heading={heading} style={styles.centered}>
         {title}
       </AppText>
       {detail !== undefined && (
-        <AppText color="inkMuted" style={styles.centred}>
+        <AppText color="inkMuted" style={styles.centered}>
           {detail}
         </AppText>
       )}
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     marginBottom: GAP.sm,
     borderRadius: CORNER.pill,
   },
-  centred: { textAlign: 'center', maxWidth: '100%' },
+  centered: { textAlign: 'center', maxWidth: '100%' },
   action: { maxWidth: '100%', marginTop: GAP.sm },
 });

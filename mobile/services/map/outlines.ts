@@ -37,10 +37,10 @@ function shapes(topology: Topology, name: string, except: readonly unknown[] = [
     .map(toTrace);
 }
 
-type Neighbours = (a: GeometryObject, b: GeometryObject) => boolean;
+type Neighbors = (a: GeometryObject, b: GeometryObject) => boolean;
 
 /** The lines that two shapes share, each once. */
-function borders(topology: Topology, name: string, keep: Neighbours = () => true): Trace[] {
+function borders(topology: Topology, name: string, keep: Neighbors = () => true): Trace[] {
   const lines = mesh(topology, layer(topology, name), (a, b) => a !== b && keep(a, b));
   return linesOf(lines).map(toTrace);
 }
@@ -49,7 +49,7 @@ const isCanadian = ({ properties }: GeometryObject): boolean =>
   (properties as { gu: string }).gu === 'CAN';
 
 /**
- * The US from the Census Bureau's boundaries, which are the finer. Its neighbours, lakes and
+ * The US from the Census Bureau's boundaries, which are the finer. Its neighbors, lakes and
  * rivers from Natural Earth. Both are in the public domain.
  */
 export function traceOutlines(): Outlines {
