@@ -14,6 +14,12 @@ export const MY_CAR_TOURS: Tours = {
     await keepCar(page, '99-06 silverado 4x4');
     await button(page, 'Both cars').click();
     await scene('search, my cars', button(page, /^Daily: /));
+    await button(page, 'Search').click();
+    await button(page, 'By yard').click();
+    await button(page, 'Back').click();
+    await page.context().setOffline(true);
+    await scene('search, offline with a list by yard', button(page, 'Open your last list by yard'));
+    await page.context().setOffline(false);
     await button(page, 'Add another vehicle').click();
     await scene('search, another vehicle', button(page, 'Another vehicle'));
     await button(page, 'Edit My cars').click();

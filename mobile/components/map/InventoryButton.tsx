@@ -8,7 +8,7 @@ import { useStartSearch } from '@/hooks/search/useStartSearch';
 import { useNow } from '@/hooks/shell/useNow';
 import { useSearchStore } from '@/store/search/searchStore';
 import type { MapYard } from '@/utils/map/mapYards';
-import { openSearchFor } from '@/utils/map/openSearches';
+import { openSearchFor } from '@/utils/search/recentSearches';
 import { criteriaFor } from '@/utils/search/criteria';
 
 interface InventoryButtonProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useCodeChunk } from '@/hooks/shell/useCodeChunk';
 import { codeChunk } from '@/services/codeChunk';
-import { BackToCar } from './BackToCar';
+import { BackToVehicle } from './BackToVehicle';
 
 const mapCode = codeChunk(() => import('./YardMap'));
 
@@ -13,7 +13,7 @@ export function MapScreen(): ReactElement {
   return (
     <ScreenFrame
       title="Map"
-      actions={<BackToCar />}
+      actions={<BackToVehicle />}
       loading
       failure={failure}
       onRetry={mapCode.load}

@@ -4,8 +4,9 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { CORNER, GAP } from '@/constants/theme';
+import { useYards } from '@/hooks/location/useYards';
 import { usePalette } from '@/hooks/ui/usePalette';
-import { describeCriteria, describeYardScope } from '@/utils/search/criteria';
+import { describeCriteria, nameYardScope } from '@/utils/search/criteria';
 import { RangeTally, type RangeTallyProps } from './RangeTally';
 import type { MapEngine } from './useMapEngine';
 
@@ -16,8 +17,9 @@ interface RangeHeaderProps extends RangeTallyProps {
 /** Floats over the map: what is in range, of which search, and any failure to draw. */
 export function RangeHeader({ engine, ...tally }: RangeHeaderProps): ReactElement {
   const palette = usePalette();
+  const { byId } = useYards();
   const { criteria, isAll, toggle } = tally.search;
-  const scope = criteria.yard_ids.length > 0 ? ` at ${describeYardScope(criteria.yard_ids)}` : '';
+  const scope = criteria.yard_ids.length > 0 ? ` at ${nameYardScope(criteria.yard_ids, byId)}` : '';
   return (
     <View style={[styles.card, { backgroundColor: palette.card, borderColor: palette.mapBorder }]}>
       <View style={styles.counts}>

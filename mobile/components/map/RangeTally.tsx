@@ -39,8 +39,10 @@ export function RangeTally(props: RangeTallyProps): ReactElement {
   const hasMatches = useLocationStore(({ radiusKm }) => tallyRange(entries, radiusKm).matching > 0);
   const open = (): void => {
     restRadius();
-    if (search.openId) router.navigate(`/results/${search.openId}?range=1`);
-    else start({ kind: 'search', criteria: search.criteria });
+    if (search.openId) return router.navigate(`/results/${search.openId}?range=1`);
+    // A search at chosen yards would otherwise start with no distance limit.
+    const filters = { max_distance: hasRange ? useLocationStore.getState().radiusKm : null };
+    start({ kind: 'search', criteria: search.criteria, filters });
   };
   const note = cost === undefined ? 'Show them' : `Show them · ${search.openId ? 'Free' : cost}`;
 

@@ -6,7 +6,7 @@ import { useLocationLifecycle } from '@/hooks/location/useLocationLifecycle';
 import { useMapFocus } from '@/hooks/map/useMapFocus';
 import { useMapYards } from '@/hooks/map/useMapYards';
 import { useLocationStore } from '@/store/location/locationStore';
-import { BackToCar } from './BackToCar';
+import { BackToVehicle } from './BackToVehicle';
 import { MapButton } from './MapButton';
 import { MapLayout } from './MapLayout';
 import { RangeHeader } from './RangeHeader';
@@ -21,7 +21,7 @@ export function YardMap(): ReactElement {
   const { frame, selectedIds, pressPin, openYard, showRange } = useMapFocus(entries);
   const { Canvas, onFailure, ...engine } = useMapEngine();
 
-  const header = { title: 'Map', actions: <BackToCar /> };
+  const header = { title: 'Map', actions: <BackToVehicle /> };
   if (!entries) return <ScreenFrame {...header} loading failure={failure} onRetry={retry} />;
   return (
     <ScreenFrame {...header} scroll={false} wide>

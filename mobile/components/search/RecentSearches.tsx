@@ -5,6 +5,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/Panel';
 import { GAP, textWidth } from '@/constants/theme';
+import { useCanReopen } from '@/hooks/search/useOpenSearch';
 import { useNow } from '@/hooks/shell/useNow';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useYards } from '@/hooks/location/useYards';
@@ -13,7 +14,7 @@ import { useSearchStore } from '@/store/search/searchStore';
 import { nameYardScope, type SearchCriteria } from '@/utils/search/criteria';
 import { describeChoice } from '@/utils/search/vehicleChoice';
 import { findMyCar } from '@/utils/myCars/myCar';
-import { isSearchOpen, recentSearches } from '@/utils/search/recentSearches';
+import { recentSearches } from '@/utils/search/recentSearches';
 
 interface RecentSearchesProps {
   onPick: (criteria: SearchCriteria) => void;
@@ -23,6 +24,7 @@ interface RecentSearchesProps {
 export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement | null {
   const { hairline } = usePalette();
   const now = useNow();
+  const canReopen = useCanReopen();
   const { byId } = useYards();
   const searches = useSearchStore((state) => state.searches);
   const myCars = useMyCarStore((state) => state.cars);
@@ -32,7 +34,7 @@ export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement | 
     <Panel title="Recent searches">
       <View>
         {recent.map((search) => {
-          const cars = search.criteria.vehicles
+          const vehicles = search.criteria.vehicles
             .map((choice) => findMyCar(myCars, choice)?.name || describeChoice(choice))
             .join(' + ');
           const scope = nameYardScope(search.criteria.yard_ids, byId);
@@ -40,17 +42,17 @@ export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement | 
             <View key={search.id} style={[styles.line, { borderTopColor: hairline }]}>
               <OptionRow
                 icon="time-outline"
-                label={cars}
+                label={vehicles}
                 detail={scope}
                 accessibilityHint="Fills in the form"
                 onPress={() => onPick(search.criteria)}
                 style={styles.search}
               />
-              {isSearchOpen(search, now) && (
+              {canReopen(search) && (
                 <ActionButton
                   variant="plain"
                   label="Reopen"
-                  aria-label={`Reopen ${cars}, ${scope}`}
+                  aria-label={`Reopen ${vehicles}, ${scope}`}
                   onPress={() => router.navigate(`/results/${search.id}`)}
                 />
               )}

@@ -7,7 +7,9 @@ import { FailureView } from '@/components/ui/FailureView';
 import { GAP } from '@/constants/theme';
 import { useSearchesLeft } from '@/hooks/limits/useSearchesLeft';
 import type { SearchForm } from '@/hooks/search/useSearchForm';
+import { useOffline } from '@/hooks/shell/useOffline';
 import { distinctVehicles } from '@/utils/search/formVehicles';
+import { LastYardViewButton } from './LastYardViewButton';
 
 interface SearchFooterProps {
   form: SearchForm;
@@ -16,12 +18,14 @@ interface SearchFooterProps {
 export function SearchFooter({ form }: SearchFooterProps): ReactElement {
   const { failure, yearsReversed, submit } = form;
   const isLimited = useSearchesLeft() !== null;
+  const offline = useOffline();
   // Text in the box may yet change the vehicles and their years.
   const typing = form.typed.text !== '';
   const count = distinctVehicles(form.criteria.vehicles).length;
   return (
     <>
       {failure ? <FailureView compact failure={failure} onRetry={submit} /> : null}
+      {(offline || failure !== null) && <LastYardViewButton />}
       {yearsReversed && (
         <AppText variant="label" color="dangerText">
           Check the years.

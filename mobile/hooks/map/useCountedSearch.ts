@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useNow } from '@/hooks/shell/useNow';
 import { countedSearch, useSearchStore } from '@/store/search/searchStore';
 import { BLANK_CRITERIA, isBlank, type SearchCriteria } from '@/utils/search/criteria';
-import { openSearchFor } from '@/utils/map/openSearches';
+import { openSearchFor } from '@/utils/search/recentSearches';
 
 export interface CountedSearch {
   criteria: SearchCriteria;

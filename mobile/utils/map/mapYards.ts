@@ -8,7 +8,7 @@ export interface MapYard {
   km: number | null;
   /** Null for a yard that the search left out. */
   matching: number | null;
-  /** How many of the matching cars are new. */
+  /** How many of the matching vehicles are new. */
   newCount: number;
   total: number;
 }
@@ -54,12 +54,13 @@ export function reachWithin(entries: readonly MapYard[], radiusKm: number): numb
   );
 }
 
+/** A yard that the search left out is not counted, since it may hold a match. */
 export function tallyRange(entries: readonly MapYard[], radiusKm: number): RangeTally {
   const tally = { yards: 0, matching: 0 };
   for (const entry of entries) {
-    if (!isWithin(entry, radiusKm)) continue;
+    if (entry.matching === null || !isWithin(entry, radiusKm)) continue;
     tally.yards += 1;
-    tally.matching += entry.matching ?? 0;
+    tally.matching += entry.matching;
   }
   return tally;
 }
@@ -79,10 +80,8 @@ export function pinFace(
   radiusKm: number,
 ): { inRange: boolean; count: number | null } {
   const inside = entries.filter((entry) => isWithin(entry, radiusKm));
-  const counted = inside.length > 0 ? inside : entries;
-  const wasSearched = counted.some(({ matching }) => matching !== null);
-  const count = wasSearched ? tallyRange(counted, Infinity).matching : null;
-  return { inRange: inside.length > 0, count };
+  const { yards, matching } = tallyRange(inside.length > 0 ? inside : entries, Infinity);
+  return { inRange: inside.length > 0, count: yards > 0 ? matching : null };
 }
 
 /** The nearest yard with a match, when none is in range. */

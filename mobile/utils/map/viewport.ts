@@ -26,7 +26,7 @@ export interface Viewport extends Spot, Size {
   scale: number;
 }
 
-/** Scales a picture about its centre, then shifts it. */
+/** Scales a picture about its center, then shifts it. */
 export interface Move extends Spot {
   scale: number;
 }
@@ -36,7 +36,7 @@ const NO_MOVE: Move = { x: 0, y: 0, scale: 1 };
 const MIN_SCALE = 900;
 const MAX_SCALE = 2 ** 22;
 const MAX_LATITUDE = 85;
-/** The view's centre stays over North America, which is all that the outlines cover. */
+/** The view's center stays over North America, which is all that the outlines cover. */
 const ROAMING = { left: 0, right: 0.38, top: 0.15, bottom: 0.48 };
 
 export function clamp(value: number, min: number, max: number): number {

@@ -18,9 +18,21 @@ export function isSearchOpen({ started_at }: PastSearch, now: number): boolean {
   return Math.abs(now - started_at) < DAY_MS;
 }
 
+/** The latest search for these criteria whose results can still be opened for free. */
+export function openSearchFor<Search extends PastSearch>(
+  searches: readonly Search[],
+  criteria: SearchCriteria,
+  now: number,
+): Search | undefined {
+  const key = criteriaKey(criteria);
+  return searches.find(
+    (search) => isSearchOpen(search, now) && criteriaKey(search.criteria) === key,
+  );
+}
+
 /**
  * The latest run of the last few different searches, with room for all that a free user can have
- * open. One that names no car is worth a line only while its results are open.
+ * open. One that names no vehicle is worth a line only while its results are open.
  */
 export function recentSearches<Search extends PastSearch>(
   searches: readonly Search[],
