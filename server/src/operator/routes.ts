@@ -69,7 +69,7 @@ export function operatorRoutes(
 
   app.register(snapshotRoute, { db, runJob });
 
-  app.post('/attempts', { schema: { body: failedAttemptSchema } }, async ({ body }) => {
+  app.post('/attempts', { bodyLimit, schema: { body: failedAttemptSchema } }, async ({ body }) => {
     await recordFailure(db, body);
     const { items } = await listYards(db);
     return { items: items.filter(({ id }) => body.yard_ids.includes(id)) };

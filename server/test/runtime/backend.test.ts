@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openBackend } from '../../src/backend';
@@ -49,6 +50,7 @@ function testTheThread(newUrl: () => Promise<string | undefined>) {
       code: 'bad_request',
       message: expect.stringContaining('listing 1, year'),
     });
+    expect((await send(Array(50_001).fill({}))).json().error.message).toContain('at most 50000');
     const alias = { listedMake: 'FORD', listedModel: 'TAURUS', make: 'Honda', model: 'Fit' };
     expect((await operate('/aliases', alias)).json()).toMatchObject({ renamed: 30 });
     expect((await api.page({ make: 'Honda' })).total).toBe(30);
@@ -83,6 +85,21 @@ test('searches go on when the embedded database fails while the index reads it',
   await announceChange(db);
   expect((await api.page()).total).toBe(30);
   await sql`alter table away rename to aliases`.execute(db);
+});
+
+test('a failed import of hundreds of yards can be recorded', async () => {
+  const db = await freshEmbedded();
+  const yard = await newYard(db);
+  const { app } = await openApi(db);
+  const yard_ids = [yard.id, ...Array.from({ length: 600 }, () => randomUUID())];
+  const body = { yard_ids, reason: 'cut short' };
+  await app.inject({
+    method: 'POST',
+    url: '/operator/attempts',
+    headers: bearer(OPERATOR_TOKEN),
+    body,
+  });
+  expect(await yard.row()).toMatchObject({ last_refusal: 'cut short' });
 });
 
 test('counts are answered while the embedded database is held, and outlast a stop', async () => {
