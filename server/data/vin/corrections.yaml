@@ -44,6 +44,8 @@ Chevrolet, GMC, Cadillac, Hummer:
       engine_code: LQ9,
     }
   - { vin: '[1-5]G[A-Z].[CK]..D', years: 2006-2007, engine_liters: 6.6, cylinders: 8, fuel: Diesel }
+  # The Colorado's 3.5 is the one that is no V6.
+  - { vin: '[15]G[A-Z].[NST]..6', years: 2004-2006, engine_liters: 3.5, cylinders: 5 }
 Saturn:
   - {
       models: Vue,
@@ -101,6 +103,10 @@ Ford, Mercury:
 Nissan:
   - { models: Sentra, years: 2007-2012, vin: 3N1AB6, engine_liters: 2.0, engine_code: MR20DE }
   - { models: Sentra, years: 2000-2006, vin: 3N1CB5, engine_liters: 1.8, engine_code: QG18DE }
+Lexus:
+  # Toyota's other engines of these sizes have two cylinders fewer.
+  - { models: IS, years: 2006-2015, vin: 'JTH.[FK]', engine_liters: 2.5, cylinders: 6 }
+  - { models: 'GS 400, LS 400, SC 400', cylinders: 8 }
 Honda:
   # Where vPIC has no engine code either, the chassis code tells the size.
   - { vin: '...ES9', years: 2003-2005, engine_liters: 1.3, fuel: Hybrid }
@@ -113,6 +119,9 @@ Mini:
 BMW:
   - { models: '330i, 530i', years: 2001-2007, engine_liters: 3.0 }
   - { models: '325i, 525i', years: 1987-2005, engine_liters: 2.5 }
+Mercedes-Benz:
+  # vPIC files some wagons as sedans. The fifth character is the body.
+  - { years: 1996-2016, vin: 'WD[BD][HJRU]H', body: Wagon }
 Subaru:
   # vPIC files the early Outbacks as Legacys.
   - { models: Legacy, years: 1996-2004, vin: '4S3B(?:G68|H6[6-8]|H8|E68|E8)', model: Outback }

@@ -56,7 +56,16 @@ describe('a whole VIN', () => {
     expect(decode(start, year)?.model).toBe(model);
   });
 
+  it('tells a Mercedes wagon from the sedan', () => {
+    const bodies = ['WDBUH83J', 'WDBUF83J'].map((start) => decode(start, 2004)?.body);
+    expect(bodies).toEqual(['Wagon', 'Sedan']);
+  });
+
   it.each([
+    ['cylinders of another engine', '5UXXW5C5', 2015, 3, 6, 'Gasoline'],
+    ['a six where the maker has a four of that size', 'JTHBF5C2', 2011, 2.5, 6, 'Gasoline'],
+    ['a six where the maker has a five', '1GNDV23L', 2005, 3.5, 6, 'Gasoline'],
+    ['that five', '1GCDT136', 2005, 3.5, 5, 'Gasoline'],
     ['a size of another model', '5GZCZ53B', 2003, 3, 6, 'Gasoline'],
     ['a letter with two meanings', '1GCEK19Z', 2007, 5.3, 8, 'Gasoline'],
     ['a diesel filed as a small engine', '1GCHK23D', 2006, 6.6, 8, 'Diesel'],
