@@ -1,10 +1,12 @@
 import { mkdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import { announceChange } from './db/changes';
 import { lockFolder } from './db/folderLock';
 import { databaseOn, migrate, openDatabase } from './db/open';
 import type { Database } from './db/tables';
+import { prepareSuggestions } from './suggest';
 import { BufferedUsage } from './usage/buffered';
 import { storedUsage, type UsageCounts } from './usage/counts';
 import type { RunJob } from './worker/jobs';
@@ -20,8 +22,15 @@ export interface Backend {
   close(): Promise<void>;
 }
 
+/** Reads the files that a first search would wait for. A thread that is starting starts first. */
+async function readDataFiles(): Promise<void> {
+  await nextTurn();
+  prepareSuggestions();
+}
+
 async function openPostgres(url: string): Promise<Backend> {
   const db = await openDatabase({ url });
+  await readDataFiles();
   const supervisor = new Supervisor({ url });
   return {
     db,
@@ -58,7 +67,7 @@ async function openEmbedded(folder: string): Promise<Backend> {
   const db = databaseOn(poolThrough(supervisor));
   const usage = new BufferedUsage(db);
   try {
-    await migrate(db, `The database in ${folder}`);
+    await Promise.all([migrate(db, `The database in ${folder}`), readDataFiles()]);
     await usage.read();
   } catch (error) {
     await supervisor.end();
