@@ -9,6 +9,7 @@ import { GAP, textWidth } from '@/constants/theme';
 import { useYardDistance } from '@/hooks/location/useYardDistance';
 import type { Results } from '@/hooks/results/useResults';
 import { openDirections } from '@/services/location/directions';
+import { MOST_VEHICLES_BY_YARD } from '@/store/results/resultList';
 import { yardName } from '@/utils/location/yardName';
 import { filtersAtYard } from '@/utils/results/filters';
 import { sideListHref } from '@/utils/results/links';
@@ -26,6 +27,8 @@ export function AllByRowButton({ results, group }: YardGroupProps): ReactElement
   const { yard, counts, vehicles } = group;
   const { id, filters } = results.list;
   if (vehicles.length >= counts.count) return null;
+  // A view by yard is stored for use with no signal, but only a list can be of any length.
+  const view = counts.count <= MOST_VEHICLES_BY_YARD ? 'yards' : 'list';
   const label = `All ${countOf(counts.count, 'car')} by row`;
   return (
     <ActionButton
@@ -33,7 +36,7 @@ export function AllByRowButton({ results, group }: YardGroupProps): ReactElement
       icon="list-outline"
       label={label}
       aria-label={`${label} at ${yardName(yard)}`}
-      onPress={() => router.push(sideListHref(id, filtersAtYard(filters, yard.id)))}
+      onPress={() => router.push(sideListHref(id, { ...filtersAtYard(filters, yard.id), view }))}
       style={styles.action}
     />
   );

@@ -22,10 +22,16 @@ import { FoldRow } from './FoldRow';
 interface AttributeSectionProps {
   choice: VehicleChoice;
   onChange: (change: Partial<VehicleChoice>) => void;
+  /** Whether a vehicle whose attribute is not known will be shown. */
+  withUnknown: boolean;
 }
 
 /** One folded field for each attribute in the contract's table, and the beginning of a VIN. */
-export function AttributeSection({ choice, onChange }: AttributeSectionProps): ReactElement {
+export function AttributeSection({
+  choice,
+  onChange,
+  withUnknown,
+}: AttributeSectionProps): ReactElement {
   const { hairline } = usePalette();
   const [open, setOpen] = useState(false);
   const summary = describeAttributes(choice.attributes).join(' · ');
@@ -80,9 +86,9 @@ export function AttributeSection({ choice, onChange }: AttributeSectionProps): R
               />
             ))}
             <AppText variant="small" color="inkMuted">
-              {choice.model === null
-                ? 'With no model chosen, only cars known to match are listed.'
-                : 'A car with no VIN may still match, so it is listed too, and marked.'}
+              {withUnknown
+                ? 'A car with no VIN may still match, so it is listed too, and marked.'
+                : 'With no model chosen, only cars known to match are listed.'}
             </AppText>
           </View>
         )}

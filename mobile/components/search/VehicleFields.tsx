@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { VehicleChoice } from '@/utils/search/vehicleChoice';
+import { allowsUnknown, type VehicleChoice } from '@/utils/search/vehicleChoice';
 import { AttributeSection } from './AttributeSection';
 import { FieldPair } from './FieldPair';
 import { GenerationFields } from './GenerationFields';
@@ -54,7 +54,11 @@ export function VehicleFields({
       />
       <YearRangePicker years={choice} onChange={onChange} />
       <GenerationFields choice={choice} onChange={onChange} />
-      <AttributeSection choice={choice} onChange={onChange} />
+      <AttributeSection
+        choice={choice}
+        onChange={onChange}
+        withUnknown={purpose === 'alert' || allowsUnknown(choice)}
+      />
     </>
   );
 }

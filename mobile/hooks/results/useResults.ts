@@ -64,7 +64,10 @@ export function useResults(search: SearchRecord, setFilters: SetFilters): Result
   const { criteria } = search;
   const filters = useMemo(() => usableFilters(search.filters, place), [search.filters, place]);
   const shown = useMemo(() => shownChoices(criteria, filters), [criteria, filters]);
-  const vehicleNames = useMemo(() => shortNames(criteria.vehicles, myCars), [criteria, myCars]);
+  const vehicleNames = useMemo(
+    () => shortNames(criteria.vehicles, filters.own_attributes, myCars),
+    [criteria, filters, myCars],
+  );
   const list = { ...search, filters, place };
   const pages = useListPages(list);
   const hasAged = useHasAged(list, pages, yards.byId, now);

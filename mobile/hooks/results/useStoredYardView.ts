@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { showToast } from '@/services/toast';
 import { asPages, LISTS_KEY, type ListPages } from '@/store/results/listCache';
@@ -12,12 +13,14 @@ export function useStoredYardView(
 ): ListPages | undefined {
   const isByYard = list.filters.view === 'yards';
   const key = yardViewKey(list);
+  // Stored again on the way back, so that the yards opened from a view do not crowd it out.
+  const focused = useIsFocused();
   useEffect(() => {
-    if (!isByYard || !fetched) return;
+    if (!isByYard || !fetched || !focused) return;
     storeYardView(key, fetched).catch(() =>
       showToast('This list could not be kept for offline use'),
     );
-  }, [isByYard, key, fetched]);
+  }, [isByYard, key, fetched, focused]);
 
   const { data } = useQuery({
     queryKey: [LISTS_KEY, list.id, 'stored', key],

@@ -16,7 +16,7 @@ import type { SearchCriteria } from '@/utils/search/criteria';
 import { waitAtMost } from '@/utils/waitAtMost';
 
 /** The view by yard fetches this many at once. Its counts cover the rest, which are a tap away. */
-const MOST_VEHICLES_BY_YARD = 500;
+export const MOST_VEHICLES_BY_YARD = 500;
 const YARDS_WAIT_MS = 300;
 
 /** A search under one set of filters. */

@@ -37,7 +37,14 @@ async function fetchAndCommit(request: SearchRequest, signal?: AbortSignal): Pro
   // A yard that turns out to be empty or closed has no inventory to pay for.
   const counted = !isPremiumNow() && (kind === 'search' || page.total > 0);
   cacheNewSearch(list, page);
-  const record = { id, kind, criteria, filters, started_at: currentTime(), head_seq: page.head_seq };
+  const record = {
+    id,
+    kind,
+    criteria,
+    filters,
+    started_at: currentTime(),
+    head_seq: page.head_seq,
+  };
   const saved = recordSearch(record, counted ? day : null);
   if (counted) void saved.then(() => syncUsage(day));
   return id;

@@ -4,7 +4,7 @@ import { alertOffers } from '@/utils/results/alertOffers';
 import { attributeGroups, commonestValues } from '@/utils/results/attributeChoices';
 import { activeFilters } from '@/utils/results/filterChips';
 import { NO_FILTERS, resultFiltersSchema, searchedFilters } from '@/utils/results/filters';
-import { describeUpdate, scopeLine } from '@/utils/results/headline';
+import { describeUpdate, listTitle, scopeLine } from '@/utils/results/headline';
 import { sideListFilters } from '@/utils/results/links';
 import { toVehicleQuery } from '@/utils/results/query';
 import { isUnseen, shownChoices } from '@/utils/results/shownVehicles';
@@ -118,11 +118,25 @@ test('an arrival is unseen by the last search for the vehicle that found it', ()
 test('each vehicle has the shortest name that tells it apart', () => {
   const civic = (year) => choice({ ...COUPE, year_from: year, year_to: year });
   const myCars = [{ name: 'Work truck', choice: SILVERADO }];
-  expect(shortNames([COUPE, SILVERADO, ANY_V8], myCars)).toEqual(['Civic', 'Work truck', '5.3L']);
-  expect(shortNames([civic(1998), civic(2004)], [])).toEqual([
+  expect(shortNames([COUPE, SILVERADO, ANY_V8], [], myCars)).toEqual([
+    'Civic',
+    'Work truck',
+    '5.3L',
+  ]);
+  expect(shortNames([COUPE, ANY_V8], [{}, {}], [])).toEqual(['Civic', 'All vehicles']);
+  expect(shortNames([civic(1998), civic(2004)], [], [])).toEqual([
     '1998 Honda Civic',
     '2004 Honda Civic',
   ]);
+});
+
+test('a search by attribute alone is named by it, once', () => {
+  const alone = several(ANY_V8);
+  expect(listTitle(shownChoices(alone, searchedFilters(alone)), [])).toBe('Any vehicle · 5.3L');
+  expect(listTitle(shownChoices(alone, NO_FILTERS), [])).toBe('All vehicles');
+  const words = { yards: {}, unit: 'mi', vehicleNames: ['Civic', '5.3L'] } as const;
+  const chips = activeFilters(searchedFilters(several(COUPE, ANY_V8)), words);
+  expect(chips.map(({ label }) => label)).toEqual(['Civic: Coupe', '5.3L']);
 });
 
 test('an attribute is offered when it tells vehicles apart, or is filtered', () => {
@@ -217,11 +231,18 @@ describe('an alert from a list', () => {
     });
   });
 
-  test('says that it reports the unknown, which the list hides', () => {
-    expect(offers(several(COUPE), { with_unknown: false })[0].caveats).toEqual([
-      'The alert will also report cars whose body is not known.',
-    ]);
-  });
+  const ALSO = 'The alert will also report cars whose body is not known.';
+  test.each([
+    ['Civic', false, [ALSO]],
+    ['Civic', null, []],
+    [null, null, [ALSO]],
+    [null, true, []],
+  ])(
+    'says that it reports the unknown where the list hides them: %#',
+    (model, with_unknown, said) => {
+      expect(offers(several({ ...COUPE, model }), { with_unknown })[0].caveats).toEqual(said);
+    },
+  );
 
   test('is offered for each vehicle that has a make', () => {
     expect(offers(several(COUPE, ANY_V8, SILVERADO), {}).map(({ criteria }) => criteria)).toEqual([

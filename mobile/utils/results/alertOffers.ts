@@ -4,7 +4,7 @@ import { criteriaFor, type SearchCriteria } from '@/utils/search/criteria';
 import { filteredNames, nameSubjects } from '@/utils/vehicle/fit';
 import { formatCount } from '@/utils/wording';
 import { shownYardIds, type ResultFilters } from './filters';
-import { shownChoices } from './shownVehicles';
+import { passesUnknown, shownChoices } from './shownVehicles';
 
 export interface AlertOffer {
   criteria: SearchCriteria;
@@ -46,14 +46,14 @@ export function alertOffers(
 ): AlertOffer[] {
   const chosen = shownYardIds(criteria, filters) ?? [];
   const yards = watchedYards(chosen, filters.max_distance, surroundings);
-  return shownChoices(criteria, filters).flatMap(({ choice }) => {
+  return shownChoices(criteria, filters).flatMap((shown) => {
+    const { choice } = shown;
     if (choice.make === null) return [];
     const subjects = nameSubjects(filteredNames(choice.attributes), 'or');
-    const reportsUnknown = choice.model !== null;
     const unknown =
       subjects !== '' &&
-      filters.with_unknown === !reportsUnknown &&
-      `The alert will ${reportsUnknown ? 'also report' : 'leave out'} cars whose ${subjects} is not known.`;
+      !passesUnknown(filters, [shown]) &&
+      `The alert will also report cars whose ${subjects} is not known.`;
     const caveats = [yards.caveat, unknown].filter((each) => typeof each === 'string');
     return { criteria: criteriaFor(choice, yards.ids), caveats };
   });

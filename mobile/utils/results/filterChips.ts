@@ -44,12 +44,15 @@ function attributeFilters(
   owner?: string,
 ): ActiveFilter[] {
   const prefix = owner === undefined ? '' : `${owner}: `;
-  return filteredNames(attributes).map((name) => ({
-    key: prefix + name,
-    label: prefix + describeValues(name, attributes[name] ?? []),
-    offer: `${prefix}Drop the ${ATTRIBUTES[name].label.toLowerCase()} filter`,
-    removal: toRemoval(withValues(attributes, name, [])),
-  }));
+  return filteredNames(attributes).map((name) => {
+    const values = describeValues(name, attributes[name] ?? []);
+    return {
+      key: prefix + name,
+      label: values === owner ? values : prefix + values,
+      offer: `${prefix}Drop the ${ATTRIBUTES[name].label.toLowerCase()} filter`,
+      removal: toRemoval(withValues(attributes, name, [])),
+    };
+  });
 }
 
 function ownAttributeFilters(filters: ResultFilters, names: readonly string[]): ActiveFilter[] {

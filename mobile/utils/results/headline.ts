@@ -1,7 +1,7 @@
 import type { VehicleSummary } from '@junkyard/contract';
 import { formatDistance, type DistanceUnit } from '@/utils/location/units';
 import { describeYardScope, type SearchCriteria } from '@/utils/search/criteria';
-import { describeChoice } from '@/utils/search/vehicleChoice';
+import { describeChoice, isAnyVehicle, nameChoice } from '@/utils/search/vehicleChoice';
 import { countOf, formatCount } from '@/utils/wording';
 import type { ResultFilters } from './filters';
 import { shownChoices, type ShownChoices } from './shownVehicles';
@@ -9,10 +9,14 @@ import { SORT_LABELS } from './sorts';
 
 const LONGEST_JOINED_TITLE = 50;
 
-/** "2004 Honda Civic", "Civic + Silverado". What a filter can take off is left to its chip. */
+/** "2004 Honda Civic", "Civic + Silverado". Filters are left to their chips, if it has a name. */
 export function listTitle(shown: ShownChoices, vehicleNames: readonly string[]): string {
   if (shown.length === 1) {
-    return describeChoice({ ...shown[0].choice, attributes: {}, related: false });
+    const [{ choice }] = shown;
+    const unfiltered = { ...choice, attributes: {}, related: false };
+    if (!isAnyVehicle(unfiltered)) return describeChoice(unfiltered);
+    const title = describeChoice(choice);
+    return title.length <= LONGEST_JOINED_TITLE ? title : nameChoice(choice);
   }
   const names = vehicleNames.join(' + ');
   return names.length <= LONGEST_JOINED_TITLE

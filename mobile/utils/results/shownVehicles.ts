@@ -1,6 +1,6 @@
 import type { Vehicle } from '@junkyard/contract';
 import type { SearchCriteria } from '@/utils/search/criteria';
-import type { VehicleChoice } from '@/utils/search/vehicleChoice';
+import { allowsUnknown, type VehicleChoice } from '@/utils/search/vehicleChoice';
 import { fitMarks } from '@/utils/vehicle/fit';
 import { shownYardIds, type ResultFilters } from './filters';
 
@@ -39,9 +39,8 @@ export function shownCriteria(criteria: SearchCriteria, filters: ResultFilters):
   };
 }
 
-/** A Civic of unknown body may be the coupe. With no model, the unknown would bury the known. */
 export function passesUnknown(filters: ResultFilters, choices: readonly ShownChoice[]): boolean {
-  return filters.with_unknown ?? choices.some(({ choice }) => choice.model !== null);
+  return filters.with_unknown ?? choices.some(({ choice }) => allowsUnknown(choice));
 }
 
 function matchedChoices(shown: ShownChoices, { choices }: Vehicle): ShownChoice[] {

@@ -1,3 +1,4 @@
+import type { AttributeFilters } from '@junkyard/contract';
 import { findMyCar, type MyCar } from '@/utils/myCars/myCar';
 import {
   describeChoice,
@@ -6,8 +7,19 @@ import {
   type VehicleChoice,
 } from '@/utils/search/vehicleChoice';
 
-/** For each searched vehicle, the shortest name that tells it from the others: "Civic". */
-export function shortNames(choices: readonly VehicleChoice[], myCars: readonly MyCar[]): string[] {
+/**
+ * For each searched vehicle, the shortest name that tells it from the others: "Civic". It follows
+ * the vehicle's own filters, so "5.3L" never names a list that holds any engine.
+ */
+export function shortNames(
+  searched: readonly VehicleChoice[],
+  ownAttributes: readonly AttributeFilters[],
+  myCars: readonly MyCar[],
+): string[] {
+  const choices = searched.map((choice, index) => ({
+    ...choice,
+    attributes: ownAttributes[index] ?? choice.attributes,
+  }));
   const namings = [
     (choice: VehicleChoice) =>
       findMyCar(myCars, choice)?.name ||

@@ -37,23 +37,26 @@ export function yearRangeError({ year_from, year_to }: YearRange): string | null
   return reversed ? `The first year (${year_from}) is after the last year (${year_to}).` : null;
 }
 
+/** A Civic of unknown body may be the coupe. With no model, the unknown would bury the known. */
+export function allowsUnknown({ model }: VehicleChoice): boolean {
+  return model !== null;
+}
+
 export function choiceFilter(choice: VehicleChoice): ChoiceQuery {
   // In one order, so that equal choices have equal keys.
   const attributes = ATTRIBUTE_NAMES.flatMap((name) => {
     const values = choice.attributes[name] ?? [];
     return values.length > 0 ? [[name, [...values].sort()]] : [];
   });
-  const namesModel = choice.model !== null;
   return {
     make: choice.make ?? undefined,
     model: choice.model ?? undefined,
     year_from: choice.year_from ?? undefined,
     year_to: choice.year_to ?? undefined,
-    related: (namesModel && choice.related) || undefined,
+    related: (choice.model !== null && choice.related) || undefined,
     ...(Object.fromEntries(attributes) as AttributeFilters),
     vin_prefix: choice.vin_prefix ?? undefined,
-    // A Civic of unknown body may be the coupe. With no model, the unknown would bury the known.
-    or_unknown: (namesModel && attributes.length > 0) || undefined,
+    or_unknown: (allowsUnknown(choice) && attributes.length > 0) || undefined,
   };
 }
 
