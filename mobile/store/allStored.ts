@@ -5,7 +5,7 @@ import '@/store/paywall/entitlementStore';
 import '@/store/location/locationStore';
 import '@/store/myCars/myCarStore';
 import '@/store/search/nameStore';
-import '@/store/saved/bookmarkStore';
+import '@/store/bookmarks/bookmarkStore';
 import '@/store/search/searchFormStore';
 import '@/store/search/searchStore';
 import '@/store/settings/settingsStore';

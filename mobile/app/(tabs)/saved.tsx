@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { BookmarkList } from '@/components/saved/BookmarkList';
+import { BookmarkList } from '@/components/bookmarks/BookmarkList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 
 export default function SavedTab(): ReactElement {

@@ -2,7 +2,7 @@ import type { Vehicle } from '@junkyard/contract';
 import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BookmarkButton } from '@/components/saved/BookmarkButton';
+import { BookmarkButton } from '@/components/bookmarks/BookmarkButton';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';

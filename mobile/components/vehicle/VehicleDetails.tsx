@@ -1,6 +1,6 @@
 import type { Vehicle } from '@junkyard/contract';
 import type { ReactElement } from 'react';
-import { BookmarkButton } from '@/components/saved/BookmarkButton';
+import { BookmarkButton } from '@/components/bookmarks/BookmarkButton';
 import { FailureView } from '@/components/ui/FailureView';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { useNow } from '@/hooks/shell/useNow';

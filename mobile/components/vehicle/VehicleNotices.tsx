@@ -1,7 +1,7 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { describeDeparture } from '@/utils/saved/departure';
+import { describeDeparture } from '@/utils/bookmarks/departure';
 import { fitNotices, type VehicleRequest } from '@/utils/vehicle/fit';
 import { listWarning } from '@/utils/vehicle/yardStatus';
 

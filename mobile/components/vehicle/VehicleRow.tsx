@@ -1,7 +1,7 @@
 import type { Vehicle } from '@junkyard/contract';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BookmarkButton } from '@/components/saved/BookmarkButton';
+import { BookmarkButton } from '@/components/bookmarks/BookmarkButton';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, GAP, textWidth } from '@/constants/theme';

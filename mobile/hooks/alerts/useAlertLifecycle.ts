@@ -5,7 +5,7 @@ import { scheduleBackgroundTask } from '@/services/backgroundTask';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifier';
 import { checkAlertsAndBookmarks, markSent } from '@/store/alerts/alertCheck';
-import { useBookmarkStore } from '@/store/saved/bookmarkStore';
+import { useBookmarkStore } from '@/store/bookmarks/bookmarkStore';
 import { loadAlerts, useAlertStore } from '@/store/alerts/alertStore';
 import { vehicleHref } from '@/utils/vehicle/link';
 

@@ -5,7 +5,7 @@ import { getVehiclesById } from '@/services/repositories/vehicles';
 import { findListedVehicle } from '@/store/results/listCache';
 import { hasLeftYard } from '@/utils/vehicle/description';
 import { useYards } from '@/hooks/location/useYards';
-import { useBookmark } from '@/hooks/saved/useBookmark';
+import { useBookmark } from '@/hooks/bookmarks/useBookmark';
 
 export interface VehicleView {
   vehicle: Vehicle | undefined;

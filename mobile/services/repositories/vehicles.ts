@@ -13,7 +13,7 @@ import {
   type YardCount,
 } from '@junkyard/contract';
 import { callApi } from '@/services/http';
-import { announceFetched } from '@/services/saved/fetchedVehicles';
+import { announceFetched } from '@/services/bookmarks/fetchedVehicles';
 
 /** A phone would load any address, a local file's included, so the server's word is not enough. */
 function withSafePhoto(vehicle: Vehicle): Vehicle {

@@ -6,7 +6,7 @@ import type { VehicleAlert } from '@/utils/alerts/alert';
 import { applyFindings } from '@/utils/alerts/readings';
 import { loadAlerts, runningAlerts, useAlertStore, whenPositioned } from './alertStore';
 import { isPremiumNow, refreshEntitlement } from '@/store/paywall/entitlementStore';
-import { refreshBookmarks } from '@/store/saved/bookmarkStore';
+import { refreshBookmarks } from '@/store/bookmarks/bookmarkStore';
 import { refreshYards, useYardStore } from '@/store/location/yardStore';
 
 /** Leaves a background run the time to save and send what it has read. */

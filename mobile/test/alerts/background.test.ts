@@ -53,7 +53,7 @@ describe('the background task', () => {
   it('brings bookmarks up to date, with no alert', async () => {
     const [id] = await server.addVehicles(YARD_A, [CIVIC]);
     const [vehicle] = await require('@/services/repositories/vehicles').getVehiclesById([id]);
-    require('@/store/saved/bookmarkStore').addBookmark(vehicle);
+    require('@/store/bookmarks/bookmarkStore').addBookmark(vehicle);
     await require('@/store/persistence').syncStoredState();
     await closeAppAndLockPhone();
     await server.removeVehicle(id);

@@ -78,12 +78,12 @@ describe('a very long list of bookmarks', () => {
   async function keptAfterRestart(cars: unknown[]) {
     await launchApp('/settings');
     await act(async () =>
-      cars.forEach((each) => require('@/store/saved/bookmarkStore').addBookmark(each)),
+      cars.forEach((each) => require('@/store/bookmarks/bookmarkStore').addBookmark(each)),
     );
     await require('@/store/persistence').syncStoredState();
     const refusals = screen.queryAllByText(/holds up to 1,000 cars|could not be saved/);
     await launchApp('/settings');
-    const { bookmarks } = require('@/store/saved/bookmarkStore').useBookmarkStore.getState();
+    const { bookmarks } = require('@/store/bookmarks/bookmarkStore').useBookmarkStore.getState();
     return { kept: bookmarks.length, told: refusals.length > 0 };
   }
 
@@ -102,7 +102,9 @@ describe('a very long list of bookmarks', () => {
     phone.storage.set('saved', JSON.stringify({ version: 1, data: { saved } }));
     const stored = () => JSON.parse(phone.storage.get('saved')).data.bookmarks;
     await launchApp('/settings');
-    await act(async () => require('@/store/saved/bookmarkStore').removeBookmarkWithUndo(car(7).id));
+    await act(async () =>
+      require('@/store/bookmarks/bookmarkStore').removeBookmarkWithUndo(car(7).id),
+    );
     await waitFor(() => expect(stored()?.length).toBe(1499));
     await press('Undo');
     await waitFor(() => expect(stored()?.length).toBe(1500));

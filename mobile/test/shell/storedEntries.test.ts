@@ -15,7 +15,7 @@ async function restart() {
   require('@/store/allStored');
   await require('@/store/persistence').syncStoredState();
   return {
-    ...require('@/store/saved/bookmarkStore').useBookmarkStore.getState(),
+    ...require('@/store/bookmarks/bookmarkStore').useBookmarkStore.getState(),
     ...require('@/store/alerts/alertStore').useAlertStore.getState(),
     ...require('@/store/search/searchStore').useSearchStore.getState(),
     ...require('@/store/settings/settingsStore').useSettingsStore.getState(),

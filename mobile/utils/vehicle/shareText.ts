@@ -1,6 +1,6 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
 import { yardName } from '@/utils/location/yardName';
-import { describeDeparture } from '@/utils/saved/departure';
+import { describeDeparture } from '@/utils/bookmarks/departure';
 import { vehicleTitle } from '@/utils/wording';
 import { dateAtYard } from './addedDate';
 import { rowName } from './description';

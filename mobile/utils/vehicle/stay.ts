@@ -1,6 +1,6 @@
 import { isAgeNew, mayLeaveSoon, vehicleAge, type Vehicle, type Yard } from '@junkyard/contract';
 import type { Tone } from '@/constants/theme';
-import { describeDeparture } from '@/utils/saved/departure';
+import { describeDeparture } from '@/utils/bookmarks/departure';
 
 export interface Status {
   label: string;

@@ -1,4 +1,4 @@
-import { describeDeparture } from '@/utils/saved/departure';
+import { describeDeparture } from '@/utils/bookmarks/departure';
 import { loadYard, startHeadless } from '../alerts/support';
 import { CIVIC } from '../support/seed';
 import { withStandIn } from '../support/server';
@@ -7,7 +7,7 @@ const server = withStandIn();
 
 test('a bookmark follows any reply that holds its vehicle, and is written only on a change', async () => {
   startHeadless();
-  const { addBookmark, useBookmarkStore } = require('@/store/saved/bookmarkStore');
+  const { addBookmark, useBookmarkStore } = require('@/store/bookmarks/bookmarkStore');
   const yardId = await server.addYard({ name: 'Cedar Flats', lat: 39, lng: -121 });
   const moveTo = (row_label: string) =>
     loadYard(server, yardId, [{ ...CIVIC, stock_number: '1', row_label }]);

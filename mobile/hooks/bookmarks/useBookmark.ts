@@ -1,5 +1,5 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
-import { useBookmarkStore } from '@/store/saved/bookmarkStore';
+import { useBookmarkStore } from '@/store/bookmarks/bookmarkStore';
 
 interface BookmarkView {
   vehicle: Vehicle;

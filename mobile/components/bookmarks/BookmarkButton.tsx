@@ -1,8 +1,8 @@
 import type { Vehicle } from '@junkyard/contract';
 import type { ReactElement } from 'react';
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { useIsBookmarked } from '@/hooks/saved/useBookmark';
-import { addBookmark, removeBookmarkWithUndo } from '@/store/saved/bookmarkStore';
+import { useIsBookmarked } from '@/hooks/bookmarks/useBookmark';
+import { addBookmark, removeBookmarkWithUndo } from '@/store/bookmarks/bookmarkStore';
 import { vehicleTitle } from '@/utils/wording';
 
 interface BookmarkButtonProps {

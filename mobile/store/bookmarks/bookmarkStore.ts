@@ -1,7 +1,7 @@
 import type { Vehicle, Yard } from '@junkyard/contract';
 import { currentTime } from '@/services/clock';
 import { getVehiclesById } from '@/services/repositories/vehicles';
-import { onVehiclesFetched } from '@/services/saved/fetchedVehicles';
+import { onVehiclesFetched } from '@/services/bookmarks/fetchedVehicles';
 import { offerUndo, showToast } from '@/services/toast';
 import { refreshYards, useYardStore } from '@/store/location/yardStore';
 import { createStoredStore } from '@/store/persistence';
@@ -13,7 +13,7 @@ import {
   withYards,
   type Bookmark,
   type BookmarkState,
-} from '@/utils/saved/bookmarks';
+} from '@/utils/bookmarks/bookmarks';
 import { singleFlight } from '@/utils/singleFlight';
 import { countOf } from '@/utils/wording';
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { refreshBookmarks } from '@/store/saved/bookmarkStore';
+import { refreshBookmarks } from '@/store/bookmarks/bookmarkStore';
 
 interface BookmarkCheck {
   failure: Error | null;

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { VehicleCard } from '@/components/vehicle/VehicleCard';
-import { useBookmark } from '@/hooks/saved/useBookmark';
-import { removeBookmarkWithUndo } from '@/store/saved/bookmarkStore';
+import { useBookmark } from '@/hooks/bookmarks/useBookmark';
+import { removeBookmarkWithUndo } from '@/store/bookmarks/bookmarkStore';
 import { vehicleTitle } from '@/utils/wording';
 
 interface BookmarkRowProps {

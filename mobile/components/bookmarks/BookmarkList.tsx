@@ -4,9 +4,9 @@ import { FlatList, StyleSheet } from 'react-native';
 import { FailureView } from '@/components/ui/FailureView';
 import { StatusView } from '@/components/ui/StatusView';
 import { GAP } from '@/constants/theme';
-import { useBookmarkCheck } from '@/hooks/saved/useBookmarkCheck';
+import { useBookmarkCheck } from '@/hooks/bookmarks/useBookmarkCheck';
 import { useNow } from '@/hooks/shell/useNow';
-import { useBookmarkStore } from '@/store/saved/bookmarkStore';
+import { useBookmarkStore } from '@/store/bookmarks/bookmarkStore';
 import { BookmarkRow } from './BookmarkRow';
 
 export function BookmarkList(): ReactElement {
