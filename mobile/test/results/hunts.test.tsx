@@ -4,6 +4,7 @@ import { criteriaFor } from '@/utils/search/criteria';
 import { ANY_VEHICLE } from '@/utils/search/vehicleChoice';
 import { SACRAMENTO, storeLocation } from '../map/openMap';
 import { launchApp, returnToForeground, setOnline } from '../support/app';
+import { phone } from '../support/fakes/phone';
 import { openResults } from '../support/search';
 import { CIVIC, civics, CIVICS, YARD_A, YARD_B } from '../support/seed';
 import { withStandIn } from '../support/server';
@@ -190,10 +191,18 @@ test('a yard that turns out to be empty costs nothing, and has no alert to offer
 test('a view by yard of over 500 counts them all, and leads to those that it did not fetch', async () => {
   await server.addVehicles(YARD_A, civics(510));
   storeLocation(SACRAMENTO, 25);
-  await openResults(CIVICS);
+  const id = await openResults(CIVICS);
   await press('By yard');
   await screen.findByText('513 matches');
   await press(`All 2 cars by row at ${YARD_B}`);
   await screen.findByText('2 vehicles');
   expect(spent()).toBe(1);
+
+  await waitFor(() =>
+    expect(JSON.parse(phone.storage.get('yard-views')).data.views).toHaveLength(2),
+  );
+  await setOnline(false);
+  await launchApp(`/results/${id}`);
+  await press(`All 2 cars by row at ${YARD_B}`);
+  await waitFor(() => expect(rows()).toEqual(['Row 3', 'Row 4']));
 });
