@@ -16,6 +16,7 @@ export const MY_CAR_TOURS: Tours = {
     await scene('search, my cars', button(page, /^Daily: /));
     await button(page, 'Search').click();
     await button(page, 'By yard').click();
+    await page.waitForFunction(() => JSON.parse(localStorage.getItem('searches')).data.yard_view);
     await button(page, 'Back').click();
     await page.context().setOffline(true);
     await scene('search, offline with a list by yard', button(page, 'Open your last list by yard'));

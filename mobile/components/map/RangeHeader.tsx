@@ -6,9 +6,14 @@ import { Glyph } from '@/components/ui/Glyph';
 import { CORNER, GAP } from '@/constants/theme';
 import { useYards } from '@/hooks/location/useYards';
 import { usePalette } from '@/hooks/ui/usePalette';
+import { useMyCarStore } from '@/store/myCars/myCarStore';
+import { shortNames } from '@/utils/results/vehicleNames';
 import { describeCriteria, nameYardScope } from '@/utils/search/criteria';
 import { RangeTally, type RangeTallyProps } from './RangeTally';
 import type { MapEngine } from './useMapEngine';
+
+/** A longer description would cover much of the map. */
+const LONGEST_SUBJECT = 70;
 
 interface RangeHeaderProps extends RangeTallyProps {
   engine: Pick<MapEngine, 'banner' | 'retry'>;
@@ -19,6 +24,10 @@ export function RangeHeader({ engine, ...tally }: RangeHeaderProps): ReactElemen
   const palette = usePalette();
   const { byId } = useYards();
   const { criteria, isAll, toggle } = tally.search;
+  const myCars = useMyCarStore((state) => state.cars);
+  const whole = describeCriteria(criteria);
+  const isShort = whole.length <= LONGEST_SUBJECT || criteria.vehicles.length === 1;
+  const subject = isShort ? whole : shortNames(criteria.vehicles, [], myCars).join(' + ');
   const scope = criteria.yard_ids.length > 0 ? ` at ${nameYardScope(criteria.yard_ids, byId)}` : '';
   return (
     <View style={[styles.card, { backgroundColor: palette.card, borderColor: palette.mapBorder }]}>
@@ -28,7 +37,7 @@ export function RangeHeader({ engine, ...tally }: RangeHeaderProps): ReactElemen
       {toggle && (
         <View style={[styles.row, styles.subject, { borderTopColor: palette.hairline }]}>
           <AppText variant="note" color="inkMuted" style={styles.words}>
-            {describeCriteria(criteria) + scope}
+            {subject + scope}
           </AppText>
           <ActionButton
             variant="plain"

@@ -5,7 +5,6 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/Panel';
 import { GAP, textWidth } from '@/constants/theme';
-import { useCanReopen } from '@/hooks/search/useOpenSearch';
 import { useNow } from '@/hooks/shell/useNow';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useYards } from '@/hooks/location/useYards';
@@ -14,7 +13,7 @@ import { useSearchStore } from '@/store/search/searchStore';
 import { nameYardScope, type SearchCriteria } from '@/utils/search/criteria';
 import { describeChoice } from '@/utils/search/vehicleChoice';
 import { findMyCar } from '@/utils/myCars/myCar';
-import { recentSearches } from '@/utils/search/recentSearches';
+import { isSearchOpen, recentSearches } from '@/utils/search/recentSearches';
 
 interface RecentSearchesProps {
   onPick: (criteria: SearchCriteria) => void;
@@ -24,7 +23,6 @@ interface RecentSearchesProps {
 export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement | null {
   const { hairline } = usePalette();
   const now = useNow();
-  const canReopen = useCanReopen();
   const { byId } = useYards();
   const searches = useSearchStore((state) => state.searches);
   const myCars = useMyCarStore((state) => state.cars);
@@ -48,7 +46,7 @@ export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement | 
                 onPress={() => onPick(search.criteria)}
                 style={styles.search}
               />
-              {canReopen(search) && (
+              {isSearchOpen(search, now) && (
                 <ActionButton
                   variant="plain"
                   label="Reopen"

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '@/services/toast';
 import { asPages, LISTS_KEY, type ListPages } from '@/store/results/listCache';
 import type { FirstPage, ResultList } from '@/store/results/resultList';
@@ -13,13 +13,13 @@ export function useStoredYardView(
 ): ListPages | undefined {
   const isByYard = list.filters.view === 'yards';
   const key = yardViewKey(list);
+  const store = useEffectEvent((page: FirstPage) => {
+    storeYardView(list, page).catch(() => showToast('This list could not be kept for offline use'));
+  });
   // Stored again on the way back, so that the yards opened from a view do not crowd it out.
   const focused = useIsFocused();
   useEffect(() => {
-    if (!isByYard || !fetched || !focused) return;
-    storeYardView(key, fetched).catch(() =>
-      showToast('This list could not be kept for offline use'),
-    );
+    if (isByYard && fetched && focused) store(fetched);
   }, [isByYard, key, fetched, focused]);
 
   const { data } = useQuery({

@@ -6,28 +6,26 @@ import { markSearchShown, useSearchStore, type SearchRecord } from '@/store/sear
 import { isSearchOpen } from '@/utils/search/recentSearches';
 
 /**
- * Whether a search's results can be opened again. With no connection nothing new can be fetched,
- * so a view by yard, which the phone has stored, stays readable past its 24 hours.
+ * Null unless the gate issued this id in the last 24 hours. With no connection nothing new can be
+ * fetched, so the search of the last view by yard then stays readable for longer.
  */
-export function useCanReopen(): (search: SearchRecord) => boolean {
+export function useReadableSearch(id: string | undefined): SearchRecord | null {
   const now = useNow();
   const offline = useOffline();
-  return (search) => isSearchOpen(search, now) || (offline && search.filters.view === 'yards');
+  const search = useSearchStore(({ searches }) => searches.find((record) => record.id === id));
+  const isStored = useSearchStore(({ yard_view }) => yard_view?.id === id);
+  return search && (isSearchOpen(search, now) || (offline && isStored)) ? search : null;
 }
 
-/**
- * The search behind a results link. Null unless the gate issued its id and it can be reopened.
- * When its screen comes to the front, it becomes the search that the map counts.
- */
+/** The search behind a results link. When its screen comes to the front, the map counts it. */
 export function useOpenSearch(id: string | undefined): SearchRecord | null {
   const now = useNow();
-  const canReopen = useCanReopen();
-  const search = useSearchStore(({ searches }) => searches.find((record) => record.id === id));
+  const search = useReadableSearch(id);
   const shownId = search?.kind === 'search' && isSearchOpen(search, now) ? search.id : null;
   useFocusEffect(
     useCallback(() => {
       if (shownId !== null) markSearchShown(shownId);
     }, [shownId]),
   );
-  return search && canReopen(search) ? search : null;
+  return search;
 }

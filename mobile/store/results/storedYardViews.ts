@@ -1,6 +1,7 @@
 import { vehiclePageSchema, yardCountSchema } from '@junkyard/contract';
 import * as z from '@junkyard/contract/zod';
 import { readStored, writeStored, type StoredFormat } from '@/services/storedValue';
+import { markYardViewStored } from '@/store/search/searchStore';
 import { listParams, listQuery, type FirstPage, type ResultList } from './resultList';
 
 /** At about 1 kB each, these stay well inside one storage entry on Android. */
@@ -38,7 +39,8 @@ export async function readYardView(list: ResultList): Promise<FirstPage | undefi
   return page && { ...page, query: listQuery(list, page.fetched_at) };
 }
 
-export async function storeYardView(key: string, first: FirstPage): Promise<void> {
+export async function storeYardView(list: ResultList, first: FirstPage): Promise<void> {
+  const key = yardViewKey(list);
   const latest = viewSchema.parse({ key, page: first });
   const others = (await readViews()).filter((view) => view.key !== key);
   let held = 0;
@@ -46,4 +48,5 @@ export async function storeYardView(key: string, first: FirstPage): Promise<void
     ({ page }) => (held += page.items.length) <= MOST_VEHICLES,
   );
   await writeStored(FORMAT, { views: kept.slice(0, MOST_VIEWS) });
+  markYardViewStored(list.id, list.filters);
 }

@@ -36,6 +36,11 @@ const searchStateSchema = z.object({
   spent: dailyCountsSchema,
   /** The search from the form whose results were last on screen. */
   shown_id: z._default(z.nullable(z.string()), null),
+  /** The view by yard that was last stored for use with no signal. */
+  yard_view: z._default(
+    z.nullable(z.object({ id: z.string(), filters: resultFiltersSchema })),
+    null,
+  ),
 });
 type SearchState = z.infer<typeof searchStateSchema>;
 
@@ -43,7 +48,7 @@ export const useSearchStore = createStoredStore<SearchState>({
   key: 'searches',
   label: 'recent searches',
   schema: searchStateSchema,
-  initial: { searches: [], spent: {}, shown_id: null },
+  initial: { searches: [], spent: {}, shown_id: null, yard_view: null },
 });
 
 /** What `seen_seqs` will be for the next search with these criteria. */
@@ -82,6 +87,10 @@ export function setSearchFilters(id: string, filters: ResultFilters): void {
 export function markSearchShown(id: string): void {
   if (useSearchStore.getState().shown_id === id) return;
   void useSearchStore.update(() => ({ shown_id: id }));
+}
+
+export function markYardViewStored(id: string, filters: ResultFilters): void {
+  void useSearchStore.update(() => ({ yard_view: { id, filters } }));
 }
 
 /** What the map counts: the search from the form that was last run or reopened. */

@@ -10,9 +10,11 @@ import { withStandIn } from '../support/server';
 
 const server = withStandIn();
 
+const storedSearches = () => JSON.parse(phone.storage.get('searches'));
+
 /** Makes the one stored search two days old. */
 function expireSearch() {
-  const stored = JSON.parse(phone.storage.get('searches'));
+  const stored = storedSearches();
   stored.data.searches[0].started_at -= 2 * DAY_MS;
   phone.storage.set('searches', JSON.stringify(stored));
 }
@@ -21,7 +23,9 @@ test('a view by yard outlasts its search, but only while there is no connection'
   await openResults(CIVICS);
   await press('By yard');
   await screen.findByText(YARD_A);
-  await waitFor(() => expect(phone.storage.has('yard-views')).toBe(true));
+  await waitFor(() => expect(storedSearches().data.yard_view).not.toBeNull());
+  await press('List');
+  await waitFor(() => expect(storedSearches().data.searches[0].filters.view).toBe('list'));
   expireSearch();
 
   await setOnline(false);
@@ -29,6 +33,10 @@ test('a view by yard outlasts its search, but only while there is no connection'
   await press('Open your last list by yard');
   await screen.findByText(/^These cars are as of/);
   expect(screen.getAllByTestId('vehicle-row').length).toBeGreaterThan(0);
+
+  await press('List');
+  await press('By yard');
+  await screen.findByText(/^These cars are as of/);
 
   await setOnline(true);
   expect(await screen.findByText('This search has expired')).toBeOnTheScreen();
