@@ -110,6 +110,7 @@ describe('generations', () => {
     ['new edge', '1999-2004 Ford Mustang'],
     ['2002 e46', '2002 BMW 3 Series'],
     ['third gen camaro', '1982-1992 Chevrolet Camaro'],
+    ['3rd gen camar', '1982-1992 Chevrolet Camaro'],
     ['gen 3 camry', '1992-1996 Toyota Camry'],
     ['3rd gen cummins', '2002-2009 Dodge Ram fuel=Diesel'],
     ['accord cd player', 'Honda Accord', 'cd player'],

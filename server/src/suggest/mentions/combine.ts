@@ -1,7 +1,7 @@
 import type { Make, Model } from '../../catalogue/data/entries';
 import { codeMentions, withGenerations, type GenerationWords } from './generations';
 import { belongsTo, isSpelledModel, NEEDS_MAKE, type Mention } from './mention';
-import type { Word } from '../text/words';
+import { textOf, wordsIn, type Word } from '../text/words';
 
 /** A truck's series, whatever its letter: 2500, K2500, 250. */
 const SERIES = /^[CKDW]?([1-5])(?:500|50)$/;
@@ -12,6 +12,8 @@ const APART_COST = 0.02;
 const IMPLIED_WORTH = 0.1;
 /** Each kind multiplies the pairs to try, and one vehicle has no more than these. */
 const MOST_OF_A_KIND = 3;
+/** Fewer letters start hundreds of names, and each one's generations would be worked out. */
+const LEAST_NARROWED = 3;
 
 /** A model that is spelled out beats any that other words only hint at. */
 function withoutHints(mentions: Mention[]): Mention[] {
@@ -116,7 +118,9 @@ export function combineMentions(
   const series = words.filter(({ key }) => SERIES.test(key)).slice(0, MOST_OF_A_KIND);
   const families = spelledVariants.length || series.length ? [...models, ...unsaid] : [];
   const variants = families.flatMap((named) => withVariants(named, spelledVariants, series));
-  const dated = generations.length ? [...models, ...variants, ...unsaid] : [];
+  const isTelling = ({ basis, bits }: Mention): boolean =>
+    basis !== 'guess' || textOf(wordsIn(words, bits)).length >= LEAST_NARROWED;
+  const dated = generations.length ? [...models, ...variants, ...unsaid].filter(isTelling) : [];
   const narrowed = dated.flatMap((named) =>
     withGenerations(named, generations.slice(0, MOST_OF_A_KIND)),
   );
