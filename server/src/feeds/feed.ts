@@ -73,6 +73,7 @@ const settingsSchema = z.strictObject(
     ).optional(),
     sheet: words.optional(),
     date_order: z.enum(DATE_ORDERS, `must be one of ${DATE_ORDERS.join(', ')}`).optional(),
+    first_page: numberFrom(0, 1).default(1),
     pause: numberFrom(0, 120).default(USUAL_PACE.pause),
     timeout: numberFrom(0.1, 600).default(USUAL_PACE.timeout),
     max_pages: numberFrom(1, 20_000).default(USUAL_MOST_PAGES),

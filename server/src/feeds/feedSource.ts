@@ -97,7 +97,8 @@ class FeedFetch {
     }
     if (Date.now() > this.deadline)
       throw new FileProblem(`the feed has not ended after ${MOST_MINUTES} minutes`);
-    const own = requestOf(feed, { ...position, ...values }, environment);
+    const page = position.page - 1 + feed.first_page;
+    const own = requestOf(feed, { ...position, page, ...values }, environment);
     const reply = await visitor.fetch(
       linkedFrom ? linkedRequest(own, linkedFrom, hasSecrets) : own,
       feed,

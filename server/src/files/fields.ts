@@ -18,12 +18,22 @@ const MOST_CELLS = 25_000_000;
 export const isObject = (value: Json | undefined): value is JsonObject =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+/** As in `<field name="year">2002</field>` and `{name: "Year", value: 2002}`. */
+const isNamedValue = (item: Json): item is JsonObject & { name: string } =>
+  isObject(item) &&
+  typeof item.name === 'string' &&
+  Object.keys(item).every((key) => ['name', 'value', OWN_TEXT].includes(key));
+
 /** A record's values by dotted path. Of a list, such as its photos, the first counts. */
 export function flatten(value: Json, fields: Fields = new Map(), path = '', depth = 0): Fields {
   if (typeof value !== 'object' || value === null) return fields.set(path, String(value ?? ''));
   if (depth > DEEPEST_FIELD) return fields;
   if (Array.isArray(value)) {
     const [first = null] = value;
+    if (value.every(isNamedValue) && first) {
+      const pairs = value.map((pair) => [pair.name, pair.value ?? pair[OWN_TEXT] ?? null] as const);
+      return flatten(Object.fromEntries(pairs), fields, path, depth);
+    }
     // A list of larger objects is a list of records, not a field.
     const isRecords = isObject(first) && !/image|photo|picture|gallery/i.test(path);
     return isRecords ? fields : flatten(first, fields, path, depth + 1);

@@ -17,8 +17,9 @@ type Format = keyof typeof FORMATS;
 
 const BYTES_TO_TELL_FORMAT = 4096;
 const JSON_START = /^(?:\{\s*(?:["}]|$)|\[\s*(?:[[\]{"]|$)|(?:null|false)\s*$)/;
+/** Not `body`, `img` or `section`, which are also a vehicle's fields in XML. */
 const HTML_TAG =
-  /<(?:!doctype html|html|head|body|meta|script|div|span|p|h\d|ul|li|a|br|img|article|section|t[rhd])[\s/>]/i;
+  /<(?:!doctype html|html|head|script|div|span|p|h\d|ul|li|a|br|article|t[rhd])[\s/>]/i;
 
 /** By the content, since servers and people give files all sorts of types and names. */
 function formatOf(bytes: Buffer, name: string, { rows }: Wanted): Format {

@@ -22,37 +22,38 @@ export interface Paging {
 export const SAYS_MORE = 'says that there is more';
 
 const THINGS =
-  '(?:records?|results?|items?|rows|hits|vehicles|cars|entries|elements|matches|posts|docs)';
+  '(?:(?:record|result|item|row|hit|vehicle|car|element|post|doc|listing|product|unit|asset)s?|entries|match(?:es)?|inventory)';
+const COUNTED = `(?:${THINGS}|num(?:ber)?(?:of)?|count|size|found|match(?:ed|ing)|available|estimated|all)`;
 const SIGNS = {
   // Of a filtered list and the whole, the filtered one is being paged.
   total: [
     /^(?:recordsfiltered|itotaldisplayrecords|filteredcount|totalfiltered)$/,
     new RegExp(
-      `^(?:i?total(?:count|size|found|numberof${THINGS}|${THINGS}(?:count)?)?|${THINGS}(?:total|found)|found${THINGS}?|numfound|nbhits|odatacount)$`,
+      `^(?:i?${COUNTED}{0,2}(?:total|found|matched)${COUNTED}{0,3}|nbhits|fullcount|odatacount)$`,
     ),
   ],
   /** These may count the page as well as the list. */
-  count: [new RegExp(`^(?:${THINGS}?count|(?:num|numberof)?${THINGS})$`)],
+  count: [new RegExp(`^(?:${THINGS}?count|(?:num|numberof)?${THINGS}(?<=s))$`)],
   pages: [
     /^(?:(?:total|num|nb|numberof|max|maxnum)?pages|pages?count|totalpage(?:count)?|(?:last|max)page)$/,
   ],
   page: [/^(?:(?:current|cur)?page(?:number|num|no|index)?|paged)$/],
   offset: [/^(?:offset|skip|start(?:at|index)?)$/],
   next: [
-    /^(?:odata)?next(?:page|records)?(?:url|link|uri|href|offset|start|skip|number|cursor|token|key)?$/,
+    /^(?:odata)?next(?:page|records)?(?:url|link|uri|href|offset|start|skip|from|index|number|id|cursor|token|marker|key)?$/,
   ],
   cursor: [/^(?:(?:end)?cursor|continuation(?:token)?|offset)$/],
   previous: [/^(?:has)?prev(?:ious)?(?:page)?(?:url|link)?$/],
   hasMore: [
     new RegExp(
-      `^(?:(?:has|is|load|show)?more(?:${THINGS}|pages|data|available)?|hasnext(?:page)?)$`,
+      `^(?:(?:has|is|load|show)?more|has(?:next|additional))(?:${THINGS}|pages?|data|available)?$`,
     ),
   ],
   isLast: [/^(?:(?:is)?last(?:page)?|atend)$/],
   // A page that is complete, or not truncated, may still be one of several.
   isTruncated: [
     new RegExp(
-      `^(?:(?:is|was|${THINGS})?(?:truncated|partial|capped)|incomplete(?:results)?|limitreached|exceededtransferlimit)$`,
+      `^(?:(?:is|was|${THINGS})?(?:truncated|partial|capped|limited)|incomplete(?:results)?|limit(?:reached|exceeded)|exceededtransferlimit)$`,
     ),
   ],
   isComplete: [/^(?:is)?(?:complete|done)$/],
@@ -63,7 +64,7 @@ const DEEPEST_SIGN = 3;
 
 /** The keys of the objects in which an envelope keeps its signs. */
 export const isPagingKey = (key: string): boolean =>
-  /^[_@]?(?:meta(?:data)?|pag\w*|links?|cursors?|info|header|summary|attributes|total|next|(?:result|search)_?info)$/i.test(
+  /^(?:[_@]|\w+:)?(?:\w*meta_?(?:data)?|pag\w*|links?|cursors?|info|header|summary|stats|counts|view|attributes|totals?|next|last|(?:result|search)_?info)$/i.test(
     key,
   );
 
@@ -75,10 +76,11 @@ function signsIn(envelope: JsonObject, parent = '', depth = 0): Signs {
     .slice(0, MOST_KEYS)
     .flatMap((name): Signs => {
       const value = envelope[name] ?? null;
-      const letters = name.toLowerCase().replace(/[^a-z]/g, '');
+      const letters = name.toLowerCase().replace(/^\w+:|[^a-z]/g, '');
       // As in {total: {value: 9}} and {next: {href: "…"}}.
       const isOwn = name === OWN_TEXT || /^(?:value|href|url)$/.test(letters);
-      const key = isOwn && parent ? parent : letters;
+      const isPageCount = parent === 'pages' && /^(?:total|count|last)$/.test(letters);
+      const key = (isOwn && parent) || isPageCount ? parent : letters;
       if (typeof value !== 'object' || value === null) return [[key, String(value ?? '')]];
       if (depth >= DEEPEST_SIGN || !isPagingKey(name)) return [];
       return [value]
@@ -94,7 +96,7 @@ function signsIn(envelope: JsonObject, parent = '', depth = 0): Signs {
 /** The page number in a link, or 0. */
 export const pageNumberIn = (link: string): number =>
   Number(
-    /(?:[?&;](?:_?page_?(?:num(?:ber)?|no|index)?|paged|pg)=|\/page[/-])(\d{1,5})\b/i.exec(
+    /(?:[?&;](?:(?:\w*[-_]|current)?page_?(?:num(?:ber)?|no|index)?|paged|pag|pg)=|\/page[/-])(\d{1,5})\b/i.exec(
       link,
     )?.[1] ?? 0,
   );
@@ -104,7 +106,7 @@ const wholeNumber = (value = ''): number | undefined =>
 
 const isSet = (value: string): boolean => !/^(?:|false|no|0|-1)$/i.test(value);
 const isLink = (value: string): boolean => /[/?]|\.[a-z]{3,4}$/.test(value);
-const isToken = (value: string): boolean => isSet(value) && !/^(?:true|\d{1,6})$/i.test(value);
+const isToken = (value: string): boolean => isSet(value) && !/^(?:true|-?\d{1,6})$/i.test(value);
 
 /** Reads the usual signs of paging from the objects around a list of `size` records. */
 export function pagingOf(envelopes: readonly JsonObject[], size: number): Paging {
@@ -132,23 +134,28 @@ export function pagingOf(envelopes: readonly JsonObject[], size: number): Paging
       .map((value) => !isSet(value)),
   ];
 
-  function more(): Paging['more'] {
+  const [page = 0, pages] = [number('page'), number('pages')];
+
+  function signOfMore(): Paging['more'] {
     const isCutOff = values('isTruncated').some(isSet) || values('isComplete').includes('false');
     if (isCutOff || flags.includes(true)) return SAYS_MORE;
     if (flags.includes(false)) return false;
     // Some services give the next offset even when it is past the end.
-    if (wholeNumber(next) !== undefined && size >= (total ?? Infinity)) return undefined;
+    if (wholeNumber(next) !== undefined && (size >= (total ?? Infinity) || pages === 1))
+      return undefined;
     if (next ?? cursor) return 'points to a next page';
     return values('next').length > 0 ? false : undefined;
   }
+  const more = signOfMore();
+  const linked = [...values('isLast'), (more && link) || ''].map(pageNumberIn);
   return {
     size,
     total,
-    pages: number('pages'),
-    leastPages: Math.max(number('page') ?? 0, pageNumberIn(link ?? '')),
+    pages,
+    leastPages: Math.max(page, ...linked),
     next: link,
     cursor: next ?? cursor,
-    more: more(),
+    more,
     isLater: values('previous').some(isSet) || (number('offset') ?? 0) > 1,
   };
 }

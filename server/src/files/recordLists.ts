@@ -24,13 +24,14 @@ export interface RecordList {
 }
 type Surroundings = Pick<RecordList, 'key' | 'envelopes' | 'owner'>;
 
-function ownerIn(envelope: JsonObject): RecordList['owner'] {
+function ownerIn(envelope: JsonObject, isTop: boolean): RecordList['owner'] {
   const hasName = Object.keys(envelope).some((key) => /name$/i.test(key));
   return Object.keys(envelope).flatMap((key): RecordList['owner'] => {
     const inner = envelope[key];
     const name = isObject(inner) ? inner.name : inner;
-    // Beside a name, a bare id is the site's own, and no store number.
-    const match = hasName && /^id$/i.test(key) ? null : OWNER_KEY.exec(key);
+    // Beside a name, a bare id is the site's own. With none, a reply's code is its status.
+    const isOther = hasName ? /^id$/i.test(key) : isTop && /^(?:code|id)$/i.test(key);
+    const match = isOther ? null : OWNER_KEY.exec(key);
     return match && name && typeof name !== 'object'
       ? [[`yard ${match[1] ?? 'name'}`, String(name)]]
       : [];
@@ -63,7 +64,7 @@ export function findLists(root: Json, { isHeader }: Wanted): RecordList[] {
   }
 
   function searchObject(value: JsonObject, around: Surroundings, depth: number): void {
-    const own = ownerIn(value);
+    const own = ownerIn(value, depth === 0);
     const owner = own.length > 0 ? own : around.owner;
     const envelopes = [...around.envelopes, value];
     const entries = Object.entries(value);

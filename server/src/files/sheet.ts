@@ -4,6 +4,8 @@ export interface Row {
   /** The line of a text file, the row of a workbook, or else the record's place in its list. */
   line: number;
   cells: string[];
+  /** The text of a row across a web page's table, the nearest above this one. */
+  heading?: string;
   /** Why the cells cannot be trusted to sit under their headers. */
   damage?: string;
   /** Set only for text files, whose cells can shift: whether the file stops here, with no line end. */

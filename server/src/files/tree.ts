@@ -33,7 +33,7 @@ function failureIn(root: Json): string | undefined {
   const { error, errors, success, ok, status, message } = top;
   const wordsOf = (value: Json = null): string =>
     [...flatten([value].flat()[0] ?? null).values()]
-      .filter((text) => !/^(?:0|false|ok|success|none|)$/i.test(text))
+      .filter((text) => !/^(?:0|false|ok|success|none|no errors?\.?|)$/i.test(text))
       .join(' ');
   const stated = wordsOf(error) || wordsOf(errors);
   const hasFailed =

@@ -105,7 +105,7 @@ function position(cell: string | undefined, word: RegExp): string | undefined {
 
 /** The row first, since the app writes "Row" before it. */
 function rowLabel(row: Row, columns: RowContext['columns']): string | undefined {
-  const own = position(cellOf(row, columns.row), /^row(?![a-z])[ :#._-]*/i);
+  const own = position(cellOf(row, columns.row), /^(?:rows?(?![a-z])|#)[ :#._-]*/i);
   const space = position(cellOf(row, columns.space), /^(?:space|slot|spot)(?![a-z])[ :#._-]*/i);
   const section = labelOf(cellOf(row, columns.section));
   // A space such as Z3-L-08 names its section and its row too.

@@ -3,12 +3,14 @@ import { httpsLink } from '../files/cells';
 import { MAX_LINK_LENGTH, type Listing } from '../inventory/records';
 
 const STAND_IN =
-  /no[-_+ ]?(?:image|img|photo|pic)|placeholder|coming[-_+ ]?soon|\/(?:default|blank|spacer)\.\w+$/i;
+  /(?<![a-z])no[-_+ ]?(?:image|img|photo|pic)|placeholder|coming[-_+ ]?soon|\/(?:default|blank|spacer)\.\w+$/i;
 /** Two vehicles with one picture may be a slip. More, and it is the yard's logo or a catalogue's. */
 const MOST_SHARING = 2;
 
 function addressIn(cell: string): string {
-  if (!cell.includes('<')) return cell.split(/[\s|;,]+(?=https?:|\/\/)/)[0] ?? '';
+  // A list as JSON text, or a spreadsheet's IMAGE formula.
+  const [, inQuotes] = /^(?:\[ ?|=\w+\()["']([^"']+)/.exec(cell) ?? [];
+  if (!cell.includes('<')) return inQuotes ?? cell.split(/[\s|;,]+(?=https?:|\/\/)/)[0] ?? '';
   const [, address = ''] =
     /\sdata-(?:lazy-)?src=["']?([^"'\s>]+)/i.exec(cell) ??
     /\ssrc=["']?([^"'>]+?)(?:["'>]|\s+[\w-]+=|\s*\/?>)/i.exec(cell) ??

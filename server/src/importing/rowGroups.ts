@@ -77,10 +77,14 @@ export class RowGroups {
     const { lookup, target } = this;
     const { table } = from;
     const { name: nameColumn = table.columns.yard ?? -1, code: codeColumn = -1 } =
-      (!from.isYardChosen && nameAndCodeColumns(table)) || {};
+      (!from.isYardChosen && nameAndCodeColumns(table, lookup)) || {};
     const nameHeader = table.header[nameColumn] ?? '';
-    return ({ cells, damage }) => {
-      const cell = labelOf(cells[nameColumn]) ?? from.yard;
+    let headed = from.yard;
+    return ({ cells, damage, heading = '' }) => {
+      // A heading of digits alone is a row or a year, and no store number.
+      if (!from.isYardChosen && /\p{L}{3}/u.test(heading))
+        headed = lookup.inHeading(heading) || headed;
+      const cell = labelOf(cells[nameColumn]) ?? headed;
       // In a damaged row, the yard's column may hold some other value.
       const name = damage && !lookup.knows(cell) ? '' : cell;
       const code = damage ? '' : (labelOf(cells[codeColumn]) ?? '');

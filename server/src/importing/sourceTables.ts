@@ -55,7 +55,7 @@ export function sourceTables(
   agreeOnColumns(all, finder);
   warnOfBlankChoices(all, finder, findings);
   const severalUnnamed = pages.find(
-    ({ tables }) => tables.length > 1 && !tables.every(({ name }) => lookup.knows(name)),
+    ({ tables }) => tables.length > 1 && !tables.every(({ name }) => lookup.inHeading(name)),
   )?.tables;
   if (severalUnnamed) {
     if (!severalUnnamed.every(({ isSection }) => isSection)) throw severalSheets(severalUnnamed);
@@ -71,12 +71,12 @@ export function sourceTables(
   return pages.flatMap(({ tables, name, base, yard }) =>
     tables.map((table) => {
       const { header, columns } = table;
-      const isNamedByYard = columns.yard === undefined && lookup.knows(table.name);
+      const isNamedByYard = columns.yard === undefined && !('yard' in finder.choices);
       return {
         table,
         page: pages.length > 1 ? name : undefined,
         base,
-        yard: yard ?? (isNamedByYard ? table.name : ''),
+        yard: yard ?? (isNamedByYard ? lookup.inHeading(table.name) : ''),
         isYardChosen: 'yard' in finder.choices,
         isEngineInNotes: finder.isDoubtful('engine', header[columns.engine ?? -1] ?? ''),
       };

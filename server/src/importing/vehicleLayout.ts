@@ -42,7 +42,7 @@ const isDate = (value: string): boolean =>
 
 /** "V6, 3.5L", "2.4L", "4 cyl". */
 export const describesEngine = (value: string): boolean =>
-  /(?<![\w.])(?:\d{1,2}\.\d ?(?:l(?:it(?:er|re))?\b|v\d)|\d ?l$|[vlihw]-?(?:[34568]|1[02])(?:$|[, ])|\d{1,2}[ -]?cyl|(?:diesel|hemi|hybrid|electric)$|^\d\.\d$)/i.test(
+  /(?<![\w.])(?:\d{1,2}\.\d ?(?:l(?:it(?:er|re))?\b|v\d)|\d ?l$|\d{3,4} ?cc$|[vlihw]-?(?:[34568]|1[02])(?:$|[, ])|\d{1,2}[ -]?cyl|(?:diesel|hemi|hybrid|electric)$|^\d\.\d$)/i.test(
     value,
   );
 
@@ -58,7 +58,10 @@ const most = (pattern: RegExp): Agreement => atLeast(0.5, (value) => pattern.tes
 const areStockNumbers: Agreement = (values) =>
   atLeast(
     0.9,
-    (value) => /^\S*\d\S*$|^\w{1,4} \d+$/.test(value) && !describesEngine(value),
+    (value) =>
+      /^\S*\d\S*$|^\w{1,4} \d+$/.test(value) &&
+      !describesEngine(value) &&
+      !/^\d\d?\/\d\d?\/\d+$/.test(value),
   )(values) && new Set(values).size >= values.length / 2;
 
 /** Headers that may hold the day of the export as well as the day of arrival. */

@@ -5,6 +5,8 @@ import type { YardEntry } from '../inventory/directory';
 import { quoted } from '../files/cells';
 
 const MOST_TYPOS = 2;
+const HEADING_WORDS =
+  /\b(?:our|the|at|in|current|inventory|vehicles?|cars|list|yard|location)\b|\(.*\)/gi;
 
 /** Finds the server's yards by what a file or an option calls them. */
 export class YardLookup {
@@ -32,6 +34,11 @@ export class YardLookup {
   find(words: string): YardEntry | undefined {
     const yards = this.named(words);
     return yards.length === 1 ? yards[0] : undefined;
+  }
+
+  /** The words that name a yard in a heading such as "Pine Hollow inventory", or else none. */
+  inHeading(heading: string): string {
+    return [heading, heading.replace(HEADING_WORDS, '')].find(this.knows) ?? '';
   }
 
   /** The yards that words naming no single yard may have meant. */

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { labelOf, quoted } from '../files/cells';
 import { headerKey } from '../files/columns';
 import type { Table } from '../files/table';
@@ -15,19 +16,22 @@ export interface Naming {
 }
 
 const CODE = '(?:code|id|number|num|no)';
-/** A bare "Location" may be the vehicle's row, so it is no second opinion. */
+const NAME = '(?:(?:display|full|short)?name|title|label)';
 const YARD_HEADER = new RegExp(
-  `^(?:ast)?(?:${YARD}(?:name|${CODE})?|(?:current)?loc(?:ation)?(?:name|${CODE}))$`,
+  `^(?:ast)?(?:${YARD}(?:${NAME}|${CODE})?|(?:current)?loc(?:ation)?(?:${NAME}|${CODE}))$`,
+);
+/** These may be the vehicle's row or the yard's town, so they count only if they name a yard. */
+const VAGUE_HEADER = new RegExp(
+  `^(?:(?:${YARD}|current)?(?:loc(?:ation)?|lot)${NAME}?|${YARD}city)$`,
 );
 const IN_ANY_NAME =
   /^(?:auto|parts?|pull|pick|your|yard|save|self|serv(?:e|ice)|salvage|store|wreck\w*|recycl\w*|junk\w*|location)$/;
 
 /** The columns of a yard's name and of its code, in a table that has both. */
-export function nameAndCodeColumns({
-  header,
-  columns,
-  sample,
-}: Table<VehicleField>): { name: number; code: number } | undefined {
+export function nameAndCodeColumns(
+  { header, columns, sample }: Table<VehicleField>,
+  lookup: YardLookup,
+): { name: number; code: number } | undefined {
   const { yard } = columns;
   if (yard === undefined) return undefined;
   const keyOf = (column: number): string =>
@@ -37,11 +41,17 @@ export function nameAndCodeColumns({
   const holdsCodes = (column: number): boolean =>
     new RegExp(`${CODE}$`).test(keyOf(column)) ||
     !valuesOf(column).some((value) => /\p{L}{4}/u.test(value));
-  const others = Object.values(columns);
+  const namesYards = (column: number): boolean =>
+    YARD_HEADER.test(keyOf(column)) ||
+    (VAGUE_HEADER.test(keyOf(column)) &&
+      !holdsCodes(column) &&
+      valuesOf(column).some(lookup.knows));
+  // The vehicle's column may be any that ends in a name or a title.
+  const others = Object.values({ ...columns, vehicle: undefined });
   const other = header.findIndex(
     (_, column) =>
       !others.includes(column) &&
-      YARD_HEADER.test(keyOf(column)) &&
+      namesYards(column) &&
       valuesOf(column).length > 0 &&
       holdsCodes(column) !== holdsCodes(yard),
   );
@@ -49,16 +59,17 @@ export function nameAndCodeColumns({
   return holdsCodes(yard) ? { name: other, code: yard } : { name: yard, code: other };
 }
 
-/** Whether a name that no yard has could be this yard's: it shares a telling word, or has none. */
-function resembles(name: string, yard: YardEntry, lookup: YardLookup): boolean {
-  const known = looseKey(`${yard.chain ?? ''} ${yard.name}`);
-  const telling = (name.match(/\p{L}{4,}/gu) ?? [])
-    .map(looseKey)
-    .filter((word) => !IN_ANY_NAME.test(word));
+const tellingWords = (name: string): string[] =>
+  (name.match(/\p{L}{4,}/gu) ?? []).map(looseKey).filter((word) => !IN_ANY_NAME.test(word));
+
+/** Whether a name that no yard has is a shorter, longer or mistyped form of this yard's. */
+function resembles(name: string, yard: YardEntry): boolean {
+  const [listed, known] = [looseKey(name), looseKey(`${yard.chain ?? ''} ${yard.name}`)];
+  const own = tellingWords(yard.name);
   return (
-    telling.length === 0 ||
-    telling.some((word) => known.includes(word)) ||
-    lookup.near(name).includes(yard)
+    tellingWords(name).every((word) => known.includes(word)) ||
+    (own.length > 0 && own.every((word) => listed.includes(word))) ||
+    distance(listed, looseKey(yard.name)) <= 1
   );
 }
 
@@ -75,8 +86,7 @@ export function reconcile(
   if (!name || !coded) return { words: name || code };
   const named = lookup.named(name);
   if (named.includes(coded)) return { words: code };
-  if (named.length === 0 && (coded === target || resembles(name, coded, lookup)))
-    return { words: code };
+  if (named.length === 0 && (coded === target || resembles(name, coded))) return { words: code };
   if (target && (named.length === 0 || named.includes(target))) return { words: name };
   const fix =
     named.length > 0

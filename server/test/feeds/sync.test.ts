@@ -36,6 +36,7 @@ const nextOf = (page: number) => (page < 3 ? `/cars?page=${page + 1}` : null);
 describe('paging', () => {
   it.each<[string, (visit: Visit) => unknown, Record<string, unknown>, number]>([
     ['numbers, to an empty list', ({ page }) => slice(page), {}, 4],
+    ['numbers from 0', ({ page }) => slice(page + 1), { first_page: 0 }, 4],
     ['numbers, to their total', ({ page }) => ({ total: 5, cars: slice(page) }), {}, 3],
     [
       'numbers, with a count for each page',

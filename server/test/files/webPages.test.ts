@@ -43,6 +43,32 @@ describe('tables', () => {
       `<table>${HEAD}<tr><td rowspan=2>2002<td>TAURUS<td>4<tr><td>FOCUS<td>5</table>`,
     ],
     [
+      'with a year that spans all rows',
+      `<table>${HEAD}<tr><td rowspan=0>2002<td>TAURUS<td>4<tr><td>FOCUS<td>5</table>`,
+    ],
+    ['under a header of its own', `${table()}<table>${row('TAURUS')}${row('FOCUS')}</table>`],
+    ['in a table that goes on', `${table('TAURUS')}<table>${row('FOCUS')}</table>`],
+    [
+      'that are sold for parts',
+      `<h2>Parts sold as is</h2>${table('TAURUS')}<h2>Small</h2>${table('FOCUS')}`,
+    ],
+    [
+      'with no row',
+      '<table><tr><th>Vehicle<th>Row<tr><td>2002 TAURUS<td>4<tr><td>2002 FOCUS<td></table>',
+    ],
+    [
+      'with labels for screen readers and narrow screens',
+      `<table><tr><th>Year<th>Model<i class="sr-only">sort up</i>${row('<b>Model</b>TAURUS')}${row('<span>Model:</span> FOCUS')}</table>`,
+    ],
+    [
+      "before another yard's table",
+      `<h2>Pine Hollow inventory</h2>${table('TAURUS', 'FOCUS')}<h2>Cars at River Bend (1)</h2>${table('RIO')}`,
+    ],
+    [
+      "before another yard's rows",
+      `<table>${HEAD}<tr><th colspan=3>Pine Hollow</tr>${row('TAURUS')}${row('FOCUS')}<tr><th colspan=3>River Bend</tr>${row('RIO')}</table>`,
+    ],
+    [
       'as bare rows with labels',
       ['TAURUS', 'FOCUS']
         .map(
@@ -98,6 +124,7 @@ describe('cards', () => {
       'li',
       { vehicle: 'a@title' },
     ],
+    ['<li><h3>2006 FORESTER</h3><p>Row: 8 | Stock #: C1</p></li>', 'li', { vehicle: 'h3' }],
     [
       '<article data-stock="C1"><dl><dt>Year<dd>2006<dt>Model<dd>FORESTER<dt>Row<dd>8</dl></article>',
       'article',

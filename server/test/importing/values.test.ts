@@ -420,3 +420,31 @@ describe('yards', () => {
     });
   });
 });
+
+it.each([
+  { store_number: 1, location: 'River Bend' },
+  { site: { code: 1, title: 'River Bend' } },
+  { store: 1, store_name: 'Pine Ridge' },
+])('never lets a store number beat the name in %j', async (naming) => {
+  expect(await refusalOf(JSON.stringify([{ ...naming, year: 2002, model: 'RIO' }]))).toMatch(
+    /their code, "1", is that of "Pine Hollow"/,
+  );
+});
+
+it.each([
+  '<cars><car><year>2002</year><model>RIO</model><body>Sedan</body></car></cars>',
+  '<rows><row><field name="year">2002</field><field name="model">RIO</field><field name="body">Sedan</field></row></rows>',
+])('reads the XML %s', async (content) => {
+  expect((await readInventory(content, { yard: 'Pine Hollow' })).cars).toEqual([
+    { year: 2002, model: 'RIO', body: 'Sedan' },
+  ]);
+});
+
+it.each(['https://example.com/fresno-img.jpg', '["https://example.com/fresno-img.jpg"]'])(
+  'keeps the photo %s',
+  async (photo) => {
+    const content = JSON.stringify([{ year: 2002, model: 'RIO', photo }]);
+    const { cars } = await readInventory(content, { yard: 'Pine Hollow' });
+    expect(cars[0].image_url).toBe('https://example.com/fresno-img.jpg');
+  },
+);

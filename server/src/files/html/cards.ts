@@ -4,7 +4,7 @@ import { quoted } from '../cells';
 import { flatten, gridOf, type Fields } from '../fields';
 import { parseJson } from '../json';
 import { FileProblem, type Row, type Wanted } from '../sheet';
-import { elementsIn, pictureOf, textOf, type Dom } from './dom';
+import { elementsIn, isRead, pictureOf, textOf, type Dom } from './dom';
 
 const LEADING_LABEL = /^\p{L}[\p{L} #.]{1,24}: +(?=\S)|^\p{L}[\p{L} #.]{1,24}:(?!\/)/u;
 
@@ -50,8 +50,15 @@ const isLabel = (node: AnyNode): boolean =>
     (node.children.length === 1 &&
       node.children.every((child) => isText(child) && /^[^:]{1,30}:\s*$/.test(child.data.trim()))));
 
-/** Values that stand after a label, as in `<dt>Row</dt><dd>8</dd>` and `<b>Row:</b> 8`. */
+/** Values after a label, as in `Row: 8`, `<b>Row:</b> 8` and `<dt>Row</dt><dd>8</dd>`. */
 function addLabeled(fields: Fields, card: Element): void {
+  const texts = [card, ...elementsIn(card, isRead, isRead)]
+    .flatMap(({ children }) => children.filter(isText))
+    .flatMap(({ data }) => data.split(/[|•·]/));
+  for (const text of texts.map((text) => text.trim())) {
+    const [label] = LEADING_LABEL.exec(text) ?? [];
+    if (label && label !== text) fields.set(label.replace(/ ?: *$/, ''), text.slice(label.length));
+  }
   for (const label of elementsIn(card, isLabel)) {
     let value = '';
     for (let node = label.next; node && !value.trim() && !isLabel(node); node = node.next) {

@@ -63,11 +63,14 @@ export function elementsIn(
 export const isHidden = ({ attribs }: Element): boolean =>
   'hidden' in attribs || /display: *none/i.test(attribs.style ?? '');
 
+export const isRead = (element: Element): boolean =>
+  !UNREAD.has(element.name) && !isHidden(element);
+
 function rawText(node: ParentNode, skips: (element: Element) => boolean): string {
   let text = '';
   for (const child of node.children) {
     if (isText(child)) text += child.data;
-    if (!isTag(child) || UNREAD.has(child.name) || isHidden(child) || skips(child)) continue;
+    if (!isTag(child) || !isRead(child) || skips(child)) continue;
     const inner = exactTime(child) ?? rawText(child, skips);
     text += INSIDE_WORDS.has(child.name) ? inner : ` ${inner} `;
   }

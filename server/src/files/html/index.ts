@@ -3,7 +3,7 @@ import { cutShort, type Content, type Sheet, type Wanted } from '../sheet';
 import { absenceIn } from './absence';
 import { parseHtml, textOf, type Dom } from './dom';
 import { pagingOfPage } from './pager';
-import { tablesIn, withoutSideTables, type HtmlTable } from './tables';
+import { listsYears, tablesIn, withoutSideTables, type HtmlTable } from './tables';
 
 interface Found {
   sheets: Sheet[];
@@ -16,17 +16,11 @@ interface Found {
   hasFittingTable?: boolean;
 }
 
-const startsWithYear = (cell: string): boolean => /^(?:19|20)\d\d\b(?![-/]\d)/.test(cell);
-
 function inTables(tables: HtmlTable[], wanted: Wanted): Found {
   const fitting = tables.filter(({ header }) => header && wanted.isHeader(header));
   const filled = withoutSideTables(fitting.filter(({ rows }) => rows.length > 0));
   // With none that fits, the likeliest lets the message name its columns, or take them by position.
-  const likeliest = tables
-    .filter(
-      ({ rows }) => rows.filter(({ cells }) => cells.some(startsWithYear)).length > rows.length / 3,
-    )
-    .sort((a, b) => b.rows.length - a.rows.length);
+  const likeliest = tables.filter(listsYears).sort((a, b) => b.rows.length - a.rows.length);
   const chosen = filled.length > 0 || fitting.length > 0 ? filled : likeliest.slice(0, 1);
   return {
     sheets: chosen.map(({ name, header, rows }) => ({

@@ -5,28 +5,34 @@ import { elementsIn, isHidden, textOf } from './dom';
 const NUMBER = String.raw`(\d{1,3}(?:,?\d{3}){0,2})`;
 const THINGS = '(?:vehicles|cars|results|records|entries|items|matches)';
 const RANGE = new RegExp(
-  String.raw`\b${NUMBER} ?(?:-|–|to|through) ?${NUMBER} (?:out )?of (?:about )?${NUMBER}\b`,
+  String.raw`\b${NUMBER} ?(?:-|–|to|through|thru) ?${NUMBER} (?:out )?of (?:about )?${NUMBER}\b(?! (?:days|reviews|stars|photos|comments))`,
   'i',
 );
-const PAGE_OF = new RegExp(String.raw`\bpage:? ${NUMBER} ?(?:of|/) ?${NUMBER}\b`, 'i');
+const PAGE_OF = new RegExp(String.raw`\bpage:? (?:${NUMBER} ?)?(?:of|/) ?${NUMBER}\b`, 'i');
 const TOTALS = [
   String.raw`\b(?:showing|displaying|viewing)(?: the)?(?: first)? [\d,]+(?: ${THINGS})? (?:out )?of ${NUMBER}\b`,
   String.raw`\b\d{1,6} of ${NUMBER} ${THINGS}`,
   String.raw`\b${NUMBER} (?:total |matching )?(?:${THINGS} (?:were )?found|results\b(?! per)|result\(s\))`,
-  String.raw`\b(?:found|total(?: of)?:?) ${NUMBER} ${THINGS}`,
-  String.raw`\btotal ${THINGS}:? ${NUMBER}\b`,
+  String.raw`\b(?:found|showing|total(?: of)?:?) ${NUMBER} ${THINGS}(?! per)`,
+  String.raw`\b(?:total ${THINGS}:?|${THINGS} found:) ${NUMBER}\b`,
 ].map((pattern) => new RegExp(pattern, 'i'));
 const CAPPED = new RegExp(
   String.raw`\b(?:(?:only|showing) the first \d+ ${THINGS}|first \d+ ${THINGS} (?:only|(?:are )?shown)|results (?:are |were )?(?:limited|truncated)|too many (?:results|matches))`,
   'i',
 );
 
-const NEXT = /^\W*(?:(?:go to )?(?:the )?next(?: page| \d+| results)?|suivante?|siguiente)\W*$/i;
+const NEXT =
+  /^\W*(?:(?:go to )?(?:the )?next(?: \d+)?(?: page| results| vehicles| cars)?|suivante?|siguiente)\W*$/i;
 const NEXT_ARROW = /^[›»>→]$/;
 const NEXT_CLASS = /(?:^|[\s_-])next(?:\s|$|-page)/i;
 const PREVIOUS = /^\W*prev(?:ious)?(?: page)?\W*$/i;
-const LOAD_MORE = new RegExp(`^(?:load more|(?:show|view|see) more ${THINGS})`, 'i');
+const LOAD_MORE = new RegExp(
+  `^(?:load more\\W*$|(?:load|show|view|see) more (?:${THINGS}|inventory))`,
+  'i',
+);
 const NOT_A_PAGER = /carousel|slid(?:e|er)|slick|swiper|lightbox|calendar|datepicker|post-nav/i;
+const PAGER_CLASS = /pagina|pager|paging|page-(?:numbers|item|link)/i;
+const POSITION_IN_LINK = /[?&](?:p|start|offset|skip)=\d/i;
 const MOST_CONTROLS = 20_000;
 
 const toNumber = (text: string | undefined): number | undefined =>
@@ -50,16 +56,28 @@ interface Control {
   href: string;
   /** 2 when it says "next", 1 for a bare arrow or a class, which may also lead to the last page. */
   nextness: number;
+  /** The page that it leads to, or 0. */
+  page: number;
   isDisabled: boolean;
-  /** It sends a form, where a link with no address only pages a table that has all its rows. */
+  /** It sends a form or names a page, where a link with no address only pages a table that has all its rows. */
   submits: boolean;
 }
 
 const isControl = ({ name }: Element): boolean => /^(?:a|link|button|input)$/.test(name);
 
+function pageOfLink(text: string, href: string, isInPager: boolean): number {
+  const inAddress = pageNumberIn(href);
+  // The address may count from 0, or count rows.
+  if (/^\d{1,3}$/.test(text) && (inAddress || isInPager || POSITION_IN_LINK.test(href)))
+    return Number(text);
+  const staysInList = href.startsWith('?') || /^(?:\P{L}*$|last\b)/iu.test(text);
+  return staysInList ? inAddress : 0;
+}
+
 function controlOf(element: Element): Control {
   const { name, attribs, parent } = element;
-  const text = textOf(element, isControl) || (attribs.value ?? '');
+  const [picture] = element.children.filter(isTag);
+  const text = textOf(element, isControl) || (attribs.value ?? picture?.attribs.alt ?? '');
   const href = attribs.href?.trim() ?? '';
   const own =
     parent && isTag(parent) && parent.name !== 'body' ? [attribs, parent.attribs] : [attribs];
@@ -79,13 +97,21 @@ function controlOf(element: Element): Control {
     text,
     href,
     nextness: saysNext ? 2 : Number(hintsNext && /\d/.test(href)),
+    page: pageOfLink(
+      text,
+      href,
+      own.some((each) => PAGER_CLASS.test(each.class ?? '')),
+    ),
     isDisabled: own.some(
       (each) =>
         'disabled' in each ||
         each['aria-disabled'] === 'true' ||
         /(?:^|[\s_-])disabled\b/.test(each.class ?? ''),
     ),
-    submits: /postback|submit/i.test(href) || (name !== 'a' && 'name' in attribs),
+    submits:
+      /postback|submit/i.test(`${href} ${attribs.type} ${attribs.onclick}`) ||
+      /\b(?:[2-9]|\d\d+)\b/.test(`${href} ${attribs.onclick} ${attribs['data-page']}`) ||
+      (name !== 'a' && 'name' in attribs),
   };
 }
 
@@ -108,10 +134,9 @@ function pagingInControls(root: ParentNode, rows: ReadonlySet<Element>): Paging 
   const next =
     links.find(({ nextness }) => nextness === 2) ??
     links.find(({ nextness, text }) => nextness === 1 || LOAD_MORE.test(text));
-  const numbered = links.filter((link) => link === next || /^\d+$|^last\b/i.test(link.text));
   const paging: Paging = {
     next: next?.href,
-    leastPages: Math.max(0, ...numbered.map(({ href }) => pageNumberIn(href))),
+    leastPages: Math.max(pageNumberIn(next?.href ?? ''), ...links.map(({ page }) => page)),
     isLater: links.some(({ text, href }) => PREVIOUS.test(text) && pageNumberIn(href) > 1),
   };
   const asksServer = ({ text, href, nextness, submits }: Control): boolean =>

@@ -17,13 +17,31 @@ const LONGEST_NAME = 100;
 const MOST_CELLS = 5_000_000;
 const PHOTO_HEADER = /^$|\b(?:images?|img|photos?|pic(?:ture)?s?|thumb\w*)\b/i;
 
+const UNSEEN = /sr-only|visually-?hidden|screen-reader/;
+
 const isCell = ({ name }: Element): boolean => name === 'td' || name === 'th';
 // A tag left open in a cell puts the next cells and rows inside it.
 const isTablePart = (element: Element): boolean =>
   isCell(element) || element.name === 'tr' || element.name === 'table';
 const cellText = (cell: Element | undefined): string => (cell ? textOf(cell, isTablePart) : '');
-const span = (value: string | undefined): number =>
-  Math.max(1, Math.min(Number(value) || 1, MAX_COLUMNS));
+/** Without a note for screen readers, such as "sort descending". */
+const headerText = (cell: Element | undefined): string =>
+  (cell && textOf(cell, (inner) => isTablePart(inner) || UNSEEN.test(inner.attribs.class ?? ''))) ||
+  cellText(cell);
+/** Without the copy of its header that a page shows on narrow screens. */
+const valueText = (cell: Element | undefined, header: string | undefined): string =>
+  cell
+    ? textOf(
+        cell,
+        (inner) =>
+          isTablePart(inner) || textOf(inner, () => true).replace(/ ?:$/, '') === (header || null),
+      )
+    : '';
+const span = (value: string): number => Math.max(1, Math.trunc(Number(value)) || 1);
+
+const startsWithYear = (cell: string): boolean => /^(?:19|20)\d\d\b(?![-/]\d)/.test(cell);
+export const listsYears = ({ rows }: HtmlTable): boolean =>
+  rows.filter(({ cells }) => cells.some(startsWithYear)).length > rows.length / 3;
 
 /** Each row's cells by column. A cell that spans rows speaks for each of them. */
 function layOut(rows: Element[]): (Element | undefined)[][] {
@@ -40,9 +58,11 @@ function layOut(rows: Element[]): (Element | undefined)[][] {
       fillFromAbove();
       if (cells.length >= MAX_COLUMNS) break;
       const { rowspan, colspan } = cell.attribs;
-      if (rowspan) above[cells.length] = { cell, rowsLeft: span(rowspan) - 1 };
+      if (rowspan)
+        above[cells.length] = { cell, rowsLeft: rowspan === '0' ? Infinity : span(rowspan) - 1 };
       cells.push(cell);
-      if (colspan && own.length > 1) cells.push(...Array<undefined>(span(colspan) - 1));
+      if (colspan && own.length > 1)
+        cells.push(...Array<undefined>(Math.min(span(colspan), MAX_COLUMNS) - 1));
     }
     fillFromAbove();
     if ((cellCount += cells.length) > MOST_CELLS)
@@ -56,7 +76,7 @@ function headerOf(
   grid: (Element | undefined)[][],
   wanted: Wanted,
 ): { at: number; header?: string[] } {
-  const start = grid.slice(0, ROWS_BEFORE_HEADER).map((cells) => cells.map(cellText));
+  const start = grid.slice(0, ROWS_BEFORE_HEADER).map((cells) => cells.map(headerText));
   const scores = start.map(
     (cells) => (wanted.isHeader(cells) ? MAX_COLUMNS : 0) + wanted.score(cells),
   );
@@ -76,17 +96,24 @@ function readTable(node: ParentNode, trs: Element[], name: string, wanted: Wante
     const picture = (): string => (cell ? pictureOf(cell, (inner) => !isTablePart(inner)) : '');
     if (isPhoto[column])
       return picture() || (header?.[column] ? cellText(cell).replace(/^[^/]*$/, '') : '');
-    return cellText(cell) || (header ? '' : picture());
+    return valueText(cell, header?.[column]) || (header ? '' : picture());
   };
   const table: HtmlTable = { name, header, rows: [], elements: [], node };
+  let heading: string | undefined;
   for (const [index, element] of trs.entries()) {
     const own = grid[index] ?? [];
-    // One cell across the table is a heading or a notice, and braces are a script's template.
-    if (index <= at || own.length < 2 || (element.parent as Element).name === 'thead') continue;
+    // One cell across the table is a heading or a notice.
+    const isAcross = own.length === 1 && header?.length !== 1;
+    if (isAcross) heading = cellText(own[0]).slice(0, LONGEST_NAME);
+    if (index <= at || isAcross || (element.parent as Element).name === 'thead') continue;
     const cells = own.map(valueOf);
-    if (cells.filter(Boolean).length < 2 || cells.some((cell) => cell.includes('{{'))) continue;
+    const filled = cells.filter(Boolean);
+    if (filled.length < 2 && !filled.some((cell) => startsWithYear(cell) && /\p{L}/u.test(cell)))
+      continue;
+    // Braces are a script's template.
+    if (cells.some((cell) => cell.includes('{{'))) continue;
     if (header && cells.every((cell, column) => !cell || cell === header[column])) continue;
-    table.rows.push({ line: table.rows.length + 1, cells });
+    table.rows.push({ line: table.rows.length + 1, cells, heading });
     table.elements.push(element);
   }
   const hasPictures = (column: number): boolean => table.rows.some(({ cells }) => cells[column]);
@@ -112,7 +139,13 @@ export function tablesIn(root: ParentNode, wanted: Wanted): HtmlTable[] {
     found.set(node, table);
     table.trs.push(element);
   }
-  return [...found].map(([node, { name, trs }]) => readTable(node, trs, name, wanted));
+  const tables = [...found].map(([node, { name, trs }]) => readTable(node, trs, name, wanted));
+  // A list may go on in the next table, or scroll under a table that holds only its header.
+  for (const [index, table] of tables.entries()) {
+    const above = tables[index - 1]?.header;
+    if (above?.length === table.rows[0]?.cells.length && listsYears(table)) table.header ??= above;
+  }
+  return tables;
 }
 
 /** Whether each row of one table is also in another, by the columns that both have. */
