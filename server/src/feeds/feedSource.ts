@@ -110,6 +110,12 @@ class FeedFetch {
       );
     }
     const content = await this.open(replyDocument(name, reply));
+    if (
+      content.paging.countsFromZero &&
+      feed.first_page > 0 &&
+      placeholdersOf(feed).some(({ name }) => name === 'page')
+    )
+      throw new FileProblem('the site counts its pages from 0. Set first_page: 0');
     if (hasSecrets) await dropLeakingAddresses(content, secrets);
     return { ...(await countPage(content)), content, url: reply.url };
   }

@@ -24,6 +24,12 @@ export function showEnd(pages: readonly CountedPage[]): boolean {
   return Boolean(before?.more) || (pages.length > 1 && meetTheirTotal(pages));
 }
 
+/** Whether the links of several pages lead to each of them, and no further. */
+export const fillTheirPager = (pages: readonly CountedPage[]): boolean =>
+  pages.length > 1 &&
+  (pages[0]?.paging.leastPages ?? 0) > 1 &&
+  mostOf(pages, 'leastPages') === pages.length;
+
 export const endsShort = (pages: readonly CountedPage[]): boolean =>
   (pages.at(-1)?.size ?? 0) < (pages[0]?.size ?? 0);
 

@@ -2,7 +2,7 @@ import { SAYS_MORE } from '../files/paging';
 import { FileProblem } from '../files/sheet';
 import { onPage } from '../importing/source';
 import type { CountedPage, VehiclePage } from '../importing/wholeness';
-import { endsShort, meetTheirTotal, shortfallOfRun, showEnd } from './listEnd';
+import { endsShort, fillTheirPager, meetTheirTotal, shortfallOfRun, showEnd } from './listEnd';
 import { FetchProblem } from './visitor';
 
 /** Where in a list a page starts. */
@@ -72,10 +72,13 @@ async function checkEnd(
   context: RunContext,
 ): Promise<PageRun> {
   const { kind, reason } = end.content.absence ?? { kind: 'empty', reason: 'it is empty' };
-  const wasPromised = Boolean(pages.at(-1)?.paging.more);
+  const promise = pages.at(-1)?.paging.more;
   if (end.paging.more === SAYS_MORE) throw new FileProblem(`it is empty, but ${SAYS_MORE}`);
-  if (meetTheirTotal(pages) || (kind === 'empty' && !end.paging.more)) return { pages, end };
-  if (kind !== 'empty' && (wasPromised || (kind === 'blank' && !context.pagesBy)))
+  if (meetTheirTotal(pages)) return { pages, end };
+  if (promise === SAYS_MORE && end.paging.more !== false)
+    throw new FileProblem(`${reason}, but the page before it ${SAYS_MORE}`);
+  if (kind === 'empty' && !end.paging.more) return { pages, end };
+  if (kind !== 'empty' && (promise || (kind === 'blank' && !context.pagesBy)))
     throw new FileProblem(reason);
   if (endsShort(pages)) return { pages, end };
   await refuseGap(positionAfter(end, at, context), reason, context);
@@ -113,7 +116,8 @@ async function step(
   if (page.size === 0) return checkEnd(page, at, pages, context);
   const earlier = context.seen.get(page.signature);
   if (earlier !== undefined) {
-    if (meetTheirTotal(pages) && !pages.at(-1)?.paging.more) return { pages };
+    if ((meetTheirTotal(pages) || fillTheirPager(pages)) && !pages.at(-1)?.paging.more)
+      return { pages };
     throw new FileProblem(
       `it repeats ${earlier}, so the site does not follow the request, and the list has no end`,
     );

@@ -16,6 +16,8 @@ export interface Paging {
   more?: string | false;
   /** Whether other rows come before these. */
   isLater?: boolean;
+  /** Whether its links call the first page 0. */
+  countsFromZero?: boolean;
 }
 
 /** A flag. A link to a next page says less: some sites give one on every page. */
@@ -171,5 +173,6 @@ export function combined(first: Paging = {}, second: Paging = {}): Paging {
     cursor: first.cursor ?? second.cursor,
     more: first.more || (second.more ?? first.more),
     isLater: first.isLater || second.isLater,
+    countsFromZero: first.countsFromZero || second.countsFromZero,
   };
 }

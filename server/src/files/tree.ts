@@ -1,4 +1,5 @@
 import { cleanText, quoted } from './cells';
+import { failureIn } from './failure';
 import { flatten, gridOf, isObject, type Fields, type Json, type JsonObject } from './fields';
 import { NOT_IN_YARD, NOTHING_FOUND } from './notices';
 import { combined, pagingOf, type Paging } from './paging';
@@ -22,25 +23,6 @@ const contentOf = (rows: Row[], paging: Paging): Content => ({
   sheets: [{ name: '', batches: [rows] }],
   paging,
 });
-
-/** The reply's own word that it failed, though its status may have been 200. */
-function failureIn(root: Json): string | undefined {
-  const only = isObject(root) ? Object.values(root) : [];
-  // An XML document has one element at its top.
-  const top =
-    only.length === 1 && isObject(only[0]) ? { ...only[0], ...(root as JsonObject) } : root;
-  if (!isObject(top)) return undefined;
-  const { error, errors, success, ok, status, message } = top;
-  const wordsOf = (value: Json = null): string =>
-    [...flatten([value].flat()[0] ?? null).values()]
-      .filter((text) => !/^(?:0|false|ok|success|none|no errors?\.?|)$/i.test(text))
-      .join(' ');
-  const stated = wordsOf(error) || wordsOf(errors);
-  const hasFailed =
-    [success, ok].some((flag) => flag === false || flag === 'false') ||
-    /^(?:error|fail|[45]\d\d$)/i.test(wordsOf(status));
-  return stated || hasFailed ? cleanText(`${stated} ${wordsOf(message)}`) : undefined;
-}
 
 function* recordsOf(lists: RecordList[]): Generator<Fields> {
   for (const { items, owner } of lists) {
@@ -163,7 +145,11 @@ function withoutRecords(root: Json, lists: RecordList[]): Content {
 
 /** Finds the records in a parsed JSON or XML document. */
 export async function readTree(root: Json, wanted: Wanted): Promise<Content> {
-  const failure = failureIn(root);
+  const lists = findLists(root, wanted);
+  const failure = failureIn(
+    root,
+    lists.some(({ items }) => items.length > 0) || markupIn(root).html.length > 0,
+  );
   if (failure !== undefined && NOTHING_FOUND.test(failure))
     return withoutRecords([], findLists([], wanted));
   if (failure !== undefined) {
@@ -171,7 +157,6 @@ export async function readTree(root: Json, wanted: Wanted): Promise<Content> {
       `it reports an error${failure && `, ${quoted(failure)}`}, and has no list of records to trust`,
     );
   }
-  const lists = findLists(root, wanted);
   const found = lists.filter(({ isWanted }) => isWanted);
   const proper = found.filter(({ key }) => !SELECTION_KEY.test(key) && !NOT_IN_YARD.test(key));
   const chosen = proper.length > 0 ? proper : found;

@@ -31,11 +31,26 @@ const table = (cars: ReturnType<typeof carsOf>) =>
   `<table><tr><th>Stock<th>Year<th>Model${cars.map(({ stock }) => `<tr><td>${stock}<td>2002<td>TAURUS`).join('')}</table>`;
 const framed = (inner: string) =>
   `<title>Pine Hollow</title><nav><a href="/login">Log in</a></nav><h1>Our cars</h1>${inner}`;
+const pager = (first: number) =>
+  [0, 1, 2].map((index) => `<a href="?page=${first + index}">${index + 1}</a>`).join(' ');
 const nextOf = (page: number) => (page < 3 ? `/cars?page=${page + 1}` : null);
 
 describe('paging', () => {
   it.each<[string, (visit: Visit) => unknown, Record<string, unknown>, number]>([
     ['numbers, to an empty list', ({ page }) => slice(page), {}, 4],
+    [
+      "numbers, to the end of a web page's pager",
+      ({ page }) => table(slice(Math.min(page, 3))) + pager(1),
+      {},
+      4,
+    ],
+    [
+      'numbers, to a failure that means no more',
+      ({ page }) =>
+        page > 3 ? { success: false, data: { message: 'No more cars' } } : slice(page),
+      {},
+      4,
+    ],
     ['numbers from 0', ({ page }) => slice(page + 1), { first_page: 0 }, 4],
     ['numbers, to their total', ({ page }) => ({ total: 5, cars: slice(page) }), {}, 3],
     [
@@ -185,6 +200,15 @@ describe('paging', () => {
     ['a bot check', second('<h1>Verify you are human</h1>'), /page 2: .*bot check/],
     ['an error in its frame', second(framed('Database error: no data')), /page 2: .*an error/],
     ['an error in JSON', second({ error: 'Quota exceeded', cars: [] }), /Quota exceeded/],
+    ['a failure in capitals', second({ Success: false, Message: 'Busy', Data: [] }), /Busy/],
+    ['an error code', second({ code: 401, msg: 'Who?', data: [] }), /Who\?/],
+    ['a message of trouble', second({ message: 'Token expired', data: [] }), /Token expired/],
+    [
+      'a broken promise of more',
+      ({ page }) => (page > 1 ? [] : { has_more: true, cars: slice(1) }),
+      /page 2: it is empty, but the page before it says/,
+    ],
+    ['a page 0 that it skips', ({ page }) => table(slice(page + 1)) + pager(0), /first_page: 0/],
     [
       'some other page from there on',
       ({ page }) => (page > 1 ? '<p>Hold on, friend.</p>' : framed(table(slice(1)))),

@@ -138,6 +138,11 @@ function pagingInControls(root: ParentNode, rows: ReadonlySet<Element>): Paging 
     next: next?.href,
     leastPages: Math.max(pageNumberIn(next?.href ?? ''), ...links.map(({ page }) => page)),
     isLater: links.some(({ text, href }) => PREVIOUS.test(text) && pageNumberIn(href) > 1),
+    countsFromZero: links.some(({ text, href }) =>
+      text === '1'
+        ? /[?&]pag\w*=0\b/i.test(href)
+        : Number(text) > 1 && pageNumberIn(href) === Number(text) - 1,
+    ),
   };
   const asksServer = ({ text, href, nextness, submits }: Control): boolean =>
     LOAD_MORE.test(text) || (nextness > 0 && submits) || /Page\$\d/.test(href);
