@@ -6,6 +6,7 @@ import {
 } from '@junkyard/contract';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { MAX_COLUMNS } from '../files/sheet';
 
 export const MAX_VEHICLES_PER_YARD = 50_000;
 
@@ -33,6 +34,19 @@ const ofOurTime = z.regex(/^(?:19|2\d)\d\d-/, 'must be in the years 1900 to 2999
 const day = z.iso.date().check(ofOurTime);
 const instant = z.iso.datetime({ offset: true }).check(ofOurTime);
 
+/** Counts first: `z.array().max()` would check each of millions of items before their number. */
+export const listOf = <Item extends z.ZodType>(
+  item: Item,
+  most: number,
+): z.ZodType<z.output<Item>[]> =>
+  z
+    .unknown()
+    .refine(
+      (given) => !Array.isArray(given) || given.length <= most,
+      `may have up to ${most} items`,
+    )
+    .pipe(z.array(item));
+
 /** One vehicle in a yard's own words. What the yard left blank is absent. */
 export const listingSchema = z.object({
   year: z.int().min(FIRST_MODEL_YEAR).max(LAST_MODEL_YEAR),
@@ -53,7 +67,7 @@ export type Listing = z.infer<typeof listingSchema>;
 
 /** What is left of a row that could not be read: enough to keep its vehicle from being removed. */
 const unreadRowSchema = z.object({
-  cells: z.array(z.string()),
+  cells: listOf(z.string(), MAX_COLUMNS),
   stock_number: z.string().nullish(),
   vin: z.string().nullish(),
   model: z.string().nullish(),
@@ -62,10 +76,10 @@ const unreadRowSchema = z.object({
 export type UnreadRow = z.infer<typeof unreadRowSchema>;
 
 export const snapshotSchema = z.object({
-  listings: z.array(listingSchema).max(MAX_VEHICLES_PER_YARD),
-  unread: z.array(unreadRowSchema).max(MAX_VEHICLES_PER_YARD).optional(),
+  listings: listOf(listingSchema, MAX_VEHICLES_PER_YARD),
+  unread: listOf(unreadRowSchema, MAX_VEHICLES_PER_YARD).optional(),
   /** Rows with a missing or mistyped yard, which may be this one. */
-  strays: z.array(unreadRowSchema).max(MAX_VEHICLES_PER_YARD).optional(),
+  strays: listOf(unreadRowSchema, MAX_VEHICLES_PER_YARD).optional(),
   /** An instant, or a day of the yard's calendar. Now by default. */
   as_of: z.union([day, instant]).optional(),
   /** The feed or file that it came from. */
@@ -77,7 +91,7 @@ export type Snapshot = z.infer<typeof snapshotSchema>;
 
 /** An import that failed before it reached the inventory. */
 export const failedAttemptSchema = z.object({
-  yard_ids: z.array(z.uuid()).max(MAX_YARDS_PER_FILE),
+  yard_ids: listOf(z.uuid(), MAX_YARDS_PER_FILE),
   feed: text.optional(),
   // It may quote a yard's page, so it is tidied rather than refused.
   reason: z

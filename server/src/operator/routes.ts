@@ -9,6 +9,7 @@ import { listYards, yardStatuses } from '../inventory/directory';
 import {
   aliasSchema,
   failedAttemptSchema,
+  listOf,
   MAX_ALIASES_PER_FILE,
   MAX_YARDS_PER_FILE,
   yardRecordSchema,
@@ -19,12 +20,12 @@ const bodyLimit = 64 * 1024 * 1024;
 const dryRun = { dry_run: z.boolean().optional() };
 
 const yardsBody = z.object({
-  items: z.array(yardRecordSchema).max(MAX_YARDS_PER_FILE),
+  items: listOf(yardRecordSchema, MAX_YARDS_PER_FILE),
   force: z.boolean().optional(),
   ...dryRun,
 });
 
-const aliasesBody = z.object({ items: z.array(aliasSchema).max(MAX_ALIASES_PER_FILE), ...dryRun });
+const aliasesBody = z.object({ items: listOf(aliasSchema, MAX_ALIASES_PER_FILE), ...dryRun });
 
 interface OperatorContext {
   db: Database;

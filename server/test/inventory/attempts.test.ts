@@ -15,6 +15,9 @@ it("shows each yard's last attempt, its reason and a frozen list in the status",
 
   await put({ listings: numbered(3), as_of });
   await put({ listings: [], dry_run: true });
+  expect((await put({ listings: Array(50_001).fill({}) })).json().error.message).toBe(
+    'listings: may have up to 50000 items',
+  );
   expect(await status()).toMatchObject({ last_refusal: null, stale: true });
 
   expect((await put({ listings: [], feed: 'pine' })).statusCode).toBe(409);
