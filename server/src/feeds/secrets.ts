@@ -9,12 +9,17 @@ const spellingsOf = (value: string): string[] => [
   new URLSearchParams([['', value]]).toString().slice(1),
 ];
 
+const casesOf = (value: string): string[] => [value, value.toUpperCase(), value.toLowerCase()];
+
 /** The values that a feed sends, and that nobody else may see. */
 export class Secrets {
   private readonly spellings: string[];
 
   constructor(values: readonly string[]) {
-    const all = values.filter(({ length }) => length >= SHORTEST_SECRET).flatMap(spellingsOf);
+    const all = values
+      .filter(({ length }) => length >= SHORTEST_SECRET)
+      .flatMap(spellingsOf)
+      .flatMap(casesOf);
     this.spellings = [...new Set(all)].sort((a, b) => b.length - a.length);
   }
 

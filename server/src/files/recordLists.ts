@@ -19,7 +19,7 @@ export interface RecordList {
   isWanted: boolean;
   /** The objects around it, the outermost first. */
   envelopes: JsonObject[];
-  /** What they say about its yard. */
+  /** What they say about its yard and make. */
   owner: [string, string][];
 }
 type Surroundings = Pick<RecordList, 'key' | 'envelopes' | 'owner'>;
@@ -29,6 +29,8 @@ function ownerIn(envelope: JsonObject, isTop: boolean): RecordList['owner'] {
   return Object.keys(envelope).flatMap((key): RecordList['owner'] => {
     const inner = envelope[key];
     const name = isObject(inner) ? inner.name : inner;
+    // Under a header that a record's own "make" outranks.
+    if (!isTop && /^make$/i.test(key) && typeof name === 'string') return [['brand', name]];
     // Beside a name, a bare id is the site's own. With none, a reply's code is its status.
     const isOther = hasName ? /^id$/i.test(key) : isTop && /^(?:code|id)$/i.test(key);
     const match = isOther ? null : OWNER_KEY.exec(key);
@@ -65,7 +67,7 @@ export function findLists(root: Json, { isHeader }: Wanted): RecordList[] {
 
   function searchObject(value: JsonObject, around: Surroundings, depth: number): void {
     const own = ownerIn(value, depth === 0);
-    const owner = own.length > 0 ? own : around.owner;
+    const owner = own.some(([header]) => header !== 'brand') ? own : [...around.owner, ...own];
     const envelopes = [...around.envelopes, value];
     const entries = Object.entries(value);
     const isKeyedByYard =

@@ -336,6 +336,8 @@ describe('as a visitor', () => {
       `Bearer ${KEY}`,
     ]);
     expect(attempts[0].reason).toContain('"Bad key ***"');
+    const shouted = await sync(() => ({ error: KEY.toUpperCase() }), settings);
+    expect(shouted.attempts[0].reason).toContain('"***"');
     const photo = `https://example.com/1.jpg?key=${encodeURIComponent(KEY)}`;
     const { cars } = await sync(() => [{ ...slice(1)[0], photo }], settings);
     expect(cars).toEqual([{ stock_number: 'S1', year: 2002, make: 'FORD', model: 'TAURUS' }]);

@@ -448,3 +448,9 @@ it.each(['https://example.com/fresno-img.jpg', '["https://example.com/fresno-img
     expect(cars[0].image_url).toBe('https://example.com/fresno-img.jpg');
   },
 );
+
+it('gives cars the yard and the make that they are listed under', async () => {
+  const makes = [{ make: 'MAZDA', cars: [{ year: 1990, model: 'TRUCK' }] }];
+  const { sizes, cars } = await readInventory(JSON.stringify([{ yard: 'River Bend', makes }]));
+  expect([sizes, cars[0].make]).toEqual([{ 'River Bend': 1 }, 'MAZDA']);
+});
