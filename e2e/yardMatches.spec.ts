@@ -38,6 +38,7 @@ test("a look at one yard's matches leaves the search's own list as it was", asyn
   await button(page, 'Show on map').click();
   await button(page, 'Show 2 matches').click();
   await expect(cards(page)).toHaveCount(2);
+  await button(page, 'Date added').click();
   await page.getByRole('radio', { name: /^1 day/ }).click();
   await button(page, 'Back').click();
   await button(page, 'Back to car').click();

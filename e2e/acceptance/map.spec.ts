@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button } from '../support/actions';
+import { button, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { header, openMapAt, pin, settled, slider } from '../support/map';
 
@@ -55,6 +55,8 @@ test.describe('Acceptance checks', () => {
       /1992 Mazda/,
     ]);
     await page.goBack();
-    await expect(page.getByText('Uses 1 search · Searches left today: 4/5')).toBeVisible();
+    await expect(button(page, 'Reopen inventory')).toContainText('Free');
+    await openTab(page, 'Search');
+    await expect(page.getByText('Searches left today: 4/5')).toBeVisible();
   });
 });
