@@ -5,8 +5,8 @@ import { Panel } from '@/components/ui/Panel';
 const CREDITS = [
   'Places: GeoNames (geonames.org), CC BY 4.0.',
   'Map outlines: the US Census Bureau and Natural Earth, public domain.',
-  'Vehicle names: the vPIC database of the US National Highway Traffic Safety Administration.',
-  'Generations and related vehicles are model-labelled. Always check that a part fits.',
+  'Vehicle names and VIN facts: the vPIC database of the US National Highway Traffic Safety Administration.',
+  'Generations, related vehicles and drive rules were written by an AI model. Always check that a part fits.',
 ];
 
 export function AboutPanel(): ReactElement {

@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +17,9 @@ export function NavigationRail(): ReactElement {
   const { top, left } = useSafeAreaInsets();
   const path = usePathname();
   const isOnTab = APP_TABS.some(({ href }) => href === path);
+  // A screen that was opened from a tab still belongs to it.
+  const [current, setCurrent] = useState('/');
+  if (isOnTab && current !== path) setCurrent(path);
   const frame = { backgroundColor: palette.card, borderRightColor: palette.hairline };
   return (
     <View role="navigation" style={[styles.rail, frame, { paddingTop: top, paddingLeft: left }]}>
@@ -30,7 +33,7 @@ export function NavigationRail(): ReactElement {
       </View>
       <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
         {APP_TABS.map(({ href, label, icon }) => {
-          const active = href === path;
+          const active = href === current;
           const color = active ? 'brandText' : 'inkMuted';
           return (
             <Tappable
