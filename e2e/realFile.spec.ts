@@ -26,7 +26,7 @@ test('a file with no make column goes from the command line to a row number', as
       /1997 Honda Civic/,
     ]);
     await cards(page).first().click();
-    for (const fact of ['Row 207', 'Birch Point', '29 January 2024', 'Green']) {
+    for (const fact of ['Row 207', 'Birch Point', 'January 29, 2024', 'Green']) {
       await expect(
         page.getByText(fact, { exact: true }).filter({ visible: true }).first(),
       ).toBeVisible();
