@@ -2,12 +2,7 @@ import { z } from 'zod';
 import type { Database } from '../db/tables';
 import { recordFailure } from '../inventory/attempts';
 import { isSample } from '../inventory/directory';
-import {
-  MAX_VEHICLES_PER_YARD,
-  Refusal,
-  snapshotSchema,
-  type Snapshot,
-} from '../inventory/records';
+import { Refusal, snapshotSchema, type Snapshot } from '../inventory/records';
 import { importSnapshot, type ImportResult } from '../inventory/snapshot';
 
 class InvalidSnapshot extends Error {
@@ -22,13 +17,6 @@ function readSnapshot(body: Uint8Array): Snapshot {
     given = JSON.parse(new TextDecoder().decode(body));
   } catch {
     throw new InvalidSnapshot('body: is not valid JSON');
-  }
-  // The schema checks a list's length only after its items, of which a body can hold millions.
-  for (const field of ['listings', 'unread', 'strays'] as const) {
-    const list = (given as Partial<Snapshot> | null)?.[field];
-    if (Array.isArray(list) && list.length > MAX_VEHICLES_PER_YARD) {
-      throw new InvalidSnapshot(`${field}: a yard can have at most ${MAX_VEHICLES_PER_YARD}`);
-    }
   }
   const { data, error } = compiledSnapshot.safeParse(given);
   if (data) return data;
