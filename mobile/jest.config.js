@@ -33,4 +33,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 180_000,
+  // Each restart of the app leaves a copy of its modules, and a worker that large is slow to exit.
+  workerIdleMemoryLimit: '1GB',
+};

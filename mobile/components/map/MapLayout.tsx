@@ -9,6 +9,9 @@ const SIDE_BY_SIDE_FROM = 760;
 const SIDEBAR_WIDTH = 380;
 const DRAWER_SHARE = 0.44;
 const MAX_DRAWER_HEIGHT = 330;
+/** The header grows with the text, and the drawer must grow with it to leave room for its list. */
+const DRAWER_IN_HEADERS = 2.6;
+const MAX_LARGE_TEXT_DRAWER_HEIGHT = 420;
 /** The least of the map that stays clear of the header and the drawer. */
 const MIN_CLEAR_MAP = 170;
 /** Pins stand above their spots, and must clear the header too. */
@@ -30,12 +33,11 @@ export function MapLayout({ header, map, panel, subject }: MapLayoutProps): Reac
   const isWide = width >= SIDE_BY_SIDE_FROM;
 
   // With large text or a short screen nothing is squeezed: the whole page scrolls.
-  const needed = (headerHeight + MIN_CLEAR_MAP) / (isWide ? 1 : 1 - DRAWER_SHARE);
-  const pageHeight = Math.max(height, needed);
-  const drawerHeight = Math.min(
-    pageHeight * DRAWER_SHARE,
-    Math.max(MAX_DRAWER_HEIGHT, headerHeight * 2),
+  const drawerHeight = Math.max(
+    Math.min(height * DRAWER_SHARE, MAX_DRAWER_HEIGHT),
+    Math.min(headerHeight * DRAWER_IN_HEADERS, MAX_LARGE_TEXT_DRAWER_HEIGHT),
   );
+  const pageHeight = Math.max(height, headerHeight + MIN_CLEAR_MAP + (isWide ? 0 : drawerHeight));
 
   // On a page that scrolls, a yard's card would open below the screen.
   const page = useRef<ScrollView>(null);

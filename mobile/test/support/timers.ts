@@ -6,7 +6,8 @@ const startTimeout = setTimeout;
 
 globalThis.setTimeout = Object.assign((...call: Parameters<typeof setTimeout>) => {
   const timer = startTimeout(...call);
-  started.push(timer);
+  // Work that was under way can also set one after the file has ended.
+  started.push(timer.unref());
   return timer;
 }, startTimeout);
 
