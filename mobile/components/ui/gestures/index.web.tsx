@@ -1,6 +1,6 @@
 // The gesture and animation libraries weigh almost as much as the rest of the app, so a browser
 // fetches them once the first screen is drawn.
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { SwipeableProps } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -11,10 +11,16 @@ import { codeChunk } from '@/services/codeChunk';
 import type { SheetPanelProps } from './DraggablePanel';
 import type { GestureAreaProps } from './GestureArea';
 
+/** Leaves the connection and the processor to the first screen. */
+const FETCH_AFTER_MS = 400;
+
 const gestureCode = codeChunk(() => import('./draggable'));
 
 export function GestureRoot(props: ViewProps): ReactElement {
-  useCodeChunk(gestureCode);
+  useEffect(() => {
+    const timer = setTimeout(gestureCode.load, FETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return <View {...props} />;
 }
 
