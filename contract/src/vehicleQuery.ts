@@ -83,11 +83,10 @@ export function toQueryParams<Query extends Partial<Record<keyof Query, QueryVal
 /** Carries `near`, since proxies log addresses and not headers. */
 export const NEAR_HEADER = 'Junkyard-Near';
 
-/** A query of a `/vehicles` route as it is sent, with the position kept out of the address. */
-export function toVehicleRequest(query: VehicleQuery): {
+/** A query's parameters as they are sent, with the position kept out of the address. */
+export function moveNearToHeader({ near, ...params }: Record<string, string> = {}): {
   params: Record<string, string>;
   headers: Record<string, string>;
 } {
-  const { near, ...params } = toQueryParams(query);
   return { params, headers: near === undefined ? {} : { [NEAR_HEADER]: near } };
 }

@@ -1,4 +1,4 @@
-import { NEAR_HEADER } from '@junkyard/contract';
+import { moveNearToHeader } from '@junkyard/contract';
 import type * as z from '@junkyard/contract/zod';
 import { ApiFailure } from '@/utils/failure';
 import { isDeviceOffline } from './connection';
@@ -17,9 +17,8 @@ interface ApiCall<Reply> {
 /** A signed-in request. On a 401 it signs in again, once, and retries. */
 export async function callApi<Reply>(call: ApiCall<Reply>): Promise<Reply> {
   if (await isDeviceOffline()) throw new ApiFailure('offline');
-  const { path, schema, body, params: { near, ...params } = {}, ...request } = call;
-  // Proxies log addresses, so the position travels in a header.
-  const headers = near ? { [NEAR_HEADER]: near } : {};
+  const { path, schema, body, ...request } = call;
+  const { params, headers } = moveNearToHeader(call.params);
   const sendWith = (token: string): Promise<Reply> =>
     exchange(
       {

@@ -1,6 +1,6 @@
 import {
   toQueryParams,
-  toVehicleRequest,
+  moveNearToHeader,
   vehiclePageSchema,
   type VehiclePage,
 } from '@junkyard/contract';
@@ -32,7 +32,7 @@ export async function openApi(db: Database, options: Partial<AppOptions> = {}) {
 
   function call(url: string, query = {}) {
     const sent = url.startsWith('/vehicles')
-      ? toVehicleRequest(query)
+      ? moveNearToHeader(toQueryParams(query))
       : { params: toQueryParams(query), headers: {} };
     return app.inject({ url, query: sent.params, headers: { ...headers, ...sent.headers } });
   }

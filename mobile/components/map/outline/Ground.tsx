@@ -4,6 +4,7 @@ import { DRAWN_BEYOND } from '@/hooks/map/useOutlineCamera';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { traceOutlines } from '@/services/map/outlines';
 import { gridOver } from '@/utils/map/geography';
+import { CLOSE_SCALE } from '@/utils/map/labels';
 import { pathData, toTrace, type Trace } from '@/utils/map/tracing';
 import { boundsOfView, type Viewport } from '@/utils/map/viewport';
 import { SvgLayer } from './SvgLayer';
@@ -13,14 +14,13 @@ const OUTLINES = traceOutlines();
 /** Farther out, counties and rivers are only noise. */
 const RIVERS_FROM_SCALE = 5000;
 const COUNTIES_FROM_SCALE = 14_000;
-/** Closer in, the view can fit inside one county, and a grid keeps the ground from being blank. */
-const GRID_FROM_SCALE = 150_000;
 
 export const Ground = memo(function Ground({ view }: { view: Viewport }) {
   const { mapLand, mapWater, mapBorder } = usePalette();
   const draw = (traces: Trace[], fromScale = 0): string =>
     view.scale < fromScale ? '' : pathData(traces, view, DRAWN_BEYOND);
-  const grid = view.scale < GRID_FROM_SCALE ? [] : gridOver(boundsOfView(view, DRAWN_BEYOND));
+  // Close in, the view can fit inside one county, and a grid keeps the ground from being blank.
+  const grid = view.scale < CLOSE_SCALE ? [] : gridOver(boundsOfView(view, DRAWN_BEYOND));
   const land = { fill: mapLand, stroke: mapBorder, strokeWidth: 0.75 };
   const line = { fill: 'none', stroke: mapBorder };
   return (
